@@ -1,0 +1,68 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const SOURCE_FILES = ['{apps,packages,dev}/**/*.{ts,tsx}'];
+const PHONE_FILES = ['{apps/mobile,packages}/**/*.{ts,tsx}'];
+
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const UNSUPPORTED_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'Locale' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const INJECTION_MESSAGE = 'Packages receive time and randomness as parameters.';
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/.data', 'test-results', 'apps/mobile/{android,ios}']),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  { rules: { eqeqeq: 'error' } },
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: { globals: globals.node },
+    // Metro, Babel and Jest load their configuration as CommonJS.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: SOURCE_FILES,
+    extends: [tseslint.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
+  {
+    files: PHONE_FILES,
+    rules: {
+      'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }],
+      'no-restricted-properties': ['error', ...UNSUPPORTED_HERMES_PROPERTIES],
+    },
+  },
+  {
+    files: ['packages/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_HERMES_PROPERTIES,
+        { object: 'Date', property: 'now', message: INJECTION_MESSAGE },
+        { object: 'Math', property: 'random', message: INJECTION_MESSAGE },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "NewExpression[callee.name='Date'][arguments.length=0]",
+          message: INJECTION_MESSAGE,
+        },
+      ],
+    },
+  },
+);
