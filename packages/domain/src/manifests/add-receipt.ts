@@ -1,0 +1,88 @@
+import { applyChanges, defineCommand, type CommandContext } from '../commands/command';
+import type { Receipt } from '../receipts/receipt';
+import { deriveId } from '../records/derived-id';
+import { refuse } from '../refusals/refusal';
+import { getCurrentEvent } from '../status/status-rule';
+import { appendStep, resolveStep, stepSchema, type ResolvedStep } from '../status/step';
+import { toTimestamp } from '../time/branch-time';
+import { checkLoading } from './loading-rules';
+import { getManifestItemId, type ManifestItem } from './manifest-item';
+import {
+  findPermittedManifest,
+  listManifestSubjects,
+  manifestReferenceSchema,
+} from './manifest-lookup';
+import {
+  adjustTotals,
+  findReceiptLiveItem,
+  mergePieces,
+  pieceListField,
+  queryReceiptManifests,
+} from './membership';
+
+/** Returns the receipt moved to `in_manifest`, or nothing for a left-behind parcel, which keeps its status. */
+function appendOutboundEvents(context: CommandContext, step: ResolvedStep): Receipt[] {
+  const { status } = step.receipt;
+  if (status === 'in_manifest' || status === 'in_transit') return [];
+  if (status === 'at_origin') return [appendStep(context, step, { status: 'in_manifest' })];
+
+  const receivingStep = { ...step, eventId: deriveId(step.eventId, 'at_origin') };
+  const receipt = appendStep(context, receivingStep, { status: 'at_origin' });
+  const at = toTimestamp(Date.parse(step.at) + 1);
+  return appendOutboundEvents(context, {
+    ...step,
+    receipt,
+    preceding: getCurrentEvent(receipt),
+    at,
+  });
+}
+
+export const addReceipt = defineCommand({
+  version: 1,
+  operation: 'update',
+  schema: stepSchema.extend({ ...manifestReferenceSchema.shape, pieces: pieceListField }),
+  listSubjects: listManifestSubjects,
+  listReads: ({ records }, { receiptId }) => queryReceiptManifests(records, receiptId),
+  run(context, input) {
+    const found = findPermittedManifest(context, input.manifestId, 'buildManifest');
+    if (!found.ok) return found;
+    const { manifest } = found;
+    // Membership is exclusive, so the first add to reach the server stands by the current status.
+    const step = resolveStep(context, { ...input, afterEventId: undefined });
+    if (!step.ok) return step;
+    const { receipt } = step;
+
+    const liveItem = findReceiptLiveItem(context.records, receipt.id);
+    if (liveItem?.manifestId === manifest.id) {
+      const loadedPieces = mergePieces(receipt, liveItem.loadedPieces, input.pieces);
+      const isRepeat = loadedPieces.length === liveItem.loadedPieces.length;
+      return applyChanges(isRepeat ? {} : { manifestItem: [{ ...liveItem, loadedPieces }] });
+    }
+    if (manifest.status !== 'open') return refuse('manifest_not_open');
+    const otherManifest = liveItem && context.records.find('manifest', liveItem.manifestId);
+    if (otherManifest?.originBranchId === manifest.originBranchId) {
+      return refuse('in_other_manifest', { manifestCode: otherManifest.code });
+    }
+    const refused = checkLoading(manifest, receipt);
+    if (refused) return refused;
+
+    const item: ManifestItem = {
+      id: getManifestItemId(manifest.id, receipt.id),
+      revision: 0,
+      manifestId: manifest.id,
+      receiptId: receipt.id,
+      originBranchId: manifest.originBranchId,
+      destinationBranchId: manifest.destinationBranchId,
+      addedAt: context.at,
+      exit: null,
+      exitedAt: null,
+      loadedPieces: mergePieces(receipt, [], input.pieces),
+      arrivedPieces: [],
+    };
+    return applyChanges({
+      manifest: [adjustTotals(manifest, receipt, 1)],
+      manifestItem: [item],
+      receipt: manifest.type === 'outbound' ? appendOutboundEvents(context, step) : [],
+    });
+  },
+});

@@ -1,0 +1,8 @@
+import { applyChanges } from '../commands/command';
+import { refuse } from '../refusals/refusal';
+import { defineManifestStateCommand } from './manifest-state-command';
+
+export const closeManifest = defineManifestStateCommand(1, (manifest) => {
+  if (manifest.receiptCount === 0) return refuse('manifest_empty');
+  return applyChanges({ manifest: [{ ...manifest, status: 'closed' }] });
+});

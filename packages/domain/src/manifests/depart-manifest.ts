@@ -1,0 +1,57 @@
+import { applyChanges, defineCommand, type CommandContext } from '../commands/command';
+import { queryById } from '../records/record-query';
+import { refuse } from '../refusals/refusal';
+import { moveParcels, type ParcelResult } from '../status/parcel-list';
+import { appendStep, stepListSchema, type ResolvedStep } from '../status/step';
+import { checkTransition } from '../status/transitions';
+import { hasDeparted, type Manifest } from './manifest';
+import { getManifestItemId } from './manifest-item';
+import {
+  findPermittedManifest,
+  listManifestSubjects,
+  manifestReferenceSchema,
+} from './manifest-lookup';
+
+function departParcel(
+  context: CommandContext,
+  manifest: Manifest,
+  step: ResolvedStep,
+): ParcelResult {
+  const { receipt } = step;
+  const item = context.records.find('manifestItem', getManifestItemId(manifest.id, receipt.id));
+  if (!item || item.exit === 'removed') return refuse('not_in_manifest');
+
+  const status = manifest.type === 'outbound' ? 'in_transit' : 'out_for_delivery';
+  // A left-behind parcel, or one that another phone departed, is already there.
+  if (receipt.status === status && receipt.holderId === manifest.courierId) return { ok: true };
+  return (
+    checkTransition(receipt, step.preceding, status) ?? {
+      ok: true,
+      receipt: appendStep(context, step, { status, holderId: manifest.courierId }),
+    }
+  );
+}
+
+export const departManifest = defineCommand({
+  version: 1,
+  operation: 'update',
+  schema: manifestReferenceSchema.extend({ parcels: stepListSchema }),
+  listSubjects: listManifestSubjects,
+  listReads: (_context, { manifestId, parcels }) =>
+    parcels.map(({ receiptId }) =>
+      queryById('manifestItem', getManifestItemId(manifestId, receiptId)),
+    ),
+  run(context, { manifestId, parcels }) {
+    const found = findPermittedManifest(context, manifestId, 'departManifest');
+    if (!found.ok) return found;
+    const { manifest } = found;
+    if (hasDeparted(manifest)) return refuse('manifest_departed');
+    if (manifest.status !== 'closed') return refuse('manifest_not_closed');
+
+    const { receipts, skipped } = moveParcels(context, parcels, (step) =>
+      departParcel(context, manifest, step),
+    );
+    const departed: Manifest = { ...manifest, status: 'departed', departedAt: context.at };
+    return applyChanges({ manifest: [departed], receipt: receipts }, skipped);
+  },
+});

@@ -1,0 +1,33 @@
+import {
+  defineCommand,
+  type CommandContext,
+  type CommandDefinition,
+  type CommandResult,
+} from '../commands/command';
+import { refuse } from '../refusals/refusal';
+import { hasDeparted, type Manifest } from './manifest';
+import {
+  findPermittedManifest,
+  listManifestSubjects,
+  manifestReferenceSchema,
+} from './manifest-lookup';
+
+/** Defines a command by which an agent at the origin changes a manifest that has not departed. */
+export function defineManifestStateCommand(
+  version: number,
+  changeState: (manifest: Manifest, context: CommandContext) => CommandResult,
+): CommandDefinition<typeof manifestReferenceSchema> {
+  return defineCommand({
+    version,
+    operation: 'update',
+    schema: manifestReferenceSchema,
+    listSubjects: listManifestSubjects,
+    run(context, { manifestId }) {
+      const found = findPermittedManifest(context, manifestId, 'buildManifest');
+      if (!found.ok) return found;
+      return hasDeparted(found.manifest)
+        ? refuse('manifest_departed')
+        : changeState(found.manifest, context);
+    },
+  });
+}

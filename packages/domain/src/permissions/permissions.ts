@@ -1,0 +1,71 @@
+import { refuse, type Refused } from '../refusals/refusal';
+import type { Actor } from '../users/user';
+
+/** The fields of a record that decide who may act on it. */
+export interface PermissionSubject {
+  branchId?: string | null;
+  originBranchId?: string;
+  destinationBranchId?: string | null;
+  createdBy?: string;
+  holderId?: string | null;
+  courierId?: string | null;
+  assignedCourierId?: string | null;
+}
+
+type BranchField = 'branchId' | 'originBranchId' | 'destinationBranchId';
+type UserField = 'createdBy' | 'holderId' | 'courierId' | 'assignedCourierId';
+
+interface PermissionRule {
+  /** The actor must belong to the branch in one of these fields of the subject. */
+  at: BranchField[];
+  roles: readonly Actor['role'][];
+  /** The user in this field of the subject is permitted whatever their role. */
+  orUser?: UserField;
+}
+
+const EVERYONE = ['courier', 'agent', 'supervisor'] as const;
+const AGENTS = ['agent', 'supervisor'] as const;
+const SUPERVISORS = ['supervisor'] as const;
+
+const PERMISSIONS = {
+  changeReceipt: { at: ['originBranchId'], roles: AGENTS, orUser: 'createdBy' },
+  overridePrice: { at: ['originBranchId'], roles: SUPERVISORS },
+  pickUpParcel: { at: ['originBranchId'], roles: ['courier'] },
+  receiveParcel: { at: ['originBranchId'], roles: AGENTS },
+
+  buildManifest: { at: ['originBranchId'], roles: AGENTS },
+  departManifest: { at: ['originBranchId'], roles: AGENTS, orUser: 'courierId' },
+  recordArrival: { at: ['destinationBranchId'], roles: AGENTS },
+  finishDeliveryRun: { at: ['originBranchId'], roles: AGENTS },
+
+  takeParcelOut: { at: ['destinationBranchId'], roles: EVERYONE },
+  nameHolder: { at: ['destinationBranchId'], roles: AGENTS },
+  recordOutcome: { at: ['destinationBranchId'], roles: AGENTS, orUser: 'holderId' },
+
+  assignPickup: { at: ['branchId'], roles: AGENTS },
+  workPickup: { at: ['branchId'], roles: AGENTS, orUser: 'assignedCourierId' },
+
+  manageBranch: { at: ['branchId'], roles: SUPERVISORS },
+} satisfies Record<string, PermissionRule>;
+
+export type Permission = keyof typeof PERMISSIONS;
+
+export function isPermitted(
+  actor: Actor,
+  permission: Permission,
+  subject: PermissionSubject,
+): boolean {
+  const { at, roles, orUser }: PermissionRule = PERMISSIONS[permission];
+  return (
+    at.some((field) => subject[field] === actor.branchId) &&
+    (roles.includes(actor.role) || (orUser !== undefined && subject[orUser] === actor.id))
+  );
+}
+
+export function checkPermission(
+  actor: Actor,
+  permission: Permission,
+  subject: PermissionSubject,
+): Refused | undefined {
+  return isPermitted(actor, permission, subject) ? undefined : refuse('not_permitted');
+}

@@ -1,0 +1,59 @@
+import { checkOutcome } from '../delivery/outcome';
+import { isLoadable } from '../manifests/loading-rules';
+import { isPermitted } from '../permissions/permissions';
+import { getCurrentEvent } from '../status/status-rule';
+import { checkTransition } from '../status/transitions';
+import type { Actor } from '../users/user';
+import { checkOriginStep } from './origin-step';
+import type { Receipt } from './receipt';
+
+export type ReceiptAction =
+  | 'edit'
+  | 'cancel'
+  | 'pickUp'
+  | 'receive'
+  | 'addToManifest'
+  | 'recordArrival'
+  | 'addToDeliveryRun'
+  | 'takeOut'
+  | 'takeOver'
+  | 'collectAtCounter'
+  | 'deliver'
+  | 'fail'
+  | 'return';
+
+/** Lists what `actor` may do with `receipt` now, by the checks that the commands run. */
+export function listReceiptActions(
+  actor: Actor,
+  receipt: Receipt,
+  { isInManifest }: { isInManifest: boolean },
+): ReceiptAction[] {
+  const current = getCurrentEvent(receipt);
+  const canChange = !checkOriginStep(actor, receipt, current, 'cancelled');
+  const canGoOut =
+    isPermitted(actor, 'takeParcelOut', receipt) &&
+    !checkTransition(receipt, current, 'out_for_delivery');
+  const canNameHolder = isPermitted(actor, 'nameHolder', receipt);
+  const isHeld = receipt.status === 'out_for_delivery' && receipt.holderId !== null;
+
+  const availability: Record<ReceiptAction, boolean> = {
+    edit: canChange,
+    cancel: canChange,
+    pickUp: !checkOriginStep(actor, receipt, current, 'picked_up'),
+    receive: !checkOriginStep(actor, receipt, current, 'at_origin'),
+    addToManifest:
+      !isInManifest &&
+      receipt.destinationBranchId !== null &&
+      isPermitted(actor, 'buildManifest', receipt) &&
+      isLoadable('outbound', receipt),
+    recordArrival: receipt.status === 'in_transit' && isPermitted(actor, 'recordArrival', receipt),
+    addToDeliveryRun: !isInManifest && canGoOut && canNameHolder && !isHeld,
+    takeOut: canGoOut && !isHeld,
+    takeOver: canGoOut && isHeld && (canNameHolder || receipt.holderId !== actor.id),
+    collectAtCounter: canGoOut && canNameHolder && !isHeld,
+    deliver: isHeld && !checkOutcome(actor, receipt, current, 'delivered'),
+    fail: isHeld && !checkOutcome(actor, receipt, current, 'failed_attempt'),
+    return: !checkOutcome(actor, receipt, current, 'returned'),
+  };
+  return (Object.keys(availability) as ReceiptAction[]).filter((action) => availability[action]);
+}

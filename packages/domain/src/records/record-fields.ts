@@ -1,0 +1,6 @@
+import * as z from 'zod';
+
+export const storedTimestamp = z.iso.datetime();
+
+/** The server increments it on every write. It is 0 on a record that only a phone holds. */
+export const revisionField = z.int();

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import { branchSchema } from '../branches/branch';
+import { coverageSchema } from '../coverage/coverage';
+import { manifestSchema } from '../manifests/manifest';
+import { manifestItemSchema } from '../manifests/manifest-item';
+import { photoSchema } from '../photos/photo';
+import { pickupSchema } from '../pickups/pickup';
+import { receiptSchema } from '../receipts/receipt';
+import { tariffSchema } from '../tariffs/tariff';
+import { userSchema } from '../users/user';
+
+/** Every synchronized record type, each listed after the types that it refers to. */
+export const RECORD_SCHEMAS = {
+  branch: branchSchema,
+  user: userSchema,
+  coverage: coverageSchema,
+  tariff: tariffSchema,
+  pickup: pickupSchema,
+  manifest: manifestSchema,
+  receipt: receiptSchema,
+  manifestItem: manifestItemSchema,
+  photo: photoSchema,
+};
+
+export type RecordType = keyof typeof RECORD_SCHEMAS;
+export type RecordMap = { [Type in RecordType]: z.infer<(typeof RECORD_SCHEMAS)[Type]> };
+
+export const RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
+
+/** The types that a phone needs before it can write a receipt. */
+export const REFERENCE_TYPES: readonly RecordType[] = ['branch', 'user', 'coverage', 'tariff'];
+
+/** Records grouped by type: the form of a command's changes and of every sync reply. */
+export type RecordBatch = { [Type in RecordType]?: RecordMap[Type][] };
+
+export const recordBatchSchema = z.object(
+  Object.fromEntries(RECORD_TYPES.map((type) => [type, z.array(RECORD_SCHEMAS[type]).optional()])),
+) as z.ZodType<RecordBatch, RecordBatch>;
+
+export const recordKeySchema = z.object({ type: z.enum(RECORD_TYPES), id: z.string() });
+export type RecordKey = z.infer<typeof recordKeySchema>;
+
+export function listRecordKeys(batch: RecordBatch): RecordKey[] {
+  return RECORD_TYPES.flatMap((type) => (batch[type] ?? []).map(({ id }) => ({ type, id })));
+}

@@ -1,0 +1,24 @@
+import type { RecordMap, RecordType } from './record-types';
+
+/** A phone keeps closed work for this long. The server keeps everything. */
+export const HISTORY_DAYS = 90;
+
+const CLOSING_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => string | null } = {
+  branch: () => null,
+  user: () => null,
+  coverage: () => null,
+  tariff: (tariff) => tariff.retiredAt,
+  pickup: (pickup) => pickup.closedAt,
+  manifest: (manifest) => manifest.deletedAt ?? manifest.arrivedAt,
+  receipt: (receipt) => receipt.closedAt,
+  manifestItem: (item) => item.exitedAt,
+  photo: (photo) => photo.uploadedAt,
+};
+
+/** Returns when `record` became history, or null while it is open work or reference data. */
+export function getClosedAt<Type extends RecordType>(
+  type: Type,
+  record: RecordMap[Type],
+): string | null {
+  return CLOSING_RULES[type](record);
+}

@@ -1,0 +1,52 @@
+import type { Actor } from '../users/user';
+import type { RecordMap, RecordType } from './record-types';
+
+export interface Audience {
+  branchIds: string[] | 'all';
+  /** When set, the only courier who may see the record. Agents and supervisors always may. */
+  userId: string | null;
+}
+
+const EVERYONE: Audience = { branchIds: 'all', userId: null };
+
+function createAudience(branchIds: (string | null)[], userId: string | null = null): Audience {
+  return { branchIds: [...new Set(branchIds)].filter((id) => id !== null), userId };
+}
+
+function getRouteAudience(record: {
+  originBranchId: string;
+  destinationBranchId: string | null;
+}): Audience {
+  return createAudience([record.originBranchId, record.destinationBranchId]);
+}
+
+const AUDIENCE_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => Audience } = {
+  branch: () => EVERYONE,
+  user: (user) => createAudience([user.branchId]),
+  coverage: () => EVERYONE,
+  tariff: (tariff) => createAudience([tariff.originBranchId]),
+  pickup: (pickup) => createAudience([pickup.branchId]),
+  manifest: getRouteAudience,
+  receipt: getRouteAudience,
+  manifestItem: getRouteAudience,
+  photo: getRouteAudience,
+};
+
+export function getAudience<Type extends RecordType>(
+  type: Type,
+  record: RecordMap[Type],
+): Audience {
+  return AUDIENCE_RULES[type](record);
+}
+
+export function isVisibleTo<Type extends RecordType>(
+  actor: Actor,
+  type: Type,
+  record: RecordMap[Type],
+): boolean {
+  const { branchIds, userId } = getAudience(type, record);
+  return (
+    (branchIds === 'all' || branchIds.includes(actor.branchId)) &&
+    (userId === null || userId === actor.id || actor.role !== 'courier')
+  );
+}

@@ -1,0 +1,31 @@
+import type { Receipt } from '../receipts/receipt';
+import type { ReceiptStatus, StatusEvent } from './status-event';
+import { compareByTime, countAttempts, getCurrentEvent } from './status-rule';
+
+const FINAL_STATUSES: readonly ReceiptStatus[] = ['delivered', 'returned', 'cancelled'];
+
+/** True while a delivery run has brought the parcel back untried and nobody has taken it out again. */
+export function isBroughtBack(receipt: Receipt): boolean {
+  return receipt.status === 'out_for_delivery' && receipt.holderId === null;
+}
+
+/** Recomputes the fields that follow from the timeline. */
+export function deriveReceiptState(receipt: Receipt): Receipt {
+  const current = getCurrentEvent(receipt);
+  return {
+    ...receipt,
+    status: current.status,
+    attempts: countAttempts(receipt, current),
+    holderId: current.id === receipt.broughtBackEventId ? null : current.holderId,
+    // The server's time is preferred, so that a wrong phone clock cannot get a receipt pruned.
+    closedAt: FINAL_STATUSES.includes(current.status) ? (current.receivedAt ?? current.at) : null,
+  };
+}
+
+export function appendEvent(receipt: Receipt, event: StatusEvent): Receipt {
+  return deriveReceiptState({
+    ...receipt,
+    events: [...receipt.events, event].sort(compareByTime),
+    updatedAt: event.at > receipt.updatedAt ? event.at : receipt.updatedAt,
+  });
+}

@@ -1,0 +1,111 @@
+import * as z from 'zod';
+import type { CommandContext } from '../commands/command';
+import type { Receipt } from '../receipts/receipt';
+import { findVisibleReceipt } from '../receipts/receipt-lookup';
+import { refuse, type Refused } from '../refusals/refusal';
+import { toTimestamp } from '../time/branch-time';
+import { idField, timestampField } from '../validation/fields';
+import { LIMITS } from '../validation/limits';
+import { appendEvent } from './receipt-state';
+import type { StatusEvent } from './status-event';
+import { compareByProgress, getCurrentEvent } from './status-rule';
+
+/** Identifies a new event of one receipt. */
+export const stepSchema = z.object({
+  receiptId: idField,
+  eventId: idField,
+  /** The event that was current when the user acted. Defaults to the current event. */
+  afterEventId: idField.optional(),
+  /** Defaults to the command's time, moved past the receipt's latest event. */
+  at: timestampField.optional(),
+});
+
+export type Step = z.output<typeof stepSchema>;
+
+/** The parcels of a command over many. Each receipt may be listed once. */
+export const stepListSchema = z
+  .array(stepSchema)
+  .max(LIMITS.receiptsPerManifest)
+  .refine((steps) => new Set(steps.map(({ receiptId }) => receiptId)).size === steps.length);
+
+/** A step with its receipt and the event from which it is checked. */
+export interface ResolvedStep {
+  ok: true;
+  receipt: Receipt;
+  preceding: StatusEvent;
+  eventId: string;
+  at: string;
+}
+
+export type EventFields = Pick<StatusEvent, 'status'> & Partial<StatusEvent>;
+
+function getTimeAfter(events: readonly StatusEvent[], now: string): string {
+  return toTimestamp(Math.max(Date.parse(now), ...events.map(({ at }) => Date.parse(at) + 1)));
+}
+
+/** Describes a step from the state of `receipt` that the user sees. */
+export function createStep(receipt: Receipt, eventId: string, now: string): Step {
+  return {
+    receiptId: receipt.id,
+    eventId,
+    afterEventId: getCurrentEvent(receipt).id,
+    at: getTimeAfter(receipt.events, now),
+  };
+}
+
+export function resolveStep(context: CommandContext, step: Step): ResolvedStep | Refused {
+  const found = findVisibleReceipt(context, step.receiptId);
+  if (!found.ok) return found;
+  const { receipt } = found;
+  if (receipt.events.some(({ id }) => id === step.eventId)) return refuse('id_in_use');
+  // The named event is absent when the server refused it. The step then stands or falls by the
+  // current status.
+  const preceding =
+    receipt.events.find(({ id }) => id === step.afterEventId) ?? getCurrentEvent(receipt);
+  const at = step.at ?? getTimeAfter(receipt.events, context.at);
+  return { ok: true, receipt, preceding, eventId: step.eventId, at };
+}
+
+export function createEvent(
+  { actor, receivedAt }: CommandContext,
+  fields: EventFields & Pick<StatusEvent, 'id' | 'receiptId' | 'at'>,
+): StatusEvent {
+  return {
+    note: '',
+    byUserId: actor.id,
+    branchId: actor.branchId,
+    receivedAt,
+    afterEventId: null,
+    holderId: null,
+    attempts: 0,
+    cause: null,
+    recipientReceivedBy: null,
+    relation: null,
+    failReason: null,
+    photoIds: [],
+    signature: null,
+    position: null,
+    ...fields,
+  };
+}
+
+/** Returns the receipt with the step's event appended. The caller has checked the step. */
+export function appendStep(
+  context: CommandContext,
+  step: ResolvedStep,
+  fields: EventFields,
+): Receipt {
+  const { receipt, preceding } = step;
+  const event = createEvent(context, {
+    id: step.eventId,
+    receiptId: receipt.id,
+    at: step.at,
+    afterEventId: preceding.id,
+    attempts: preceding.attempts,
+    ...fields,
+  });
+  // Within a stage the timestamp decides, and a step must outrank the event that it follows.
+  const at =
+    compareByProgress(event, preceding) > 0 ? event.at : getTimeAfter([preceding], event.at);
+  return appendEvent(receipt, { ...event, at });
+}

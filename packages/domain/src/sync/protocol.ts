@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { profileSchema } from '../auth/sign-in';
+import { recordBatchSchema, recordKeySchema } from '../records/record-types';
+import { refusalSchema } from '../refusals/refusal';
+
+/**
+ * Every reply carries the server's time in epoch milliseconds under this header. A phone derives
+ * its clock offset from it, and treats a reply without it as coming from a proxy or captive portal.
+ */
+export const SERVER_TIME_HEADER = 'x-courier-time';
+
+/** `POST /sync/push`. Envelopes are parsed one by one, so a malformed one is refused alone. */
+export const pushRequestSchema = z.object({
+  /** The epoch of the phone's cursor. A stale one is refused with `epoch_changed`. */
+  epoch: z.string().max(64).optional(),
+  commands: z.array(z.unknown()),
+});
+
+export const verdictSchema = z.discriminatedUnion('outcome', [
+  z.object({
+    outcome: z.literal('applied'),
+    skipped: z.array(z.object({ receiptId: z.string(), refusal: refusalSchema })).optional(),
+  }),
+  z.object({ outcome: z.literal('refused'), refusal: refusalSchema }),
+  z.object({ outcome: z.literal('try_again') }),
+]);
+
+export const pushReplySchema = z.object({
+  /** One per command, in request order. */
+  verdicts: z.array(verdictSchema),
+  /** The visible records that the commands changed, now or when they were first applied. */
+  records: recordBatchSchema,
+});
+
+/** The query string of `GET /sync/pull`, `/sync/backfill` and `/sync/wait`. Cursors are opaque. */
+export const cursorQuerySchema = z.object({ cursor: z.string().max(300).optional() });
+
+export const pullReplySchema = z.object({
+  records: recordBatchSchema,
+  /** Records that left the user's view. */
+  removals: z.array(recordKeySchema),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+  /**
+   * Set when the request had no cursor, or one of another epoch, branch or role. `cursor` is then
+   * the feed's head and `records` is the reference data; the phone discards its other server
+   * records, keeps its outbox and pages through `GET /sync/backfill`.
+   */
+  reset: z
+    .object({ epoch: z.string(), profile: profileSchema, backfillCursor: z.string() })
+    .optional(),
+});
+
+/** A page of the records unchanged since a reset: open work, then history from newest to oldest. */
+export const backfillReplySchema = z.object({
+  records: recordBatchSchema,
+  nextCursor: z.string().nullable(),
+  isOpenWorkComplete: z.boolean(),
+});
+
+/** `GET /sync/wait` replies when a pull would return something, or after this long. */
+export const LONG_POLL_TIMEOUT_MS = 50_000;
+
+export const waitReplySchema = z.object({ hasChanges: z.boolean() });
+
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+export type Verdict = z.infer<typeof verdictSchema>;
+export type PushReply = z.infer<typeof pushReplySchema>;
+export type PullReply = z.infer<typeof pullReplySchema>;
+export type BackfillReply = z.infer<typeof backfillReplySchema>;
+export type WaitReply = z.infer<typeof waitReplySchema>;

@@ -1,0 +1,13 @@
+import type { CommandContext } from '../commands/command';
+import { refuse, type Refused } from '../refusals/refusal';
+
+/** Refuses a `userId` that is not an active member of the actor's branch. The user must be loaded. */
+export function checkBranchMember(
+  { actor, records }: CommandContext,
+  userId: string,
+): Refused | undefined {
+  const user = records.find('user', userId);
+  return user?.active && user.branchId === actor.branchId
+    ? undefined
+    : refuse('user_not_in_branch');
+}

@@ -1,0 +1,16 @@
+import { getDayRange, getLocalDate } from '@courier/domain/time/branch-time';
+import { expect, test } from 'vitest';
+
+test.each([
+  ['WIB', '2027-01-07'],
+  ['WITA', '2027-01-08'],
+])('16:30 UTC on 7 January in %s is on %s', (timeZone, expectedDate) => {
+  expect(getLocalDate('2027-01-07T16:30:00.000Z', timeZone)).toBe(expectedDate);
+});
+
+test('a WIT day starts at 15:00 UTC on the day before', () => {
+  expect(getDayRange('2027-01-08', 'WIT')).toEqual({
+    start: '2027-01-07T15:00:00.000Z',
+    end: '2027-01-08T15:00:00.000Z',
+  });
+});

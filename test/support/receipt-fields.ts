@@ -1,0 +1,20 @@
+/** Valid receipt fields: 2.3 kg at 30×20×10 cm to Kota Bandung, which is 3 chargeable kg. */
+export const RECEIPT_FIELDS = {
+  senderName: 'Budi Santoso',
+  senderPhone: '081200000001',
+  senderAddress: 'Jl. Sudirman No. 10, Jakarta',
+  recipientName: 'Siti Rahayu',
+  recipientPhone: '081300000002',
+  recipientAddress: 'Jl. Dago No. 112, Coblong',
+  destinationCity: 'Kota Bandung',
+  recipientPostal: '40135',
+  description: 'Pakaian',
+  pieces: 1,
+  weightKg: 2.3,
+  lengthCm: 30,
+  widthCm: 20,
+  heightCm: 10,
+  declaredValue: 0,
+  insured: false,
+  service: 'regular',
+};
