@@ -1,0 +1,45 @@
+// What the label and the sender's receipt have in common.
+import type { Branch } from '@courier/domain/branches/branch';
+import type { Receipt } from '@courier/domain/receipts/receipt';
+import type { Language } from '@courier/domain/users/user';
+import { createRow, createText, type Block } from '../layout/blocks';
+
+export interface Shipment {
+  receipt: Receipt;
+  originBranch: Branch;
+  /** Null while no branch covers the destination city. */
+  destinationBranch: Branch | null;
+}
+
+const ENGLISH = {
+  sender: 'SENDER',
+  recipient: 'RECIPIENT',
+  regular: 'Regular',
+  express: 'Express',
+};
+
+const TEXT: Record<Language, typeof ENGLISH> = {
+  en: ENGLISH,
+  id: { sender: 'PENGIRIM', recipient: 'PENERIMA', regular: 'Reguler', express: 'Ekspres' },
+};
+
+export function getServiceName({ service }: Receipt, language: Language): string {
+  return TEXT[language][service];
+}
+
+export function layOutSender(receipt: Receipt, language: Language): Block[] {
+  return [
+    createRow(TEXT[language].sender, receipt.senderPhone),
+    createText(receipt.senderName, { isBold: true }),
+    createText(receipt.senderAddress),
+  ];
+}
+
+export function layOutRecipient(receipt: Receipt, language: Language): Block[] {
+  return [
+    createRow(TEXT[language].recipient, receipt.recipientPhone),
+    createText(receipt.recipientName, { isBold: true }),
+    createText(receipt.recipientAddress),
+    createText(`${receipt.destinationCity} ${receipt.recipientPostal}`),
+  ];
+}
