@@ -1,5 +1,7 @@
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import lingui from 'eslint-plugin-lingui';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
@@ -19,7 +21,42 @@ const UNSUPPORTED_HERMES_PROPERTIES = [
 const INJECTION_MESSAGE = 'Packages receive time and randomness as parameters.';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.data', 'test-results', 'apps/mobile/{android,ios}']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.data',
+    'test-results',
+    'apps/mobile/{android,ios}',
+    'dev/preview/public/sqlite-wasm',
+  ]),
+  {
+    files: ['apps/mobile/**/*.{ts,tsx}', 'dev/preview/{index.tsx,src/**/*.{ts,tsx}}'],
+    extends: [expoConfig],
+    // The type checker covers these, and they parse every imported package again.
+    rules: {
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['apps/mobile/src/{app,features,i18n,ui}/**/*.{ts,tsx}'],
+    extends: [lingui.configs['flat/recommended']],
+    rules: {
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // A single token that is not a capitalized word is an identifier, a path or a symbol.
+          ignore: ['^(?![A-Z][a-z])\\S*$'],
+          ignoreFunctions: ['Error', 'useRequiredContext'],
+          useTsTypes: true,
+        },
+      ],
+    },
+  },
   js.configs.recommended,
   tseslint.configs.strict,
   { rules: { eqeqeq: 'error' } },
@@ -29,6 +66,7 @@ export default defineConfig(
     // Metro, Babel and Jest load their configuration as CommonJS.
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['dev/preview/public/*.js'], languageOptions: { globals: globals.worker } },
   {
     files: SOURCE_FILES,
     extends: [tseslint.configs.recommendedTypeCheckedOnly],

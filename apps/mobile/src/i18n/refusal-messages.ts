@@ -1,0 +1,60 @@
+import type { RefusalCode } from '@courier/domain/refusals/refusal-codes';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+/** A function receives the refusal's `details`. */
+export type RefusalMessage =
+  MessageDescriptor | ((details: Record<string, string>) => MessageDescriptor);
+
+export const REFUSAL_MESSAGES: Record<RefusalCode, RefusalMessage> = {
+  invalid_input: msg`Some details are not valid. Check them and try again.`,
+  unknown_command: msg`The server does not support this action. Update the app.`,
+  invalid_credentials: msg`Wrong email or password`,
+  unauthenticated: msg`Your session has ended. Sign in again.`,
+  account_deactivated: msg`This account is deactivated. Ask your supervisor.`,
+  no_branch: msg`Account not assigned to a branch`,
+  not_permitted: msg`Your role or branch does not allow this. Ask your supervisor.`,
+  not_found: msg`This record was not found.`,
+  id_in_use: msg`This was already saved.`,
+  epoch_changed: msg`The server was restored. Sync, then try again.`,
+  limit_exceeded: msg`This is too large to send.`,
+  rate_limited: msg`Too many attempts. Wait a few minutes, then try again.`,
+
+  number_invalid: msg`This number looks mistyped`,
+  number_not_reserved: msg`This number was not reserved for your branch.`,
+  number_taken: msg`This number is already in use.`,
+  numbers_exhausted: msg`Connect to sync before creating more receipts`,
+
+  receipt_not_found: msg`This receipt was not found.`,
+  other_branch: msg`This belongs to another branch.`,
+  no_tariff: msg`No tariff for this destination`,
+  price_mismatch: msg`The price does not match the tariff. Check it and save again.`,
+  edit_conflict: msg`Someone else changed this receipt first.`,
+  illegal_step: ({ status = '' }) =>
+    status
+      ? msg`Not possible at status “${status}”.`
+      : msg`The parcel's status does not allow this step.`,
+  receipt_cancelled: msg`This receipt is cancelled.`,
+  attempts_exhausted: msg`After 3 failed attempts this parcel can only be returned.`,
+  attempts_remaining: msg`A parcel is returned only after 3 failed attempts.`,
+  user_not_in_branch: msg`That person is not active at this branch. Choose someone else.`,
+  branch_not_found: msg`This branch was not found.`,
+
+  manifest_not_found: msg`This manifest was not found.`,
+  manifest_not_open: msg`This manifest is no longer open.`,
+  manifest_not_closed: msg`Close the manifest first.`,
+  manifest_not_departed: msg`This manifest has not departed yet.`,
+  manifest_departed: msg`This manifest has already departed.`,
+  manifest_empty: msg`Add at least one parcel first.`,
+  manifest_not_empty: msg`Remove its parcels first.`,
+  manifest_full: msg`A manifest holds at most 2,000 receipts. Create another one.`,
+  wrong_destination: ({ destinationCity = '' }) =>
+    msg`Wrong destination: this parcel goes to ${destinationCity}.`,
+  no_destination_branch: ({ destinationCity = '' }) =>
+    msg`No branch delivers to ${destinationCity} yet.`,
+  in_other_manifest: ({ manifestCode = '' }) => msg`Already in manifest ${manifestCode}.`,
+  not_in_manifest: msg`This parcel is not in this manifest.`,
+  unlisted_arrival: msg`This parcel is on no departed manifest.`,
+
+  pickup_not_found: msg`This pickup was not found.`,
+};

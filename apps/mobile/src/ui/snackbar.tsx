@@ -1,0 +1,37 @@
+import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+import { useRequiredContext } from './use-required-context';
+
+export interface SnackbarOptions {
+  tone?: 'success' | 'problem';
+  action?: { label: string; onPress: () => void };
+}
+
+interface SnackbarState {
+  current: (SnackbarOptions & { message: string }) | null;
+  /** The mounted outlets in mount order. Only the last one shows the message. */
+  outletIds: string[];
+}
+
+const SnackbarContext = createContext<StoreApi<SnackbarState> | null>(null);
+
+export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
+  const [store] = useState(() =>
+    createStore<SnackbarState>(() => ({ current: null, outletIds: [] })),
+  );
+  return <SnackbarContext value={store}>{children}</SnackbarContext>;
+}
+
+export function useSnackbarStore(): StoreApi<SnackbarState> {
+  return useRequiredContext(SnackbarContext, 'SnackbarProvider');
+}
+
+/** Returns a function that shows a brief message. The message outlives a change of screen. */
+export function useSnackbar(): (message: string, options?: SnackbarOptions) => void {
+  const store = useSnackbarStore();
+  return (message, options) => {
+    store.setState({ current: { message, ...options } });
+    AccessibilityInfo.announceForAccessibility(message);
+  };
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { MD3LightTheme } from 'react-native-paper';
+import { useColors, type Tone } from './theme';
+
+const { fontFamily } = MD3LightTheme.fonts.default;
+
+const variants = StyleSheet.create({
+  figure: { fontFamily, fontSize: 26, lineHeight: 32, fontWeight: '700' },
+  title: { fontFamily, fontSize: 24, lineHeight: 30, fontWeight: '500' },
+  heading: { fontFamily, fontSize: 19, lineHeight: 25, fontWeight: '500' },
+  amount: { fontFamily, fontSize: 19, lineHeight: 25, fontWeight: '700' },
+  rowTitle: { fontFamily, fontSize: 16, lineHeight: 22, fontWeight: '500' },
+  body: { fontFamily, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily, fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  detail: { fontFamily, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily, fontSize: 12, lineHeight: 16, fontWeight: '500' },
+});
+
+export interface TextProps extends NativeTextProps {
+  /** `detail` and `caption` default to the secondary text colour. */
+  variant?: keyof typeof variants;
+  tone?: Tone;
+  /** Overrides `tone`. */
+  color?: string;
+}
+
+export function Text({ variant = 'body', tone, color, style, ...props }: TextProps): ReactNode {
+  const colors = useColors();
+  const isSecondary = variant === 'detail' || variant === 'caption';
+  const variantColor = isSecondary ? colors.secondaryText : colors.text;
+  const toneColor = tone && colors.tones[tone].text;
+  return (
+    <NativeText
+      style={[variants[variant], { color: color ?? toneColor ?? variantColor }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { use, type Context } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  providerName: string,
+): Value {
+  const value = use(context);
+  if (value === null) throw new Error(`The component must be a descendant of ${providerName}.`);
+  return value;
+}

@@ -1,0 +1,1 @@
+module.exports = require('@courier/mobile/babel.config.js');
