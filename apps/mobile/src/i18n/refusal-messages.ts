@@ -56,5 +56,8 @@ export const REFUSAL_MESSAGES: Record<RefusalCode, RefusalMessage> = {
   not_in_manifest: msg`This parcel is not in this manifest.`,
   unlisted_arrival: msg`This parcel is on no departed manifest.`,
 
+  branch_code_taken: msg`That branch code is already in use`,
+  email_taken: msg`Another user already has this email`,
+  city_covered_elsewhere: msg`Another branch already delivers to this city`,
   pickup_not_found: msg`This pickup was not found.`,
 };

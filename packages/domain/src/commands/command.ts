@@ -43,9 +43,15 @@ export interface CommandDefinition<Schema extends z.ZodType = z.ZodType> {
   operation: 'create' | 'update';
   /** True for proof of delivery and for cash, which a user may never discard. */
   isEvidence?: boolean;
+  /** True for a command over many parcels, which needs only its first subject to exist. */
+  skipsParcels?: boolean;
+  /** True when it is not sent before the previous such command on its subject has a verdict. */
+  waitsForPreviousVerdict?: boolean;
   schema: Schema;
   /** The records that the command is about, the main one first. They order the outbox. */
   listSubjects(input: z.output<Schema>): [RecordKey, ...RecordKey[]];
+  /** Records that the command only reads and that an earlier outbox item may still have to create. */
+  listPrerequisites?(input: z.output<Schema>): RecordKey[];
   /**
    * The records to load besides the subjects. It is called again after each load until it names
    * nothing new, so a query may depend on a loaded record.

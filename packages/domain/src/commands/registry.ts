@@ -1,7 +1,11 @@
 import type * as z from 'zod';
+import { addCoverage } from '../coverage/add-coverage';
+import { removeCoverage } from '../coverage/remove-coverage';
 import { DELIVERY_COMMANDS } from '../delivery/delivery-commands';
 import { MANIFEST_COMMANDS } from '../manifests/manifest-commands';
 import { RECEIPT_COMMANDS } from '../receipts/receipt-commands';
+import { retireTariff } from '../tariffs/retire-tariff';
+import { setTariff } from '../tariffs/set-tariff';
 import { setLanguage } from '../users/set-language';
 import type { CommandDefinition } from './command';
 
@@ -10,6 +14,10 @@ export const COMMANDS = {
   ...RECEIPT_COMMANDS,
   ...MANIFEST_COMMANDS,
   ...DELIVERY_COMMANDS,
+  'tariff.set': setTariff,
+  'tariff.retire': retireTariff,
+  'coverage.add': addCoverage,
+  'coverage.remove': removeCoverage,
   'user.setLanguage': setLanguage,
 };
 

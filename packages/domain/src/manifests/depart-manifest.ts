@@ -35,6 +35,7 @@ function departParcel(
 export const departManifest = defineCommand({
   version: 1,
   operation: 'update',
+  skipsParcels: true,
   schema: manifestReferenceSchema.extend({ parcels: stepListSchema }),
   listSubjects: listManifestSubjects,
   listReads: (_context, { manifestId, parcels }) =>

@@ -5,6 +5,7 @@ import { listReceiptSubject } from '../receipts/receipt-lookup';
 import { refuse } from '../refusals/refusal';
 import { hasReachedDestination } from '../status/status-rule';
 import { appendStep, resolveStep, stepSchema } from '../status/step';
+import { refuseStepFrom } from '../status/transitions';
 import { optionalTextField } from '../validation/fields';
 import { hasDeparted } from './manifest';
 import { findLiveItem, type ManifestItem } from './manifest-item';
@@ -52,7 +53,10 @@ export const scanArrival = defineCommand({
     const arrivedPieces = mergePieces(receipt, item?.arrivedPieces ?? [], input.pieces);
     if (hasReachedDestination(receipt.status)) {
       const hasNewPieces = item && arrivedPieces.length > item.arrivedPieces.length;
-      return applyChanges(hasNewPieces ? { manifestItem: [{ ...item, arrivedPieces }] } : {});
+      if (hasNewPieces) return applyChanges({ manifestItem: [{ ...item, arrivedPieces }] });
+      const { status } = step.preceding;
+      const isRepeat = status === 'at_destination' || !hasReachedDestination(status);
+      return isRepeat ? applyChanges({}) : refuseStepFrom(status);
     }
 
     const manifest = item && context.records.find('manifest', item.manifestId);

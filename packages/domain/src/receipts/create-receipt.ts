@@ -5,7 +5,7 @@ import { queryByField, queryById } from '../records/record-query';
 import { refuse } from '../refusals/refusal';
 import { createEvent } from '../status/step';
 import { idField } from '../validation/fields';
-import { queryQuotedTariff, verifyQuote } from './quote';
+import { listQuotedTariffKey, queryQuotedTariff, verifyQuote } from './quote';
 import type { Receipt } from './receipt';
 import { quoteSchema, receiptFieldsSchema } from './receipt-fields';
 import { listReceiptSubject } from './receipt-lookup';
@@ -21,6 +21,7 @@ export const createReceipt = defineCommand({
     trackingKey: idField.optional(),
   }),
   listSubjects: listReceiptSubject,
+  listPrerequisites: listQuotedTariffKey,
   listReads: ({ actor }, input) => [
     queryById('branch', actor.branchId),
     queryById('coverage', input.fields.destinationCity),

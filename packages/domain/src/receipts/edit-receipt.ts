@@ -4,14 +4,23 @@ import { checkPermission } from '../permissions/permissions';
 import { queryById } from '../records/record-query';
 import { refuse } from '../refusals/refusal';
 import { idField } from '../validation/fields';
-import { queryQuotedTariff, verifyQuote } from './quote';
+import { listQuotedTariffKey, queryQuotedTariff, verifyQuote, type QuotedReceipt } from './quote';
 import type { Receipt } from './receipt';
 import { quoteSchema, receiptFieldsSchema } from './receipt-fields';
 import { findVisibleReceipt, listReceiptSubject } from './receipt-lookup';
 
+/** Defaults the quote to the receipt's own tariff version while its route is unchanged. */
+function keepTariffVersion({ fields, quote }: QuotedReceipt, receipt?: Receipt): QuotedReceipt {
+  const isRouteUnchanged =
+    receipt?.destinationCity === fields.destinationCity && receipt.service === fields.service;
+  const ownTariffId = isRouteUnchanged ? receipt.tariffId : null;
+  return { fields, quote: { ...quote, tariffId: quote.tariffId ?? ownTariffId ?? undefined } };
+}
+
 export const editReceipt = defineCommand({
   version: 1,
   operation: 'update',
+  waitsForPreviousVerdict: true,
   schema: z.object({
     receiptId: idField,
     baseVersion: z.int(),
@@ -24,9 +33,10 @@ export const editReceipt = defineCommand({
     quote: quoteSchema,
   }),
   listSubjects: listReceiptSubject,
-  listReads: (_context, input) => [
+  listPrerequisites: listQuotedTariffKey,
+  listReads: ({ records }, input) => [
     queryById('coverage', input.fields.destinationCity),
-    queryQuotedTariff(input),
+    queryQuotedTariff(keepTariffVersion(input, records.find('receipt', input.receiptId))),
   ],
   run(context, input) {
     const found = findVisibleReceipt(context, input.receiptId);
@@ -37,7 +47,7 @@ export const editReceipt = defineCommand({
     const { fields, baseVersion, baseEditId = receipt.lastEditId } = input;
     const isBaseCurrent = baseVersion === receipt.version && baseEditId === receipt.lastEditId;
     if (!isBaseCurrent || receipt.status !== 'created') return refuse('edit_conflict');
-    const quote = verifyQuote(context, input, receipt);
+    const quote = verifyQuote(context, keepTariffVersion(input, receipt), receipt);
     if (!quote.ok) return quote;
 
     const edited: Receipt = {

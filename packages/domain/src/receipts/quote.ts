@@ -1,6 +1,7 @@
 import type { CommandContext } from '../commands/command';
 import { checkPermission } from '../permissions/permissions';
 import { queryByField, queryById, type RecordQuery } from '../records/record-query';
+import type { RecordKey } from '../records/record-types';
 import { refuse, type Refused } from '../refusals/refusal';
 import { findCurrentTariff, isSameRoute, type Tariff } from '../tariffs/tariff';
 import { computeCost, type Cost } from './pricing';
@@ -11,9 +12,13 @@ const QUOTED_AMOUNTS = ['chargeableKg', 'shippingCost', 'insuranceCost', 'totalC
 
 type Price = Cost & Pick<Receipt, 'tariffId' | 'etaDays' | 'costOverridden' | 'overrideReason'>;
 
-interface QuotedReceipt {
+export interface QuotedReceipt {
   fields: ReceiptFields;
   quote: Quote;
+}
+
+export function listQuotedTariffKey({ quote }: QuotedReceipt): RecordKey[] {
+  return quote.tariffId ? [{ type: 'tariff', id: quote.tariffId }] : [];
 }
 
 export function queryQuotedTariff({ fields, quote }: QuotedReceipt): RecordQuery {

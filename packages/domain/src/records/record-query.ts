@@ -38,3 +38,18 @@ export function queryByField<Type extends RecordType>(
 ): RecordQuery {
   return { type, field, value };
 }
+
+/** Returns the values that `queries` ask of `type`, by field. */
+export function groupQueryValues(
+  queries: readonly RecordQuery[],
+  type: RecordType,
+): Map<string, string[]> {
+  const valuesByField = new Map<string, string[]>();
+  for (const query of queries) {
+    if (query.type !== type) continue;
+    const values = valuesByField.get(query.field) ?? [];
+    values.push(query.value);
+    valuesByField.set(query.field, values);
+  }
+  return valuesByField;
+}

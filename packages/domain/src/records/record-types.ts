@@ -40,6 +40,34 @@ export const recordBatchSchema = z.object(
 export const recordKeySchema = z.object({ type: z.enum(RECORD_TYPES), id: z.string() });
 export type RecordKey = z.infer<typeof recordKeySchema>;
 
+export function formatRecordKey({ type, id }: RecordKey): string {
+  return `${type}/${id}`;
+}
+
+export function appendToBatch<Type extends RecordType>(
+  batch: RecordBatch,
+  type: Type,
+  records: readonly RecordMap[Type][],
+): void {
+  for (const record of records) ((batch[type] ??= []) as RecordMap[Type][]).push(record);
+}
+
+export function filterBatch(
+  batch: RecordBatch,
+  isKept: (key: RecordKey, record: RecordMap[RecordType]) => boolean,
+): RecordBatch {
+  const filtered: RecordBatch = {};
+  for (const type of RECORD_TYPES) {
+    const records: RecordMap[RecordType][] = batch[type] ?? [];
+    appendToBatch(
+      filtered,
+      type,
+      records.filter((record) => isKept({ type, id: record.id }, record)),
+    );
+  }
+  return filtered;
+}
+
 export function listRecordKeys(batch: RecordBatch): RecordKey[] {
   return RECORD_TYPES.flatMap((type) => (batch[type] ?? []).map(({ id }) => ({ type, id })));
 }

@@ -1,5 +1,11 @@
 import { LOOKUP_FIELDS, type LookupField, type RecordQuery } from './record-query';
-import { RECORD_TYPES, type RecordBatch, type RecordMap, type RecordType } from './record-types';
+import {
+  appendToBatch,
+  RECORD_TYPES,
+  type RecordBatch,
+  type RecordMap,
+  type RecordType,
+} from './record-types';
 
 export interface RecordReader {
   find<Type extends RecordType>(type: Type, id: string): RecordMap[Type] | undefined;
@@ -10,7 +16,7 @@ export interface RecordReader {
   ): RecordMap[Type][];
 }
 
-type IndexedRecord = { id: string } & Record<string, unknown>;
+type IndexedRecord = RecordMap[RecordType] & Record<string, unknown>;
 
 function getIndexKey(type: RecordType, field: string, value: unknown): string {
   return `${type}.${field}=${String(value)}`;
@@ -21,12 +27,13 @@ function getIndexKey(type: RecordType, field: string, value: unknown): string {
  * It lives for one transaction.
  */
 export class WorkingSet implements RecordReader {
-  private readonly recordsByKey = new Map<string, IndexedRecord>();
+  private readonly recordsByKey = new Map<string, { type: RecordType; record: IndexedRecord }>();
   private readonly lookupIndex = new Map<string, Set<IndexedRecord>>();
   private readonly loadedQueryKeys = new Set<string>();
 
   find<Type extends RecordType>(type: Type, id: string): RecordMap[Type] | undefined {
-    return this.recordsByKey.get(getIndexKey(type, 'id', id)) as RecordMap[Type] | undefined;
+    return this.recordsByKey.get(getIndexKey(type, 'id', id))?.record as
+      RecordMap[Type] | undefined;
   }
 
   list<Type extends RecordType>(
@@ -62,10 +69,16 @@ export class WorkingSet implements RecordReader {
     }
   }
 
+  toBatch(): RecordBatch {
+    const batch: RecordBatch = {};
+    for (const { type, record } of this.recordsByKey.values()) appendToBatch(batch, type, [record]);
+    return batch;
+  }
+
   private putRecord(type: RecordType, record: IndexedRecord): void {
     const recordKey = getIndexKey(type, 'id', record.id);
-    const previous = this.recordsByKey.get(recordKey);
-    this.recordsByKey.set(recordKey, record);
+    const previous = this.recordsByKey.get(recordKey)?.record;
+    this.recordsByKey.set(recordKey, { type, record });
     for (const field of LOOKUP_FIELDS[type]) {
       if (previous)
         this.lookupIndex.get(getIndexKey(type, field, previous[field]))?.delete(previous);

@@ -47,6 +47,10 @@ export const REFUSALS = {
     'The receipt is on no departed manifest; its arrival needs confirmation.',
   ],
 
+  branch_code_taken: [409, 'The branch code is in use.'],
+  email_taken: [409, 'The email address belongs to another user.'],
+  city_covered_elsewhere: [409, 'Another branch delivers to the city.'],
+
   pickup_not_found: [404, 'The pickup does not exist.'],
 } as const satisfies Record<string, readonly [httpStatus: number, message: string]>;
 

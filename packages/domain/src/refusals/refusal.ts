@@ -43,6 +43,16 @@ export function refuseFields(fieldErrors: FieldErrors): Refused {
   };
 }
 
+/** Carries a refusal out of a transaction, which the throw rolls back. */
+export class RefusalError extends Error {
+  readonly refusal: Refusal;
+
+  constructor({ refusal }: Pick<Refused, 'refusal'>) {
+    super(refusal.message);
+    this.refusal = refusal;
+  }
+}
+
 export function getHttpStatus(code: RefusalCode): number {
   const [httpStatus] = REFUSALS[code];
   return httpStatus;

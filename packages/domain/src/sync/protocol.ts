@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { profileSchema } from '../auth/sign-in';
 import { recordBatchSchema, recordKeySchema } from '../records/record-types';
-import { refusalSchema } from '../refusals/refusal';
+import { getHttpStatus, refusalSchema, type Refusal } from '../refusals/refusal';
 
 /**
  * Every reply carries the server's time in epoch milliseconds under this header. A phone derives
@@ -21,7 +21,8 @@ export const verdictSchema = z.discriminatedUnion('outcome', [
     outcome: z.literal('applied'),
     skipped: z.array(z.object({ receiptId: z.string(), refusal: refusalSchema })).optional(),
   }),
-  z.object({ outcome: z.literal('refused'), refusal: refusalSchema }),
+  // `status` is the 4xx that the same refusal gets from a single-write endpoint.
+  z.object({ outcome: z.literal('refused'), status: z.int(), refusal: refusalSchema }),
   z.object({ outcome: z.literal('try_again') }),
 ]);
 
@@ -69,3 +70,7 @@ export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;
 export type BackfillReply = z.infer<typeof backfillReplySchema>;
 export type WaitReply = z.infer<typeof waitReplySchema>;
+
+export function createRefusedVerdict(refusal: Refusal): Verdict {
+  return { outcome: 'refused', status: getHttpStatus(refusal.code), refusal };
+}

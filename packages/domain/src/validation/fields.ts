@@ -51,7 +51,7 @@ export const idField = z.guid().toLowerCase();
 export const timestampField = z.iso
   .datetime({ offset: true })
   .transform((text) => new Date(text).toISOString())
-  .pipe(z.string().regex(/^[1-9]\d{3}-/));
+  .pipe(z.string().regex(/^[12]\d{3}-/));
 
 export const dateField = z.iso.date(withCode('required')).regex(/^[1-9]/);
 
