@@ -1,0 +1,48 @@
+export const SYNC_TABLES = `
+create table "syncEpoch" (epoch text not null);
+insert into "syncEpoch" values ('1');
+
+create table "feedCounters" (
+  "branchId" uuid primary key references branches deferrable initially deferred,
+  position bigint not null
+);
+
+-- One row per record and branch. A change moves the row to the branch's next position.
+create table feed (
+  "branchId" uuid not null,
+  type text collate "C" not null,
+  "recordId" text collate "C" not null,
+  position bigint not null,
+  "userId" uuid,
+  "closedAt" timestamptz not null,
+  "isRemoval" boolean not null,
+  primary key ("recordId", "branchId", type)
+);
+create index on feed ("branchId", position);
+create index on feed ("branchId", "closedAt", position);
+
+create table "appliedCommands" (
+  id uuid not null,
+  "userId" uuid not null,
+  "receivedAt" timestamptz not null,
+  skipped jsonb,
+  primary key (id, "userId")
+);
+
+create table "numberSequences" (
+  "branchId" uuid primary key references branches deferrable initially deferred,
+  "lastReserved" integer not null
+);
+
+create table "numberBlocks" (
+  id uuid not null,
+  "branchId" uuid not null references branches,
+  "userId" uuid not null references users,
+  "deviceId" uuid not null,
+  first integer not null,
+  last integer not null,
+  "reservedAt" timestamptz not null,
+  primary key ("branchId", id),
+  unique ("branchId", first)
+);
+`;

@@ -1,0 +1,71 @@
+import type { SkippedParcel } from '@courier/domain/commands/command';
+import type { Remark } from '@courier/domain/receipts/remark';
+import type { RecordMap, RecordType } from '@courier/domain/records/record-types';
+import type { StatusEvent } from '@courier/domain/status/status-event';
+import type { ColumnType } from 'kysely';
+
+export const RECORD_TABLES = {
+  branch: 'branches',
+  user: 'users',
+  coverage: 'coverage',
+  tariff: 'tariffs',
+  pickup: 'pickups',
+  manifest: 'manifests',
+  receipt: 'receipts',
+  manifestItem: 'manifestItems',
+  photo: 'photos',
+} as const satisfies Record<RecordType, string>;
+
+type RecordTables = {
+  [Type in RecordType as (typeof RECORD_TABLES)[Type]]: Omit<RecordMap[Type], 'events' | 'remarks'>;
+};
+
+export interface FeedRow {
+  branchId: string;
+  type: RecordType;
+  recordId: string;
+  position: number;
+  userId: string | null;
+  closedAt: string;
+  isRemoval: boolean;
+}
+
+export interface Tables extends RecordTables {
+  statusEvents: StatusEvent;
+  remarks: Remark;
+  syncEpoch: { epoch: string };
+  feedCounters: { branchId: string; position: number };
+  feed: FeedRow;
+  appliedCommands: {
+    id: string;
+    userId: string;
+    receivedAt: string;
+    skipped: ColumnType<SkippedParcel[] | null, never, string>;
+  };
+  numberSequences: { branchId: string; lastReserved: number };
+  numberBlocks: {
+    id: string;
+    branchId: string;
+    userId: string;
+    deviceId: string;
+    first: number;
+    last: number;
+    reservedAt: string;
+  };
+  accounts: { userId: string; passwordHash: string; lastSyncedAt: string | null };
+  sessions: {
+    keyHash: string;
+    userId: string;
+    usedRefreshHash: string | null;
+    expiresAt: string;
+    isRevoked: boolean;
+  };
+  tokenPairs: {
+    accessHash: string;
+    accessExpiresAt: string;
+    refreshHash: string;
+    parentRefreshHash: string | null;
+    sessionKeyHash: string;
+  };
+  signInAttempts: { keyHash: string; attemptCount: number; expiresAt: string };
+}

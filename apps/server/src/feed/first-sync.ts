@@ -1,0 +1,74 @@
+import { REFERENCE_TYPES } from '@courier/domain/records/record-types';
+import { HISTORY_DAYS } from '@courier/domain/records/retention';
+import type { BackfillReply, PullReply } from '@courier/domain/sync/protocol';
+import { DAY_MS, toTimestamp } from '@courier/domain/time/branch-time';
+import { timestampField } from '@courier/domain/validation/fields';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import type { Caller } from '../auth/authenticate';
+import { readProfile } from '../auth/profile';
+import type { Database } from '../database/database';
+import { selectRecords } from '../records/read-records';
+import type { ServerContext } from '../server-context';
+import { formatCursor, formatFeedCursor, parseCursor, positionField } from './cursors';
+import { STILL_OPEN } from './publish-changes';
+import { FEED_PAGE_SIZE, readFeedHead, readFeedRecords } from './read-feed';
+
+/** The feed's head at the reset, then the `closedAt` and position of the last row sent. */
+const backfillCursorSchema = z.tuple([
+  positionField,
+  z.literal(STILL_OPEN).or(timestampField),
+  positionField,
+]);
+
+/** Reads the head before any record, so that a change made meanwhile arrives through the feed. */
+export async function startFirstSync(database: Database, caller: Caller): Promise<PullReply> {
+  const { branchId } = caller.actor;
+  const head = await readFeedHead(database, branchId);
+  return {
+    records: {
+      branch: await selectRecords(database, 'branch'),
+      coverage: await selectRecords(database, 'coverage'),
+      user: await selectRecords(database, 'user', sql`"branchId" = ${branchId}`),
+      tariff: await selectRecords(
+        database,
+        'tariff',
+        sql`"originBranchId" = ${branchId} and "retiredAt" is null`,
+      ),
+    },
+    removals: [],
+    cursor: formatFeedCursor(caller, head),
+    hasMore: false,
+    reset: {
+      epoch: caller.epoch,
+      profile: await readProfile(database, caller.user),
+      backfillCursor: formatCursor(head, STILL_OPEN, head + 1),
+    },
+  };
+}
+
+export async function readBackfillPage(
+  { database, getTime }: ServerContext,
+  { actor }: Caller,
+  cursor: string,
+): Promise<BackfillReply> {
+  const [head, closedAt, position] = parseCursor(backfillCursorSchema, cursor);
+  const rows = await database
+    .selectFrom('feed')
+    .selectAll()
+    .where('branchId', '=', actor.branchId)
+    .where(sql<boolean>`("closedAt", position) < (${closedAt}, ${position})`)
+    .where('closedAt', '>=', toTimestamp(getTime() - HISTORY_DAYS * DAY_MS))
+    .where('position', '<=', head)
+    .where((row) => row('type', 'not in', REFERENCE_TYPES).or('closedAt', '<', STILL_OPEN))
+    .orderBy('closedAt', 'desc')
+    .orderBy('position', 'desc')
+    .limit(FEED_PAGE_SIZE)
+    .execute();
+  const lastRow = rows[FEED_PAGE_SIZE - 1];
+  return {
+    records: await readFeedRecords(database, actor, rows),
+    nextCursor: lastRow ? formatCursor(head, lastRow.closedAt, lastRow.position) : null,
+    isOpenWorkComplete: lastRow?.closedAt !== STILL_OPEN,
+  };
+}

@@ -1,0 +1,77 @@
+import { getClosedAt } from '@courier/domain/records/retention';
+import { getAudience } from '@courier/domain/records/visibility';
+import { sql } from 'kysely';
+import type { Database } from '../database/database';
+import type { FeedRow } from '../database/tables';
+import type { RecordChange } from '../records/write-records';
+
+export const FEED_CHANNEL = 'feed';
+
+/** The `closedAt` of open work, which sorts it ahead of all history in one descending index scan. */
+export const STILL_OPEN = '9999-12-31T00:00:00.000Z';
+
+function listFeedRows(
+  { type, previous, next }: RecordChange,
+  allBranchIds: string[],
+): Omit<FeedRow, 'position'>[] {
+  const listBranchIds = (record: RecordChange['next']): string[] => {
+    const { branchIds } = getAudience(type, record);
+    return branchIds === 'all' ? allBranchIds : branchIds;
+  };
+  const currentBranchIds = listBranchIds(next);
+  const previousBranchIds = previous ? listBranchIds(previous) : [];
+  const { userId } = getAudience(type, next);
+  const closedAt = getClosedAt(type, next) ?? STILL_OPEN;
+  return [...new Set([...currentBranchIds, ...previousBranchIds])].map((branchId) => ({
+    branchId,
+    type,
+    recordId: next.id,
+    userId,
+    closedAt,
+    isRemoval: !currentBranchIds.includes(branchId),
+  }));
+}
+
+/**
+ * Appends `changes` to the feed of each branch that sees them. It must be the transaction's last
+ * statement: a branch's counter stays locked until the commit, so positions become visible in order
+ * and a cursor cannot pass a change that commits later.
+ */
+export async function publishChanges(
+  transaction: Database,
+  changes: RecordChange[],
+): Promise<void> {
+  const isCompanyWide = changes.some(
+    ({ type, next }) => getAudience(type, next).branchIds === 'all',
+  );
+  const counters = isCompanyWide
+    ? await transaction.selectFrom('feedCounters').select('branchId').execute()
+    : [];
+  const allBranchIds = counters.map(({ branchId }) => branchId);
+  const rows = changes.flatMap((change) => listFeedRows(change, allBranchIds));
+  if (rows.length === 0) return;
+
+  await sql`
+    with entries as (
+      select * from json_populate_recordset(null::feed, ${JSON.stringify(rows)}) with ordinality
+    ), totals as (
+      select "branchId", count(*) as "rowCount" from entries group by "branchId"
+    ), locked as materialized (
+      select "branchId", "rowCount" from "feedCounters" join totals using ("branchId")
+      order by "branchId" for update of "feedCounters"
+    ), advanced as (
+      update "feedCounters" counter set position = counter.position + locked."rowCount"
+      from locked where counter."branchId" = locked."branchId"
+      returning counter."branchId", counter.position - locked."rowCount" as base
+    ), written as (
+      insert into feed
+      select "branchId", type, "recordId",
+        base + row_number() over (partition by "branchId" order by ordinality),
+        "userId", "closedAt", "isRemoval"
+      from entries join advanced using ("branchId")
+      on conflict ("recordId", "branchId", type) do update set
+        position = excluded.position, "userId" = excluded."userId",
+        "closedAt" = excluded."closedAt", "isRemoval" = excluded."isRemoval"
+    )
+    select pg_notify(${FEED_CHANNEL}, "branchId"::text) from advanced`.execute(transaction);
+}

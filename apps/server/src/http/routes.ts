@@ -1,0 +1,38 @@
+import { addAuthRoutes } from '../auth/auth-routes';
+import { authenticate } from '../auth/authenticate';
+import { addManifestRoutes } from '../manifests/manifest-routes';
+import { addNumberRoutes } from '../numbers/number-routes';
+import { addReceiptReadRoutes } from '../receipts/receipt-read-routes';
+import { addStatusEventRoute } from '../receipts/status-event-route';
+import { addUpsertRoute } from '../receipts/upsert-route';
+import type { ServerContext } from '../server-context';
+import { addSyncRoutes } from '../sync/sync-routes';
+import { addWaitRoute } from '../sync/wait-route';
+import type { Api } from './api';
+import { addServiceRoutes } from './service-routes';
+
+const PUBLIC_ROUTES = [addServiceRoutes, addAuthRoutes];
+
+/** These routes require an active user with a branch, and read that user from `request.caller`. */
+const SIGNED_IN_ROUTES = [
+  addNumberRoutes,
+  addUpsertRoute,
+  addStatusEventRoute,
+  addReceiptReadRoutes,
+  addManifestRoutes,
+  addSyncRoutes,
+  addWaitRoute,
+];
+
+export async function addRoutes(api: Api, context: ServerContext): Promise<void> {
+  for (const addPublicRoutes of PUBLIC_ROUTES) addPublicRoutes(api, context);
+
+  await api.register((signedInApi: Api, _options, done) => {
+    signedInApi.decorateRequest('caller');
+    signedInApi.addHook('onRequest', async (request) => {
+      request.caller = await authenticate(context, request.headers.authorization);
+    });
+    for (const addSignedInRoutes of SIGNED_IN_ROUTES) addSignedInRoutes(signedInApi, context);
+    done();
+  });
+}

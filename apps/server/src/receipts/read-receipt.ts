@@ -1,0 +1,30 @@
+import { parseDocumentNumber } from '@courier/domain/numbers/document-number';
+import type { Receipt } from '@courier/domain/receipts/receipt';
+import { isVisibleTo } from '@courier/domain/records/visibility';
+import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
+import type { Actor } from '@courier/domain/users/user';
+import type { Database } from '../database/database';
+import { findRecord } from '../records/read-records';
+
+export async function readVisibleReceipt(
+  database: Database,
+  actor: Actor,
+  receiptId: string,
+): Promise<Receipt> {
+  const receipt = await findRecord(database, 'receipt', 'id', receiptId);
+  if (!receipt) throw new RefusalError(refuse('receipt_not_found'));
+  if (!isVisibleTo(actor, 'receipt', receipt)) throw new RefusalError(refuse('other_branch'));
+  return receipt;
+}
+
+/** Reads a receipt of any branch by its number as typed. The caller decides how much to reveal. */
+export async function readReceiptByNumber(
+  database: Database,
+  typedNumber: string,
+): Promise<Receipt> {
+  const number = parseDocumentNumber(typedNumber);
+  if (number.kind !== 'receipt') throw new RefusalError(refuse('number_invalid'));
+  const receipt = await findRecord(database, 'receipt', 'number', number.text);
+  if (!receipt) throw new RefusalError(refuse('receipt_not_found'));
+  return receipt;
+}

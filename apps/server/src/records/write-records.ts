@@ -1,0 +1,69 @@
+import {
+  RECORD_SCHEMAS,
+  RECORD_TYPES,
+  type RecordMap,
+  type RecordType,
+} from '@courier/domain/records/record-types';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database/database';
+import { RECORD_TABLES } from '../database/tables';
+
+export interface RecordChange<Type extends RecordType = RecordType> {
+  type: Type;
+  /** The stored record. Absent for a new one. */
+  previous: RecordMap[Type] | undefined;
+  next: RecordMap[Type];
+}
+
+/** Another transaction wrote or created a record after this one read it. */
+export class RevisionConflictError extends Error {}
+
+const TIMELINE_TABLES = { events: 'statusEvents', remarks: 'remarks' } as const;
+
+function buildInsert(table: string, rows: object[]): RawBuilder<unknown> {
+  return sql`
+    insert into ${sql.table(table)} as stored
+    select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+}
+
+async function upsertRows(
+  transaction: Database,
+  type: RecordType,
+  changes: RecordChange[],
+): Promise<void> {
+  const assignments = Object.keys(RECORD_SCHEMAS[type].shape)
+    .filter((field) => field !== 'id' && !(field in TIMELINE_TABLES))
+    .map((field) => sql`${sql.ref(field)} = excluded.${sql.ref(field)}`);
+  const rows = changes.map(({ next }) => ({ ...next, events: undefined, remarks: undefined }));
+  const { numAffectedRows } = await sql`
+    ${buildInsert(RECORD_TABLES[type], rows)} order by id
+    on conflict (id) do update set ${sql.join(assignments)}
+    where stored.revision = excluded.revision - 1`.execute(transaction);
+  if (Number(numAffectedRows) !== rows.length) {
+    throw new RevisionConflictError(`Wrote ${numAffectedRows} of ${rows.length} ${type} rows.`);
+  }
+}
+
+async function appendTimelineEntries(
+  transaction: Database,
+  changes: RecordChange<'receipt'>[],
+): Promise<void> {
+  for (const field of ['events', 'remarks'] as const) {
+    const entries = changes.flatMap(({ previous, next }) => {
+      const storedIds = new Set(previous?.[field].map(({ id }) => id));
+      return next[field].filter(({ id }) => !storedIds.has(id));
+    });
+    if (entries.length > 0) await buildInsert(TIMELINE_TABLES[field], entries).execute(transaction);
+  }
+}
+
+/** Writes `changes` with one statement per table. */
+export async function writeRecords(transaction: Database, changes: RecordChange[]): Promise<void> {
+  for (const type of RECORD_TYPES) {
+    const typeChanges = changes.filter((change) => change.type === type);
+    if (typeChanges.length === 0) continue;
+    await upsertRows(transaction, type, typeChanges);
+    if (type === 'receipt')
+      await appendTimelineEntries(transaction, typeChanges as RecordChange<'receipt'>[]);
+  }
+}

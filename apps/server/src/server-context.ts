@@ -1,0 +1,23 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { openDatabase, type Database } from './database/database';
+
+/** What the server is handed. No other module reads the clock or draws random values. */
+export interface ServerContext {
+  databaseUrl: string;
+  database: Database;
+  /** Epoch milliseconds. */
+  getTime: () => number;
+  createId: () => string;
+  /** Returns at least 128 random bits as URL-safe text without periods. */
+  createSecret: () => string;
+}
+
+export function createServerContext(databaseUrl: string, poolSize = 10): ServerContext {
+  return {
+    databaseUrl,
+    database: openDatabase(databaseUrl, poolSize),
+    getTime: Date.now,
+    createId: randomUUID,
+    createSecret: () => randomBytes(24).toString('base64url'),
+  };
+}
