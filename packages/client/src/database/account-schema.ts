@@ -1,0 +1,54 @@
+import type { Migrations } from './open-database';
+import { SETTINGS_TABLE } from './settings';
+
+// `data` comes last, so that reading another column does not load its overflow pages.
+const RECORD_COLUMNS =
+  'revision integer not null, closedAt text, isPending integer not null, data text not null';
+
+const RECORD_TABLES = [
+  `create table branches (id text primary key, ${RECORD_COLUMNS})`,
+  `create table users (id text primary key, branchId text, ${RECORD_COLUMNS})`,
+  `create table coverage (id text primary key, branchId text, ${RECORD_COLUMNS})`,
+
+  `create table tariffs (id text primary key, originBranchId text, destinationCity text, ${RECORD_COLUMNS})`,
+  'create index tariffsByCity on tariffs (destinationCity)',
+
+  `create table pickups (id text primary key, assignedCourierId text, date text, ${RECORD_COLUMNS})`,
+  'create index pickupsByClosing on pickups (closedAt, date)',
+
+  `create table manifests (id text primary key, code text, createdAt text, ${RECORD_COLUMNS})`,
+  'create index manifestsByCode on manifests (code)',
+  'create index manifestsByClosing on manifests (closedAt, createdAt)',
+
+  `create table receipts (
+    sortKey integer primary key, id text not null unique, number text, status text, createdAt text,
+    originBranchId text, destinationBranchId text, holderId text, searchText text,
+    ${RECORD_COLUMNS})`,
+  'create index receiptsByNumber on receipts (number)',
+  'create index receiptsByStatus on receipts (status)',
+  `create virtual table receiptSearch using fts5(
+    searchText, content = '', contentless_delete = 1, tokenize = 'trigram remove_diacritics 1')`,
+
+  `create table manifestItems (
+    id text primary key, manifestId text, receiptId text, exit text, addedAt text,
+    ${RECORD_COLUMNS})`,
+  'create index itemsByManifest on manifestItems (manifestId, addedAt, exit)',
+  'create index itemsByReceipt on manifestItems (receiptId)',
+
+  `create table photos (id text primary key, receiptId text, ${RECORD_COLUMNS})`,
+  'create index photosByReceipt on photos (receiptId)',
+];
+
+const SYNC_TABLES = [
+  // The server's version of each pending record. `data` is null for a record created locally.
+  'create table serverCopies (type text, id text, data text, primary key (type, id)) without rowid',
+  `create table outbox (
+    sequence integer primary key, id text not null, entity text not null, entityId text not null,
+    operation text not null, state text not null, attempts integer not null,
+    nextAttemptAt integer not null, lastError text, payload text not null)`,
+  "create index failedItemsByEntity on outbox (entityId) where state <> 'pending'",
+  'create table numberBlocks (branchId text not null, next integer not null, last integer not null)',
+];
+
+/** The schema of the database that each user has on a phone. */
+export const ACCOUNT_MIGRATIONS: Migrations = [[SETTINGS_TABLE, ...RECORD_TABLES, ...SYNC_TABLES]];

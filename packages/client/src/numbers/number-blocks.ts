@@ -1,0 +1,90 @@
+import { formatDocumentNumber, type DocumentKind } from '@courier/domain/numbers/document-number';
+import type { NumberBlock, ReserveBlockRequest } from '@courier/domain/numbers/number-block';
+import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
+import type { LiveQuery, Transaction } from '../database/database';
+import { defineSetting } from '../database/settings';
+import { selectCount } from '../database/statements';
+import type { RequestResult } from '../http/http-client';
+import type { AccountContext } from '../session/account-context';
+
+const BLOCK_OWNER_INSTALL_ID = defineSetting<string>('blockOwnerInstallId');
+/** Kept until the reply is stored, so that a lost reply wastes no block. */
+const RESERVATION_ID = defineSetting<string>('reservationId');
+
+export function queryNumbersLeft(branchId: string): LiveQuery<number> {
+  return {
+    tables: ['numberBlocks'],
+    run: (reader) =>
+      selectCount(
+        reader,
+        'select sum(last - next + 1) as count from numberBlocks where branchId = ?',
+        [branchId],
+      ),
+  };
+}
+
+/** Drops the blocks of a database that was restored from another phone, which may still use them. */
+export async function dropForeignBlocks(
+  { getInstallId }: AccountContext,
+  transaction: Transaction,
+): Promise<void> {
+  const installId = await getInstallId();
+  if ((await BLOCK_OWNER_INSTALL_ID.run(transaction)) === installId) return;
+  await transaction.execute('delete from numberBlocks');
+  await RESERVATION_ID.write(transaction, undefined);
+  await BLOCK_OWNER_INSTALL_ID.write(transaction, installId);
+}
+
+export async function takeNumber(
+  context: AccountContext,
+  transaction: Transaction,
+  kind: DocumentKind,
+): Promise<string> {
+  const { branch } = context;
+  await dropForeignBlocks(context, transaction);
+  const [block] = await transaction.select<{ rowid: number; next: number }>(
+    'select rowid, next from numberBlocks where branchId = ? and next <= last order by next limit 1',
+    [branch.id],
+  );
+  if (!block) throw new RefusalError(refuse('numbers_exhausted'));
+  await transaction.execute('update numberBlocks set next = next + 1 where rowid = ?', [
+    block.rowid,
+  ]);
+  return formatDocumentNumber(kind, branch.code, block.next);
+}
+
+export async function reserveNumberBlock(
+  context: AccountContext,
+): Promise<RequestResult<NumberBlock>> {
+  const { database, api, branch, ports } = context;
+  const id = await database.write(async (transaction) => {
+    await dropForeignBlocks(context, transaction);
+    const reservationId = (await RESERVATION_ID.run(transaction)) ?? ports.createId();
+    await RESERVATION_ID.write(transaction, reservationId);
+    return reservationId;
+  });
+  const body: ReserveBlockRequest = {
+    id,
+    deviceId: await context.getInstallId(),
+    branchId: branch.id,
+  };
+  const result = await api.request<NumberBlock>({
+    method: 'POST',
+    path: '/number-blocks/reserve',
+    body,
+  });
+  if (!result.ok) return result;
+
+  await database.write(async (transaction) => {
+    // A concurrent call with the same id has already stored this block.
+    if ((await RESERVATION_ID.run(transaction)) !== id) return;
+    await RESERVATION_ID.write(transaction, undefined);
+    await transaction.execute('delete from numberBlocks where next > last');
+    await transaction.execute('insert into numberBlocks values (?, ?, ?)', [
+      branch.id,
+      result.body.first,
+      result.body.last,
+    ]);
+  });
+  return result;
+}

@@ -1,0 +1,55 @@
+import {
+  executeCommand,
+  loadCommandRecords,
+  type ParsedCommand,
+  type RecordLoader,
+} from '@courier/domain/commands/execution';
+import type { CommandResult } from '@courier/domain/commands/command';
+import { MAX_SEQUENCE } from '@courier/domain/numbers/document-number';
+import { listRecordKeys, type RecordBatch } from '@courier/domain/records/record-types';
+import { WorkingSet } from '@courier/domain/records/working-set';
+import type { Actor } from '@courier/domain/users/user';
+import type { Transaction } from '../database/database';
+import { keepServerCopies } from '../records/server-copies';
+import { writeRecords } from '../records/write-records';
+
+export interface LocalRun {
+  /** One per command, in order. */
+  results: CommandResult[];
+  changes: RecordBatch;
+}
+
+/**
+ * Runs `commands` on `baseRecords` and on what `loadBaseRecords` returns, stores the changed records
+ * as pending, and keeps the version that each had before.
+ */
+export async function applyLocally(
+  transaction: Transaction,
+  actor: Actor,
+  commands: ParsedCommand[],
+  loadBaseRecords: RecordLoader,
+  baseRecords = new WorkingSet(),
+): Promise<LocalRun> {
+  const environment = { actor, receivedAt: null, lastReservedSequence: MAX_SEQUENCE };
+  const records = new WorkingSet();
+  records.addLoadedRecords(baseRecords.toBatch());
+  const loadRecords: RecordLoader = async (queries) => {
+    const batch = await loadBaseRecords(queries);
+    baseRecords.addLoadedRecords(batch);
+    return batch;
+  };
+
+  await loadCommandRecords(commands, actor, records, loadRecords);
+  const results: CommandResult[] = [];
+  const changedRecords = new WorkingSet();
+  for (const command of commands) {
+    const result = await executeCommand(command, environment, records, loadRecords);
+    if (result.ok) changedRecords.applyChanges(result.changes);
+    results.push(result);
+  }
+
+  const changes = changedRecords.toBatch();
+  await keepServerCopies(transaction, listRecordKeys(changes), baseRecords);
+  await writeRecords(transaction, changes, { isPending: true });
+  return { results, changes };
+}

@@ -1,0 +1,86 @@
+import type { SkippedParcel } from '@courier/domain/commands/command';
+import type { CommandEnvelope, ParsedCommand } from '@courier/domain/commands/execution';
+import { COMMANDS, type CommandName, type ParsedInput } from '@courier/domain/commands/registry';
+import type { RecordType } from '@courier/domain/records/record-types';
+import type { SqlReader } from '../database/database';
+import type { RequestFailure } from '../http/http-client';
+import type { SqlValue } from '../ports';
+
+/**
+ * - `pending`: waiting to be sent, or being retried.
+ * - `exhausted`: failed five times. It still applies locally.
+ * - `refused`: the server refused it. It no longer applies locally.
+ * - `partial`: applied without some of its parcels, and kept until the user has seen which.
+ */
+export type OutboxState = 'pending' | 'exhausted' | 'refused' | 'partial';
+
+export type OutboxError =
+  RequestFailure | { kind: 'try_again' } | { kind: 'skipped'; skipped: SkippedParcel[] };
+
+export type OutboxPayload = {
+  [Name in CommandName]: Omit<CommandEnvelope, 'name' | 'input'> & {
+    name: Name;
+    input: ParsedInput<Name>;
+  };
+}[CommandName];
+
+export interface OutboxItem {
+  sequence: number;
+  /** The command's id. */
+  id: string;
+  entity: RecordType;
+  entityId: string;
+  operation: 'create' | 'update';
+  payload: OutboxPayload;
+  state: OutboxState;
+  attempts: number;
+  /** In epoch milliseconds of the device's clock. */
+  nextAttemptAt: number;
+  lastError: OutboxError | null;
+}
+
+type OutboxRow = Omit<OutboxItem, 'payload' | 'lastError'> & {
+  payload: string;
+  lastError: string | null;
+};
+
+export async function selectOutboxItems(
+  reader: SqlReader,
+  condition = 'true',
+  parameters: SqlValue[] = [],
+): Promise<OutboxItem[]> {
+  const rows = await reader.select<OutboxRow>(
+    `select * from outbox where ${condition} order by sequence`,
+    parameters,
+  );
+  return rows.map((row) => ({
+    ...row,
+    payload: JSON.parse(row.payload) as OutboxPayload,
+    lastError: row.lastError ? (JSON.parse(row.lastError) as OutboxError) : null,
+  }));
+}
+
+/** Builds the row of a new item. A null `sequence` appends it to the outbox. */
+export function createOutboxRow(
+  { envelope, definition }: ParsedCommand,
+  sequence: number | null = null,
+): Record<keyof OutboxRow, SqlValue> {
+  const [subject] = definition.listSubjects(envelope.input);
+  return {
+    sequence,
+    id: envelope.id,
+    entity: subject.type,
+    entityId: subject.id,
+    operation: definition.operation,
+    payload: JSON.stringify(envelope),
+    state: 'pending',
+    attempts: 0,
+    nextAttemptAt: 0,
+    lastError: null,
+  };
+}
+
+/** The payload was validated when it was submitted, so it is not parsed again. */
+export function getItemCommand({ payload }: OutboxItem): ParsedCommand {
+  return { ok: true, envelope: payload, definition: COMMANDS[payload.name] };
+}

@@ -1,0 +1,83 @@
+// What a phone shows is the server's records with the unsent commands replayed on top. A refused
+// or discarded command is simply not replayed, so no command needs undo code.
+import type { CommandResult } from '@courier/domain/commands/command';
+import {
+  filterBatch,
+  formatRecordKey,
+  listRecordKeys,
+  type RecordBatch,
+  type RecordKey,
+} from '@courier/domain/records/record-types';
+import { WorkingSet } from '@courier/domain/records/working-set';
+import type { Actor } from '@courier/domain/users/user';
+import type { Transaction } from '../database/database';
+import { readRecords } from '../records/read-records';
+import { listPendingKeys, readServerCopies } from '../records/server-copies';
+import { deleteRecords, filterNewerRecords, writeRecords } from '../records/write-records';
+import { applyLocally } from './apply-locally';
+import { getItemCommand, selectOutboxItems } from './outbox-item';
+
+export interface ServerChanges {
+  records?: RecordBatch;
+  removals?: RecordKey[];
+}
+
+/** Returns a predicate that is true for a record that is not among `keys`. */
+function excludeKeys(keys: RecordKey[]): (key: RecordKey) => boolean {
+  const formattedKeys = new Set(keys.map(formatRecordKey));
+  return (key) => !formattedKeys.has(formatRecordKey(key));
+}
+
+/** Stores `changes`, replays the outbox on top and returns each replayed command's result by id. */
+export async function rebase(
+  transaction: Transaction,
+  actor: Actor,
+  { records = {}, removals = [] }: ServerChanges = {},
+): Promise<Map<string, CommandResult | undefined>> {
+  const formerPendingKeys = await listPendingKeys(transaction);
+  const serverRecords = new WorkingSet();
+  serverRecords.applyChanges(
+    filterBatch(await readServerCopies(transaction), excludeKeys(removals)),
+  );
+  serverRecords.applyChanges(await filterNewerRecords(transaction, records));
+  const serverBatch = serverRecords.toBatch();
+  await transaction.execute('delete from serverCopies');
+  await deleteRecords(transaction, removals);
+
+  const items = await selectOutboxItems(transaction, "state in ('pending', 'exhausted')");
+  const { results, changes } = await applyLocally(
+    transaction,
+    actor,
+    items.map(getItemCommand),
+    (queries) => readRecords(transaction, queries, { includePending: false }),
+    serverRecords,
+  );
+
+  const isSettled = excludeKeys(listRecordKeys(changes));
+  await writeRecords(transaction, filterBatch(serverBatch, isSettled), {
+    isPending: false,
+  });
+  await deleteRecords(
+    transaction,
+    formerPendingKeys.filter((key) => isSettled(key) && !serverRecords.find(key.type, key.id)),
+  );
+  return new Map(items.map(({ id }, index) => [id, results[index]]));
+}
+
+/** Stores `changes`, and replays the outbox only if they touch a pending record. */
+export async function storeServerChanges(
+  transaction: Transaction,
+  actor: Actor,
+  changes: ServerChanges,
+): Promise<void> {
+  const { records = {}, removals = [] } = changes;
+  const isSettled = excludeKeys(await listPendingKeys(transaction));
+  if (![...listRecordKeys(records), ...removals].every(isSettled)) {
+    await rebase(transaction, actor, changes);
+    return;
+  }
+  await deleteRecords(transaction, removals);
+  await writeRecords(transaction, await filterNewerRecords(transaction, records), {
+    isPending: false,
+  });
+}

@@ -1,0 +1,57 @@
+// What a user can do with a failed outbox item.
+import { RefusalError, refuse, type Refused } from '@courier/domain/refusals/refusal';
+import type { Transaction } from '../database/database';
+import { insertRows } from '../database/statements';
+import type { AccountContext } from '../session/account-context';
+import { createOutboxRow, getItemCommand, selectOutboxItems, type OutboxItem } from './outbox-item';
+import { rebase } from './rebase';
+import { buildCommands, writeOrRefuse, type CommandBuilder } from './submit-commands';
+
+export type Resolution =
+  { action: 'retry' } | { action: 'discard' } | { action: 'correct'; build: CommandBuilder };
+
+export function isDiscardable(item: OutboxItem): boolean {
+  return item.state === 'partial' || !getItemCommand(item).definition.isEvidence;
+}
+
+/** The first replacement takes the item's position, so the items that waited for it still follow it. */
+async function correctItem(
+  context: AccountContext,
+  transaction: Transaction,
+  item: OutboxItem,
+  build: CommandBuilder,
+): Promise<void> {
+  const commands = await buildCommands(context, transaction, build);
+  const rows = commands.map((command, index) =>
+    createOutboxRow(command, index === 0 ? item.sequence : null),
+  );
+  await insertRows(transaction, 'outbox', rows);
+  const resultsById = await rebase(transaction, context.actor);
+  for (const { envelope } of commands) {
+    const result = resultsById.get(envelope.id);
+    if (result?.ok === false) throw new RefusalError(result);
+  }
+}
+
+export function resolveItem(
+  context: AccountContext,
+  itemId: string,
+  resolution: Resolution,
+): Promise<{ ok: true } | Refused> {
+  return writeOrRefuse(context, async (transaction) => {
+    const [item] = await selectOutboxItems(transaction, "id = ? and state <> 'pending'", [itemId]);
+    if (!item) return refuse('not_found');
+    if (resolution.action === 'discard' && !isDiscardable(item)) return refuse('not_permitted');
+
+    await transaction.execute('delete from outbox where sequence = ?', [item.sequence]);
+    if (resolution.action === 'retry') {
+      await insertRows(transaction, 'outbox', [
+        createOutboxRow(getItemCommand(item), item.sequence),
+      ]);
+    }
+    if (resolution.action === 'correct')
+      await correctItem(context, transaction, item, resolution.build);
+    else await rebase(transaction, context.actor);
+    return { ok: true };
+  });
+}

@@ -1,0 +1,60 @@
+// Everything that the client needs from a phone, a browser or a test.
+
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs one statement and returns its rows. The client never overlaps two calls. */
+  execute(sql: string, parameters: SqlValue[]): Promise<unknown[]>;
+  close(): Promise<void>;
+}
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  /** The device's time in epoch milliseconds. It may be wrong. */
+  getTime(): number;
+  /** Returns the function that cancels the timer. */
+  setTimer(callback: () => void, delayMs: number): () => void;
+}
+
+export interface SecretStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  delete(key: string): Promise<void>;
+}
+
+/** A boolean that the platform reports. Listeners are called only when it changes. */
+export interface ObservableFlag {
+  get(): boolean;
+  subscribe(listener: (value: boolean) => void): Unsubscribe;
+}
+
+export interface FetchInit {
+  method: string;
+  headers: Record<string, string>;
+  body?: string | Uint8Array<ArrayBuffer>;
+  signal: AbortSignal;
+}
+
+export interface FetchResponse {
+  status: number;
+  headers: { get(name: string): string | null };
+  json(): Promise<unknown>;
+  arrayBuffer(): Promise<ArrayBuffer>;
+}
+
+export interface ClientPorts {
+  /** The server's base URL, without a trailing slash. */
+  apiUrl: string;
+  /** Opens or creates the SQLite database `name`. It needs FTS5. */
+  openDatabase: (name: string) => Promise<SqlConnection>;
+  fetch: (url: string, init: FetchInit) => Promise<FetchResponse>;
+  clock: Clock;
+  /** Returns a cryptographically random UUID in lower case. */
+  createId: () => string;
+  secrets: SecretStore;
+  isConnected: ObservableFlag;
+  isForeground: ObservableFlag;
+  /** Receives errors that the client handled and that indicate a defect or a storage failure. */
+  reportError: (error: unknown) => void;
+}

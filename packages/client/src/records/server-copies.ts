@@ -1,0 +1,37 @@
+import {
+  appendToBatch,
+  type RecordBatch,
+  type RecordKey,
+  type RecordMap,
+  type RecordType,
+} from '@courier/domain/records/record-types';
+import type { RecordReader } from '@courier/domain/records/working-set';
+import type { SqlReader, Transaction } from '../database/database';
+import { insertRows } from '../database/statements';
+
+export function listPendingKeys(reader: SqlReader): Promise<RecordKey[]> {
+  return reader.select<RecordKey>('select type, id from serverCopies');
+}
+
+export async function readServerCopies(reader: SqlReader): Promise<RecordBatch> {
+  const rows = await reader.select<{ type: RecordType; data: string }>(
+    'select type, data from serverCopies where data is not null',
+  );
+  const batch: RecordBatch = {};
+  for (const { type, data } of rows)
+    appendToBatch(batch, type, [JSON.parse(data) as RecordMap[RecordType]]);
+  return batch;
+}
+
+/** Keeps the version in `serverRecords` of each of `keys` that has no server copy yet. */
+export function keepServerCopies(
+  transaction: Transaction,
+  keys: RecordKey[],
+  serverRecords: RecordReader,
+): Promise<void> {
+  const rows = keys.map(({ type, id }) => {
+    const record = serverRecords.find(type, id);
+    return { type, id, data: record ? JSON.stringify(record) : null };
+  });
+  return insertRows(transaction, 'serverCopies', rows, 'on conflict do nothing');
+}

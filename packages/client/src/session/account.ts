@@ -1,0 +1,56 @@
+import type { CommandResult } from '@courier/domain/commands/command';
+import type { Refused } from '@courier/domain/refusals/refusal';
+import type { StoreApi } from 'zustand/vanilla';
+import { resolveItem, type Resolution } from '../outbox/resolve-items';
+import { submitCommands, type CommandBuilder } from '../outbox/submit-commands';
+import { SyncLoop } from '../sync/sync-loop';
+import { watchSyncStatus, type SyncStatus } from '../sync/sync-status';
+import { startSyncTriggers } from '../sync/sync-triggers';
+import type { AccountContext } from './account-context';
+
+/** One signed-in user's records, outbox and sync. */
+export interface Account extends AccountContext {
+  syncStatus: StoreApi<SyncStatus>;
+  /** Saves commands on the phone without waiting for the network. It rejects on a storage failure. */
+  submit: (build: CommandBuilder) => Promise<CommandResult>;
+  resolveItem: (itemId: string, resolution: Resolution) => Promise<{ ok: true } | Refused>;
+  /** Runs a sync cycle that respects the retry delays, and resolves when the loop is idle. */
+  sync: () => Promise<void>;
+  /** Like `sync`, and starts the retries of failed items afresh. */
+  syncNow: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+export async function startAccount(context: AccountContext): Promise<Account> {
+  const { database, api, profile } = context;
+  const loop = new SyncLoop(context);
+  const { status, subscriptions } = await watchSyncStatus(context, loop);
+  subscriptions.push(
+    api.state.subscribe(({ accessProblem }) => {
+      if (accessProblem === 'no_branch')
+        context.onProfileChange({ ...profile, branchId: null, branch: null });
+    }),
+    startSyncTriggers(context, loop),
+  );
+
+  function syncOnSuccess<Result extends { ok: boolean }>(result: Result): Result {
+    if (result.ok) void loop.run();
+    return result;
+  }
+
+  return {
+    ...context,
+    syncStatus: status,
+    submit: (build) => submitCommands(context, build).then(syncOnSuccess),
+    resolveItem: (itemId, resolution) =>
+      resolveItem(context, itemId, resolution).then(syncOnSuccess),
+    sync: () => loop.run(),
+    syncNow: () => loop.restart(),
+    async close(): Promise<void> {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      await api.close();
+      await loop.stop();
+      await database.close();
+    },
+  };
+}

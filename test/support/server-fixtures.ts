@@ -1,0 +1,21 @@
+import { test as baseTest } from 'vitest';
+import { openHeadlessPhone } from './headless-phone';
+import { startTestServer } from './test-server';
+
+/** Vitest's `test` with one `server` per file and an `openPhone(user)` whose phones close after each test. */
+export const test = baseTest
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
+  .extend('server', { scope: 'file' }, async ({}, { onCleanup }) => {
+    const server = await startTestServer();
+    onCleanup(() => server.stop());
+    return server;
+  })
+  .extend('openPhone', ({ server }, { onCleanup }) => {
+    const phones = [];
+    onCleanup(() => Promise.all(phones.map((phone) => phone.close())));
+    return async (user, portOverrides = {}) => {
+      const phone = await openHeadlessPhone(server, user, portOverrides);
+      phones.push(phone);
+      return phone;
+    };
+  });

@@ -1,0 +1,35 @@
+import { randomBytes } from 'node:crypto';
+import { getConnectionConfig } from '@courier/server/database/database';
+import pg from 'pg';
+
+const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://127.0.0.1:5432/courier_dev';
+
+function getDatabaseUrl(name) {
+  const url = new URL(SERVER_URL);
+  url.pathname = name;
+  return url.href;
+}
+
+async function runOnServer(statement) {
+  const client = new pg.Client({
+    ...getConnectionConfig(getDatabaseUrl('postgres')),
+    lock_timeout: 0,
+  });
+  await client.connect();
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates an empty throw-away database on the `DATABASE_URL` server. */
+export async function createTestDatabase() {
+  const name = `courier_test_${randomBytes(6).toString('hex')}`;
+  await runOnServer(`create database ${name} template template0 encoding 'UTF8'`);
+  return {
+    name,
+    url: getDatabaseUrl(name),
+    drop: () => runOnServer(`drop database ${name} with (force)`),
+  };
+}

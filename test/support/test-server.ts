@@ -1,0 +1,57 @@
+import { SERVER_TIME_HEADER } from '@courier/domain/sync/protocol';
+import { createSession } from '@courier/server/auth/sessions';
+import { migrateDatabase } from '@courier/server/database/migrate';
+import { buildServer } from '@courier/server/http/build-server';
+import { findRecord } from '@courier/server/records/read-records';
+import { createServerContext } from '@courier/server/server-context';
+import cors from '@fastify/cors';
+import { createTestCompany } from './test-company';
+import { createTestDatabase } from './test-database';
+
+const POOL_SIZE = 4;
+
+/** Starts the real server on a free loopback port, with the test company in a throw-away database. */
+export async function startTestServer(contextOverrides = {}) {
+  const testDatabase = await createTestDatabase();
+  let clockOffsetMs = 0;
+  const context = {
+    ...createServerContext(testDatabase.url, POOL_SIZE),
+    getTime: () => Date.now() + clockOffsetMs,
+    ...contextOverrides,
+  };
+  await migrateDatabase(context.database);
+  const company = await createTestCompany(context);
+
+  const api = await buildServer(context, { logger: { level: process.env.LOG_LEVEL ?? 'error' } });
+  // The preview runs on another origin.
+  await api.register(cors, { methods: '*', exposedHeaders: [SERVER_TIME_HEADER], maxAge: 3600 });
+  const url = await api.listen({ host: '127.0.0.1', port: 0 });
+
+  async function sendRequest(method, path, body = undefined, accessToken = undefined) {
+    const headers = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
+    const response = await api.inject({ method, url: path, headers, body });
+    return { status: response.statusCode, body: response.json() };
+  }
+
+  return {
+    ...company,
+    url,
+    api,
+    context,
+    sendRequest,
+    findRecord: (type, id) => findRecord(context.database, type, 'id', id),
+    advanceTime: (durationMs) => (clockOffsetMs += durationMs),
+    /** Returns a function that sends requests as `user`. */
+    async createRequester(user) {
+      const { accessToken } = await createSession(context, user);
+      return (method, path, body = undefined) => sendRequest(method, path, body, accessToken);
+    },
+    async stop() {
+      const closing = api.close();
+      api.server.closeAllConnections();
+      await closing;
+      await context.database.destroy();
+      await testDatabase.drop();
+    },
+  };
+}
