@@ -1,7 +1,11 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { SERVER_TIME_HEADER } from '@courier/domain/sync/protocol';
 import { createSession } from '@courier/server/auth/sessions';
 import { migrateDatabase } from '@courier/server/database/migrate';
 import { buildServer } from '@courier/server/http/build-server';
+import { createDirectoryPhotoStore } from '@courier/server/photos/directory-photo-store';
 import { findRecord } from '@courier/server/records/read-records';
 import { createServerContext } from '@courier/server/server-context';
 import cors from '@fastify/cors';
@@ -13,9 +17,10 @@ const POOL_SIZE = 4;
 /** Starts the real server on a free loopback port, with the test company in a throw-away database. */
 export async function startTestServer(contextOverrides = {}) {
   const testDatabase = await createTestDatabase();
+  const photoDirectory = await mkdtemp(join(tmpdir(), 'courier-photos-'));
   let clockOffsetMs = 0;
   const context = {
-    ...createServerContext(testDatabase.url, POOL_SIZE),
+    ...createServerContext(testDatabase.url, createDirectoryPhotoStore(photoDirectory), POOL_SIZE),
     getTime: () => Date.now() + clockOffsetMs,
     ...contextOverrides,
   };
@@ -38,6 +43,7 @@ export async function startTestServer(contextOverrides = {}) {
     url,
     api,
     context,
+    photoDirectory,
     sendRequest,
     findRecord: (type, id) => findRecord(context.database, type, 'id', id),
     advanceTime: (durationMs) => (clockOffsetMs += durationMs),
@@ -52,6 +58,7 @@ export async function startTestServer(contextOverrides = {}) {
       await closing;
       await context.database.destroy();
       await testDatabase.drop();
+      await rm(photoDirectory, { recursive: true });
     },
   };
 }

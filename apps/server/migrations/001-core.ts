@@ -162,6 +162,7 @@ create table "statusEvents" (
   position jsonb,
   primary key ("receiptId", id)
 );
+create index on "statusEvents" using gin ("photoIds") where "photoIds" <> '{}';
 
 create table remarks (
   id uuid not null,
@@ -202,6 +203,7 @@ create table photos (
   "originBranchId" uuid not null,
   "destinationBranchId" uuid,
   "remoteUrl" text not null,
+  "imageHash" text not null,
   "takenAt" timestamptz not null,
   "uploadedAt" timestamptz not null
 );

@@ -1,10 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { openDatabase, type Database } from './database/database';
+import type { PhotoStore } from './photos/photo-store';
 
 /** What the server is handed. No other module reads the clock or draws random values. */
 export interface ServerContext {
   databaseUrl: string;
   database: Database;
+  photoStore: PhotoStore;
   /** Epoch milliseconds. */
   getTime: () => number;
   createId: () => string;
@@ -12,10 +14,15 @@ export interface ServerContext {
   createSecret: () => string;
 }
 
-export function createServerContext(databaseUrl: string, poolSize = 10): ServerContext {
+export function createServerContext(
+  databaseUrl: string,
+  photoStore: PhotoStore,
+  poolSize = 10,
+): ServerContext {
   return {
     databaseUrl,
     database: openDatabase(databaseUrl, poolSize),
+    photoStore,
     getTime: Date.now,
     createId: randomUUID,
     createSecret: () => randomBytes(24).toString('base64url'),
