@@ -1,11 +1,16 @@
+import type { Client } from '@courier/client/client';
+import type { Language } from '@courier/domain/users/user';
 import { createContext } from 'react';
+import type { CrashReporter } from './platform/crash-reporter';
 import type { Links } from './platform/links';
 import { useRequiredContext } from './ui/use-required-context';
 
 /** Everything that the app needs from the device. Each entry point provides all of it. */
-export interface Services {
+export interface Services extends CrashReporter {
+  /** Resolves to the one client of this process. Screens use `useClient` instead. */
+  loadClient: () => Promise<Client>;
+  getDeviceLanguage: () => Language;
   links: Links;
-  reportError: (error: unknown) => void;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

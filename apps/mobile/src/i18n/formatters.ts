@@ -25,6 +25,8 @@ export interface Formatters {
   formatTime: (timestamp: string) => string;
   /** `Today 09:52`, `6 Jan 21:10` */
   formatDateTime: (timestamp: string) => string;
+  /** `09:52` today, `Yesterday 21:10` otherwise. */
+  formatRecentTime: (timestamp: string) => string;
   /** `Today`, `Yesterday`, `Tomorrow`, `6 Jan`, or `30 Dec 2025` in another year. */
   formatDate: (date: string) => string;
   /** `6 Jan`, never a relative name. */
@@ -74,6 +76,8 @@ export function createFormatters({
   const formatShortDate = (date: string): string =>
     date.slice(0, 4) === today.slice(0, 4) ? formatDayAndMonth(date) : formatWithYear(date);
   const formatDate = (date: string): string => relativeNames.get(date) ?? formatShortDate(date);
+  const formatDateTime = (timestamp: string): string =>
+    `${formatDate(getLocalDate(timestamp, timeZone))} ${formatTime(timestamp)}`;
 
   return {
     today,
@@ -81,8 +85,11 @@ export function createFormatters({
     formatNumber: (value) => numberFormat.format(value),
     formatWeight: (weightKg) => `${numberFormat.format(weightKg)}${NO_BREAK_SPACE}kg`,
     formatTime,
-    formatDateTime: (timestamp) =>
-      `${formatDate(getLocalDate(timestamp, timeZone))} ${formatTime(timestamp)}`,
+    formatDateTime,
+    formatRecentTime: (timestamp) =>
+      getLocalDate(timestamp, timeZone) === today
+        ? formatTime(timestamp)
+        : formatDateTime(timestamp),
     formatDate,
     formatShortDate,
     formatLongDate: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),

@@ -1,4 +1,4 @@
-import citiesByProvince from './cities-by-province.json';
+import citiesByProvince from './cities-by-province.json' with { type: 'json' };
 
 export interface City {
   /** The full official name, which is the stored form: `Kota Bandung`. */

@@ -1,0 +1,8 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { TabScreen } from '../../ui/tab-screen';
+
+export default function ReceiptsScreen(): ReactNode {
+  const { t } = useLingui();
+  return <TabScreen title={t`Receipts`} />;
+}

@@ -1,0 +1,1 @@
+export { SignInAgainScreen as default } from '../features/session/sign-in-again-screen';

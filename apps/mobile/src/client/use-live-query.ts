@@ -1,0 +1,41 @@
+import type { Database, LiveQuery } from '@courier/client/database/database';
+import isDeepEqual from 'fast-deep-equal/es6';
+import { useEffect, useRef, useState } from 'react';
+import { useAccount } from './use-account';
+import { useClient } from './use-client';
+
+type QueryState<Result> = { result: Result | undefined } | { error: unknown };
+
+function useDatabaseQuery<Result>(
+  database: Database,
+  query: LiveQuery<Result> | null,
+): Result | undefined {
+  const [state, setState] = useState<QueryState<Result>>({ result: undefined });
+  const lastResultRef = useRef<Result>(undefined);
+
+  useEffect(() => {
+    // An equal result causes no render, so a query that is rebuilt on every render cannot loop.
+    function handleResult(result: Result): void {
+      if (isDeepEqual(lastResultRef.current, result)) return;
+      lastResultRef.current = result;
+      setState({ result });
+    }
+    return query ? database.watch(query, handleResult, (error) => setState({ error })) : undefined;
+  }, [database, query]);
+
+  if ('error' in state) throw state.error;
+  return query ? state.result : undefined;
+}
+
+/**
+ * Returns the current result of `query` on the account's database. It is undefined until the first
+ * result and while `query` is null. A changed query keeps the previous result until its own arrives.
+ */
+export function useLiveQuery<Result>(query: LiveQuery<Result> | null): Result | undefined {
+  return useDatabaseQuery(useAccount().database, query);
+}
+
+/** Like `useLiveQuery`, on the database that all the users of the phone share. */
+export function useDeviceQuery<Result>(query: LiveQuery<Result> | null): Result | undefined {
+  return useDatabaseQuery(useClient().device.database, query);
+}

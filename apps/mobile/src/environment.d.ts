@@ -1,0 +1,13 @@
+// The build settings.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_RAYGUN_API_KEY?: string;
+    APPLICATION_ID?: string;
+  }
+}
+
+declare module '*.png' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}

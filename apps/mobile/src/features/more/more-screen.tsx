@@ -1,0 +1,38 @@
+import { isPermitted } from '@courier/domain/permissions/permissions';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../client/use-account';
+import { ListCard } from '../../ui/card';
+import { LinkRow } from '../../ui/link-row';
+import { TabScreen } from '../../ui/tab-screen';
+import { LanguageRow } from '../language/language-picker';
+import { SignOutRow } from '../session/sign-out-row';
+import { ProfileCard } from './profile-card';
+import { SyncNowRow } from './sync-now-row';
+
+export function MoreScreen(): ReactNode {
+  const { t } = useLingui();
+  const { actor } = useAccount();
+  const managesBranch = isPermitted(actor, 'manageBranch', actor);
+  return (
+    <TabScreen title={t`More`}>
+      <ProfileCard />
+      <ListCard>
+        <LinkRow icon="magnify" title={t`Status check`} href="/status-check" />
+        <LinkRow icon="tag-outline" title={t`Tariffs`} href="/tariffs" />
+        {managesBranch && <LinkRow icon="account-group-outline" title={t`Users`} href="/users" />}
+      </ListCard>
+      <ListCard>
+        <SyncNowRow />
+        <LinkRow icon="cloud-clock-outline" title={t`Sync log`} href="/sync-log" />
+      </ListCard>
+      <ListCard>
+        <LinkRow icon="printer-outline" title={t`Printer`} href="/printer" />
+        <LanguageRow />
+      </ListCard>
+      <ListCard>
+        <SignOutRow />
+      </ListCard>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useAccount, useSyncStatus } from '../../client/use-account';
+import { useClient } from '../../client/use-client';
+import { useDescribeRefusal } from '../../i18n/use-describe-refusal';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ScreenFrame } from '../../ui/screen-frame';
+
+/** Holds `children` back until the phone has the branch's tariffs and staff. */
+export function FirstSyncGate({ children }: PropsWithChildren): ReactNode {
+  const hasReferenceData = useSyncStatus().loadingPhase !== 'reference';
+  // The gate stays open during a later resync, which must not close the screen in use.
+  const [isOpen, setIsOpen] = useState(hasReferenceData);
+  if (hasReferenceData && !isOpen) setIsOpen(true);
+  return isOpen ? children : <FirstSyncScreen />;
+}
+
+function FirstSyncScreen(): ReactNode {
+  const { t } = useLingui();
+  const client = useClient();
+  const { branch, syncNow } = useAccount();
+  const { isSyncing, accessProblem } = useSyncStatus();
+  const describeRefusal = useDescribeRefusal();
+  const branchName = branch.name;
+  const footer = (
+    <>
+      <Button label={isSyncing ? t`Loading` : t`Try again`} isBusy={isSyncing} onPress={syncNow} />
+      <Button label={t`Sign out`} variant="text" onPress={() => client.signOut()} />
+    </>
+  );
+
+  return (
+    <ScreenFrame footer={footer}>
+      {isSyncing ? (
+        <EmptyState
+          icon="cloud-download-outline"
+          title={t`Preparing this phone`}
+          message={t`Loading the tariffs and staff of ${branchName}. After this, the app works without a signal.`}
+        />
+      ) : (
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="waiting"
+          title={t`The first sync did not finish`}
+          message={
+            accessProblem
+              ? describeRefusal({ code: accessProblem })
+              : t`This needs a connection. Check your signal and try again.`
+          }
+        />
+      )}
+    </ScreenFrame>
+  );
+}

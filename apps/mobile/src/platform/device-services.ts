@@ -1,0 +1,54 @@
+import { openAsync } from '@op-engineering/op-sqlite';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import Constants from 'expo-constants';
+import * as Crypto from 'expo-crypto';
+import * as Localization from 'expo-localization';
+import * as SecureStore from 'expo-secure-store';
+import { fetch } from 'expo/fetch';
+import { AppState, Linking } from 'react-native';
+import Raygun from 'raygun4reactnative';
+import { createClientLoader } from '../client/client-loader';
+import type { Services } from '../services';
+import { parseApiUrl } from './api-url';
+import { watchForeground } from './app-state';
+import { watchConnectivity } from './connectivity';
+import { createCrashReporter } from './crash-reporter';
+import { getDeviceLanguage } from './device-language';
+import { createIdGenerator } from './id-generator';
+import { createLinks } from './links';
+import { createSecretStore } from './secret-store';
+import { createDatabaseOpener } from './sqlite';
+import { SYSTEM_CLOCK } from './system-clock';
+
+/** Connects each adapter to its device library. */
+export function createDeviceServices(): Services {
+  const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  const createId = createIdGenerator(Crypto);
+  const crashReporter = createCrashReporter({
+    raygun: Raygun,
+    storage: AsyncStorage,
+    errorUtils: ErrorUtils,
+    createId,
+    apiKey: process.env.EXPO_PUBLIC_RAYGUN_API_KEY,
+    appVersion: Constants.expoConfig?.version,
+  });
+  const loadClient = createClientLoader({
+    apiUrl,
+    openDatabase: createDatabaseOpener({ openAsync }),
+    fetch,
+    clock: SYSTEM_CLOCK,
+    createId,
+    secrets: createSecretStore(SecureStore),
+    isConnected: watchConnectivity(NetInfo, apiUrl),
+    isForeground: watchForeground(AppState),
+    reportError: crashReporter.reportError,
+  });
+
+  return {
+    ...crashReporter,
+    loadClient,
+    getDeviceLanguage: () => getDeviceLanguage(Localization),
+    links: createLinks(Linking),
+  };
+}

@@ -1,0 +1,23 @@
+import type { AppStateControls } from './stand-ins/app-state';
+import type { LinkControls } from './stand-ins/links';
+import type { NetworkControls } from './stand-ins/network';
+import type { StorageControls } from './stand-ins/sqlite';
+import type { SessionControls } from './session-controls';
+
+/** What the workbench and the browser tests can do to a phone from outside the app. */
+export interface PhoneControls {
+  appState: AppStateControls;
+  links: LinkControls;
+  /** Opens a route, as a deep link does while the app is running. */
+  navigate: (path: string) => void;
+  network: NetworkControls;
+  session: SessionControls;
+  storage: StorageControls;
+}
+
+declare global {
+  interface Window {
+    /** Undefined until the phone's script has run. */
+    phone?: PhoneControls;
+  }
+}

@@ -1,0 +1,59 @@
+import { createClientLoader } from '@courier/mobile/src/client/client-loader';
+import { getDeviceLanguage } from '@courier/mobile/src/platform/device-language';
+import { createLinks } from '@courier/mobile/src/platform/links';
+import { createSecretStore } from '@courier/mobile/src/platform/secret-store';
+import { SYSTEM_CLOCK } from '@courier/mobile/src/platform/system-clock';
+import type { Services } from '@courier/mobile/src/services';
+import { router } from 'expo-router';
+import type { PhoneControls } from './phone-controls';
+import { openPhoneStorage, resolveApiUrl } from './phone-storage';
+import { createSessionControls } from './session-controls';
+import { createAppStateStandIn } from './stand-ins/app-state';
+import { createLinkingStandIn } from './stand-ins/links';
+import { BROWSER_LOCALIZATION } from './stand-ins/localization';
+import { createNetworkStandIn } from './stand-ins/network';
+import { createSecureStoreStandIn } from './stand-ins/secure-store';
+import { createSqliteStandIn } from './stand-ins/sqlite';
+
+/** Raises a page error, which shows in the console and fails a browser test. */
+function reportError(error: unknown): void {
+  window.reportError(error);
+}
+
+/** Builds the app's services from stand-ins, with the controls that operate them. */
+export function createPreviewPhone(): { services: Services; controls: PhoneControls } {
+  const storage = openPhoneStorage();
+  const appState = createAppStateStandIn();
+  const links = createLinkingStandIn();
+  const network = createNetworkStandIn(storage);
+  const sqlite = createSqliteStandIn(storage.phoneName);
+  const loadClient = createClientLoader({
+    apiUrl: resolveApiUrl(storage),
+    openDatabase: sqlite.openDatabase,
+    fetch: network.fetch,
+    clock: SYSTEM_CLOCK,
+    createId: () => crypto.randomUUID(),
+    secrets: createSecretStore(createSecureStoreStandIn(storage)),
+    isConnected: network.isConnected,
+    isForeground: appState.isForeground,
+    reportError,
+  });
+
+  return {
+    services: {
+      reportError,
+      setReportedRole: () => undefined,
+      loadClient,
+      getDeviceLanguage: () => getDeviceLanguage(BROWSER_LOCALIZATION),
+      links: createLinks(links.linking),
+    },
+    controls: {
+      appState: appState.controls,
+      links: links.controls,
+      navigate: (path) => router.navigate(path),
+      network: network.controls,
+      session: createSessionControls(loadClient),
+      storage: sqlite.controls,
+    },
+  };
+}

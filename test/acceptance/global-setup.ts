@@ -1,0 +1,5 @@
+import { exportPreview } from '../../dev/preview/host/export-preview';
+
+export default async function setUpRun() {
+  await exportPreview();
+}
