@@ -3,6 +3,8 @@ import type { Language } from '@courier/domain/users/user';
 import { createContext } from 'react';
 import type { CrashReporter } from './platform/crash-reporter';
 import type { Links } from './platform/links';
+import type { PrinterService } from './platform/printer/printer-service';
+import type { Sharing } from './platform/sharing';
 import { useRequiredContext } from './ui/use-required-context';
 
 /** Everything that the app needs from the device. Each entry point provides all of it. */
@@ -11,6 +13,8 @@ export interface Services extends CrashReporter {
   loadClient: () => Promise<Client>;
   getDeviceLanguage: () => Language;
   links: Links;
+  printer: PrinterService;
+  sharing: Sharing;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

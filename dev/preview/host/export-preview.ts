@@ -9,7 +9,7 @@ const PREVIEW_DIRECTORY = join(ROOT_DIRECTORY, 'dev/preview');
 export const EXPORT_DIRECTORY = join(PREVIEW_DIRECTORY, 'dist');
 const SOURCE_HASH_PATH = join(EXPORT_DIRECTORY, 'source-hash.txt');
 
-const SOURCE_PATHS = ['package-lock.json', 'packages', 'apps/mobile', 'dev/preview'];
+const SOURCE_PATHS = ['package-lock.json', 'packages', 'apps/mobile', 'dev/preview', 'dev/printer'];
 const GENERATED_NAME_PATTERN = /^(node_modules|dist|android|ios|sqlite-wasm|\..*|.*\.tsbuildinfo)$/;
 
 function listSourceFiles(path: string): string[] {

@@ -1,6 +1,8 @@
 import type { AppStateControls } from './stand-ins/app-state';
 import type { LinkControls } from './stand-ins/links';
 import type { NetworkControls } from './stand-ins/network';
+import type { PrinterControls } from './stand-ins/printer';
+import type { SharingControls } from './stand-ins/sharing';
 import type { StorageControls } from './stand-ins/sqlite';
 import type { SessionControls } from './session-controls';
 
@@ -11,7 +13,9 @@ export interface PhoneControls {
   /** Opens a route, as a deep link does while the app is running. */
   navigate: (path: string) => void;
   network: NetworkControls;
+  printer: PrinterControls;
   session: SessionControls;
+  sharing: SharingControls;
   storage: StorageControls;
 }
 

@@ -1,7 +1,9 @@
 import { createClientLoader } from '@courier/mobile/src/client/client-loader';
 import { getDeviceLanguage } from '@courier/mobile/src/platform/device-language';
 import { createLinks } from '@courier/mobile/src/platform/links';
+import { createBlePrinter } from '@courier/mobile/src/platform/printer/ble-printer';
 import { createSecretStore } from '@courier/mobile/src/platform/secret-store';
+import { createSharing } from '@courier/mobile/src/platform/sharing';
 import { SYSTEM_CLOCK } from '@courier/mobile/src/platform/system-clock';
 import type { Services } from '@courier/mobile/src/services';
 import { router } from 'expo-router';
@@ -12,7 +14,9 @@ import { createAppStateStandIn } from './stand-ins/app-state';
 import { createLinkingStandIn } from './stand-ins/links';
 import { BROWSER_LOCALIZATION } from './stand-ins/localization';
 import { createNetworkStandIn } from './stand-ins/network';
+import { createPrinterStandIn } from './stand-ins/printer';
 import { createSecureStoreStandIn } from './stand-ins/secure-store';
+import { createSharingStandIn } from './stand-ins/sharing';
 import { createSqliteStandIn } from './stand-ins/sqlite';
 
 /** Raises a page error, which shows in the console and fails a browser test. */
@@ -26,6 +30,8 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
   const appState = createAppStateStandIn();
   const links = createLinkingStandIn();
   const network = createNetworkStandIn(storage);
+  const printer = createPrinterStandIn(links.linking.openURL);
+  const sharing = createSharingStandIn();
   const sqlite = createSqliteStandIn(storage.phoneName);
   const loadClient = createClientLoader({
     apiUrl: resolveApiUrl(storage),
@@ -46,13 +52,17 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
       loadClient,
       getDeviceLanguage: () => getDeviceLanguage(BROWSER_LOCALIZATION),
       links: createLinks(links.linking),
+      printer: createBlePrinter(printer.dependencies),
+      sharing: createSharing(sharing.libraries),
     },
     controls: {
       appState: appState.controls,
       links: links.controls,
       navigate: (path) => router.navigate(path),
       network: network.controls,
+      printer: printer.controls,
       session: createSessionControls(loadClient),
+      sharing: sharing.controls,
       storage: sqlite.controls,
     },
   };

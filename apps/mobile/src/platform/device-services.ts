@@ -3,10 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import * as Crypto from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
 import * as Localization from 'expo-localization';
+import { printToFileAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import { fetch } from 'expo/fetch';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
 import Raygun from 'raygun4reactnative';
 import { createClientLoader } from '../client/client-loader';
 import type { Services } from '../services';
@@ -17,7 +21,9 @@ import { createCrashReporter } from './crash-reporter';
 import { getDeviceLanguage } from './device-language';
 import { createIdGenerator } from './id-generator';
 import { createLinks } from './links';
+import { createBlePrinter } from './printer/ble-printer';
 import { createSecretStore } from './secret-store';
+import { createSharing } from './sharing';
 import { createDatabaseOpener } from './sqlite';
 import { SYSTEM_CLOCK } from './system-clock';
 
@@ -50,5 +56,12 @@ export function createDeviceServices(): Services {
     loadClient,
     getDeviceLanguage: () => getDeviceLanguage(Localization),
     links: createLinks(Linking),
+    printer: createBlePrinter({
+      createCentral: () => new BleManager(),
+      platform: Platform,
+      permissionsAndroid: PermissionsAndroid,
+      linking: Linking,
+    }),
+    sharing: createSharing({ File, Paths, printToFileAsync, shareAsync }),
   };
 }

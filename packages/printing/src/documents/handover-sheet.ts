@@ -41,8 +41,7 @@ const ENGLISH = {
   from: 'From',
   receivers: { outbound: 'To', delivery_run: 'Courier' },
   vehicle: 'Vehicle',
-  number: 'Receipt number',
-  quantities: 'Pieces / kg',
+  pieceUnit: 'pc',
   of: 'of',
   collect: 'Collect',
   receipts: 'Receipts',
@@ -62,8 +61,7 @@ const TEXT: Record<Language, typeof ENGLISH> = {
     from: 'Dari',
     receivers: { outbound: 'Tujuan', delivery_run: 'Kurir' },
     vehicle: 'Kendaraan',
-    number: 'Nomor resi',
-    quantities: 'Koli / kg',
+    pieceUnit: 'koli',
     of: 'dari',
     collect: 'Tagih',
     receipts: 'Jumlah resi',
@@ -95,7 +93,10 @@ function layOutParcel(
   const pieceCount = formatPieceCount(loadedPieceCount, receipt.pieces, language);
   const amount = getCourierAmount(manifest, receipt);
   return [
-    createRow(receipt.number, `${pieceCount} / ${receipt.chargeableKg} kg`),
+    createRow(
+      receipt.number,
+      `${pieceCount} ${TEXT[language].pieceUnit}, ${receipt.chargeableKg} kg`,
+    ),
     ...(amount > 0
       ? [
           createRow('', `${TEXT[language].collect} ${formatRupiah(amount, language)}`, {
@@ -156,7 +157,6 @@ export function layOutHandoverSheet(
       createRow(text.receivers[manifest.type], receiverName),
       ...(manifest.vehicleNote ? [createText(`${text.vehicle}: ${manifest.vehicleNote}`)] : []),
       RULE,
-      createRow(text.number, text.quantities, { isBold: true }),
       ...parcels.flatMap((parcel) => layOutParcel(manifest, parcel, language)),
       RULE,
       ...layOutTotals(handover, language),

@@ -20,11 +20,21 @@ import {
 } from '../layout/sections';
 import { getServiceName, layOutRecipient, layOutSender, type Shipment } from './shipment';
 
-const ENGLISH = { collect: 'COLLECT ON DELIVERY', returning: 'RETURN TO SENDER', from: 'From' };
+const ENGLISH = {
+  collect: 'COLLECT ON DELIVERY',
+  collectOnce: 'COLLECT ONCE FOR ALL PIECES',
+  returning: 'RETURN TO SENDER',
+  from: 'From',
+};
 
 const TEXT: Record<Language, typeof ENGLISH> = {
   en: ENGLISH,
-  id: { collect: 'TAGIH KE PENERIMA', returning: 'RETUR KE PENGIRIM', from: 'Dari' },
+  id: {
+    collect: 'TAGIH KE PENERIMA',
+    collectOnce: 'TAGIH SEKALI UNTUK SEMUA KOLI',
+    returning: 'RETUR KE PENGIRIM',
+    from: 'Dari',
+  },
 };
 
 /** Keeps the prefix that distinguishes a kota from the kabupaten of the same name. */
@@ -38,8 +48,9 @@ function abbreviateCityName(city: string): string {
 function layOutAmountToCollect(receipt: Receipt, language: Language): Block[] {
   const amount = getAmountToCollect(receipt);
   if (amount === 0) return [];
+  const { collect, collectOnce } = TEXT[language];
   return [
-    createText(TEXT[language].collect, { isBold: true, align: 'center' }),
+    createText(receipt.pieces === 1 ? collect : collectOnce, { isBold: true, align: 'center' }),
     createBanner(formatRupiah(amount, language), 2),
   ];
 }

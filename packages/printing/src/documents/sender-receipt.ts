@@ -87,7 +87,7 @@ function layOutPackage(receipt: Receipt, language: Language): Block[] {
     createText(`${text.contents}: ${receipt.description}`),
     createRow(text.service, getServiceName(receipt, language) + leadTime),
     createRow(text.pieces, String(receipt.pieces)),
-    createRow(text.size, `${receipt.lengthCm}×${receipt.widthCm}×${receipt.heightCm} cm`),
+    createRow(text.size, `${receipt.lengthCm} x ${receipt.widthCm} x ${receipt.heightCm} cm`),
     createRow(text.actualWeight, `${weight} kg`),
     createRow(text.chargeableWeight, `${receipt.chargeableKg} kg`),
     ...layOutOptionalAmount(text.declaredValue, receipt.declaredValue, language),
