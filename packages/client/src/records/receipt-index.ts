@@ -79,10 +79,11 @@ export async function indexReceipts(
     newEntries.map(({ sortKey, searchText }) => ({ rowid: sortKey, searchText })),
   );
   for (const { sortKey, searchText } of editedEntries) {
-    await transaction.execute('update receiptSearch set searchText = ? where rowid = ?', [
-      searchText,
-      sortKey,
-    ]);
+    // op-sqlite binds a 64-bit integer as a float, for which FTS5 scans the whole table.
+    await transaction.execute(
+      'update receiptSearch set searchText = ? where rowid = cast(? as integer)',
+      [searchText, sortKey],
+    );
   }
   return entries;
 }
