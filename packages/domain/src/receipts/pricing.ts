@@ -4,7 +4,7 @@ import type { Receipt } from './receipt';
 const CUBIC_CM_PER_KG = 6000;
 /** The premium is 0.2% of the declared value. Dividing keeps the arithmetic exact. */
 const INSURANCE_DIVISOR = 500;
-const MIN_INSURANCE_COST = 5000;
+export const MIN_INSURANCE_COST = 5000;
 
 export type Dimensions = Pick<Receipt, 'lengthCm' | 'widthCm' | 'heightCm'>;
 export type PackageSize = Dimensions & Pick<Receipt, 'weightKg'>;

@@ -1,7 +1,7 @@
 import { checkOutcome } from '../delivery/outcome';
 import { isLoadable } from '../manifests/loading-rules';
 import { isPermitted } from '../permissions/permissions';
-import { getCurrentEvent } from '../status/status-rule';
+import { getCurrentEvent, MAX_ATTEMPTS } from '../status/status-rule';
 import { checkTransition } from '../status/transitions';
 import type { Actor } from '../users/user';
 import { checkOriginStep } from './origin-step';
@@ -21,6 +21,11 @@ export type ReceiptAction =
   | 'deliver'
   | 'fail'
   | 'return';
+
+/** After the last failed attempt, returning the parcel is the only action. */
+export function isAwaitingReturn({ status, attempts }: Receipt): boolean {
+  return status === 'failed_attempt' && attempts >= MAX_ATTEMPTS;
+}
 
 /** Lists what `actor` may do with `receipt` now, by the checks that the commands run. */
 export function listReceiptActions(

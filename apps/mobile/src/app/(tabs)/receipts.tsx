@@ -1,8 +1,1 @@
-import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { TabScreen } from '../../ui/tab-screen';
-
-export default function ReceiptsScreen(): ReactNode {
-  const { t } = useLingui();
-  return <TabScreen title={t`Receipts`} />;
-}
+export { ReceiptListScreen as default } from '../../features/receipts/list/receipt-list-screen';

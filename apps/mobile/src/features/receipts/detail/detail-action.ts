@@ -6,7 +6,7 @@ export interface DetailAction extends MenuItem {
   /** The action is shown only while `listReceiptActions` includes this value. */
   requires?: ReceiptAction;
   /** The first `footer` action is the main button and the second its neighbour. Others go to the menu. */
-  placement: 'footer' | 'header' | 'menu';
+  placement: 'footer' | 'header' | 'body' | 'menu';
 }
 
 /** What one feature adds to the receipt detail. */

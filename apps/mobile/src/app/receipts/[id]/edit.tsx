@@ -1,0 +1,1 @@
+export { EditReceiptScreen as default } from '../../../features/receipts/form/edit-receipt-screen';

@@ -1,0 +1,1 @@
+export { NewReceiptScreen as default } from '../../features/receipts/form/new-receipt-screen';

@@ -1,0 +1,63 @@
+import { queryReceiptDetail, type ReceiptDetail } from '@courier/client/receipts/receipt-detail';
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { useLiveQuery } from '../../../client/use-live-query';
+import { ListCard } from '../../../ui/card';
+import { LinkRow } from '../../../ui/link-row';
+import { Screen } from '../../../ui/screen';
+import { NoBranchBanner } from '../no-branch-banner';
+import { ReceiptPlaceholderScreen } from '../receipt-placeholder-screen';
+import { BodyActions, FooterActions, HeaderActions } from './action-controls';
+import { CollectCard, CostCard, PackageCard } from './parcel-cards';
+import { RecipientCard, SenderCard } from './party-cards';
+import { ReceiptTimeline } from './receipt-timeline';
+import { SyncProblemBanner } from './sync-problem-banner';
+import { useDetailActions } from './use-detail-actions';
+
+function LoadedReceiptScreen({ detail }: { detail: ReceiptDetail }): ReactNode {
+  const { t } = useLingui();
+  const { receipt, manifest, branches, users } = detail;
+  const actions = useDetailActions(detail);
+  const lacksBranch = receipt.destinationBranchId === null && receipt.closedAt === null;
+  return (
+    <>
+      <Screen
+        title={receipt.number}
+        actions={<HeaderActions actions={actions.header} />}
+        menuItems={actions.menu}
+        footer={actions.footer.length > 0 && <FooterActions actions={actions.footer} />}
+      >
+        <SyncProblemBanner syncState={receipt.syncState} />
+        {lacksBranch && <NoBranchBanner city={receipt.destinationCity} />}
+        <RecipientCard receipt={receipt} />
+        <CollectCard receipt={receipt} />
+        <BodyActions actions={actions.body} />
+        {manifest && (
+          <ListCard>
+            <LinkRow
+              icon="clipboard-list-outline"
+              title={manifest.code}
+              detail={manifest.type === 'outbound' ? t`Outbound manifest` : t`Delivery run`}
+              href={`/manifests/${manifest.id}`}
+            />
+          </ListCard>
+        )}
+        <ReceiptTimeline receipt={receipt} branches={branches} users={users} />
+        <SenderCard receipt={receipt} branches={branches} />
+        <PackageCard receipt={receipt} />
+        <CostCard receipt={receipt} />
+      </Screen>
+      {actions.overlays.map((overlay, groupIndex) => (
+        <Fragment key={groupIndex}>{overlay}</Fragment>
+      ))}
+    </>
+  );
+}
+
+export function ReceiptDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const detail = useLiveQuery(queryReceiptDetail(id));
+  if (!detail) return <ReceiptPlaceholderScreen isLoading={detail === undefined} />;
+  return <LoadedReceiptScreen detail={detail} />;
+}

@@ -1,0 +1,33 @@
+import type { ReceiptDetail } from '@courier/client/receipts/receipt-detail';
+import type { Receipt } from '@courier/domain/receipts/receipt';
+import { getCurrentEvent } from '@courier/domain/status/status-rule';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { STATUS_LABELS } from '../../../i18n/labels';
+import { STATUS_APPEARANCES } from '../../../ui/status-badge';
+import { EventDetails } from './event-details';
+import { Timeline, type TimelineEntry } from './timeline';
+
+interface ReceiptTimelineProps extends Pick<ReceiptDetail, 'branches' | 'users'> {
+  receipt: Receipt;
+}
+
+function findName(records: { id: string; name: string }[], id: string | null): string | undefined {
+  return records.find((record) => record.id === id)?.name;
+}
+
+export function ReceiptTimeline({ receipt, branches, users }: ReceiptTimelineProps): ReactNode {
+  const { t } = useLingui();
+  const currentEventId = getCurrentEvent(receipt).id;
+  const entries = receipt.events.map((event): TimelineEntry => ({
+    id: event.id,
+    title: t(STATUS_LABELS[event.status]),
+    at: event.at,
+    names: [findName(branches, event.branchId), findName(users, event.byUserId)],
+    tone: event.id === currentEventId ? STATUS_APPEARANCES[event.status].tone : undefined,
+    details: (
+      <EventDetails receipt={receipt} event={event} holderName={findName(users, event.holderId)} />
+    ),
+  }));
+  return <Timeline entries={entries} />;
+}

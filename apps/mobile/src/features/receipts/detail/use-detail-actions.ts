@@ -1,0 +1,44 @@
+import type { ReceiptDetail } from '@courier/client/receipts/receipt-detail';
+import { isAwaitingReturn, listReceiptActions } from '@courier/domain/receipts/receipt-actions';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../../client/use-account';
+import { useWhatsAppAction } from '../../customers/use-whatsapp-action';
+import type { DetailAction, DetailActionGroup } from './detail-action';
+import { useEditingActions } from './use-editing-actions';
+import { useOriginActions } from './use-origin-actions';
+
+const FOOTER_BUTTON_COUNT = 2;
+
+type Placement = DetailAction['placement'];
+
+interface DetailActions extends Record<Placement, DetailAction[]> {
+  overlays: ReactNode[];
+}
+
+/** Collects every feature's actions and returns the open ones by their place on the screen. */
+export function useDetailActions({ receipt, manifest }: ReceiptDetail): DetailActions {
+  const { actor } = useAccount();
+  // In order of importance.
+  const groups: DetailActionGroup[] = [
+    useOriginActions(receipt),
+    useWhatsAppAction(receipt),
+    useEditingActions(receipt),
+  ];
+
+  const allowedActions = listReceiptActions(actor, receipt, { isInManifest: manifest !== null });
+  const openActions = groups
+    .flatMap(({ actions }) => actions)
+    .filter(({ requires }) =>
+      requires ? allowedActions.includes(requires) : !isAwaitingReturn(receipt),
+    );
+  const listActionsAt = (placement: Placement): DetailAction[] =>
+    openActions.filter((action) => action.placement === placement);
+  const footerActions = listActionsAt('footer');
+  return {
+    header: listActionsAt('header'),
+    body: listActionsAt('body'),
+    footer: footerActions.slice(0, FOOTER_BUTTON_COUNT),
+    menu: [...footerActions.slice(FOOTER_BUTTON_COUNT), ...listActionsAt('menu')],
+    overlays: groups.map(({ overlay }) => overlay),
+  };
+}

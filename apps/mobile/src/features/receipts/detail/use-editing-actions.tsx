@@ -1,0 +1,68 @@
+import type { Receipt } from '@courier/domain/receipts/receipt';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useAccount } from '../../../client/use-account';
+import { useSubmit } from '../../../client/use-submit';
+import { ReasonDialog } from '../../../ui/reason-dialog';
+import type { DetailAction, DetailActionGroup } from './detail-action';
+
+export function useEditingActions(receipt: Receipt): DetailActionGroup {
+  const { t } = useLingui();
+  const { branch } = useAccount();
+  const submit = useSubmit();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const isNew = receipt.status === 'created';
+
+  function openNextReceipt(): void {
+    // Completing a pickup moves its receipts on, so the pickup of a `created` one is still open.
+    const params = isNew && receipt.pickupId ? { pickupId: receipt.pickupId } : {};
+    router.replace({ pathname: '/receipts/new', params: { ...params, senderOf: receipt.id } });
+  }
+
+  async function cancelReceipt(note: string): Promise<void> {
+    const result = await submit(({ createStep }) => ({
+      name: 'receipt.cancel',
+      input: { ...createStep(receipt), note },
+    }));
+    if (result) setIsCancelling(false);
+  }
+
+  const anotherAction: DetailAction = {
+    placement: isNew ? 'body' : 'menu',
+    label: t`Another from this sender`,
+    icon: 'plus-box-multiple-outline',
+    onPress: openNextReceipt,
+  };
+  return {
+    actions: [
+      ...(receipt.originBranchId === branch.id ? [anotherAction] : []),
+      {
+        requires: 'edit',
+        placement: 'menu',
+        label: t`Edit receipt`,
+        icon: 'pencil-outline',
+        onPress: () => router.navigate(`/receipts/${receipt.id}/edit`),
+      },
+      {
+        requires: 'cancel',
+        placement: 'menu',
+        label: t`Cancel receipt`,
+        icon: 'cancel',
+        isDestructive: true,
+        onPress: () => setIsCancelling(true),
+      },
+    ],
+    overlay: isCancelling && (
+      <ReasonDialog
+        title={t`Cancel this receipt?`}
+        message={t`A cancelled receipt cannot be used again.`}
+        confirmLabel={t`Cancel receipt`}
+        dismissLabel={t`Keep it`}
+        isDestructive
+        onConfirm={cancelReceipt}
+        onDismiss={() => setIsCancelling(false)}
+      />
+    ),
+  };
+}

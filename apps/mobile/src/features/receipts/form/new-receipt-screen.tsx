@@ -1,0 +1,66 @@
+import { queryNumbersLeft } from '@courier/client/numbers/number-blocks';
+import { defineReceiptDraft, queryFormStart } from '@courier/client/receipts/receipt-draft';
+import type { CommandRequest } from '@courier/domain/commands/registry';
+import type { QuotedReceipt } from '@courier/domain/receipts/quote';
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../../client/use-account';
+import { useLiveQuery } from '../../../client/use-live-query';
+import { useSubmit } from '../../../client/use-submit';
+import { useDescribeRefusal } from '../../../i18n/use-describe-refusal';
+import { Banner } from '../../../ui/banner';
+import { Screen } from '../../../ui/screen';
+import { DraftAutosave } from './draft-autosave';
+import { ReceiptForm } from './receipt-form';
+
+function NoNumbersBanner(): ReactNode {
+  const { branch } = useAccount();
+  const describeRefusal = useDescribeRefusal();
+  const numbersLeft = useLiveQuery(queryNumbersLeft(branch.id));
+  if (numbersLeft !== 0) return null;
+  return <Banner tone="problem" message={describeRefusal({ code: 'numbers_exhausted' })} />;
+}
+
+export function NewReceiptScreen(): ReactNode {
+  const { t } = useLingui();
+  const { pickupId, senderOf } = useLocalSearchParams<{ pickupId?: string; senderOf?: string }>();
+  const submit = useSubmit();
+  const start = useLiveQuery(queryFormStart({ pickupId, senderOf }));
+  const draft = defineReceiptDraft(pickupId);
+  const [isSaved, setIsSaved] = useState(false);
+
+  async function createReceipt({ fields, quote }: QuotedReceipt): Promise<boolean> {
+    const result = await submit(async ({ transaction, createId, takeNumber }) => {
+      await draft.write(transaction, undefined);
+      const receiptId = createId();
+      const number = await takeNumber('receipt');
+      const commands: CommandRequest[] = [
+        {
+          name: 'receipt.create',
+          input: { receiptId, number, fields, quote, trackingKey: createId() },
+        },
+      ];
+      return commands;
+    });
+    const receipt = result?.changes.receipt?.[0];
+    if (!receipt) return false;
+    setIsSaved(true);
+    router.replace(`/receipts/${receipt.id}`);
+    return true;
+  }
+
+  if (!start) return <Screen title={t`New receipt`} />;
+  return (
+    <ReceiptForm
+      title={t`New receipt`}
+      initialValues={{ ...start.blankValues, ...start.draftValues }}
+      confirmsLeaving={false}
+      // The form stays on screen during the transition to the detail, and must not save again.
+      onSave={(receipt) => (isSaved ? Promise.resolve(true) : createReceipt(receipt))}
+    >
+      <NoNumbersBanner />
+      <DraftAutosave draft={draft} blankValues={start.blankValues} isSaved={isSaved} />
+    </ReceiptForm>
+  );
+}

@@ -1,0 +1,34 @@
+// Builds conditions on the `receiptSearch` trigram index from typed text.
+import { extractScannedCodes } from '@courier/domain/numbers/label-code';
+import { normalizePhone } from '@courier/domain/validation/typed-input';
+
+/** A trigram index matches no shorter term. */
+export const MIN_INDEXED_LENGTH = 3;
+
+/** A run of digits with the separators of a phone or a receipt number, or a run of letters. */
+const TERM_PATTERN = /\d[\d\s.()\p{Pd}\p{Cf}]*|[\p{L}\p{M}]+/gu;
+
+/** Splits `text` into lower-case words and digit runs. A scanned label yields its number alone. */
+export function splitSearchTerms(text: string): string[] {
+  const [scannedCode] = extractScannedCodes(text);
+  if (scannedCode) return [scannedCode.text.toLowerCase()];
+  const terms = text.normalize('NFC').toLowerCase().match(TERM_PATTERN) ?? [];
+  return terms.map((term) => (/^\d/.test(term) ? term.replace(/\D/g, '') : term));
+}
+
+/** Digits that start with 628 are either a phone with its country code or the middle of a number. */
+export function listSpellings(term: string): string[] {
+  return [...new Set([term, normalizePhone(term)])];
+}
+
+/** Returns an FTS5 expression that matches any of `phrases`, which must contain no double quote. */
+export function matchAnyPhrase(phrases: string[]): string {
+  return `(${phrases.map((phrase) => `"${phrase}"`).join(' OR ')})`;
+}
+
+/** Returns an FTS5 expression for the indexable `terms`, or undefined when there is none. */
+export function matchAllTerms(terms: string[]): string | undefined {
+  const indexedTerms = terms.filter((term) => term.length >= MIN_INDEXED_LENGTH);
+  if (indexedTerms.length === 0) return undefined;
+  return indexedTerms.map((term) => matchAnyPhrase(listSpellings(term))).join(' AND ');
+}
