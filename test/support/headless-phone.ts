@@ -6,6 +6,7 @@ import { createClient } from '@courier/client/client';
 import { selectOutboxItems } from '@courier/client/outbox/outbox-item';
 import { queryRecord, queryRecords } from '@courier/client/records/record-queries';
 import { SYSTEM_CLOCK } from './clocks';
+import { createDirectoryFileStore } from './file-store';
 import { openSqliteConnection } from './sqlite-connection';
 import { PASSWORD } from './test-company';
 
@@ -53,6 +54,7 @@ export class HeadlessPhone {
       clock: SYSTEM_CLOCK,
       createId: randomUUID,
       secrets: createSecretStore(),
+      files: createDirectoryFileStore(this.directory),
       isConnected: createObservableFlag(true),
       isForeground: createObservableFlag(false),
       reportError: (error) => this.reportedErrors.push(error),

@@ -3,6 +3,8 @@ import type { Language } from '@courier/domain/users/user';
 import { createContext } from 'react';
 import type { CrashReporter } from './platform/crash-reporter';
 import type { Links } from './platform/links';
+import type { PhotoCompressor } from './platform/photo-compressor';
+import type { PositionWatcher } from './platform/position';
 import type { PrinterService } from './platform/printer/printer-service';
 import type { Sharing } from './platform/sharing';
 import { useRequiredContext } from './ui/use-required-context';
@@ -11,6 +13,8 @@ import { useRequiredContext } from './ui/use-required-context';
 export interface Services extends CrashReporter {
   /** Resolves to the one client of this process. Screens use `useClient` instead. */
   loadClient: () => Promise<Client>;
+  compressPhoto: PhotoCompressor;
+  watchPosition: PositionWatcher;
   getDeviceLanguage: () => Language;
   links: Links;
   printer: PrinterService;

@@ -1,5 +1,6 @@
 import type { AppStateControls } from './stand-ins/app-state';
 import type { LinkControls } from './stand-ins/links';
+import type { LocationControls } from './stand-ins/location';
 import type { NetworkControls } from './stand-ins/network';
 import type { PrinterControls } from './stand-ins/printer';
 import type { SharingControls } from './stand-ins/sharing';
@@ -10,6 +11,7 @@ import type { SessionControls } from './session-controls';
 export interface PhoneControls {
   appState: AppStateControls;
   links: LinkControls;
+  location: LocationControls;
   /** Opens a route, as a deep link does while the app is running. */
   navigate: (path: string) => void;
   network: NetworkControls;

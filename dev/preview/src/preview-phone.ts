@@ -1,18 +1,23 @@
 import { createClientLoader } from '@courier/mobile/src/client/client-loader';
 import { getDeviceLanguage } from '@courier/mobile/src/platform/device-language';
 import { createLinks } from '@courier/mobile/src/platform/links';
+import { createPhotoCompressor } from '@courier/mobile/src/platform/photo-compressor';
+import { createPositionWatcher } from '@courier/mobile/src/platform/position';
 import { createBlePrinter } from '@courier/mobile/src/platform/printer/ble-printer';
 import { createSecretStore } from '@courier/mobile/src/platform/secret-store';
 import { createSharing } from '@courier/mobile/src/platform/sharing';
 import { SYSTEM_CLOCK } from '@courier/mobile/src/platform/system-clock';
 import type { Services } from '@courier/mobile/src/services';
+import * as Manipulator from 'expo-image-manipulator';
 import { router } from 'expo-router';
 import type { PhoneControls } from './phone-controls';
 import { openPhoneStorage, resolveApiUrl } from './phone-storage';
 import { createSessionControls } from './session-controls';
 import { createAppStateStandIn } from './stand-ins/app-state';
+import { BROWSER_CACHE_FILES, createFileStoreStandIn } from './stand-ins/files';
 import { createLinkingStandIn } from './stand-ins/links';
 import { BROWSER_LOCALIZATION } from './stand-ins/localization';
+import { createLocationStandIn } from './stand-ins/location';
 import { createNetworkStandIn } from './stand-ins/network';
 import { createPrinterStandIn } from './stand-ins/printer';
 import { createSecureStoreStandIn } from './stand-ins/secure-store';
@@ -29,6 +34,7 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
   const storage = openPhoneStorage();
   const appState = createAppStateStandIn();
   const links = createLinkingStandIn();
+  const location = createLocationStandIn();
   const network = createNetworkStandIn(storage);
   const printer = createPrinterStandIn(links.linking.openURL);
   const sharing = createSharingStandIn();
@@ -40,6 +46,7 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
     clock: SYSTEM_CLOCK,
     createId: () => crypto.randomUUID(),
     secrets: createSecretStore(createSecureStoreStandIn(storage)),
+    files: createFileStoreStandIn(storage.phoneName),
     isConnected: network.isConnected,
     isForeground: appState.isForeground,
     reportError,
@@ -50,6 +57,8 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
       reportError,
       setReportedRole: () => undefined,
       loadClient,
+      compressPhoto: createPhotoCompressor(Manipulator, BROWSER_CACHE_FILES),
+      watchPosition: createPositionWatcher(location.module),
       getDeviceLanguage: () => getDeviceLanguage(BROWSER_LOCALIZATION),
       links: createLinks(links.linking),
       printer: createBlePrinter(printer.dependencies),
@@ -58,6 +67,7 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
     controls: {
       appState: appState.controls,
       links: links.controls,
+      location: location.controls,
       navigate: (path) => router.navigate(path),
       network: network.controls,
       printer: printer.controls,

@@ -23,6 +23,20 @@ export interface SecretStore {
   delete(key: string): Promise<void>;
 }
 
+/** Permanent files by relative path, with `/` as the separator. */
+export interface FileStore {
+  /** Resolves to null when the file does not exist. */
+  read(path: string): Promise<Uint8Array | null>;
+  /** Creates the missing directories, and never leaves a partial file at `path`. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Does nothing when the file does not exist. */
+  delete(path: string): Promise<void>;
+  /** Returns the paths of the files in `directory`, which need not exist. */
+  list(directory: string): Promise<string[]>;
+  /** Returns a URI for display, or null when the file does not exist. It must not be stored. */
+  getUri(path: string): Promise<string | null>;
+}
+
 /** A boolean that the platform reports. Listeners are called only when it changes. */
 export interface ObservableFlag {
   get(): boolean;
@@ -53,6 +67,7 @@ export interface ClientPorts {
   /** Returns a cryptographically random UUID in lower case. */
   createId: () => string;
   secrets: SecretStore;
+  files: FileStore;
   isConnected: ObservableFlag;
   isForeground: ObservableFlag;
   /** Receives errors that the client handled and that indicate a defect or a storage failure. */

@@ -3,8 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import * as Crypto from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import * as Manipulator from 'expo-image-manipulator';
 import * as Localization from 'expo-localization';
+import * as Location from 'expo-location';
 import { printToFileAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
@@ -19,8 +21,11 @@ import { watchForeground } from './app-state';
 import { watchConnectivity } from './connectivity';
 import { createCrashReporter } from './crash-reporter';
 import { getDeviceLanguage } from './device-language';
+import { createCacheFiles, createFileStore } from './file-store';
 import { createIdGenerator } from './id-generator';
 import { createLinks } from './links';
+import { createPhotoCompressor } from './photo-compressor';
+import { createPositionWatcher } from './position';
 import { createBlePrinter } from './printer/ble-printer';
 import { createSecretStore } from './secret-store';
 import { createSharing } from './sharing';
@@ -46,6 +51,7 @@ export function createDeviceServices(): Services {
     clock: SYSTEM_CLOCK,
     createId,
     secrets: createSecretStore(SecureStore),
+    files: createFileStore({ Directory, File, Paths }),
     isConnected: watchConnectivity(NetInfo, apiUrl),
     isForeground: watchForeground(AppState),
     reportError: crashReporter.reportError,
@@ -54,6 +60,8 @@ export function createDeviceServices(): Services {
   return {
     ...crashReporter,
     loadClient,
+    compressPhoto: createPhotoCompressor(Manipulator, createCacheFiles({ File })),
+    watchPosition: createPositionWatcher(Location),
     getDeviceLanguage: () => getDeviceLanguage(Localization),
     links: createLinks(Linking),
     printer: createBlePrinter({

@@ -45,8 +45,11 @@ export const statusEventSchema = z.object({
   /** The holder and the failed attempt count after this event. */
   holderId: z.string().nullable(),
   attempts: z.int(),
-  /** `removal`: `at_origin` by removal from a manifest. `unlisted`: arrived on no departed manifest. */
-  cause: z.enum(['removal', 'unlisted']).nullable(),
+  /**
+   * `removal`: `at_origin` by removal from a manifest. `unlisted`: arrived on no departed manifest.
+   * `counter`: delivered to a recipient who came to the branch.
+   */
+  cause: z.enum(['removal', 'unlisted', 'counter']).nullable(),
   recipientReceivedBy: z.string().nullable(),
   relation: z.enum(RELATIONS).nullable(),
   failReason: z.enum(FAIL_REASONS).nullable(),
