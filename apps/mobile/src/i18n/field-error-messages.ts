@@ -9,6 +9,8 @@ export const FIELD_ERROR_MESSAGES: Record<FieldErrorCode, MessageDescriptor> = {
   phone_format: msg`Use a mobile number of 10 to 14 digits that starts with 08 or +628`,
   email_format: msg`Enter a full email address`,
   password_length: msg`Use 8 to 128 characters`,
+  password_wrong: msg`This is not your current password`,
+  email_taken: msg`Another user already has this email`,
   address_too_short: msg`Enter the full address, at least 10 characters`,
   address_too_long: msg`Use at most 300 characters`,
   text_too_long: msg`Use at most 500 characters`,
@@ -21,6 +23,7 @@ export const FIELD_ERROR_MESSAGES: Record<FieldErrorCode, MessageDescriptor> = {
   amount_format: msg`Enter whole rupiah, such as 150,000`,
   amount_range: msg`Use Rp 0 to Rp 10 billion`,
   price_range: msg`Use Rp 1 to Rp 10 billion`,
-  eta_range: msg`Enter a whole number of days`,
+  rate_too_low: msg`Enter the full price, such as 9,000`,
+  eta_range: msg`Enter a whole number of days, up to 90`,
   too_many_photos: msg`Use at most 3 photos`,
 };

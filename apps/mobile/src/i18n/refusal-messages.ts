@@ -58,6 +58,15 @@ export const REFUSAL_MESSAGES: Record<RefusalCode, RefusalMessage> = {
 
   branch_code_taken: msg`That branch code is already in use`,
   email_taken: msg`Another user already has this email`,
+  last_supervisor: msg`A branch needs an active supervisor. Make someone else a supervisor first.`,
+  import_file_too_large: msg`This file is over 5 MB. Split it and import each part.`,
+  import_too_many_rows: msg`This file has over 20,000 rows. Split it and import each part.`,
+  import_too_many_columns: msg`This file has over 256 columns. Copy the price list into a new file.`,
+  import_workbook_too_large: msg`This workbook is too large once opened. Copy the price list into a new file.`,
+  import_unreadable: msg`This file cannot be read. Save it as XLSX or CSV UTF-8, without a password.`,
+  import_unclosed_quote: ({ rowNumber = '' }) =>
+    msg`Row ${rowNumber} has a quotation mark that is not closed. Correct it and try again.`,
+  import_empty: msg`There are no rows of prices to read.`,
   city_covered_elsewhere: msg`Another branch already delivers to this city`,
   pickup_not_found: msg`This pickup was not found.`,
 };

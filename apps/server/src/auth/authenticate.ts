@@ -8,6 +8,7 @@ import { hashSecret } from './hash-secret';
 export interface Caller {
   user: User;
   actor: Actor;
+  sessionKeyHash: string;
   lastSyncedAt: string | null;
   epoch: string;
 }
@@ -24,7 +25,7 @@ export async function authenticate(
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('accounts', 'accounts.userId', 'users.id')
     .selectAll('users')
-    .select(['accessExpiresAt', 'isRevoked', 'lastSyncedAt'])
+    .select(['accessExpiresAt', 'isRevoked', 'sessionKeyHash', 'lastSyncedAt'])
     .select((query) =>
       query.selectFrom('syncEpoch').select('epoch').$asScalar().$notNull().as('epoch'),
     )
@@ -32,7 +33,7 @@ export async function authenticate(
     .executeTakeFirst();
   if (!row) throw new RefusalError(refuse('unauthenticated'));
 
-  const { accessExpiresAt, isRevoked, lastSyncedAt, epoch, ...user } = row;
+  const { accessExpiresAt, isRevoked, sessionKeyHash, lastSyncedAt, epoch, ...user } = row;
   if (!user.active) throw new RefusalError(refuse('account_deactivated'));
   if (isRevoked || accessExpiresAt <= toTimestamp(getTime()))
     throw new RefusalError(refuse('unauthenticated'));
@@ -40,6 +41,7 @@ export async function authenticate(
   return {
     user,
     actor: { id: user.id, role: user.role, branchId: user.branchId },
+    sessionKeyHash,
     lastSyncedAt,
     epoch,
   };

@@ -68,11 +68,17 @@ export async function revokeSession(database: Database, refreshToken: string): P
     .execute();
 }
 
-export async function revokeUserSessions(database: Database, userId: string): Promise<void> {
+/** Revokes every session of `userId` except the one with `keptKeyHash`. */
+export async function revokeUserSessions(
+  database: Database,
+  userId: string,
+  keptKeyHash: string | null = null,
+): Promise<void> {
   await database
     .updateTable('sessions')
     .set({ isRevoked: true })
     .where('userId', '=', userId)
+    .where('keyHash', 'is distinct from', keptKeyHash)
     .execute();
 }
 

@@ -11,16 +11,20 @@ const MAX_ATTEMPTS_PER_EMAIL = 100;
 
 export interface SignInSource {
   email: string;
+  /** Attempts are counted per password, so a reset unlocks a user who forgot theirs. */
+  passwordHash: string;
   ipAddress: string;
 }
 
 function listLimits({
   email,
+  passwordHash,
   ipAddress,
 }: SignInSource): { keyHash: string; maxAttempts: number }[] {
+  const accountKey = `${email} ${passwordHash}`;
   return [
-    { keyHash: hashSecret(`${email} ${ipAddress}`), maxAttempts: MAX_ATTEMPTS_PER_ADDRESS },
-    { keyHash: hashSecret(email), maxAttempts: MAX_ATTEMPTS_PER_EMAIL },
+    { keyHash: hashSecret(`${accountKey} ${ipAddress}`), maxAttempts: MAX_ATTEMPTS_PER_ADDRESS },
+    { keyHash: hashSecret(accountKey), maxAttempts: MAX_ATTEMPTS_PER_EMAIL },
   ];
 }
 

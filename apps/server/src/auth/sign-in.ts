@@ -10,7 +10,6 @@ export async function signIn(
   { email, password }: LoginRequest,
   ipAddress: string,
 ): Promise<LoginReply> {
-  await countSignInAttempt(context, { email, ipAddress });
   const account = await context.database
     .selectFrom('users')
     .innerJoin('accounts', 'accounts.userId', 'users.id')
@@ -18,6 +17,8 @@ export async function signIn(
     .select('passwordHash')
     .where('authSubject', '=', email)
     .executeTakeFirst();
+  const source = { email, passwordHash: account?.passwordHash ?? '', ipAddress };
+  await countSignInAttempt(context, source);
   if (!account) {
     // Hashing takes as long as verifying, so the response time does not reveal an unknown email.
     await hash(password);
@@ -27,7 +28,19 @@ export async function signIn(
   const { passwordHash, ...user } = account;
   if (!(await verify(passwordHash, password)))
     throw new RefusalError(refuse('invalid_credentials'));
-  await clearSignInAttempts(context, { email, ipAddress });
+  await clearSignInAttempts(context, source);
   if (!user.active) throw new RefusalError(refuse('account_deactivated'));
-  return createSession(context, user);
+
+  return context.database.transaction().execute(async (database) => {
+    // The lock makes a concurrent password reset either fail this check or revoke this session.
+    const unchangedAccount = await database
+      .selectFrom('accounts')
+      .select('userId')
+      .where('userId', '=', user.id)
+      .where('passwordHash', '=', passwordHash)
+      .forShare()
+      .executeTakeFirst();
+    if (!unchangedAccount) throw new RefusalError(refuse('invalid_credentials'));
+    return createSession({ ...context, database }, user);
+  });
 }

@@ -8,6 +8,8 @@ import { addUpsertRoute } from '../receipts/upsert-route';
 import type { ServerContext } from '../server-context';
 import { addSyncRoutes } from '../sync/sync-routes';
 import { addWaitRoute } from '../sync/wait-route';
+import { addTariffRoutes } from '../tariffs/tariff-routes';
+import { addUserRoutes } from '../users/user-routes';
 import type { Api } from './api';
 import { addServiceRoutes } from './service-routes';
 
@@ -20,6 +22,8 @@ const SIGNED_IN_ROUTES = [
   addStatusEventRoute,
   addReceiptReadRoutes,
   addManifestRoutes,
+  addTariffRoutes,
+  addUserRoutes,
   addSyncRoutes,
   addWaitRoute,
 ];

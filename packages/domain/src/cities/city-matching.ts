@@ -48,6 +48,16 @@ const WORD_EXPANSIONS: ReadonlyMap<string, string> = new Map(
   }),
 );
 
+/** Renamed kabupaten, whose former names now resemble those of other cities. */
+const FORMER_NAMES: ReadonlyMap<string, string> = new Map([
+  ['maluku tenggara barat', 'Kepulauan Tanimbar'],
+  ['mamuju utara', 'Pasangkayu'],
+  ['pangkajene kepulauan', 'Pangkajene dan Kepulauan'],
+  ['pontianak', 'Mempawah'],
+  ['toba samosir', 'Toba'],
+  ['yapen waropen', 'Kepulauan Yapen'],
+]);
+
 const MAX_SUGGESTION_COUNT = 4;
 
 function expandWords(text: string): string[] {
@@ -113,11 +123,13 @@ export function preferProvince(cities: City[], province?: Province): City[] {
 }
 
 function findClosestSpellings(key: string): City[] {
-  const maxDistance = key.length < 8 ? 1 : 2;
-  const candidates = CITY_ENTRIES.filter(
-    (entry) => Math.abs(entry.key.length - key.length) <= maxDistance,
-  ).map((entry) => ({ city: entry.city, distance: getEditDistance(entry.key, key) }));
-  const minDistance = Math.min(maxDistance, ...candidates.map(({ distance }) => distance));
+  const candidates = CITY_ENTRIES.flatMap((entry) => {
+    const maxDistance = Math.min(entry.key.length, key.length) < 8 ? 1 : 2;
+    if (Math.abs(entry.key.length - key.length) > maxDistance) return [];
+    const distance = getEditDistance(entry.key, key);
+    return distance <= maxDistance ? [{ city: entry.city, distance }] : [];
+  });
+  const minDistance = Math.min(...candidates.map(({ distance }) => distance));
   return candidates.filter(({ distance }) => distance === minDistance).map(({ city }) => city);
 }
 
@@ -128,9 +140,11 @@ function findOverlappingNames(words: string[]): City[] {
   ).map(({ city }) => city);
 }
 
-/** Returns the cities that an unmatched `text` may be a misspelling or a part of, for a user to confirm. */
+/** Returns the cities that an unmatched `text` may be a misspelling, a part or a former name of, for a user to confirm. */
 export function suggestCities(text: string, province?: Province): City[] {
   const { nameWords } = splitCityType(expandWords(text));
+  const currentName = FORMER_NAMES.get(nameWords.join(' '));
+  if (currentName) return matchCities(currentName);
   const cities = new Set([
     ...findClosestSpellings(nameWords.join('')),
     ...findOverlappingNames(nameWords),

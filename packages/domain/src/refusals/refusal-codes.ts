@@ -49,6 +49,14 @@ export const REFUSALS = {
 
   branch_code_taken: [409, 'The branch code is in use.'],
   email_taken: [409, 'The email address belongs to another user.'],
+  last_supervisor: [409, "The user is the branch's last active supervisor."],
+  import_file_too_large: [413, 'The file exceeds the limit of 5 MB.'],
+  import_too_many_rows: [413, 'The file exceeds the limit of 20,000 rows.'],
+  import_too_many_columns: [413, 'The file exceeds the limit of 256 columns.'],
+  import_workbook_too_large: [413, 'The workbook unpacks to over 50 MB or 5 million cells.'],
+  import_unreadable: [422, 'The file is not a readable XLSX or UTF-8 CSV file.'],
+  import_unclosed_quote: [422, 'A quotation mark in the file is not closed.'],
+  import_empty: [422, 'The file has no data rows.'],
   city_covered_elsewhere: [409, 'Another branch delivers to the city.'],
 
   pickup_not_found: [404, 'The pickup does not exist.'],

@@ -3,24 +3,9 @@ import { applyChanges, defineCommand } from '../commands/command';
 import { checkPermission } from '../permissions/permissions';
 import { queryByField } from '../records/record-query';
 import { refuse } from '../refusals/refusal';
-import { withCode } from '../validation/field-errors';
-import {
-  amountField,
-  cityField,
-  createIntegerField,
-  idField,
-  positiveAmountField,
-  withFallback,
-} from '../validation/fields';
-import { findCurrentTariff, SERVICES, type Tariff } from './tariff';
-
-export const tariffFieldsSchema = z.object({
-  destinationCity: cityField,
-  service: z.enum(SERVICES, withCode('required')),
-  pricePerKg: positiveAmountField,
-  minCharge: withFallback(amountField, 0),
-  etaDays: createIntegerField(0, 90, 'eta_range'),
-});
+import { idField } from '../validation/fields';
+import { findCurrentTariff, type Tariff } from './tariff';
+import { tariffFieldsSchema } from './tariff-fields';
 
 /** Creates a route's next tariff version and retires the current one. */
 export const setTariff = defineCommand({

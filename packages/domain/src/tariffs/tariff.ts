@@ -20,6 +20,11 @@ export const tariffSchema = z.object({
 export type Tariff = z.infer<typeof tariffSchema>;
 export type Route = Pick<Tariff, 'originBranchId' | 'destinationCity' | 'service'>;
 
+/** Identifies a route among those of one origin branch. */
+export function getRouteKey({ destinationCity, service }: Omit<Route, 'originBranchId'>): string {
+  return `${destinationCity}|${service}`;
+}
+
 export function isSameRoute(left: Route, right: Route): boolean {
   return (
     left.originBranchId === right.originBranchId &&

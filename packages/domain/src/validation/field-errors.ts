@@ -7,6 +7,8 @@ const FIELD_ERROR_CODES = [
   'phone_format',
   'email_format',
   'password_length',
+  'password_wrong',
+  'email_taken',
   'address_too_short',
   'address_too_long',
   'text_too_long',
@@ -19,6 +21,7 @@ const FIELD_ERROR_CODES = [
   'amount_format',
   'amount_range',
   'price_range',
+  'rate_too_low',
   'eta_range',
   'too_many_photos',
 ] as const;
