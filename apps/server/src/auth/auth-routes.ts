@@ -15,7 +15,10 @@ export function addAuthRoutes(api: Api, context: ServerContext): void {
 
   api.post(
     '/auth/login',
-    { schema: { summary: 'Sign in', security: [], body: loginRequestSchema, response } },
+    {
+      config: { rateLimit: { max: api.rateLimits.signIns } },
+      schema: { summary: 'Sign in', security: [], body: loginRequestSchema, response },
+    },
     ({ body, ip }) => signIn(context, body, ip),
   );
 

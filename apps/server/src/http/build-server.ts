@@ -1,8 +1,8 @@
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
-import { SERVER_TIME_HEADER } from '@courier/domain/sync/protocol';
 import { LIMITS } from '@courier/domain/validation/limits';
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyServerOptions } from 'fastify';
+import Fastify from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -12,16 +12,28 @@ import type { ZodType } from 'zod';
 import type { ServerContext } from '../server-context';
 import type { Api } from './api';
 import { handleError } from './error-handler';
+import { createLoggingOptions, type LoggerOptions } from './logging';
 import { parseInput } from './parse-input';
+import { addRateLimits, DEFAULT_RATE_LIMITS, type RateLimits } from './rate-limits';
+import { addResponseHeaders } from './response-headers';
 import { addRoutes } from './routes';
+
+export interface ServerOptions {
+  /** Without it, nothing is logged. */
+  logger?: LoggerOptions;
+  /** The address ranges whose `X-Forwarded-For` header gives the client address. */
+  trustedProxies?: string[];
+  rateLimits?: Partial<RateLimits>;
+}
 
 /** Builds the HTTP server without listening. The caller owns `context.database`. */
 export async function buildServer(
   context: ServerContext,
-  options: Pick<FastifyServerOptions, 'logger'> = {},
+  options: ServerOptions = {},
 ): Promise<Api> {
   const api = Fastify({
-    ...options,
+    ...createLoggingOptions(options.logger),
+    trustProxy: options.trustedProxies,
     bodyLimit: LIMITS.jsonBodyBytes,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
@@ -34,11 +46,10 @@ export async function buildServer(
   api.setNotFoundHandler(() => {
     throw new RefusalError(refuse('not_found'));
   });
-  api.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header(SERVER_TIME_HEADER, context.getTime());
-    done();
-  });
 
+  await addResponseHeaders(api, context);
+  await addRateLimits(api, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits });
+  await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',

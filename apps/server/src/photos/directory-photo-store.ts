@@ -1,6 +1,6 @@
 import { mkdir, mkdtemp, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { PhotoStore } from './photo-store';
+import { getImagePath, type PhotoStore } from './photo-store';
 
 async function flushDirectory(directory: string): Promise<void> {
   // Windows cannot flush a directory handle.
@@ -24,8 +24,7 @@ async function writeAtomically(path: string, bytes: Uint8Array): Promise<void> {
 
 /** Stores images in 256 subdirectories of `directory`, which the first write creates. */
 export function createDirectoryPhotoStore(directory: string): PhotoStore {
-  const getPath = (imageHash: string): string =>
-    join(directory, imageHash.slice(0, 2), `${imageHash}.jpg`);
+  const getPath = (imageHash: string): string => join(directory, getImagePath(imageHash));
   return {
     write: (imageHash, jpeg) => writeAtomically(getPath(imageHash), jpeg),
     read: (imageHash) =>

@@ -5,3 +5,8 @@ export interface PhotoStore {
   /** Resolves to undefined when the store has no such image. */
   read(imageHash: string): Promise<Uint8Array | undefined>;
 }
+
+/** Every store has this layout, so a plain copy moves the images from one store to another. */
+export function getImagePath(imageHash: string): string {
+  return `${imageHash.slice(0, 2)}/${imageHash}.jpg`;
+}

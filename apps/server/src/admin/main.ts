@@ -1,0 +1,15 @@
+import { Command } from 'commander';
+import { exitOnOperatorError } from '../startup/operator-error';
+import { defineAddBranch } from './subcommands/add-branch';
+import { defineAddUser } from './subcommands/add-user';
+import { defineMigrate } from './subcommands/migrate';
+import { defineMoveCity } from './subcommands/move-city';
+
+const SUBCOMMANDS = [defineMigrate, defineAddBranch, defineAddUser, defineMoveCity];
+
+const program = new Command('npm run admin --')
+  .description('Administers the database that DATABASE_URL names.')
+  .showHelpAfterError('Add --help for usage.');
+for (const defineSubcommand of SUBCOMMANDS) defineSubcommand(program);
+
+await program.parseAsync().catch(exitOnOperatorError);

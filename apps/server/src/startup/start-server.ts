@@ -1,0 +1,29 @@
+import type { Api } from '../http/api';
+import { buildServer } from '../http/build-server';
+import { createServerContext, type ServerContext } from '../server-context';
+import { createPhotoStore } from './configure-photo-store';
+import { checkDatabaseConnection } from './connect-client';
+import type { Settings } from './settings';
+
+export async function openServerContext(settings: Settings): Promise<ServerContext> {
+  const photoStore = createPhotoStore(settings);
+  await checkDatabaseConnection(settings.DATABASE_URL);
+  return createServerContext(settings.DATABASE_URL, photoStore, settings.DATABASE_POOL_SIZE);
+}
+
+export async function startServer(
+  context: ServerContext,
+  settings: Settings,
+): Promise<{ api: Api; url: string }> {
+  const api = await buildServer(context, {
+    logger: { level: settings.LOG_LEVEL },
+    trustedProxies: settings.TRUSTED_PROXIES,
+    rateLimits: {
+      requests: settings.RATE_LIMIT_REQUESTS,
+      signIns: settings.RATE_LIMIT_SIGN_INS,
+      tracking: settings.RATE_LIMIT_TRACKING,
+    },
+  });
+  const url = await api.listen({ host: settings.HOST, port: settings.PORT });
+  return { api, url };
+}
