@@ -188,6 +188,7 @@ create table "manifestItems" (
   "addedAt" timestamptz not null,
   exit text,
   "exitedAt" timestamptz,
+  "pieceCount" integer not null,
   "loadedPieces" integer[] not null,
   "arrivedPieces" integer[] not null,
   constraint one_live_manifest_per_receipt exclude ("receiptId" with =)

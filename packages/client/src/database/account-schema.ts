@@ -1,3 +1,5 @@
+import { SHORT_ITEMS_INDEX } from '../manifests/manifest-parcels';
+import { WAITING_SCANS_TABLE } from '../scanning/waiting-scans';
 import type { Migrations } from './open-database';
 import { SETTINGS_TABLE } from './settings';
 
@@ -32,7 +34,8 @@ const RECORD_TABLES = [
   `create table manifestItems (
     id text primary key, manifestId text, receiptId text, exit text, addedAt text,
     ${RECORD_COLUMNS})`,
-  'create index itemsByManifest on manifestItems (manifestId, addedAt, exit)',
+  'create index itemsByManifest on manifestItems (manifestId, addedAt, id, exit)',
+  SHORT_ITEMS_INDEX,
   'create index itemsByReceipt on manifestItems (receiptId)',
 
   `create table photos (id text primary key, receiptId text, ${RECORD_COLUMNS})`,
@@ -47,6 +50,7 @@ const SYNC_TABLES = [
     operation text not null, state text not null, attempts integer not null,
     nextAttemptAt integer not null, lastError text, payload text not null)`,
   "create index failedItemsByEntity on outbox (entityId) where state <> 'pending'",
+  WAITING_SCANS_TABLE,
   'create table numberBlocks (branchId text not null, next integer not null, last integer not null)',
 ];
 

@@ -3,6 +3,7 @@ import type { Refused } from '@courier/domain/refusals/refusal';
 import type { StoreApi } from 'zustand/vanilla';
 import { resolveItem, type Resolution } from '../outbox/resolve-items';
 import { submitCommands, type CommandBuilder } from '../outbox/submit-commands';
+import { WaitingScanProcessor } from '../scanning/waiting-scan-processor';
 import { SyncLoop } from '../sync/sync-loop';
 import { watchSyncStatus, type SyncStatus } from '../sync/sync-status';
 import { startSyncTriggers } from '../sync/sync-triggers';
@@ -11,6 +12,7 @@ import type { AccountContext } from './account-context';
 /** One signed-in user's records, outbox and sync. */
 export interface Account extends AccountContext {
   syncStatus: StoreApi<SyncStatus>;
+  waitingScans: WaitingScanProcessor;
   /** Saves commands on the phone without waiting for the network. It rejects on a storage failure. */
   submit: (build: CommandBuilder) => Promise<CommandResult>;
   resolveItem: (itemId: string, resolution: Resolution) => Promise<{ ok: true } | Refused>;
@@ -38,10 +40,14 @@ export async function startAccount(context: AccountContext): Promise<Account> {
     return result;
   }
 
+  const submit: Account['submit'] = (build) => submitCommands(context, build).then(syncOnSuccess);
+  const waitingScans = new WaitingScanProcessor({ ...context, submit });
+
   return {
     ...context,
     syncStatus: status,
-    submit: (build) => submitCommands(context, build).then(syncOnSuccess),
+    waitingScans,
+    submit,
     resolveItem: (itemId, resolution) =>
       resolveItem(context, itemId, resolution).then(syncOnSuccess),
     sync: () => loop.run(),
@@ -49,6 +55,7 @@ export async function startAccount(context: AccountContext): Promise<Account> {
     async close(): Promise<void> {
       for (const unsubscribe of subscriptions) unsubscribe();
       await api.close();
+      await waitingScans.stop();
       await loop.stop();
       await database.close();
     },

@@ -76,6 +76,7 @@ export const addReceipt = defineCommand({
       addedAt: context.at,
       exit: null,
       exitedAt: null,
+      pieceCount: receipt.pieces,
       loadedPieces: mergePieces(receipt, [], input.pieces),
       arrivedPieces: [],
     };

@@ -6,6 +6,7 @@ import type { RecordReader } from '../records/working-set';
 import { LIMITS } from '../validation/limits';
 import type { Manifest } from './manifest';
 import { findLiveItem, type ManifestItem } from './manifest-item';
+import { listPieceNumbers } from './piece-count';
 
 type Exit = NonNullable<ManifestItem['exit']>;
 
@@ -68,8 +69,7 @@ export function mergePieces(
   counted: number[],
   scanned: number[] | undefined,
 ): number[] {
-  const allPieces = Array.from({ length: receipt.pieces }, (_value, index) => index + 1);
-  return allPieces.filter(
+  return listPieceNumbers(receipt.pieces).filter(
     (piece) => !scanned || scanned.includes(piece) || counted.includes(piece),
   );
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { applyChanges, defineCommand, type CommandContext } from '../commands/command';
+import { applyChanges, defineCommand } from '../commands/command';
 import { checkPermission } from '../permissions/permissions';
 import { listReceiptSubject } from '../receipts/receipt-lookup';
 import { refuse } from '../refusals/refusal';
@@ -8,20 +8,8 @@ import { appendStep, resolveStep, stepSchema } from '../status/step';
 import { refuseStepFrom } from '../status/transitions';
 import { optionalTextField } from '../validation/fields';
 import { hasDeparted } from './manifest';
-import { findLiveItem, type ManifestItem } from './manifest-item';
+import { findOutboundItem } from './manifest-item';
 import { exitItem, mergePieces, pieceListField, queryReceiptManifests } from './membership';
-
-/** Finds the live outbound item of a receipt or, without one, the latest that carried it. */
-function findOutboundItem(
-  { records }: CommandContext,
-  receiptId: string,
-): ManifestItem | undefined {
-  const items = records
-    .list('manifestItem', 'receiptId', receiptId)
-    .filter((item) => item.destinationBranchId !== null && item.exit !== 'removed')
-    .sort((left, right) => Date.parse(right.addedAt) - Date.parse(left.addedAt));
-  return findLiveItem(items) ?? items[0];
-}
 
 /**
  * Records that a parcel, or some of its pieces, reached the destination branch. It names no
@@ -49,7 +37,7 @@ export const scanArrival = defineCommand({
     if (refused) return refused;
     if (step.preceding.status === 'cancelled') return refuse('receipt_cancelled');
 
-    const item = findOutboundItem(context, receipt.id);
+    const item = findOutboundItem(context.records.list('manifestItem', 'receiptId', receipt.id));
     const arrivedPieces = mergePieces(receipt, item?.arrivedPieces ?? [], input.pieces);
     if (hasReachedDestination(receipt.status)) {
       const hasNewPieces = item && arrivedPieces.length > item.arrivedPieces.length;

@@ -1,0 +1,66 @@
+import type { CommandResult } from '@courier/domain/commands/command';
+import { findLiveItem, findOutboundItem } from '@courier/domain/manifests/manifest-item';
+import { getPieceCount } from '@courier/domain/manifests/piece-count';
+import type { Receipt } from '@courier/domain/receipts/receipt';
+import { listRecordKeys } from '@courier/domain/records/record-types';
+import { createStep } from '@courier/domain/status/step';
+import type { SqlReader } from '../database/database';
+import type { CommandBuilder } from '../outbox/submit-commands';
+import { selectRecords } from '../records/read-records';
+import type { AccountContext } from '../session/account-context';
+import { mergeScans, type RecordedScan, type Scan, type ScanOutcome } from './scan';
+import { buildScanCommands, keepsWaitingScans, type ScanTarget } from './scan-target';
+import { findWaitingScan, removeWaitingScan, saveWaitingScan } from './waiting-scans';
+
+export interface ScanContext extends AccountContext {
+  submit: (build: CommandBuilder) => Promise<CommandResult>;
+}
+
+async function readPieceCount(
+  reader: SqlReader,
+  target: ScanTarget,
+  receiptId: string,
+): Promise<Pick<RecordedScan, 'item' | 'pieceCount'>> {
+  if (target.kind !== 'load' && target.kind !== 'arrival') return {};
+  const isLoading = target.kind === 'load';
+  const items = await selectRecords(reader, 'manifestItem', 'where receiptId = ?', [receiptId]);
+  const item = isLoading ? findLiveItem(items) : findOutboundItem(items);
+  return item ? { item, pieceCount: getPieceCount(item, isLoading ? 'loading' : 'arrival') } : {};
+}
+
+/**
+ * Records `scan`, or keeps it as a waiting scan when the phone lacks its receipt. A waiting scan of
+ * the same number is retired in the transaction that records it. Rejects on a storage failure.
+ */
+export async function applyScan(
+  context: ScanContext,
+  target: ScanTarget,
+  scan: Scan,
+): Promise<ScanOutcome> {
+  const { actor, database } = context;
+  const { number } = scan;
+  let receipt: Receipt | undefined;
+
+  const result = await context.submit(async ({ transaction, createId }) => {
+    [receipt] = await selectRecords(transaction, 'receipt', 'where number = ?', [number]);
+    if (!receipt) {
+      if (keepsWaitingScans(target)) await saveWaitingScan(transaction, target, scan);
+      return [];
+    }
+    const waitingScan = await findWaitingScan(transaction, target, number);
+    if (waitingScan) await removeWaitingScan(transaction, target, number);
+    const { pieces } = mergeScans(waitingScan, scan);
+    const step = createStep(receipt, createId(), scan.scannedAt);
+    return buildScanCommands(target, { actor, receipt, scan: { ...scan, pieces }, step });
+  });
+
+  if (!result.ok) return { kind: 'refused', number, refusal: result.refusal };
+  if (!receipt) return { kind: keepsWaitingScans(target) ? 'waiting' : 'not_on_phone', number };
+  const receiptId = receipt.id;
+  return {
+    kind: listRecordKeys(result.changes).length > 0 ? 'accepted' : 'repeat',
+    number,
+    receipt,
+    ...(await database.read({ run: (reader) => readPieceCount(reader, target, receiptId) })),
+  };
+}
