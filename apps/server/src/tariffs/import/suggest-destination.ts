@@ -2,7 +2,7 @@ import { CITIES, type City } from '@courier/domain/cities/cities';
 import { preferProvince, suggestCities } from '@courier/domain/cities/city-matching';
 import { splitWords } from '@courier/domain/cities/name-words';
 import { findProvince, type Province } from '@courier/domain/cities/provinces';
-import districtsByCity from './districts-by-city.json';
+import districtsByCity from './districts-by-city.json' with { type: 'json' };
 
 const MAX_SUGGESTION_COUNT = 4;
 
