@@ -4,8 +4,17 @@ import { defineAddBranch } from './subcommands/add-branch';
 import { defineAddUser } from './subcommands/add-user';
 import { defineMigrate } from './subcommands/migrate';
 import { defineMoveCity } from './subcommands/move-city';
+import { defineMoveUser } from './subcommands/move-user';
+import { defineResetPassword } from './subcommands/reset-password';
 
-const SUBCOMMANDS = [defineMigrate, defineAddBranch, defineAddUser, defineMoveCity];
+const SUBCOMMANDS = [
+  defineMigrate,
+  defineAddBranch,
+  defineAddUser,
+  defineResetPassword,
+  defineMoveUser,
+  defineMoveCity,
+];
 
 const program = new Command('npm run admin --')
   .description('Administers the database that DATABASE_URL names.')
