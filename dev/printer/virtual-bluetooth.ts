@@ -43,8 +43,13 @@ export interface RadioSettings {
   isLocationOn: boolean;
 }
 
-function createBleError(name: keyof typeof ERROR_CODES): Error {
-  return Object.assign(new Error(name), { errorCode: ERROR_CODES[name] });
+export class BleError extends Error {
+  readonly errorCode: number;
+
+  constructor(codeName: keyof typeof ERROR_CODES) {
+    super(codeName);
+    this.errorCode = ERROR_CODES[codeName];
+  }
 }
 
 /** Stands in for react-native-ble-plx's `BleManager`, with `printer` and two other devices in range. */
@@ -57,12 +62,12 @@ export function createVirtualBluetooth(printer: VirtualPrinter, radio: RadioSett
     if (radio.state !== 'PoweredOn') printer.disconnect();
     return printer.isConnected
       ? Promise.resolve()
-      : Promise.reject(createBleError('DeviceNotConnected'));
+      : Promise.reject(new BleError('DeviceNotConnected'));
   }
 
   async function requireDiscovery(): Promise<void> {
     await requireLink();
-    if (!isDiscovered) throw createBleError('ServicesNotDiscovered');
+    if (!isDiscovered) throw new BleError('ServicesNotDiscovered');
   }
 
   async function writeChunk(
@@ -73,7 +78,7 @@ export function createVirtualBluetooth(printer: VirtualPrinter, radio: RadioSett
     const isPrintTarget =
       serviceUuid === model.serviceUuid && characteristicUuid === model.characteristicUuid;
     if (!isPrintTarget || (hasResponse && !model.acknowledgesWrites)) {
-      throw createBleError('CharacteristicWriteFailed');
+      throw new BleError('CharacteristicWriteFailed');
     }
     const chunk = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
     if (chunk.length > mtu - ATT_HEADER_BYTES) {
@@ -105,7 +110,7 @@ export function createVirtualBluetooth(printer: VirtualPrinter, radio: RadioSett
       };
       const isAdvertising = printer.isOn && !printer.isConnected;
       const devices = isAdvertising ? [...OTHER_DEVICES, advertisement] : OTHER_DEVICES;
-      if (!radio.isLocationOn) listener(createBleError('LocationServicesDisabled'), null);
+      if (!radio.isLocationOn) listener(new BleError('LocationServicesDisabled'), null);
       else if (!serviceUuids) [...devices, ...devices].forEach((device) => listener(null, device));
       return Promise.resolve();
     },
@@ -113,10 +118,10 @@ export function createVirtualBluetooth(printer: VirtualPrinter, radio: RadioSett
     connectToDevice(deviceId) {
       if (printer.isConnected) {
         printer.disconnect();
-        return Promise.reject(createBleError('DeviceAlreadyConnected'));
+        return Promise.reject(new BleError('DeviceAlreadyConnected'));
       }
       if (deviceId !== model.deviceId || !printer.isOn) {
-        return Promise.reject(createBleError('DeviceConnectionFailed'));
+        return Promise.reject(new BleError('DeviceConnectionFailed'));
       }
       mtu = DEFAULT_MTU;
       isDiscovered = false;

@@ -83,6 +83,7 @@ create table manifests (
   "pieceCount" integer not null,
   "chargeableKg" integer not null,
   "createdAt" timestamptz not null,
+  "sheetPrinted" boolean not null,
   "departedAt" timestamptz,
   "arrivedAt" timestamptz,
   "deletedAt" timestamptz
@@ -129,6 +130,8 @@ create table receipts (
   "holderId" uuid,
   "closedAt" timestamptz,
   "broughtBackEventId" uuid,
+  "printedPieces" integer[] not null,
+  "receiptPrinted" boolean not null,
   "trackingKey" text,
   "returnReceiptId" uuid,
   "returnOfReceiptId" uuid,

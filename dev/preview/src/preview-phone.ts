@@ -10,6 +10,7 @@ import { SYSTEM_CLOCK } from '@courier/mobile/src/platform/system-clock';
 import type { Services } from '@courier/mobile/src/services';
 import * as Manipulator from 'expo-image-manipulator';
 import { router } from 'expo-router';
+import { BleError } from '../../printer/virtual-bluetooth';
 import type { PhoneControls } from './phone-controls';
 import { openPhoneStorage, resolveApiUrl } from './phone-storage';
 import { createSessionControls } from './session-controls';
@@ -24,9 +25,13 @@ import { createSecureStoreStandIn } from './stand-ins/secure-store';
 import { createSharingStandIn } from './stand-ins/sharing';
 import { createSqliteStandIn } from './stand-ins/sqlite';
 
-/** Raises a page error, which shows in the console and fails a browser test. */
+/**
+ * Raises a page error, which shows in the console and fails a browser test. A Bluetooth error is
+ * only logged, because it is the expected result of switching the printer off.
+ */
 function reportError(error: unknown): void {
-  window.reportError(error);
+  if (error instanceof BleError) console.warn('Reported print error:', error.message);
+  else window.reportError(error);
 }
 
 /** Builds the app's services from stand-ins, with the controls that operate them. */

@@ -3,6 +3,7 @@ import { addCoverage } from '../coverage/add-coverage';
 import { removeCoverage } from '../coverage/remove-coverage';
 import { DELIVERY_COMMANDS } from '../delivery/delivery-commands';
 import { MANIFEST_COMMANDS } from '../manifests/manifest-commands';
+import { PRINT_COMMANDS } from '../printing/print-commands';
 import { RECEIPT_COMMANDS } from '../receipts/receipt-commands';
 import { retireTariff } from '../tariffs/retire-tariff';
 import { setTariff } from '../tariffs/set-tariff';
@@ -14,6 +15,7 @@ export const COMMANDS = {
   ...RECEIPT_COMMANDS,
   ...MANIFEST_COMMANDS,
   ...DELIVERY_COMMANDS,
+  ...PRINT_COMMANDS,
   'tariff.set': setTariff,
   'tariff.retire': retireTariff,
   'coverage.add': addCoverage,

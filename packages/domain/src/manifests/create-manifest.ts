@@ -56,6 +56,7 @@ export const createManifest = defineCommand({
       receiptCount: 0,
       pieceCount: 0,
       chargeableKg: 0,
+      sheetPrinted: false,
       createdAt: context.at,
       departedAt: null,
       arrivedAt: null,

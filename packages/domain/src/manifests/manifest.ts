@@ -23,6 +23,8 @@ export const manifestSchema = z.object({
   receiptCount: z.int(),
   pieceCount: z.int(),
   chargeableKg: z.int(),
+  /** True once the handover sheet was printed. A later print is marked COPY. */
+  sheetPrinted: z.boolean(),
   createdAt: storedTimestamp,
   departedAt: storedTimestamp.nullable(),
   arrivedAt: storedTimestamp.nullable(),

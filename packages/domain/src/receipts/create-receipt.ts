@@ -53,6 +53,8 @@ export const createReceipt = defineCommand({
       holderId: null,
       closedAt: null,
       broughtBackEventId: null,
+      printedPieces: [],
+      receiptPrinted: false,
       trackingKey: input.trackingKey ?? null,
       returnReceiptId: null,
       returnOfReceiptId: null,

@@ -61,6 +61,10 @@ export const receiptSchema = z.object({
   /** The event that was current when a delivery run last brought the parcel back to the branch. */
   broughtBackEventId: z.string().nullable(),
 
+  /** The pieces whose label was printed, in ascending order. A later print is marked COPY. */
+  printedPieces: z.array(z.int()),
+  receiptPrinted: z.boolean(),
+
   /** The secret of the sender's tracking link. */
   trackingKey: z.string().nullable(),
   /** Links a `returned` receipt and the receipt on which its parcel travels back. */

@@ -6,6 +6,7 @@ import { ListCard } from '../../ui/card';
 import { LinkRow } from '../../ui/link-row';
 import { TabScreen } from '../../ui/tab-screen';
 import { LanguageRow } from '../language/language-picker';
+import { PrinterRow } from '../printing/printer-row';
 import { SignOutRow } from '../session/sign-out-row';
 import { ProfileCard } from './profile-card';
 import { SyncNowRow } from './sync-now-row';
@@ -27,7 +28,7 @@ export function MoreScreen(): ReactNode {
         <LinkRow icon="cloud-clock-outline" title={t`Sync log`} href="/sync-log" />
       </ListCard>
       <ListCard>
-        <LinkRow icon="printer-outline" title={t`Printer`} href="/printer" />
+        <PrinterRow />
         <LanguageRow />
       </ListCard>
       <ListCard>

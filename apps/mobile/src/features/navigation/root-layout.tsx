@@ -7,6 +7,7 @@ import { useServices } from '../../services';
 import { useColors } from '../../ui/theme';
 import { UiProviders } from '../../ui/ui-providers';
 import { useSessionLanguage } from '../language/use-session-language';
+import { PrintProvider } from '../printing/print-provider';
 import { SessionGate } from '../session/session-gate';
 import { ErrorBoundary, ErrorScreen } from './error-boundary';
 import { SplashScreen } from './splash-screen';
@@ -52,12 +53,14 @@ function SessionLayout({ client }: { client: Client }): ReactNode {
       <UiProviders language={language} timeZone={account?.branch.timeZone}>
         <ErrorBoundary onError={reportError}>
           <SessionGate session={session}>
-            <Stack
-              screenOptions={{
-                headerShown: false,
-                contentStyle: { backgroundColor: colors.background },
-              }}
-            />
+            <PrintProvider>
+              <Stack
+                screenOptions={{
+                  headerShown: false,
+                  contentStyle: { backgroundColor: colors.background },
+                }}
+              />
+            </PrintProvider>
           </SessionGate>
         </ErrorBoundary>
       </UiProviders>

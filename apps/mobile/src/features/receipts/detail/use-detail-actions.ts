@@ -3,6 +3,7 @@ import { isAwaitingReturn, listReceiptActions } from '@courier/domain/receipts/r
 import type { ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useWhatsAppAction } from '../../customers/use-whatsapp-action';
+import { usePrintActions } from '../../printing/use-print-actions';
 import type { DetailAction, DetailActionGroup } from './detail-action';
 import { useEditingActions } from './use-editing-actions';
 import { useOriginActions } from './use-origin-actions';
@@ -21,6 +22,7 @@ export function useDetailActions({ receipt, manifest }: ReceiptDetail): DetailAc
   // In order of importance.
   const groups: DetailActionGroup[] = [
     useOriginActions(receipt),
+    usePrintActions(receipt),
     useWhatsAppAction(receipt),
     useEditingActions(receipt),
   ];

@@ -1,0 +1,88 @@
+import type { Database } from '@courier/client/database/database';
+import {
+  queryHandoverParcels,
+  queryPrintableReceipts,
+} from '@courier/client/printing/print-queries';
+import { queryRecord, queryRecords } from '@courier/client/records/record-queries';
+import type { Branch } from '@courier/domain/branches/branch';
+import type { CommandRequest } from '@courier/domain/commands/registry';
+import type { Manifest } from '@courier/domain/manifests/manifest';
+import type { Language } from '@courier/domain/users/user';
+import { layOutHandoverSheet } from '@courier/printing/documents/handover-sheet';
+import { layOutLabel } from '@courier/printing/documents/label';
+import { layOutSenderReceipt } from '@courier/printing/documents/sender-receipt';
+import type { Shipment } from '@courier/printing/documents/shipment';
+import type { PrintDocument } from '@courier/printing/layout/blocks';
+
+export interface PrintItem {
+  document: PrintDocument;
+  /** Submitted once the document is sent or saved, so that the next print of it is a copy. */
+  printCommand?: CommandRequest;
+}
+
+export interface PrintJob {
+  /** The name of the job's PDF, without the extension. */
+  fileName: string;
+  items: PrintItem[];
+}
+
+function getBranch(branches: readonly Branch[], branchId: string): Branch {
+  const branch = branches.find(({ id }) => id === branchId);
+  if (!branch) throw new Error(`Branch ${branchId} is not in the local database.`);
+  return branch;
+}
+
+/** Leaves out cancelled receipts. */
+export async function loadShipments(database: Database, receiptIds: string[]): Promise<Shipment[]> {
+  const branches = await database.read(queryRecords('branch'));
+  const receipts = await database.read(queryPrintableReceipts(receiptIds));
+  return receipts.map((receipt) => ({
+    receipt,
+    originBranch: getBranch(branches, receipt.originBranchId),
+    destinationBranch: branches.find(({ id }) => id === receipt.destinationBranchId) ?? null,
+  }));
+}
+
+export function createLabelItems(shipment: Shipment, language: Language): PrintItem[] {
+  const { id: receiptId, pieces, printedPieces } = shipment.receipt;
+  return Array.from({ length: pieces }, (_value, index) => {
+    const piece = index + 1;
+    return {
+      document: layOutLabel(shipment, piece, { language, isCopy: printedPieces.includes(piece) }),
+      printCommand: { name: 'print.recordLabel', input: { receiptId, piece } },
+    };
+  });
+}
+
+export function createReceiptItem(
+  shipment: Shipment,
+  serverUrl: string,
+  language: Language,
+): PrintItem {
+  const { id: receiptId, receiptPrinted } = shipment.receipt;
+  return {
+    document: layOutSenderReceipt(shipment, serverUrl, { language, isCopy: receiptPrinted }),
+    printCommand: { name: 'print.recordReceipt', input: { receiptId } },
+  };
+}
+
+export async function loadHandoverItem(
+  database: Database,
+  manifest: Manifest,
+  language: Language,
+): Promise<PrintItem> {
+  const branches = await database.read(queryRecords('branch'));
+  const receiver = manifest.courierId
+    ? await database.read(queryRecord('user', manifest.courierId))
+    : branches.find(({ id }) => id === manifest.destinationBranchId);
+  const handover = {
+    manifest,
+    originBranch: getBranch(branches, manifest.originBranchId),
+    receiverName: receiver?.name ?? '',
+    parcels: await database.read(queryHandoverParcels(manifest.id)),
+  };
+  return {
+    document: layOutHandoverSheet(handover, { language, isCopy: manifest.sheetPrinted }),
+    printCommand: { name: 'print.recordSheet', input: { manifestId: manifest.id } },
+  };
+}
