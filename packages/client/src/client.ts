@@ -5,7 +5,6 @@ import { openDatabase } from './database/open-database';
 import { TaskQueue } from './database/task-queue';
 import type { RequestResult } from './http/http-client';
 import { SignedInApi } from './http/signed-in-api';
-import { OUTBOX_COUNTS } from './outbox/outbox-counts';
 import type { ClientPorts } from './ports';
 import { startAccount, type Account } from './session/account';
 import { openDevice, type Device } from './session/device';
@@ -16,6 +15,7 @@ import {
   type SessionState,
 } from './session/session-state';
 import { TokenStore } from './session/token-store';
+import { UNSENT_COUNTS } from './sync/unsent-counts';
 
 /** A phone without a screen. */
 export class Client {
@@ -70,7 +70,7 @@ export class Client {
     return this.sessionQueue.run(async () => {
       const { account } = this;
       if (account) {
-        const { pendingCount, failedCount } = await account.database.read(OUTBOX_COUNTS);
+        const { pendingCount, failedCount } = await account.database.read(UNSENT_COUNTS);
         const work = {
           userId: account.actor.id,
           userName: account.profile.name,

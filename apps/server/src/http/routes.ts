@@ -2,6 +2,7 @@ import { addAuthRoutes } from '../auth/auth-routes';
 import { authenticate } from '../auth/authenticate';
 import { addManifestRoutes } from '../manifests/manifest-routes';
 import { addNumberRoutes } from '../numbers/number-routes';
+import { addPhotoRoutes } from '../photos/photo-routes';
 import { addReceiptReadRoutes } from '../receipts/receipt-read-routes';
 import { addStatusEventRoute } from '../receipts/status-event-route';
 import { addUpsertRoute } from '../receipts/upsert-route';
@@ -22,6 +23,7 @@ const SIGNED_IN_ROUTES = [
   addStatusEventRoute,
   addReceiptReadRoutes,
   addManifestRoutes,
+  addPhotoRoutes,
   addTariffRoutes,
   addUserRoutes,
   addSyncRoutes,

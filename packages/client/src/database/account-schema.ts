@@ -1,4 +1,6 @@
+import { DELIVERY_INDEX } from '../delivery/delivery-schema';
 import { SHORT_ITEMS_INDEX } from '../manifests/manifest-parcels';
+import { LOCAL_PHOTO_TABLES } from '../photos/local-photo-schema';
 import { WAITING_SCANS_TABLE } from '../scanning/waiting-scans';
 import type { Migrations } from './open-database';
 import { SETTINGS_TABLE } from './settings';
@@ -55,4 +57,6 @@ const SYNC_TABLES = [
 ];
 
 /** The schema of the database that each user has on a phone. */
-export const ACCOUNT_MIGRATIONS: Migrations = [[SETTINGS_TABLE, ...RECORD_TABLES, ...SYNC_TABLES]];
+export const ACCOUNT_MIGRATIONS: Migrations = [
+  [SETTINGS_TABLE, ...RECORD_TABLES, ...SYNC_TABLES, ...LOCAL_PHOTO_TABLES, DELIVERY_INDEX],
+];

@@ -3,6 +3,8 @@ import type { Refused } from '@courier/domain/refusals/refusal';
 import type { StoreApi } from 'zustand/vanilla';
 import { resolveItem, type Resolution } from '../outbox/resolve-items';
 import { submitCommands, type CommandBuilder } from '../outbox/submit-commands';
+import { PhotoFiles } from '../photos/photo-files';
+import { PhotoUploader } from '../photos/photo-uploader';
 import { WaitingScanProcessor } from '../scanning/waiting-scan-processor';
 import { SyncLoop } from '../sync/sync-loop';
 import { watchSyncStatus, type SyncStatus } from '../sync/sync-status';
@@ -12,6 +14,9 @@ import type { AccountContext } from './account-context';
 /** One signed-in user's records, outbox and sync. */
 export interface Account extends AccountContext {
   syncStatus: StoreApi<SyncStatus>;
+  photoFiles: PhotoFiles;
+  /** Every sync cycle starts it, and none waits for it. */
+  photoUploader: PhotoUploader;
   waitingScans: WaitingScanProcessor;
   /** Saves commands on the phone without waiting for the network. It rejects on a storage failure. */
   submit: (build: CommandBuilder) => Promise<CommandResult>;
@@ -25,7 +30,10 @@ export interface Account extends AccountContext {
 
 export async function startAccount(context: AccountContext): Promise<Account> {
   const { database, api, profile } = context;
-  const loop = new SyncLoop(context);
+  const photoFiles = new PhotoFiles(context);
+  const photoUploader = new PhotoUploader(context);
+  photoFiles.deleteAbandonedFiles().catch(context.ports.reportError);
+  const loop = new SyncLoop(context, photoUploader, photoFiles);
   const { status, subscriptions } = await watchSyncStatus(context, loop);
   subscriptions.push(
     api.state.subscribe(({ accessProblem }) => {
@@ -46,6 +54,8 @@ export async function startAccount(context: AccountContext): Promise<Account> {
   return {
     ...context,
     syncStatus: status,
+    photoFiles,
+    photoUploader,
     waitingScans,
     submit,
     resolveItem: (itemId, resolution) =>
@@ -57,6 +67,8 @@ export async function startAccount(context: AccountContext): Promise<Account> {
       await api.close();
       await waitingScans.stop();
       await loop.stop();
+      await photoUploader.stop();
+      await photoFiles.waitUntilIdle();
       await database.close();
     },
   };

@@ -4,6 +4,9 @@ import { dropForeignBlocks, queryNumbersLeft, reserveNumberBlock } from '../numb
 import { selectOutboxItems } from '../outbox/outbox-item';
 import { getRemainingDelayMs } from '../outbox/retry-policy';
 import { restartRetries } from '../outbox/update-items';
+import type { PhotoFiles } from '../photos/photo-files';
+import type { PhotoUploader } from '../photos/photo-uploader';
+import { restartUploadRetries } from '../photos/upload-queue';
 import { pruneRecords } from '../records/prune-records';
 import type { AccountContext } from '../session/account-context';
 import { pullBackfillPage, pullChanges } from './pull';
@@ -23,7 +26,11 @@ export class SyncLoop {
   private wasUnreachable = false;
   private cancelTimer: (() => void) | undefined;
 
-  constructor(private readonly context: AccountContext) {}
+  constructor(
+    private readonly context: AccountContext,
+    private readonly photoUploader: PhotoUploader,
+    private readonly photoFiles: PhotoFiles,
+  ) {}
 
   /** Runs a cycle now, or after the current one. Resolves when the loop is idle, and never rejects. */
   run(): Promise<void> {
@@ -76,10 +83,14 @@ export class SyncLoop {
     const { database, api, serverClock } = context;
     if (this.isRestartRequested) {
       await database.write(restartRetries);
+      await database.write(restartUploadRetries);
       this.isRestartRequested = false;
     } else if (api.state.getState().accessProblem) return;
 
-    if (!(await pushOutbox(context))) return;
+    const canPull = await pushOutbox(context);
+    // The cycle does not wait for the uploads, so a slow photo delays no status.
+    void this.photoUploader.run();
+    if (!canPull) return;
     const outcome = await pullChanges(context);
     this.reportReachability(outcome !== 'failed');
     if (outcome === 'failed') return;
@@ -93,6 +104,7 @@ export class SyncLoop {
       if (this.isCycleRequested) return;
     }
     await database.write((transaction) => pruneRecords(transaction, serverTimeMs));
+    await this.photoFiles.deleteExpiredFiles(serverTimeMs);
   }
 
   private async refillNumbers(): Promise<void> {

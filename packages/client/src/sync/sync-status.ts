@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LiveQuery } from '../database/database';
 import type { AccessProblem } from '../http/signed-in-api';
-import { OUTBOX_COUNTS, type OutboxCounts } from '../outbox/outbox-counts';
+import type { OutboxCounts } from '../outbox/outbox-counts';
 import type { Unsubscribe } from '../ports';
 import type { AccountContext } from '../session/account-context';
 import type { SyncLoop } from './sync-loop';
 import { SYNC_POSITION, type SyncPosition } from './sync-position';
+import { UNSENT_COUNTS } from './unsent-counts';
 
 /** What the first sync is loading. The app is usable from `open_work` on. */
 export type LoadingPhase = 'reference' | 'open_work' | 'history' | 'complete';
@@ -28,11 +29,11 @@ function getLoadingPhase(position: SyncPosition | undefined): LoadingPhase {
 }
 
 const STORED_STATUS: LiveQuery<StoredStatus> = {
-  tables: [...OUTBOX_COUNTS.tables, ...SYNC_POSITION.tables],
+  tables: [...UNSENT_COUNTS.tables, ...SYNC_POSITION.tables],
   async run(reader) {
     const position = await SYNC_POSITION.run(reader);
     return {
-      ...(await OUTBOX_COUNTS.run(reader)),
+      ...(await UNSENT_COUNTS.run(reader)),
       lastSyncedAt: position?.lastSyncedAt ?? null,
       loadingPhase: getLoadingPhase(position),
     };

@@ -1,0 +1,77 @@
+import { requeueUploadedPhotos } from '@courier/client/photos/upload-queue';
+import { DAY_MS } from '@courier/domain/time/branch-time';
+import { expect, vi } from 'vitest';
+import {
+  createHeldReceipt,
+  createJpeg,
+  recordOutcome,
+  uploadPhotos,
+} from '../support/delivery-actions';
+import { test } from '../support/delivery-fixtures';
+import { injectFault, replyWithStatus } from '../support/network-faults';
+
+async function deliverWithPhoto(phones) {
+  const receipt = await createHeldReceipt(phones);
+  const [event] = await recordOutcome(phones.courier, [receipt], { jpegs: [await createJpeg()] });
+  await uploadPhotos(phones.courier);
+  return event.photoIds[0];
+}
+
+async function countFiles(phone) {
+  await phone.account.photoFiles.waitUntilIdle();
+  return (await phone.ports.files.list(`photos/${phone.account.actor.id}`)).length;
+}
+
+test('a draft that no outcome uses is deleted at the next start', async ({
+  phones: { courier },
+}) => {
+  await courier.account.photoFiles.saveDraft(await createJpeg());
+  await courier.restart();
+  expect(await countFiles(courier)).toBe(0);
+});
+
+test('a sync keeps the draft of an open form', async ({ server, phones: { courier } }) => {
+  await courier.account.photoFiles.saveDraft(await createJpeg());
+  server.advanceTime(8 * DAY_MS);
+  await courier.sync();
+  expect(await countFiles(courier)).toBe(1);
+});
+
+test('an uploaded image is kept for seven days', async ({ server, phones }) => {
+  await deliverWithPhoto(phones);
+  server.advanceTime(7 * DAY_MS - 60_000);
+  await phones.courier.sync();
+  expect(await countFiles(phones.courier)).toBe(1);
+
+  server.advanceTime(120_000);
+  await phones.courier.sync();
+  expect(await countFiles(phones.courier)).toBe(0);
+});
+
+test('an unsent image is kept past seven days', async ({ server, phones }) => {
+  injectFault(phones.courier, '/photos', replyWithStatus(500, 'server_error'));
+  await deliverWithPhoto(phones);
+  server.advanceTime(30 * DAY_MS);
+  await phones.courier.restart();
+  await phones.courier.sync();
+  expect(await countFiles(phones.courier)).toBe(1);
+});
+
+test('a kept image can be sent again', async ({ phones }) => {
+  await deliverWithPhoto(phones);
+  const sendUpload = vi.fn((sendRequest) => sendRequest());
+  injectFault(phones.courier, '/photos', sendUpload);
+  await phones.courier.account.database.write(requeueUploadedPhotos);
+  await uploadPhotos(phones.courier);
+  expect(sendUpload).toHaveResolvedWith(expect.objectContaining({ status: 200 }));
+});
+
+test('a downloaded image stays available offline', async ({ phones }) => {
+  const photoId = await deliverWithPhoto(phones);
+  await phones.agent.sync();
+  const uri = await phones.agent.account.photoFiles.loadUri(photoId);
+  phones.agent.goOffline();
+  await phones.agent.restart();
+  expect(uri).toMatch(/\.jpg$/);
+  expect(await phones.agent.account.photoFiles.loadUri(photoId)).toBe(uri);
+});
