@@ -41,10 +41,10 @@ export type Block =
   | { kind: 'barcode'; value: string }
   | { kind: 'qr'; value: string };
 
-/** A picture, which only a PDF can hold. It is a `data:` URI because iOS loads no local file. */
+/** A row of pictures, which only a PDF can hold. They are `data:` URIs because iOS loads no local file. */
 export interface ImageBlock {
-  kind: 'image';
-  dataUri: string;
+  kind: 'images';
+  dataUris: string[];
   heightMm: number;
 }
 

@@ -46,6 +46,11 @@ function renderFont(scale: TextScale, isBold: boolean): string {
   return `font-size:${FONT_SIZE_REM[scale]}rem;font-weight:${isBold ? 700 : 400}`;
 }
 
+function renderImages({ dataUris, heightMm }: ImageBlock): string {
+  const images = dataUris.map((dataUri) => `<img alt="" src="${escapeHtml(dataUri)}">`);
+  return `<div class="images" style="height:${heightMm}mm">${images.join('')}</div>`;
+}
+
 function renderBlock(block: Block | ImageBlock): string {
   switch (block.kind) {
     case 'text':
@@ -62,8 +67,8 @@ function renderBlock(block: Block | ImageBlock): string {
       return renderSymbol('barcode', encodeCode128(block.value));
     case 'qr':
       return renderSymbol('qr', encodeQrCode(block.value));
-    case 'image':
-      return `<img alt="" src="${escapeHtml(block.dataUri)}" style="height:${block.heightMm}mm">`;
+    case 'images':
+      return renderImages(block);
   }
 }
 
@@ -77,8 +82,9 @@ section{padding:${paddingRem}rem;-webkit-box-decoration-break:clone;box-decorati
 section+section{page-break-before:always}
 p{margin:0;white-space:pre-line;word-break:break-word}
 hr{margin:${RULE_MARGIN_REM}rem 0;border:0;border-top:0.5pt solid}
-svg,img{display:block;margin:0 auto;page-break-inside:avoid}
-img{max-width:100%;object-fit:contain}
+svg{display:block;margin:0 auto;page-break-inside:avoid}
+.images{display:flex;justify-content:center;column-gap:0.5rem;page-break-inside:avoid}
+img{min-width:0;height:100%;object-fit:contain;object-position:top}
 .row{display:flex;flex-wrap:wrap;column-gap:0.5rem}
 .row span+span{margin-left:auto;text-align:right}
 .banner{background:#000;color:#fff;text-align:center}
@@ -110,7 +116,7 @@ function estimateBlockHeightRem(block: Block | ImageBlock, format: PageFormat): 
       return BARCODE_SIZE_REM.height;
     case 'qr':
       return QR_SIZE_REM;
-    case 'image':
+    case 'images':
       return (block.heightMm * POINTS_PER_MM) / remPt;
   }
 }
