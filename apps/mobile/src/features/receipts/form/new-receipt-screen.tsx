@@ -2,15 +2,17 @@ import { queryNumbersLeft } from '@courier/client/numbers/number-blocks';
 import { defineReceiptDraft, queryFormStart } from '@courier/client/receipts/receipt-draft';
 import type { CommandRequest } from '@courier/domain/commands/registry';
 import type { QuotedReceipt } from '@courier/domain/receipts/quote';
+import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useLiveQuery } from '../../../client/use-live-query';
 import { useSubmit } from '../../../client/use-submit';
 import { useDescribeRefusal } from '../../../i18n/use-describe-refusal';
 import { Banner } from '../../../ui/banner';
 import { Screen } from '../../../ui/screen';
+import { SaveAndPrintButton } from '../../printing/save-and-print-button';
 import { DraftAutosave } from './draft-autosave';
 import { ReceiptForm } from './receipt-form';
 
@@ -29,6 +31,7 @@ export function NewReceiptScreen(): ReactNode {
   const start = useLiveQuery(queryFormStart({ pickupId, senderOf }));
   const draft = defineReceiptDraft(pickupId);
   const [isSaved, setIsSaved] = useState(false);
+  const savedReceiptRef = useRef<Receipt>(null);
 
   async function createReceipt({ fields, quote }: QuotedReceipt): Promise<boolean> {
     const result = await submit(async ({ transaction, createId, takeNumber }) => {
@@ -46,6 +49,7 @@ export function NewReceiptScreen(): ReactNode {
     const receipt = result?.changes.receipt?.[0];
     if (!receipt) return false;
     setIsSaved(true);
+    savedReceiptRef.current = receipt;
     router.replace(`/receipts/${receipt.id}`);
     return true;
   }
@@ -56,6 +60,7 @@ export function NewReceiptScreen(): ReactNode {
       title={t`New receipt`}
       initialValues={{ ...start.blankValues, ...start.draftValues }}
       confirmsLeaving={false}
+      footerAction={<SaveAndPrintButton savedReceiptRef={savedReceiptRef} />}
       // The form stays on screen during the transition to the detail, and must not save again.
       onSave={(receipt) => (isSaved ? Promise.resolve(true) : createReceipt(receipt))}
     >
