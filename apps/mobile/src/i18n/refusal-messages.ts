@@ -68,5 +68,10 @@ export const REFUSAL_MESSAGES: Record<RefusalCode, RefusalMessage> = {
     msg`Row ${rowNumber} has a quotation mark that is not closed. Correct it and try again.`,
   import_empty: msg`There are no rows of prices to read.`,
   city_covered_elsewhere: msg`Another branch already delivers to this city`,
+  own_handover: msg`Someone else must count your handover`,
+  handover_counted: msg`This handover has already been counted`,
+  day_closed: msg`This day has already been closed`,
+  payout_not_due: msg`One of these parcels is already paid out or no longer delivered. Check the list again.`,
+  payout_senders_differ: msg`A payout is for one sender only`,
   pickup_not_found: msg`This pickup was not found.`,
 };

@@ -4,6 +4,7 @@ import { RefusalError } from '@courier/domain/refusals/refusal';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Actor } from '@courier/domain/users/user';
 import { changeRecords } from '../records/change-records';
+import type { UnitOfWork } from '../records/unit-of-work';
 import type { ServerContext } from '../server-context';
 import { runCommands } from './run-commands';
 
@@ -13,9 +14,10 @@ export interface Submission {
   input: unknown;
 }
 
-/** Applies all of `submissions` in one transaction, or none of them and throws the first refusal. */
-export async function submitCommands(
-  { database, getTime }: ServerContext,
+/** Stages the changes of `submissions` in `unit`, or throws the first refusal. */
+export async function applySubmissions(
+  { getTime }: ServerContext,
+  unit: UnitOfWork,
   actor: Actor,
   submissions: Submission[],
 ): Promise<void> {
@@ -25,10 +27,19 @@ export async function submitCommands(
     if (!command.ok) throw new RefusalError(command);
     return command;
   });
-  await changeRecords(database, async (unit) => {
-    const { verdictsById } = await runCommands(unit, actor, commands, at);
-    for (const verdict of verdictsById.values()) {
-      if (verdict.outcome === 'refused') throw new RefusalError(verdict);
-    }
-  });
+  const { verdictsById } = await runCommands(unit, actor, commands, at);
+  for (const verdict of verdictsById.values()) {
+    if (verdict.outcome === 'refused') throw new RefusalError(verdict);
+  }
+}
+
+/** Applies all of `submissions` in one transaction, or none of them and throws the first refusal. */
+export async function submitCommands(
+  context: ServerContext,
+  actor: Actor,
+  submissions: Submission[],
+): Promise<void> {
+  await changeRecords(context.database, (unit) =>
+    applySubmissions(context, unit, actor, submissions),
+  );
 }

@@ -14,6 +14,11 @@ export const RECORD_TABLES = {
   receipt: 'receipts',
   manifestItem: 'manifestItems',
   photo: 'photos',
+  handover: 'handovers',
+  payout: 'payouts',
+  cashBalance: 'cashBalances',
+  ledgerEntry: 'ledgerEntries',
+  closing: 'closings',
 } as const satisfies Record<RecordType, string>;
 
 type RecordTables = {

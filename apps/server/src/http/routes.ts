@@ -1,5 +1,6 @@
 import { addAuthRoutes } from '../auth/auth-routes';
 import { authenticate } from '../auth/authenticate';
+import { addPayoutRoute } from '../cash/payout-route';
 import { addManifestRoutes } from '../manifests/manifest-routes';
 import { addNumberRoutes } from '../numbers/number-routes';
 import { addPhotoRoutes } from '../photos/photo-routes';
@@ -23,6 +24,7 @@ const SIGNED_IN_ROUTES = [
   addStatusEventRoute,
   addReceiptReadRoutes,
   addManifestRoutes,
+  addPayoutRoute,
   addPhotoRoutes,
   addTariffRoutes,
   addUserRoutes,

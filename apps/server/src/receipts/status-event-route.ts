@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@courier/domain/cash/ledger-entry';
 import type { CommandName } from '@courier/domain/commands/registry';
 import { receiptSchema } from '@courier/domain/receipts/receipt';
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
@@ -7,9 +8,9 @@ import {
   type ReceiptStatus,
 } from '@courier/domain/status/status-event';
 import { stepSchema } from '@courier/domain/status/step';
-import { idField } from '@courier/domain/validation/fields';
+import { amountField, idField } from '@courier/domain/validation/fields';
 import * as z from 'zod';
-import { submitCommands } from '../commands/submit-commands';
+import { submitWithMoney } from '../cash/submit-with-money';
 import { describeResponses, type Api } from '../http/api';
 import type { ServerContext } from '../server-context';
 import { readVisibleReceipt } from './read-receipt';
@@ -43,6 +44,8 @@ const newEventSchema = z.object({
     .partial().shape,
   holderId: idField.optional(),
   acceptUnlisted: z.boolean().optional(),
+  collectedAmount: amountField.optional().describe('On delivered. Defaults to the amount due.'),
+  collectionMethod: z.enum(PAYMENT_METHODS).optional().describe('On delivered. Defaults to cash.'),
 });
 
 export function addStatusEventRoute(api: Api, context: ServerContext): void {
@@ -58,9 +61,8 @@ export function addStatusEventRoute(api: Api, context: ServerContext): void {
     async ({ caller: { actor }, body }) => {
       const name = COMMANDS_BY_STATUS[body.status];
       if (!name) throw new RefusalError(refuse('illegal_step'));
-      await submitCommands(context, actor, [
-        { id: body.id, name, input: { ...body, eventId: body.id } },
-      ]);
+      const input = { ...body, eventId: body.id };
+      await submitWithMoney(context, actor, { id: body.id, name, input }, body);
       return readVisibleReceipt(context.database, actor, body.receiptId);
     },
   );

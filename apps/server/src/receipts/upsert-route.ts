@@ -4,7 +4,8 @@ import { quoteSchema, receiptFieldsSchema } from '@courier/domain/receipts/recei
 import { deriveId } from '@courier/domain/records/derived-id';
 import { idField, optionalTextField } from '@courier/domain/validation/fields';
 import * as z from 'zod';
-import { submitCommands, type Submission } from '../commands/submit-commands';
+import { submitWithMoney } from '../cash/submit-with-money';
+import type { Submission } from '../commands/submit-commands';
 import { describeResponses, type Api } from '../http/api';
 import type { ServerContext } from '../server-context';
 import { readVisibleReceipt } from './read-receipt';
@@ -51,7 +52,7 @@ export function addUpsertRoute(api: Api, context: ServerContext): void {
       },
     },
     async ({ caller: { actor }, body }) => {
-      await submitCommands(context, actor, [toSubmission(body, context.createId())]);
+      await submitWithMoney(context, actor, toSubmission(body, context.createId()));
       return readVisibleReceipt(context.database, actor, body.id);
     },
   );

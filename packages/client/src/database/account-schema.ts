@@ -1,13 +1,11 @@
+import { CASH_TABLES } from '../cash/cash-tables';
+import { RECORD_COLUMNS } from '../records/record-tables';
 import { DELIVERY_INDEX } from '../delivery/delivery-schema';
 import { SHORT_ITEMS_INDEX } from '../manifests/manifest-parcels';
 import { LOCAL_PHOTO_TABLES } from '../photos/local-photo-schema';
 import { WAITING_SCANS_TABLE } from '../scanning/waiting-scans';
 import type { Migrations } from './open-database';
 import { SETTINGS_TABLE } from './settings';
-
-// `data` comes last, so that reading another column does not load its overflow pages.
-const RECORD_COLUMNS =
-  'revision integer not null, closedAt text, isPending integer not null, data text not null';
 
 const RECORD_TABLES = [
   `create table branches (id text primary key, ${RECORD_COLUMNS})`,
@@ -27,6 +25,7 @@ const RECORD_TABLES = [
   `create table receipts (
     sortKey integer primary key, id text not null unique, number text, status text, createdAt text,
     originBranchId text, destinationBranchId text, holderId text, searchText text,
+    differsAtOrigin integer, differsAtDoor integer, awaitsPayout integer,
     ${RECORD_COLUMNS})`,
   'create index receiptsByNumber on receipts (number)',
   'create index receiptsByStatus on receipts (status)',
@@ -58,5 +57,12 @@ const SYNC_TABLES = [
 
 /** The schema of the database that each user has on a phone. */
 export const ACCOUNT_MIGRATIONS: Migrations = [
-  [SETTINGS_TABLE, ...RECORD_TABLES, ...SYNC_TABLES, ...LOCAL_PHOTO_TABLES, DELIVERY_INDEX],
+  [
+    SETTINGS_TABLE,
+    ...RECORD_TABLES,
+    ...SYNC_TABLES,
+    ...CASH_TABLES,
+    ...LOCAL_PHOTO_TABLES,
+    DELIVERY_INDEX,
+  ],
 ];

@@ -1,9 +1,16 @@
+import { getSettlement } from '@courier/domain/cash/settlement';
 import type { RecordMap, RecordType } from '@courier/domain/records/record-types';
+
+// `data` comes last, so that reading another column does not load its overflow pages.
+export const RECORD_COLUMNS =
+  'revision integer not null, closedAt text, isPending integer not null, data text not null';
 
 interface RecordTable<Type extends RecordType> {
   name: string;
   /** The fields that are copied into columns beside the record's JSON. */
   columns: (keyof RecordMap[Type] & string)[];
+  /** Computes further columns, stored as 0 or 1, for partial indexes. */
+  getFlags?: (record: RecordMap[Type]) => object;
   /** An SQL condition that keeps a row past the history limit, because open work names it. */
   keepWhile?: string;
 }
@@ -31,6 +38,7 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<Type> } = {
   },
   receipt: {
     name: 'receipts',
+    getFlags: getSettlement,
     columns: ['number', 'status', 'createdAt', 'originBranchId', 'destinationBranchId', 'holderId'],
     keepWhile: `data ->> 'pickupId' in (select id from pickups where closedAt is null)
       or exists (select 1 from manifestItems join manifests on manifests.id = manifestId
@@ -46,4 +54,14 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<Type> } = {
     columns: ['receiptId'],
     keepWhile: 'receiptId in (select id from receipts)',
   },
+  handover: { name: 'handovers', columns: ['fromUserId', 'declaredAt'] },
+  payout: { name: 'payouts', columns: [] },
+  cashBalance: { name: 'cashBalances', columns: ['userId'] },
+  ledgerEntry: {
+    name: 'ledgerEntries',
+    columns: ['userId', 'receiptId', 'originBranchId', 'method', 'amount', 'at'],
+    keepWhile: `receiptId in (select id from receipts)
+      or (originBranchId is null and receiptId is not null)`,
+  },
+  closing: { name: 'closings', columns: ['userId', 'date'] },
 };

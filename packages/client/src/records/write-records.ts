@@ -29,6 +29,8 @@ function toRow<Type extends RecordType>(
     data: JSON.stringify(record),
   };
   for (const column of RECORD_TABLES[type].columns) row[column] = record[column] as SqlValue;
+  const flags = RECORD_TABLES[type].getFlags?.(record) ?? {};
+  for (const [column, isSet] of Object.entries(flags)) row[column] = Number(isSet);
   return row;
 }
 

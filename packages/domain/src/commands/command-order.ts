@@ -10,7 +10,8 @@ export interface Dependencies {
 
 export function getDependencies({ definition, envelope: { input } }: ParsedCommand): Dependencies {
   const subjects = definition.listSubjects(input);
-  const requiredSubjects = definition.skipsParcels ? [subjects[0]] : subjects;
+  const requiredSubjects =
+    definition.skipsParcels || definition.isKeptWithoutSubjects ? [subjects[0]] : subjects;
   const prerequisites = definition.listPrerequisites?.(input) ?? [];
   return {
     subjectKeys: subjects.map(formatRecordKey),

@@ -45,6 +45,8 @@ export interface CommandDefinition<Schema extends z.ZodType = z.ZodType> {
   isEvidence?: boolean;
   /** True for a command over many parcels, which needs only its first subject to exist. */
   skipsParcels?: boolean;
+  /** True for money, which is recorded even when the receipt that it is for does not exist. */
+  isKeptWithoutSubjects?: boolean;
   /** True when it is not sent before the previous such command on its subject has a verdict. */
   waitsForPreviousVerdict?: boolean;
   schema: Schema;

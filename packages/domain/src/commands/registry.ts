@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { CASH_COMMANDS } from '../cash/cash-commands';
 import { addCoverage } from '../coverage/add-coverage';
 import { removeCoverage } from '../coverage/remove-coverage';
 import { DELIVERY_COMMANDS } from '../delivery/delivery-commands';
@@ -15,6 +16,7 @@ export const COMMANDS = {
   ...RECEIPT_COMMANDS,
   ...MANIFEST_COMMANDS,
   ...DELIVERY_COMMANDS,
+  ...CASH_COMMANDS,
   ...PRINT_COMMANDS,
   'tariff.set': setTariff,
   'tariff.retire': retireTariff,

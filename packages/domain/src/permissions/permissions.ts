@@ -7,13 +7,14 @@ export interface PermissionSubject {
   originBranchId?: string;
   destinationBranchId?: string | null;
   createdBy?: string;
+  userId?: string | null;
   holderId?: string | null;
   courierId?: string | null;
   assignedCourierId?: string | null;
 }
 
 type BranchField = 'branchId' | 'originBranchId' | 'destinationBranchId';
-type UserField = 'createdBy' | 'holderId' | 'courierId' | 'assignedCourierId';
+type UserField = 'userId' | 'createdBy' | 'holderId' | 'courierId' | 'assignedCourierId';
 
 interface PermissionRule {
   /** The actor must belong to the branch in one of these fields of the subject. */
@@ -44,6 +45,10 @@ const PERMISSIONS = {
 
   assignPickup: { at: ['branchId'], roles: AGENTS },
   workPickup: { at: ['branchId'], roles: AGENTS, orUser: 'assignedCourierId' },
+
+  handleCash: { at: ['branchId'], roles: AGENTS, orUser: 'userId' },
+  countCash: { at: ['branchId'], roles: AGENTS },
+  payOut: { at: ['originBranchId'], roles: AGENTS },
 
   manageBranch: { at: ['branchId'], roles: SUPERVISORS },
 } satisfies Record<string, PermissionRule>;

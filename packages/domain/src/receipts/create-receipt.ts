@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { queryReceiptEntries, sumPaidAtOrigin } from '../cash/receipt-entries';
 import { applyChanges, defineCommand } from '../commands/command';
 import { checkNewNumber, documentNumberField } from '../numbers/new-number';
 import { queryByField, queryById } from '../records/record-query';
@@ -27,6 +28,7 @@ export const createReceipt = defineCommand({
     queryById('coverage', input.fields.destinationCity),
     queryByField('receipt', 'number', input.number),
     queryQuotedTariff(input),
+    queryReceiptEntries(input.receiptId),
   ],
   run(context, input) {
     const { actor, records, at } = context;
@@ -48,6 +50,14 @@ export const createReceipt = defineCommand({
       destinationBranchId: records.find('coverage', fields.destinationCity)?.branchId ?? null,
       ...fields,
       ...quote.price,
+      // A payment precedes its receipt when the receipt was refused and then corrected.
+      paidAtOrigin: sumPaidAtOrigin(
+        actor.branchId,
+        records.list('ledgerEntry', 'receiptId', receiptId),
+      ),
+      paidAtDoor: 0,
+      isDisputed: false,
+      payoutId: null,
       status: 'created',
       attempts: 0,
       holderId: null,

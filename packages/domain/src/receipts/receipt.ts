@@ -52,6 +52,12 @@ export const receiptSchema = z.object({
   shippingPayment: z.enum(SHIPPING_PAYMENTS),
   /** The price of the goods to collect on delivery. It is not part of `totalCost`. */
   codAmount: z.int(),
+  /** The sums of the receipt's ledger entries at the origin and at the door. */
+  paidAtOrigin: z.int(),
+  paidAtDoor: z.int(),
+  /** True while two people claim to have collected at the door. */
+  isDisputed: z.boolean(),
+  payoutId: z.string().nullable(),
 
   /** `status`, `attempts`, `holderId` and `closedAt` are derived by `deriveReceiptState`. */
   status: z.enum(RECEIPT_STATUSES),

@@ -11,6 +11,11 @@ export const LOOKUP_FIELDS = {
   receipt: ['number'],
   manifestItem: ['manifestId', 'receiptId'],
   photo: ['receiptId'],
+  handover: [],
+  payout: [],
+  cashBalance: [],
+  ledgerEntry: ['receiptId'],
+  closing: [],
 } as const satisfies { [Type in RecordType]: readonly (keyof RecordMap[Type])[] };
 
 export type LookupField<Type extends RecordType> = (typeof LOOKUP_FIELDS)[Type][number];

@@ -1,5 +1,10 @@
 import * as z from 'zod';
 import { branchSchema } from '../branches/branch';
+import { cashBalanceSchema } from '../cash/cash-balance';
+import { closingSchema } from '../cash/closing';
+import { handoverSchema } from '../cash/handover';
+import { ledgerEntrySchema } from '../cash/ledger-entry';
+import { payoutSchema } from '../cash/payout';
 import { coverageSchema } from '../coverage/coverage';
 import { manifestSchema } from '../manifests/manifest';
 import { manifestItemSchema } from '../manifests/manifest-item';
@@ -20,6 +25,11 @@ export const RECORD_SCHEMAS = {
   receipt: receiptSchema,
   manifestItem: manifestItemSchema,
   photo: photoSchema,
+  handover: handoverSchema,
+  payout: payoutSchema,
+  cashBalance: cashBalanceSchema,
+  ledgerEntry: ledgerEntrySchema,
+  closing: closingSchema,
 };
 
 export type RecordType = keyof typeof RECORD_SCHEMAS;

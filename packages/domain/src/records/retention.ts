@@ -1,3 +1,4 @@
+import { isSettled } from '../cash/settlement';
 import type { RecordMap, RecordType } from './record-types';
 
 /** A phone keeps closed work for this long. The server keeps everything. */
@@ -10,9 +11,14 @@ const CLOSING_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => string
   tariff: (tariff) => tariff.retiredAt,
   pickup: (pickup) => pickup.closedAt,
   manifest: (manifest) => manifest.deletedAt ?? manifest.arrivedAt,
-  receipt: (receipt) => receipt.closedAt,
+  receipt: (receipt) => (isSettled(receipt) ? receipt.closedAt : null),
   manifestItem: (item) => item.exitedAt,
   photo: (photo) => photo.uploadedAt,
+  handover: (handover) => handover.closedAt,
+  payout: (payout) => payout.paidAt,
+  cashBalance: () => null,
+  ledgerEntry: (entry) => entry.receivedAt,
+  closing: (closing) => closing.closedAt,
 };
 
 /** Returns when `record` became history, or null while it is open work or reference data. */

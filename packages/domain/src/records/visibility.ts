@@ -7,6 +7,9 @@ export interface Audience {
   userId: string | null;
 }
 
+/** A `userId` that no user has. */
+const NO_COURIER = '00000000-0000-0000-0000-000000000000';
+
 const EVERYONE: Audience = { branchIds: 'all', userId: null };
 
 function createAudience(branchIds: (string | null)[], userId: string | null = null): Audience {
@@ -30,6 +33,11 @@ const AUDIENCE_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => Audie
   receipt: getRouteAudience,
   manifestItem: getRouteAudience,
   photo: getRouteAudience,
+  handover: ({ branchId, fromUserId }) => createAudience([branchId], fromUserId),
+  payout: ({ branchId }) => createAudience([branchId], NO_COURIER),
+  cashBalance: ({ branchId, userId }) => createAudience([branchId], userId),
+  ledgerEntry: ({ branchId, userId }) => createAudience([branchId], userId),
+  closing: ({ branchId, userId }) => createAudience([branchId], userId ?? NO_COURIER),
 };
 
 export function getAudience<Type extends RecordType>(

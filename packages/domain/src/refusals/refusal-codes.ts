@@ -60,6 +60,12 @@ export const REFUSALS = {
   city_covered_elsewhere: [409, 'Another branch delivers to the city.'],
 
   pickup_not_found: [404, 'The pickup does not exist.'],
+
+  own_handover: [403, 'A handover is counted by someone other than the person who gives the cash.'],
+  handover_counted: [409, 'The handover has been counted.'],
+  day_closed: [409, 'The day is already closed.'],
+  payout_not_due: [409, 'A receipt is not delivered, has no COD or is already paid out.'],
+  payout_senders_differ: [422, 'The receipts of one payout must have the same senderPhone.'],
 } as const satisfies Record<string, readonly [httpStatus: number, message: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

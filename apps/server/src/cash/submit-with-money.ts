@@ -1,0 +1,78 @@
+import type { PaymentMethod } from '@courier/domain/cash/ledger-entry';
+import { listOriginPayments } from '@courier/domain/cash/origin-payments';
+import { countVoidedDeliveries } from '@courier/domain/cash/record-collection';
+import { getDueAtDoor } from '@courier/domain/cash/settlement';
+import type { CommandName, CommandRequest } from '@courier/domain/commands/registry';
+import type { Receipt } from '@courier/domain/receipts/receipt';
+import type { Actor } from '@courier/domain/users/user';
+import { applySubmissions, type Submission } from '../commands/submit-commands';
+import { changeRecords } from '../records/change-records';
+import type { RecordChange } from '../records/write-records';
+import type { ServerContext } from '../server-context';
+
+const COMMANDS_WITH_ORIGIN_PAYMENT: CommandName[] = [
+  'receipt.create',
+  'receipt.edit',
+  'receipt.cancel',
+];
+
+/** What was taken at the door. It defaults to the amount due, in cash. */
+export interface Collection {
+  collectedAmount?: number;
+  collectionMethod?: PaymentMethod;
+}
+
+function listCollections(
+  receipt: Receipt,
+  collection: Collection,
+  entryId: string,
+): CommandRequest[] {
+  const { collectedAmount: amount = getDueAtDoor(receipt), collectionMethod: method = 'cash' } =
+    collection;
+  const { id: receiptId, number: receiptNumber, holderId: collectorId } = receipt;
+  if (amount === 0 || !collectorId) return [];
+  const voidedDeliveryCount = countVoidedDeliveries(receipt);
+  return [
+    {
+      name: 'cash.recordCollection',
+      input: {
+        entryId,
+        receiptId,
+        receiptNumber,
+        collectorId,
+        amount,
+        method,
+        voidedDeliveryCount,
+      },
+    },
+  ];
+}
+
+/** Applies a command on one receipt together with the money that it implies, as a phone's screens do. */
+export async function submitWithMoney(
+  context: ServerContext,
+  actor: Actor,
+  submission: Submission,
+  collection: Collection = {},
+): Promise<void> {
+  const { createId } = context;
+  const listMoneyRequests = ({ previous, next }: RecordChange<'receipt'>): CommandRequest[] => {
+    if (submission.name === 'delivery.deliver')
+      return listCollections(next, collection, createId());
+    return COMMANDS_WITH_ORIGIN_PAYMENT.includes(submission.name)
+      ? listOriginPayments(previous, next, createId)
+      : [];
+  };
+
+  await changeRecords(context.database, async (unit) => {
+    await applySubmissions(context, unit, actor, [submission]);
+    // A repeated command changes no receipt, so it implies no money.
+    const receiptChanges = unit
+      .listChanges()
+      .filter((change) => change.type === 'receipt') as RecordChange<'receipt'>[];
+    const moneySubmissions = receiptChanges
+      .flatMap(listMoneyRequests)
+      .map((request) => ({ id: createId(), ...request }));
+    if (moneySubmissions.length > 0) await applySubmissions(context, unit, actor, moneySubmissions);
+  });
+}

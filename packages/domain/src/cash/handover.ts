@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { revisionField, storedTimestamp } from '../records/record-fields';
+
+export const handoverSchema = z.object({
+  id: z.string(),
+  revision: revisionField,
+  branchId: z.string(),
+  /** `disputed`: a second agent also claims to have counted it. The ledger holds both claims. */
+  status: z.enum(['declared', 'withdrawn', 'counted', 'disputed']),
+  fromUserId: z.string(),
+  /** Names are copied, so that the record keeps them after a user leaves the branch. */
+  fromUserName: z.string(),
+  declaredAmount: z.int(),
+  declaredAt: storedTimestamp,
+  countedBy: z.string().nullable(),
+  countedByName: z.string().nullable(),
+  countedAmount: z.int().nullable(),
+  /** When it was counted or withdrawn. */
+  closedAt: storedTimestamp.nullable(),
+});
+
+export type Handover = z.infer<typeof handoverSchema>;

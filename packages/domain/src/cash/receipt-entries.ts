@@ -1,0 +1,124 @@
+import * as z from 'zod';
+import type { CommandContext } from '../commands/command';
+import { documentNumberField } from '../numbers/new-number';
+import type { Receipt } from '../receipts/receipt';
+import { deriveId } from '../records/derived-id';
+import { queryByField, type RecordQuery } from '../records/record-query';
+import type { RecordKey } from '../records/record-types';
+import { idField } from '../validation/fields';
+import { isDoorEntry, sumAmounts, type LedgerEntry } from './ledger-entry';
+import { postEntries, type EntryFields, type LedgerChanges } from './post-entries';
+
+/** The entry carries the number, because it is kept even when the server refuses the receipt. */
+export const receiptEntrySchema = z.object({
+  entryId: idField,
+  receiptId: idField,
+  receiptNumber: documentNumberField,
+});
+
+type ReceiptReference = Omit<z.output<typeof receiptEntrySchema>, 'entryId'>;
+
+/** The parts of a definition that commands for money on a receipt share. */
+export const RECEIPT_ENTRY_DEFINITION = {
+  operation: 'create',
+  isEvidence: true,
+  isKeptWithoutSubjects: true,
+  listSubjects: ({
+    entryId,
+    receiptId,
+  }: z.output<typeof receiptEntrySchema>): [RecordKey, RecordKey] => [
+    { type: 'ledgerEntry', id: entryId },
+    { type: 'receipt', id: receiptId },
+  ],
+} as const;
+
+export function queryReceiptEntries(receiptId: string): RecordQuery {
+  return queryByField('ledgerEntry', 'receiptId', receiptId);
+}
+
+/** Splits money at the door into COD, which is the sender's and is covered first, and shipping. */
+export function splitDoorEntry(receipt: Receipt | undefined, entry: EntryFields): EntryFields[] {
+  const maxCodAmount = receipt?.shippingPayment === 'recipient' ? receipt.codAmount : Infinity;
+  const codAmount = Math.sign(entry.amount) * Math.min(Math.abs(entry.amount), maxCodAmount);
+  return [
+    { ...entry, id: deriveId(entry.id, 'cod'), purpose: 'cod', amount: codAmount },
+    {
+      ...entry,
+      id: deriveId(entry.id, 'shipping'),
+      purpose: 'door_shipping',
+      amount: entry.amount - codAmount,
+    },
+  ];
+}
+
+function countCollectors(entries: LedgerEntry[]): number {
+  const paidEntries = entries.filter((entry) => isDoorEntry(entry) && entry.method !== 'waived');
+  const claimantIds = new Set(
+    paidEntries.filter(({ kind }) => kind === 'payment').map(({ userId }) => userId),
+  );
+  return [...claimantIds].filter(
+    (id) => sumAmounts(paidEntries.filter(({ userId }) => userId === id)) > 0,
+  ).length;
+}
+
+export function sumPaidAtOrigin(originBranchId: string, entries: LedgerEntry[]): number {
+  return sumAmounts(
+    entries.filter(
+      ({ purpose, branchId }) => purpose === 'origin_shipping' && branchId === originBranchId,
+    ),
+  );
+}
+
+/**
+ * Posts entries on a receipt and adds them to its paid totals. The entries stand alone when the
+ * receipt does not exist or the actor's branch is not the one that takes that money.
+ */
+export function postReceiptEntries(
+  context: CommandContext,
+  { receiptId, receiptNumber }: ReceiptReference,
+  entryFields: EntryFields[],
+  receipt = context.records.find('receipt', receiptId),
+): LedgerChanges & { receipt: Receipt[] } {
+  const isAtOrigin = entryFields.some(({ purpose }) => purpose === 'origin_shipping');
+  const collectingBranchId = isAtOrigin ? receipt?.originBranchId : receipt?.destinationBranchId;
+  if (!receipt || collectingBranchId !== context.actor.branchId) {
+    return {
+      ...postEntries(
+        context,
+        entryFields.map((fields) => ({ ...fields, receiptId, receiptNumber })),
+      ),
+      receipt: [],
+    };
+  }
+
+  const receiptFields = {
+    receiptId,
+    receiptNumber: receipt.number,
+    originBranchId: receipt.originBranchId,
+  };
+  const changes = postEntries(
+    context,
+    entryFields.map((fields) => ({ ...fields, ...receiptFields })),
+  );
+  if (changes.ledgerEntry.length === 0) return { ...changes, receipt: [] };
+  const amount = sumAmounts(changes.ledgerEntry);
+  if (isAtOrigin)
+    return { ...changes, receipt: [{ ...receipt, paidAtOrigin: receipt.paidAtOrigin + amount }] };
+
+  const isDisputed =
+    countCollectors([...listDoorEntries(context, receiptId), ...changes.ledgerEntry]) > 1;
+  return {
+    ...changes,
+    receipt: [{ ...receipt, paidAtDoor: receipt.paidAtDoor + amount, isDisputed }],
+  };
+}
+
+/** Lists the loaded entries by which the actor's branch took money at the door for a receipt. */
+export function listDoorEntries(
+  { actor, records }: Pick<CommandContext, 'actor' | 'records'>,
+  receiptId: string,
+): LedgerEntry[] {
+  return records
+    .list('ledgerEntry', 'receiptId', receiptId)
+    .filter((entry) => isDoorEntry(entry) && entry.branchId === actor.branchId);
+}

@@ -1,0 +1,36 @@
+import { getAmountToCollect } from '../receipts/amount-to-collect';
+import type { Receipt } from '../receipts/receipt';
+
+export function getDueAtOrigin(
+  receipt: Pick<Receipt, 'status' | 'shippingPayment' | 'totalCost'>,
+): number {
+  return receipt.status === 'cancelled' || receipt.shippingPayment === 'recipient'
+    ? 0
+    : receipt.totalCost;
+}
+
+export function getDueAtDoor(receipt: Receipt): number {
+  return receipt.status === 'delivered' ? getAmountToCollect(receipt) : 0;
+}
+
+export interface Settlement {
+  /** Due and paid differ at the origin. */
+  differsAtOrigin: boolean;
+  /** Due and paid differ at the door, or two people claim the collection. */
+  differsAtDoor: boolean;
+  /** The origin owes the sender the COD. */
+  awaitsPayout: boolean;
+}
+
+export function getSettlement(receipt: Receipt): Settlement {
+  return {
+    differsAtOrigin: receipt.paidAtOrigin !== getDueAtOrigin(receipt),
+    differsAtDoor: receipt.isDisputed || receipt.paidAtDoor !== getDueAtDoor(receipt),
+    awaitsPayout:
+      receipt.status === 'delivered' && receipt.codAmount > 0 && receipt.payoutId === null,
+  };
+}
+
+export function isSettled(receipt: Receipt): boolean {
+  return !Object.values(getSettlement(receipt)).includes(true);
+}

@@ -1,0 +1,70 @@
+import { queryCashDay } from '@courier/client/cash/cash-day';
+import { listOriginPayments } from '@courier/domain/cash/origin-payments';
+import { getLocalDate, toTimestamp } from '@courier/domain/time/branch-time';
+import { createArrivedReceipt, DELIVERY_PROOF, submitStep } from './parcel-actions';
+
+export async function getBalance(phone, user = phone.account.actor) {
+  return (
+    (await phone.findRecord('cashBalance', `${user.branchId}:${user.id}`)) ?? {
+      cashInHand: 0,
+      shortage: 0,
+    }
+  );
+}
+
+export function payShipping(phone, receipt) {
+  return phone.submit(({ createId }) => listOriginPayments(undefined, receipt, createId));
+}
+
+export function recordCollection(phone, { id, number }, input = {}) {
+  const defaults = {
+    receiptId: id,
+    receiptNumber: number,
+    collectorId: phone.account.actor.id,
+    amount: 185_000,
+    method: 'cash',
+  };
+  return phone.submit(({ createId }) => ({
+    name: 'cash.recordCollection',
+    input: { entryId: createId(), ...defaults, ...input },
+  }));
+}
+
+/** Delivers a paid receipt with Rp 185,000 of COD, without recording the collection. */
+export async function createDeliveredCodReceipt(
+  originAgent,
+  destinationAgent,
+  courier,
+  fields = {},
+) {
+  const receipt = await createArrivedReceipt(originAgent, destinationAgent, {
+    codAmount: 185_000,
+    ...fields,
+  });
+  await payShipping(originAgent, receipt);
+  await submitStep(courier, 'delivery.start', receipt);
+  await submitStep(courier, 'delivery.deliver', receipt, DELIVERY_PROOF);
+  await destinationAgent.sync();
+  return receipt;
+}
+
+export async function declareHandover(phone, declaredAmount) {
+  const changes = await phone.submit(({ createId }) => ({
+    name: 'cash.declareHandover',
+    input: { handoverId: createId(), declaredAmount },
+  }));
+  return changes.handover[0];
+}
+
+export async function countHandover(phone, { id, fromUserId }, countedAmount) {
+  await phone.sync();
+  return phone.submit(() => ({
+    name: 'cash.countHandover',
+    input: { handoverId: id, fromUserId, countedAmount },
+  }));
+}
+
+export function readCashDay({ account }, userId = null) {
+  const date = getLocalDate(toTimestamp(account.serverClock.getTime()), account.branch.timeZone);
+  return account.database.read(queryCashDay(account.branch, userId, date));
+}
