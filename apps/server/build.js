@@ -1,4 +1,4 @@
-// Compiles the server and the workspace packages that it imports into dist/main.js.
+// Compiles the server and the workspace packages that it imports into dist.
 import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
 
@@ -9,6 +9,7 @@ await build({
   entryPoints: ['src/main.ts'],
   outdir: 'dist',
   bundle: true,
+  splitting: true,
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@courier/')),
   platform: 'node',
   target: 'node20',

@@ -1,6 +1,7 @@
 // The API and the preview server share this process, so a signal that ends it ends both.
 import { migrateDatabase } from '@courier/server/database/migrate';
 import { checkPortAvailable } from '@courier/server/startup/check-port';
+import { openServerContext } from '@courier/server/startup/open-context';
 import { exitOnOperatorError } from '@courier/server/startup/operator-error';
 import {
   parseSettings,
@@ -8,7 +9,7 @@ import {
   settingsSchema,
   type Settings,
 } from '@courier/server/startup/settings';
-import { openServerContext, startServer } from '@courier/server/startup/start-server';
+import { startServer } from '@courier/server/startup/start-server';
 import { exportPreview } from '../preview/host/export-preview';
 import { buildPreviewServer } from '../preview/host/preview-server';
 import {

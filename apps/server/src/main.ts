@@ -3,9 +3,10 @@ import type { Api } from './http/api';
 import type { ServerContext } from './server-context';
 import { checkPortAvailable } from './startup/check-port';
 import { checkPhotoStore } from './startup/configure-photo-store';
+import { openServerContext } from './startup/open-context';
 import { exitOnOperatorError } from './startup/operator-error';
 import { parseSettings, settingsSchema } from './startup/settings';
-import { openServerContext, startServer } from './startup/start-server';
+import { startServer } from './startup/start-server';
 
 const DRAIN_TIMEOUT_MS = 5000;
 const SHUTDOWN_TIMEOUT_MS = 9000;

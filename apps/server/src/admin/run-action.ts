@@ -1,9 +1,9 @@
 import { RefusalError, type Refusal } from '@courier/domain/refusals/refusal';
 import { createMigrator } from '../database/migrate';
 import type { ServerContext } from '../server-context';
+import { openServerContext } from '../startup/open-context';
 import { OperatorError } from '../startup/operator-error';
 import { parseSettings, settingsSchema } from '../startup/settings';
-import { openServerContext } from '../startup/start-server';
 
 /** Returns the text to print. */
 type Action = (context: ServerContext) => Promise<string>;

@@ -1,13 +1,12 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { createDirectoryPhotoStore } from '../photos/directory-photo-store';
 import type { PhotoStore } from '../photos/photo-store';
-import { createS3PhotoStore } from '../photos/s3-photo-store';
 import { OperatorError } from './operator-error';
 import type { Settings } from './settings';
 
 const UNUSED_IMAGE_HASH = '0'.repeat(64);
 
-export function createPhotoStore(settings: Settings): PhotoStore {
+export async function createPhotoStore(settings: Settings): Promise<PhotoStore> {
   const {
     S3_BUCKET: bucket,
     S3_ENDPOINT: endpoint,
@@ -16,6 +15,8 @@ export function createPhotoStore(settings: Settings): PhotoStore {
     S3_SECRET_ACCESS_KEY: secretAccessKey,
   } = settings;
   if (bucket && accessKeyId && secretAccessKey) {
+    // The AWS SDK is slow to load, so only a process that uses it imports it.
+    const { createS3PhotoStore } = await import('../photos/s3-photo-store');
     return createS3PhotoStore({
       bucket,
       endpoint,

@@ -1,15 +1,7 @@
 import type { Api } from '../http/api';
 import { buildServer } from '../http/build-server';
-import { createServerContext, type ServerContext } from '../server-context';
-import { createPhotoStore } from './configure-photo-store';
-import { checkDatabaseConnection } from './connect-client';
+import type { ServerContext } from '../server-context';
 import type { Settings } from './settings';
-
-export async function openServerContext(settings: Settings): Promise<ServerContext> {
-  const photoStore = createPhotoStore(settings);
-  await checkDatabaseConnection(settings.DATABASE_URL);
-  return createServerContext(settings.DATABASE_URL, photoStore, settings.DATABASE_POOL_SIZE);
-}
 
 export async function startServer(
   context: ServerContext,

@@ -1,0 +1,23 @@
+import { createObservableFlag } from '../support/headless-phone';
+import { test as serverTest } from '../support/server-fixtures';
+import { startServerProcess } from '../support/server-process';
+
+/** Adds `startProcess(environment)`, which runs the built server on the database of `server`. */
+export const test = serverTest.extend('startProcess', ({ server }, { onCleanup }) => {
+  const serverProcesses = [];
+  onCleanup(() => Promise.all(serverProcesses.map(({ stop }) => stop('SIGKILL'))));
+  return async (environment = {}) => {
+    const serverProcess = await startServerProcess({
+      DATABASE_URL: server.context.databaseUrl,
+      PHOTO_DIRECTORY: server.photoDirectory,
+      ...environment,
+    });
+    serverProcesses.push(serverProcess);
+    return serverProcess;
+  };
+});
+
+/** The ports of a phone that holds a long poll open on `serverProcess`. */
+export function createForegroundPorts(serverProcess) {
+  return { apiUrl: serverProcess.url, isForeground: createObservableFlag(true) };
+}

@@ -1,0 +1,26 @@
+import { gunzipSync } from 'node:zlib';
+import { createSession } from '@courier/server/auth/sessions';
+import { expect } from 'vitest';
+import { test } from '../support/server-fixtures';
+
+test.for(['/health', '/receipts', '/track', '/no-such-path'])(
+  '%s has the security headers',
+  async (path, { server }) => {
+    expect((await server.api.inject(path)).headers).toMatchObject({
+      'cache-control': 'no-store',
+      'content-security-policy': expect.stringContaining("default-src 'none'"),
+      'referrer-policy': 'no-referrer',
+      'strict-transport-security': 'max-age=31536000',
+      'x-content-type-options': 'nosniff',
+      'x-frame-options': 'DENY',
+    });
+  },
+);
+
+test('a sync reply is compressed for a client that accepts gzip', async ({ server }) => {
+  const { accessToken } = await createSession(server.context, server.jkt.agent);
+  const headers = { authorization: `Bearer ${accessToken}`, 'accept-encoding': 'gzip' };
+  const response = await server.api.inject({ url: '/sync/pull', headers });
+  expect(response.headers['content-encoding']).toBe('gzip');
+  expect(gunzipSync(response.rawPayload).toString()).toContain('Kota Bandung');
+});
