@@ -1,12 +1,14 @@
 import type { Client } from '@courier/client/client';
 import type { Language } from '@courier/domain/users/user';
 import { createContext } from 'react';
+import type { Camera } from './platform/camera';
 import type { CrashReporter } from './platform/crash-reporter';
 import type { Links } from './platform/links';
 import type { PhotoCompressor } from './platform/photo-compressor';
 import type { PositionWatcher } from './platform/position';
 import type { PrinterService } from './platform/printer/printer-service';
 import type { Sharing } from './platform/sharing';
+import type { ScanFeedback } from './platform/scan-feedback';
 import { useRequiredContext } from './ui/use-required-context';
 
 /** Everything that the app needs from the device. Each entry point provides all of it. */
@@ -16,7 +18,9 @@ export interface Services extends CrashReporter {
   compressPhoto: PhotoCompressor;
   watchPosition: PositionWatcher;
   getDeviceLanguage: () => Language;
+  camera: Camera;
   links: Links;
+  scanFeedback: ScanFeedback;
   printer: PrinterService;
   sharing: Sharing;
 }

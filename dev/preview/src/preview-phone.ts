@@ -1,4 +1,5 @@
 import { createClientLoader } from '@courier/mobile/src/client/client-loader';
+import { createCamera } from '@courier/mobile/src/platform/camera';
 import { getDeviceLanguage } from '@courier/mobile/src/platform/device-language';
 import { createLinks } from '@courier/mobile/src/platform/links';
 import { createPhotoCompressor } from '@courier/mobile/src/platform/photo-compressor';
@@ -16,11 +17,13 @@ import { openPhoneStorage, resolveApiUrl } from './phone-storage';
 import { createSessionControls } from './session-controls';
 import { createAppStateStandIn } from './stand-ins/app-state';
 import { BROWSER_CACHE_FILES, createFileStoreStandIn } from './stand-ins/files';
+import { createCameraStandIn } from './stand-ins/camera';
 import { createLinkingStandIn } from './stand-ins/links';
 import { BROWSER_LOCALIZATION } from './stand-ins/localization';
 import { createLocationStandIn } from './stand-ins/location';
 import { createNetworkStandIn } from './stand-ins/network';
 import { createPrinterStandIn } from './stand-ins/printer';
+import { createScanFeedbackStandIn } from './stand-ins/scan-feedback';
 import { createSecureStoreStandIn } from './stand-ins/secure-store';
 import { createSharingStandIn } from './stand-ins/sharing';
 import { createSqliteStandIn } from './stand-ins/sqlite';
@@ -38,11 +41,13 @@ function reportError(error: unknown): void {
 export function createPreviewPhone(): { services: Services; controls: PhoneControls } {
   const storage = openPhoneStorage();
   const appState = createAppStateStandIn();
+  const camera = createCameraStandIn(storage, appState.controls);
   const links = createLinkingStandIn();
   const location = createLocationStandIn();
   const network = createNetworkStandIn(storage);
   const printer = createPrinterStandIn(links.linking.openURL);
   const sharing = createSharingStandIn();
+  const scanFeedback = createScanFeedbackStandIn();
   const sqlite = createSqliteStandIn(storage.phoneName);
   const loadClient = createClientLoader({
     apiUrl: resolveApiUrl(storage),
@@ -65,17 +70,21 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
       compressPhoto: createPhotoCompressor(Manipulator, BROWSER_CACHE_FILES),
       watchPosition: createPositionWatcher(location.module),
       getDeviceLanguage: () => getDeviceLanguage(BROWSER_LOCALIZATION),
+      camera: createCamera(camera.library, appState.isForeground),
       links: createLinks(links.linking),
+      scanFeedback: scanFeedback.service,
       printer: createBlePrinter(printer.dependencies),
       sharing: createSharing(sharing.libraries),
     },
     controls: {
       appState: appState.controls,
+      camera: camera.controls,
       links: links.controls,
       location: location.controls,
       navigate: (path) => router.navigate(path),
       network: network.controls,
       printer: printer.controls,
+      scanFeedback: scanFeedback.controls,
       session: createSessionControls(loadClient),
       sharing: sharing.controls,
       storage: sqlite.controls,

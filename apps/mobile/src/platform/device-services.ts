@@ -1,10 +1,13 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import * as Audio from 'expo-audio';
+import * as ExpoCamera from 'expo-camera';
 import Constants from 'expo-constants';
 import * as Crypto from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Manipulator from 'expo-image-manipulator';
+import * as Haptics from 'expo-haptics';
 import * as Localization from 'expo-localization';
 import * as Location from 'expo-location';
 import { printToFileAsync } from 'expo-print';
@@ -18,6 +21,7 @@ import { createClientLoader } from '../client/client-loader';
 import type { Services } from '../services';
 import { parseApiUrl } from './api-url';
 import { watchForeground } from './app-state';
+import { createCamera } from './camera';
 import { watchConnectivity } from './connectivity';
 import { createCrashReporter } from './crash-reporter';
 import { getDeviceLanguage } from './device-language';
@@ -27,6 +31,8 @@ import { createLinks } from './links';
 import { createPhotoCompressor } from './photo-compressor';
 import { createPositionWatcher } from './position';
 import { createBlePrinter } from './printer/ble-printer';
+import { createScanFeedback } from './scan-feedback';
+import { SCAN_SOUNDS } from './scan-sounds';
 import { createSecretStore } from './secret-store';
 import { createSharing } from './sharing';
 import { createDatabaseOpener } from './sqlite';
@@ -44,6 +50,7 @@ export function createDeviceServices(): Services {
     apiKey: process.env.EXPO_PUBLIC_RAYGUN_API_KEY,
     appVersion: Constants.expoConfig?.version,
   });
+  const isForeground = watchForeground(AppState);
   const loadClient = createClientLoader({
     apiUrl,
     openDatabase: createDatabaseOpener({ openAsync }),
@@ -53,7 +60,7 @@ export function createDeviceServices(): Services {
     secrets: createSecretStore(SecureStore),
     files: createFileStore({ Directory, File, Paths }),
     isConnected: watchConnectivity(NetInfo, apiUrl),
-    isForeground: watchForeground(AppState),
+    isForeground,
     reportError: crashReporter.reportError,
   });
 
@@ -63,7 +70,14 @@ export function createDeviceServices(): Services {
     compressPhoto: createPhotoCompressor(Manipulator, createCacheFiles({ File })),
     watchPosition: createPositionWatcher(Location),
     getDeviceLanguage: () => getDeviceLanguage(Localization),
+    camera: createCamera(ExpoCamera, isForeground),
     links: createLinks(Linking),
+    scanFeedback: createScanFeedback({
+      audio: Audio,
+      haptics: Haptics,
+      sounds: SCAN_SOUNDS,
+      reportError: crashReporter.reportError,
+    }),
     printer: createBlePrinter({
       createCentral: () => new BleManager(),
       platform: Platform,

@@ -27,6 +27,10 @@ const VIEWS = {
 export type ManifestView = keyof typeof VIEWS;
 
 export const BRANCHES_BY_NAME = queryRecords('branch', "order by data ->> 'name'");
+export const ACTIVE_COURIERS = queryRecords(
+  'user',
+  "where data ->> 'active' and data ->> 'role' = 'courier' order by (data ->> 'name') collate nocase",
+);
 
 function queryNamedManifests(clauses: string, parameters: SqlValue[]): LiveQuery<NamedManifest[]> {
   const query = queryRecords('manifest', clauses, parameters);
@@ -55,25 +59,10 @@ function queryNamedManifests(clauses: string, parameters: SqlValue[]): LiveQuery
   };
 }
 
-function queryFirstManifest(
-  clauses: string,
-  parameters: SqlValue[],
-): LiveQuery<NamedManifest | null> {
-  const query = queryNamedManifests(clauses, parameters);
-  return { tables: query.tables, run: async (reader) => (await query.run(reader))[0] ?? null };
-}
-
 /** Yields null for a manifest that is deleted or not on the phone. */
 export function queryManifest(manifestId: string): LiveQuery<NamedManifest | null> {
-  return queryFirstManifest("where id = ? and data ->> 'deletedAt' is null", [manifestId]);
-}
-
-/** Yields the manifest that the receipt is in now. */
-export function queryHoldingManifest(receiptId: string): LiveQuery<NamedManifest | null> {
-  return queryFirstManifest(
-    'where id in (select manifestId from manifestItems where receiptId = ? and exit is null)',
-    [receiptId],
-  );
+  const query = queryNamedManifests("where id = ? and data ->> 'deletedAt' is null", [manifestId]);
+  return { tables: query.tables, run: async (reader) => (await query.run(reader))[0] ?? null };
 }
 
 /** Selects the page that follows `lastManifest`: active ones by creation, arrived ones by arrival, latest first. */

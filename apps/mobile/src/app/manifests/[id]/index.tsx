@@ -1,0 +1,1 @@
+export { ManifestScreen as default } from '../../../features/manifests/manifest-screen';

@@ -1,0 +1,1 @@
+export { NewManifestScreen as default } from '../../features/manifests/new-manifest-screen';

@@ -1,0 +1,1 @@
+export { ArrivalScannerScreen as default } from '../../features/scanning/parcel-scanner-screens';

@@ -1,0 +1,1 @@
+export { ReceiveScannerScreen as default } from '../../features/scanning/parcel-scanner-screens';

@@ -1,0 +1,1 @@
+export { TakeOutScannerScreen as default } from '../../features/scanning/parcel-scanner-screens';

@@ -1,0 +1,1 @@
+export { WaitingScansScreen as default } from '../../features/scanning/waiting-scans-screen';

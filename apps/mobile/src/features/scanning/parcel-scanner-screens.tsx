@@ -1,0 +1,47 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { navigateBack } from '../../ui/screen';
+import { ContinuousScanner } from './continuous-scanner';
+
+export function DoneButton(): ReactNode {
+  const { t } = useLingui();
+  return <Button label={t`Done`} icon="check" onPress={navigateBack} />;
+}
+
+export function ReceiveScannerScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <ContinuousScanner
+      title={t`Receive parcels`}
+      target={{ kind: 'receive' }}
+      describeAccepted={() => t`Received`}
+      footer={<DoneButton />}
+    />
+  );
+}
+
+export function TakeOutScannerScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <ContinuousScanner
+      title={t`Take parcels out`}
+      target={{ kind: 'takeOut' }}
+      describeAccepted={({ receipt }) => (receipt.holderId ? t`Taken over` : t`Out for delivery`)}
+      footer={<DoneButton />}
+    />
+  );
+}
+
+/** Records arrivals without choosing a manifest, which may not have synced yet. */
+export function ArrivalScannerScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <ContinuousScanner
+      title={t`Scan arrivals`}
+      target={{ kind: 'arrival' }}
+      describeAccepted={() => t`Arrived`}
+      footer={<DoneButton />}
+    />
+  );
+}

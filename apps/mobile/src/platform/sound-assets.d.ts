@@ -1,0 +1,4 @@
+declare module '*.wav' {
+  const source: import('expo-audio').AudioSource;
+  export default source;
+}
