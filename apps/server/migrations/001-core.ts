@@ -172,6 +172,7 @@ create table remarks (
   "receiptId" uuid not null references receipts,
   kind text not null,
   text text not null,
+  "afterEventId" uuid not null,
   "correctedAddress" text,
   "correctedPhone" text,
   "voidedEventId" uuid,

@@ -73,5 +73,21 @@ export const REFUSAL_MESSAGES: Record<RefusalCode, RefusalMessage> = {
   day_closed: msg`This day has already been closed`,
   payout_not_due: msg`One of these parcels is already paid out or no longer delivered. Check the list again.`,
   payout_senders_differ: msg`A payout is for one sender only`,
+
   pickup_not_found: msg`This pickup was not found.`,
+  pickup_cancelled: msg`This pickup was cancelled.`,
+  pickup_completed: msg`This pickup is already complete.`,
+  pickup_unassigned: msg`Assign a courier first.`,
+  pickup_empty: msg`Create or scan at least one receipt first.`,
+  pickup_full: msg`A pickup holds at most 2,000 receipts. Request another one.`,
+  in_other_pickup: ({ senderName = '' }) => msg`Already in the pickup from ${senderName}.`,
+  not_in_pickup: msg`This parcel is not in this pickup.`,
+  not_a_courier: msg`That person is not a courier. Choose someone else.`,
+
+  parcel_moved: msg`This parcel has moved since then. Check its timeline.`,
+  parcel_handed_back: msg`This parcel was handed back to its sender.`,
+  not_voidable: msg`Undo this parcel's return first.`,
+  not_returnable: msg`This parcel cannot be sent back on a return receipt.`,
+  return_exists: msg`This parcel already has a return receipt.`,
+  return_not_editable: msg`A return receipt cannot be edited. Cancel it and create another.`,
 };

@@ -4,6 +4,7 @@ import { addPayoutRoute } from '../cash/payout-route';
 import { addManifestRoutes } from '../manifests/manifest-routes';
 import { addNumberRoutes } from '../numbers/number-routes';
 import { addPhotoRoutes } from '../photos/photo-routes';
+import { addPickupRoutes } from '../pickups/pickup-routes';
 import { addReceiptReadRoutes } from '../receipts/receipt-read-routes';
 import { addStatusEventRoute } from '../receipts/status-event-route';
 import { addUpsertRoute } from '../receipts/upsert-route';
@@ -24,6 +25,7 @@ const SIGNED_IN_ROUTES = [
   addStatusEventRoute,
   addReceiptReadRoutes,
   addManifestRoutes,
+  addPickupRoutes,
   addPayoutRoute,
   addPhotoRoutes,
   addTariffRoutes,

@@ -4,8 +4,10 @@ import { addCoverage } from '../coverage/add-coverage';
 import { removeCoverage } from '../coverage/remove-coverage';
 import { DELIVERY_COMMANDS } from '../delivery/delivery-commands';
 import { MANIFEST_COMMANDS } from '../manifests/manifest-commands';
+import { PICKUP_COMMANDS } from '../pickups/pickup-commands';
 import { PRINT_COMMANDS } from '../printing/print-commands';
 import { RECEIPT_COMMANDS } from '../receipts/receipt-commands';
+import { REMARK_COMMANDS } from '../remarks/remark-commands';
 import { retireTariff } from '../tariffs/retire-tariff';
 import { setTariff } from '../tariffs/set-tariff';
 import { setLanguage } from '../users/set-language';
@@ -16,6 +18,8 @@ export const COMMANDS = {
   ...RECEIPT_COMMANDS,
   ...MANIFEST_COMMANDS,
   ...DELIVERY_COMMANDS,
+  ...PICKUP_COMMANDS,
+  ...REMARK_COMMANDS,
   ...CASH_COMMANDS,
   ...PRINT_COMMANDS,
   'tariff.set': setTariff,

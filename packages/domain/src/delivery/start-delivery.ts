@@ -2,6 +2,7 @@ import { applyChanges, defineCommand } from '../commands/command';
 import { checkPermission } from '../permissions/permissions';
 import { listReceiptSubject } from '../receipts/receipt-lookup';
 import { queryById } from '../records/record-query';
+import { checkNotHandedBack } from '../status/closing-mark';
 import { appendStep, resolveStep, stepSchema } from '../status/step';
 import { checkTransition } from '../status/transitions';
 import { checkBranchMember } from '../users/branch-member';
@@ -26,6 +27,7 @@ export const startDelivery = defineCommand({
         step.receipt,
       ) ??
       checkBranchMember(context, holderId) ??
+      checkNotHandedBack(step.receipt) ??
       checkTransition(step.receipt, step.preceding, 'out_for_delivery') ??
       applyChanges({
         receipt: [appendStep(context, step, { status: 'out_for_delivery', holderId, note })],

@@ -1,5 +1,6 @@
 import type { Receipt } from '../receipts/receipt';
 import { refuse, type Refused } from '../refusals/refusal';
+import { checkNotHandedBack } from '../status/closing-mark';
 import { isBroughtBack } from '../status/receipt-state';
 import type { ReceiptStatus } from '../status/status-event';
 import { MAX_ATTEMPTS } from '../status/status-rule';
@@ -34,7 +35,7 @@ function checkRoute(manifest: Manifest, receipt: Receipt): Refused | undefined {
 
 /** Checks whether `manifest` accepts a receipt that is in no manifest. */
 export function checkLoading(manifest: Manifest, receipt: Receipt): Refused | undefined {
-  const refused = checkRoute(manifest, receipt);
+  const refused = checkRoute(manifest, receipt) ?? checkNotHandedBack(receipt);
   if (refused) return refused;
   if (!isLoadable(manifest.type, receipt)) return refuseStepFrom(receipt.status);
   if (receipt.attempts >= MAX_ATTEMPTS) return refuse('attempts_exhausted');

@@ -4,28 +4,17 @@ import { checkPermission, type Permission } from '../permissions/permissions';
 import type { RecordKey } from '../records/record-types';
 import { isVisibleTo } from '../records/visibility';
 import { refuse, type Refused } from '../refusals/refusal';
+import { listParcelKeys, type ParcelReferences } from '../status/parcel-list';
 import { idField } from '../validation/fields';
 import type { Manifest } from './manifest';
 
 export const manifestReferenceSchema = z.object({ manifestId: idField });
 
-interface ManifestInput {
-  manifestId: string;
-  receiptId?: string;
-  parcels?: { receiptId: string }[];
-}
-
 /** Lists the manifest, then each receipt that the input names. */
-export function listManifestSubjects({
-  manifestId,
-  receiptId,
-  parcels = [],
-}: ManifestInput): [RecordKey, ...RecordKey[]] {
-  const receiptIds = receiptId ? [receiptId] : parcels.map((parcel) => parcel.receiptId);
-  return [
-    { type: 'manifest', id: manifestId },
-    ...receiptIds.map((id): RecordKey => ({ type: 'receipt', id })),
-  ];
+export function listManifestSubjects(
+  input: { manifestId: string } & ParcelReferences,
+): [RecordKey, ...RecordKey[]] {
+  return [{ type: 'manifest', id: input.manifestId }, ...listParcelKeys(input)];
 }
 
 export function findPermittedManifest(

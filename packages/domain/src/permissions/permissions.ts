@@ -42,6 +42,13 @@ const PERMISSIONS = {
   takeParcelOut: { at: ['destinationBranchId'], roles: EVERYONE },
   nameHolder: { at: ['destinationBranchId'], roles: AGENTS },
   recordOutcome: { at: ['destinationBranchId'], roles: AGENTS, orUser: 'holderId' },
+  voidOutcome: { at: ['destinationBranchId'], roles: SUPERVISORS },
+  createReturn: { at: ['destinationBranchId'], roles: AGENTS },
+  chargeReturn: { at: ['destinationBranchId'], roles: SUPERVISORS },
+
+  addNote: { at: ['originBranchId', 'destinationBranchId'], roles: EVERYONE },
+  reviewParcel: { at: ['originBranchId', 'destinationBranchId'], roles: AGENTS },
+  markParcel: { at: ['originBranchId', 'destinationBranchId'], roles: SUPERVISORS },
 
   assignPickup: { at: ['branchId'], roles: AGENTS },
   workPickup: { at: ['branchId'], roles: AGENTS, orUser: 'assignedCourierId' },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { revisionField, storedTimestamp } from '../records/record-fields';
+import { LIMITS } from '../validation/limits';
 
 export const PICKUP_STATUSES = [
   'requested',
@@ -30,8 +31,8 @@ export const pickupSchema = z.object({
   /** Couriers who were assigned earlier. Their offline work on the pickup is still accepted. */
   formerCourierIds: z.array(z.string()),
   /**
-   * The id of the latest request, assign or cancel command. A command that names another id was
-   * made without knowledge of that change.
+   * The id of the latest request, assign, complete or cancel command. A command that names another
+   * id was made without knowledge of that change.
    */
   lastChangeId: z.string(),
   status: z.enum(PICKUP_STATUSES),
@@ -43,3 +44,19 @@ export const pickupSchema = z.object({
 });
 
 export type Pickup = z.infer<typeof pickupSchema>;
+
+export function replaceCourier(pickup: Pickup, courierId: string): Pickup {
+  const formerCourierIds = [...pickup.formerCourierIds, pickup.assignedCourierId]
+    .filter((id) => id !== null)
+    .filter((id) => id !== courierId);
+  return { ...pickup, assignedCourierId: courierId, formerCourierIds };
+}
+
+export function removeReceiptId(pickup: Pickup, receiptId: string): Pickup {
+  return { ...pickup, receiptIds: pickup.receiptIds.filter((id) => id !== receiptId) };
+}
+
+/** Completing a pickup lists its parcels under the same limit as a manifest's departure. */
+export function isPickupFull(pickup: Pickup): boolean {
+  return pickup.receiptIds.length >= LIMITS.receiptsPerManifest;
+}

@@ -1,13 +1,11 @@
 import * as z from 'zod';
 import { queryReceiptEntries, sumPaidAtOrigin } from '../cash/receipt-entries';
 import { applyChanges, defineCommand } from '../commands/command';
-import { checkNewNumber, documentNumberField } from '../numbers/new-number';
+import { documentNumberField } from '../numbers/new-number';
 import { queryByField, queryById } from '../records/record-query';
-import { refuse } from '../refusals/refusal';
-import { createEvent } from '../status/step';
 import { idField } from '../validation/fields';
+import { buildNewReceipt, checkNewReceipt } from './new-receipt';
 import { listQuotedTariffKey, queryQuotedTariff, verifyQuote } from './quote';
-import type { Receipt } from './receipt';
 import { quoteSchema, receiptFieldsSchema } from './receipt-fields';
 import { listReceiptSubject } from './receipt-lookup';
 
@@ -31,50 +29,22 @@ export const createReceipt = defineCommand({
     queryReceiptEntries(input.receiptId),
   ],
   run(context, input) {
-    const { actor, records, at } = context;
-    const { receiptId, number, fields } = input;
-    if (records.find('receipt', receiptId)) return refuse('id_in_use');
-    const refused = checkNewNumber(context, 'receipt', number);
+    const refused = checkNewReceipt(context, input);
     if (refused) return refused;
-    if (records.list('receipt', 'number', number).length > 0) return refuse('number_taken');
     const quote = verifyQuote(context, input);
     if (!quote.ok) return quote;
 
-    const receipt: Receipt = {
-      id: receiptId,
-      revision: 0,
-      number,
-      version: 1,
-      lastEditId: null,
-      originBranchId: actor.branchId,
-      destinationBranchId: records.find('coverage', fields.destinationCity)?.branchId ?? null,
-      ...fields,
+    const { actor, records } = context;
+    const entries = records.list('ledgerEntry', 'receiptId', input.receiptId);
+    const coverage = records.find('coverage', input.fields.destinationCity);
+    const receipt = buildNewReceipt(context, input, {
+      ...input.fields,
       ...quote.price,
       // A payment precedes its receipt when the receipt was refused and then corrected.
-      paidAtOrigin: sumPaidAtOrigin(
-        actor.branchId,
-        records.list('ledgerEntry', 'receiptId', receiptId),
-      ),
-      paidAtDoor: 0,
-      isDisputed: false,
-      payoutId: null,
-      status: 'created',
-      attempts: 0,
-      holderId: null,
-      closedAt: null,
-      broughtBackEventId: null,
-      printedPieces: [],
-      receiptPrinted: false,
-      trackingKey: input.trackingKey ?? null,
-      returnReceiptId: null,
+      paidAtOrigin: sumPaidAtOrigin(actor.branchId, entries),
+      destinationBranchId: coverage?.branchId ?? null,
       returnOfReceiptId: null,
-      pickupId: null,
-      createdBy: actor.id,
-      createdAt: at,
-      updatedAt: at,
-      events: [createEvent(context, { id: receiptId, receiptId, status: 'created', at })],
-      remarks: [],
-    };
+    });
     return applyChanges({ receipt: [receipt] });
   },
 });

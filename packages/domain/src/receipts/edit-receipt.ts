@@ -44,6 +44,7 @@ export const editReceipt = defineCommand({
     const { receipt } = found;
     const refused = checkPermission(context.actor, 'changeReceipt', receipt);
     if (refused) return refused;
+    if (receipt.returnOfReceiptId !== null) return refuse('return_not_editable');
     const { fields, baseVersion, baseEditId = receipt.lastEditId } = input;
     const isBaseCurrent = baseVersion === receipt.version && baseEditId === receipt.lastEditId;
     if (!isBaseCurrent || receipt.status !== 'created') return refuse('edit_conflict');

@@ -10,7 +10,8 @@ import type { Quote, ReceiptFields } from './receipt-fields';
 
 const QUOTED_AMOUNTS = ['chargeableKg', 'shippingCost', 'insuranceCost', 'totalCost'] as const;
 
-type Price = Cost & Pick<Receipt, 'tariffId' | 'etaDays' | 'costOverridden' | 'overrideReason'>;
+export type Price = Cost &
+  Pick<Receipt, 'tariffId' | 'etaDays' | 'costOverridden' | 'overrideReason'>;
 
 export interface QuotedReceipt {
   fields: ReceiptFields;

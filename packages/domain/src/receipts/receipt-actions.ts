@@ -1,6 +1,7 @@
 import { checkOutcome } from '../delivery/outcome';
 import { isLoadable } from '../manifests/loading-rules';
 import { isPermitted } from '../permissions/permissions';
+import { findClosingMark } from '../status/closing-mark';
 import { getCurrentEvent, MAX_ATTEMPTS } from '../status/status-rule';
 import { checkTransition } from '../status/transitions';
 import type { Actor } from '../users/user';
@@ -23,8 +24,8 @@ export type ReceiptAction =
   | 'return';
 
 /** After the last failed attempt, returning the parcel is the only action. */
-export function isAwaitingReturn({ status, attempts }: Receipt): boolean {
-  return status === 'failed_attempt' && attempts >= MAX_ATTEMPTS;
+export function isAwaitingReturn({ status, attempts, closedAt }: Receipt): boolean {
+  return status === 'failed_attempt' && attempts >= MAX_ATTEMPTS && closedAt === null;
 }
 
 /** Lists what `actor` may do with `receipt` now, by the checks that the commands run. */
@@ -33,6 +34,7 @@ export function listReceiptActions(
   receipt: Receipt,
   { isInManifest }: { isInManifest: boolean },
 ): ReceiptAction[] {
+  if (findClosingMark(receipt)) return [];
   const current = getCurrentEvent(receipt);
   const canChange = !checkOriginStep(actor, receipt, current, 'cancelled');
   const canGoOut =
@@ -42,7 +44,7 @@ export function listReceiptActions(
   const isHeld = receipt.status === 'out_for_delivery' && receipt.holderId !== null;
 
   const availability: Record<ReceiptAction, boolean> = {
-    edit: canChange,
+    edit: canChange && receipt.returnOfReceiptId === null,
     cancel: canChange,
     pickUp: !checkOriginStep(actor, receipt, current, 'picked_up'),
     receive: !checkOriginStep(actor, receipt, current, 'at_origin'),

@@ -1,7 +1,15 @@
 import * as z from 'zod';
 import { storedTimestamp } from '../records/record-fields';
 
-export const REMARK_KINDS = ['note', 'damaged', 'lost', 'handed_back', 'void'] as const;
+export const REMARK_KINDS = [
+  'note',
+  'damaged',
+  'lost',
+  'handed_back',
+  'reinstated',
+  'follow_up',
+  'void',
+] as const;
 export type RemarkKind = (typeof REMARK_KINDS)[number];
 
 /** An append-only timeline entry that adds no status. */
@@ -10,6 +18,8 @@ export const remarkSchema = z.object({
   receiptId: z.string(),
   kind: z.enum(REMARK_KINDS),
   text: z.string(),
+  /** The event that was current when the user acted. */
+  afterEventId: z.string(),
   correctedAddress: z.string().nullable(),
   correctedPhone: z.string().nullable(),
   /** On a `void`: the delivery outcome that the status rule ignores. */

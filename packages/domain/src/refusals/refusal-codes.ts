@@ -60,6 +60,21 @@ export const REFUSALS = {
   city_covered_elsewhere: [409, 'Another branch delivers to the city.'],
 
   pickup_not_found: [404, 'The pickup does not exist.'],
+  pickup_cancelled: [409, 'The pickup status is cancelled.'],
+  pickup_completed: [409, 'The pickup status is picked_up.'],
+  pickup_unassigned: [409, 'The pickup has no courier.'],
+  pickup_empty: [409, 'The pickup has no receipt that is not cancelled.'],
+  pickup_full: [409, 'The pickup has reached its limit of 2,000 receipts.'],
+  in_other_pickup: [409, 'The receipt is attached to another pickup.'],
+  not_in_pickup: [409, 'The receipt is not attached to the pickup.'],
+  not_a_courier: [422, "The named user's role is not courier."],
+
+  parcel_moved: [409, "afterEventId is no longer the receipt's current event."],
+  parcel_handed_back: [409, 'The parcel is marked as handed back to the sender.'],
+  not_voidable: [409, 'The event is not a delivery outcome, or a return depends on it.'],
+  not_returnable: [409, 'The receipt is itself a return, or is marked lost or handed back.'],
+  return_exists: [409, 'The receipt already has a return receipt.'],
+  return_not_editable: [409, 'A return receipt cannot be edited.'],
 
   own_handover: [403, 'A handover is counted by someone other than the person who gives the cash.'],
   handover_counted: [409, 'The handover has been counted.'],

@@ -1,7 +1,19 @@
 import type { CommandContext, SkippedParcel } from '../commands/command';
 import type { Receipt } from '../receipts/receipt';
+import type { RecordKey } from '../records/record-types';
 import type { Refused } from '../refusals/refusal';
 import { resolveStep, type ResolvedStep, type Step } from './step';
+
+/** The fields by which a command's input names one parcel or many. */
+export interface ParcelReferences {
+  receiptId?: string;
+  parcels?: { receiptId: string }[];
+}
+
+export function listParcelKeys({ receiptId, parcels = [] }: ParcelReferences): RecordKey[] {
+  const receiptIds = receiptId ? [receiptId] : parcels.map((parcel) => parcel.receiptId);
+  return receiptIds.map((id) => ({ type: 'receipt', id }));
+}
 
 /** `receipt` is absent when the parcel needs no change. */
 export type ParcelResult = { ok: true; receipt?: Receipt } | Refused;

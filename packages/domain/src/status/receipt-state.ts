@@ -1,4 +1,5 @@
 import type { Receipt } from '../receipts/receipt';
+import { findClosingMark } from './closing-mark';
 import type { ReceiptStatus, StatusEvent } from './status-event';
 import { compareByTime, countAttempts, getCurrentEvent } from './status-rule';
 
@@ -9,6 +10,12 @@ export function isBroughtBack(receipt: Receipt): boolean {
   return receipt.status === 'out_for_delivery' && receipt.holderId === null;
 }
 
+function getClosingTime(receipt: Receipt, current: StatusEvent): string | null {
+  // The server's time is preferred, so that a wrong phone clock cannot get a receipt pruned.
+  if (FINAL_STATUSES.includes(current.status)) return current.receivedAt ?? current.at;
+  return findClosingMark(receipt)?.at ?? null;
+}
+
 /** Recomputes the fields that follow from the timeline. */
 export function deriveReceiptState(receipt: Receipt): Receipt {
   const current = getCurrentEvent(receipt);
@@ -17,8 +24,7 @@ export function deriveReceiptState(receipt: Receipt): Receipt {
     status: current.status,
     attempts: countAttempts(receipt, current),
     holderId: current.id === receipt.broughtBackEventId ? null : current.holderId,
-    // The server's time is preferred, so that a wrong phone clock cannot get a receipt pruned.
-    closedAt: FINAL_STATUSES.includes(current.status) ? (current.receivedAt ?? current.at) : null,
+    closedAt: getClosingTime(receipt, current),
   };
 }
 

@@ -39,8 +39,8 @@ export interface ResolvedStep {
 
 export type EventFields = Pick<StatusEvent, 'status'> & Partial<StatusEvent>;
 
-function getTimeAfter(events: readonly StatusEvent[], now: string): string {
-  return toTimestamp(Math.max(Date.parse(now), ...events.map(({ at }) => Date.parse(at) + 1)));
+export function getTimeAfter(entries: readonly { at: string }[], now: string): string {
+  return toTimestamp(Math.max(Date.parse(now), ...entries.map(({ at }) => Date.parse(at) + 1)));
 }
 
 /** Describes a step from the state of `receipt` that the user sees. */

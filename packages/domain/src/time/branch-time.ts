@@ -1,5 +1,5 @@
 export const DAY_MS = 86_400_000;
-const HOUR_MS = 3_600_000;
+export const HOUR_MS = 3_600_000;
 
 export const TIME_ZONES = ['WIB', 'WITA', 'WIT'] as const;
 export type TimeZone = (typeof TIME_ZONES)[number];
