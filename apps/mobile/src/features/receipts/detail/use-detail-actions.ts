@@ -3,6 +3,7 @@ import { isAwaitingReturn, listReceiptActions } from '@courier/domain/receipts/r
 import type { ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useWhatsAppAction } from '../../customers/use-whatsapp-action';
+import { useManifestActions } from '../../manifests/use-manifest-actions';
 import { usePrintActions } from '../../printing/use-print-actions';
 import type { DetailAction, DetailActionGroup } from './detail-action';
 import { useEditingActions } from './use-editing-actions';
@@ -22,6 +23,7 @@ export function useDetailActions({ receipt, manifest }: ReceiptDetail): DetailAc
   // In order of importance.
   const groups: DetailActionGroup[] = [
     useOriginActions(receipt),
+    useManifestActions(receipt),
     usePrintActions(receipt),
     useWhatsAppAction(receipt),
     useEditingActions(receipt),
