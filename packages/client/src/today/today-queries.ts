@@ -5,7 +5,7 @@ import type { TimeRange } from '@courier/domain/time/branch-time';
 import type { Actor } from '@courier/domain/users/user';
 import type { LiveQuery } from '../database/database';
 import { selectCount } from '../database/statements';
-import { IS_IN_DELIVERY } from '../delivery/delivery-schema';
+import { IS_BRANCH_WORK, IS_IN_DELIVERY } from '../delivery/delivery-schema';
 import type { SqlValue } from '../ports';
 import type { WithSyncState } from '../records/read-records';
 import { getFirstSortKey } from '../records/receipt-index';
@@ -76,7 +76,7 @@ export function queryTodayCounts(actor: Actor, day: TimeRange): LiveQuery<TodayC
 }
 
 export function queryCounterCounts(branchId: string): LiveQuery<CounterCounts> {
-  const hasOriginStatus = 'status = ? and originBranchId = ? and closedAt is null';
+  const hasOriginStatus = `${IS_BRANCH_WORK} and status = ? and originBranchId = ?`;
   return queryCounts({
     unassignedPickupCount: ['pickups', 'closedAt is null and assignedCourierId is null', []],
     pickedUpCount: ['receipts', hasOriginStatus, ['picked_up', branchId]],

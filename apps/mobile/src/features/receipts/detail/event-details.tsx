@@ -8,6 +8,7 @@ import { FAIL_REASON_LABELS, RELATION_LABELS } from '../../../i18n/labels';
 import { Badge, type BadgeProps } from '../../../ui/badge';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
+import { EventProof } from '../../proof/event-proof';
 
 interface EventDetailsProps {
   receipt: Receipt;
@@ -39,12 +40,14 @@ export function EventDetails({ receipt, event, holderName }: EventDetailsProps):
       {failReason && failReason !== 'other' && <Text>{t(FAIL_REASON_LABELS[failReason])}</Text>}
       {note ? <Text>{note}</Text> : null}
       {cause === 'removal' && <Text>{t`Removed from its manifest`}</Text>}
+      {cause === 'counter' && <Text>{t`Collected at counter`}</Text>}
       {cause === 'unlisted' && (
         <EventMark label={t`Not listed on a manifest`} icon="playlist-remove" tone="waiting" />
       )}
       {isOvertaken && (
         <EventMark label={t`Overtaken by another update`} icon="call-split" tone="neutral" />
       )}
+      <EventProof event={event} />
     </>
   );
 }

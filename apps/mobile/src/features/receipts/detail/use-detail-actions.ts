@@ -3,8 +3,10 @@ import { isAwaitingReturn, listReceiptActions } from '@courier/domain/receipts/r
 import type { ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useWhatsAppAction } from '../../customers/use-whatsapp-action';
+import { useDeliveryActions } from '../../delivery/use-delivery-actions';
 import { useManifestActions } from '../../manifests/use-manifest-actions';
 import { usePrintActions } from '../../printing/use-print-actions';
+import { useProofActions } from '../../proof/use-proof-actions';
 import type { DetailAction, DetailActionGroup } from './detail-action';
 import { useEditingActions } from './use-editing-actions';
 import { useOriginActions } from './use-origin-actions';
@@ -23,6 +25,8 @@ export function useDetailActions({ receipt, manifest }: ReceiptDetail): DetailAc
   // In order of importance.
   const groups: DetailActionGroup[] = [
     useOriginActions(receipt),
+    useDeliveryActions(receipt),
+    useProofActions(receipt),
     useManifestActions(receipt),
     usePrintActions(receipt),
     useWhatsAppAction(receipt),

@@ -1,0 +1,1 @@
+export { ToDeliverScreen as default } from '../../features/delivery/to-deliver-screen';
