@@ -27,10 +27,7 @@ const DEFAULT_MODEL: PrinterModel = {
   feedDotsPerSecond: 400,
 };
 
-/**
- * A thermal printer with a finite receive buffer. It dispatches `change` when its paper or its
- * state changes, and `disconnect` when its link ends.
- */
+/** A thermal printer with a finite receive buffer. It dispatches `disconnect` when its link ends. */
 export class VirtualPrinter extends EventTarget {
   readonly model: PrinterModel;
   /** Describes each thing received that a real printer could misprint. */
@@ -64,32 +61,27 @@ export class VirtualPrinter extends EventTarget {
       this.bufferedChunks = [];
       this.disconnect();
     }
-    this.notifyChange();
   }
 
   loadPaper(paperMm: PrinterModel['paperMm']): void {
     this.model.paperMm = paperMm;
     this.paper.tearOff();
     this.paper.widthDots = PRINTABLE_DOTS[paperMm];
-    this.notifyChange();
   }
 
   scheduleLinkDrop(byteCount: number | null): void {
     this.bytesUntilLinkDrop = byteCount;
-    this.notifyChange();
   }
 
   connect(): void {
     this.isConnected = true;
     this.connectionCount++;
-    this.notifyChange();
   }
 
   disconnect(): void {
     if (!this.isConnected) return;
     this.isConnected = false;
     this.dispatchEvent(new Event('disconnect'));
-    this.notifyChange();
   }
 
   getFreeBufferBytes(): number {
@@ -111,7 +103,6 @@ export class VirtualPrinter extends EventTarget {
     } else {
       this.printChunk(chunk);
     }
-    this.notifyChange();
   }
 
   /** Draws `chunk` at once, and keeps it in the buffer for as long as the paper feed would take. */
@@ -125,9 +116,5 @@ export class VirtualPrinter extends EventTarget {
 
   private createInterpreter(): EscPosInterpreter {
     return new EscPosInterpreter(this.paper, (message) => this.faults.push(message));
-  }
-
-  private notifyChange(): void {
-    this.dispatchEvent(new Event('change'));
   }
 }

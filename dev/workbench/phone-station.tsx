@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { AccountPanel } from './panels/account-panel';
 import { DevicePanel } from './panels/device-panel';
 import { LinksPanel } from './panels/links-panel';
+import { PrinterPanel } from './panels/printer-panel';
 import { usePolledValue } from './use-polled-value';
 
 interface PhoneStationProps {
@@ -27,6 +28,7 @@ export function PhoneStation({ name, initialEmail }: PhoneStationProps): ReactNo
               phone={phone}
               onRestart={() => frame?.contentWindow?.location.assign('/')}
             />
+            <PrinterPanel phone={phone} />
             <LinksPanel phone={phone} />
           </>
         )}

@@ -1,6 +1,7 @@
 @import '@fontsource/roboto/latin-400.css';
 @import '@fontsource/roboto/latin-500.css';
 @import './controls.css';
+@import './panels/printer-panel.css';
 
 :root {
   color-scheme: light dark;

@@ -5,7 +5,7 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 const wasmPath = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
 prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasmPath) } });
 
-/** Decodes `image`, which is `ImageData` or the bytes of a PNG file. */
+/** Decodes `image`, which is `ImageData` or the bytes of an image file. */
 export function decodeSymbols(image) {
   return readBarcodes(image, {
     formats: ['Code128', 'QRCode'],

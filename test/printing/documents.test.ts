@@ -65,6 +65,15 @@ describe('a label', () => {
     expect((await printLines(layOutLabel(shipment, 1, ORIGINAL)))[0]).toBe('--- 1/1');
   });
 
+  test('shows a corrected address in place of the first one', async () => {
+    const lines = await printLabel({ remarks: [{ correctedAddress: 'Jl. Riau No. 5' }] });
+    expect(lines.slice(5, 8)).toEqual(['Siti Rahayu', 'Jl. Riau No. 5', 'Kota Bandung 40135']);
+  });
+
+  test('of a return receipt says so first', async () => {
+    expect((await printLabel({ returnOfReceiptId: 'original-id' }))[0]).toBe('RETURN TO SENDER');
+  });
+
   test('never carries the tracking key', () => {
     const label = layOutLabel(createShipment({ trackingKey: 'secret-key' }), 1, ORIGINAL);
     expect(JSON.stringify(label)).not.toContain('secret-key');

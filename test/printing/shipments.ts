@@ -18,6 +18,7 @@ export function createShipment(fields = {}) {
     codAmount: 0,
     trackingKey: '7c9e6679-7425-40de-944b-e07fc1f90ae7',
     returnOfReceiptId: null,
+    remarks: [],
     createdAt: '2027-01-07T02:52:00.000Z',
     ...fields,
   };

@@ -1,5 +1,6 @@
 // What the label and the sender's receipt have in common.
 import type { Branch } from '@courier/domain/branches/branch';
+import { getDeliveryContact } from '@courier/domain/receipts/delivery-contact';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { Language } from '@courier/domain/users/user';
 import { createRow, createText, type Block } from '../layout/blocks';
@@ -36,10 +37,11 @@ export function layOutSender(receipt: Receipt, language: Language): Block[] {
 }
 
 export function layOutRecipient(receipt: Receipt, language: Language): Block[] {
+  const { address, phone } = getDeliveryContact(receipt);
   return [
-    createRow(TEXT[language].recipient, receipt.recipientPhone),
+    createRow(TEXT[language].recipient, phone),
     createText(receipt.recipientName, { isBold: true }),
-    createText(receipt.recipientAddress),
+    createText(address),
     createText(`${receipt.destinationCity} ${receipt.recipientPostal}`),
   ];
 }

@@ -9,6 +9,7 @@ import { useSubmit } from '../../client/use-submit';
 import { ConfirmDialog } from '../../ui/dialog';
 import { EmptyState } from '../../ui/empty-state';
 import { navigateBack, Screen } from '../../ui/screen';
+import { HandoverSheetButton } from '../printing/print-buttons';
 import { ManifestFooter } from './manifest-footer';
 import { ManifestGate, type ManifestProps } from './manifest-gate';
 import { ManifestNotices } from './manifest-notices';
@@ -49,6 +50,7 @@ function ManifestDetail({ manifest }: ManifestProps): ReactNode {
     <Screen
       title={manifest.code}
       isScrollable={false}
+      actions={<HandoverSheetButton manifest={manifest} />}
       menuItems={[
         actions.includes('reopen') && {
           label: t`Reopen`,

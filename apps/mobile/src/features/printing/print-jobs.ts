@@ -1,13 +1,13 @@
 import type { Database } from '@courier/client/database/database';
-import {
-  queryHandoverParcels,
-  queryPrintableReceipts,
-} from '@courier/client/printing/print-queries';
-import { queryRecord, queryRecords } from '@courier/client/records/record-queries';
+import { queryParcelPage } from '@courier/client/manifests/manifest-parcels';
+import type { NamedManifest } from '@courier/client/manifests/manifest-queries';
+import { queryPrintableReceipts } from '@courier/client/receipts/printable-receipts';
+import { queryRecords } from '@courier/client/records/record-queries';
 import type { Branch } from '@courier/domain/branches/branch';
 import type { CommandRequest } from '@courier/domain/commands/registry';
-import type { Manifest } from '@courier/domain/manifests/manifest';
+import { getPieceCount, listPieceNumbers } from '@courier/domain/manifests/piece-count';
 import type { Language } from '@courier/domain/users/user';
+import { LIMITS } from '@courier/domain/validation/limits';
 import { layOutHandoverSheet } from '@courier/printing/documents/handover-sheet';
 import { layOutLabel } from '@courier/printing/documents/label';
 import { layOutSenderReceipt } from '@courier/printing/documents/sender-receipt';
@@ -45,13 +45,10 @@ export async function loadShipments(database: Database, receiptIds: string[]): P
 
 export function createLabelItems(shipment: Shipment, language: Language): PrintItem[] {
   const { id: receiptId, pieces, printedPieces } = shipment.receipt;
-  return Array.from({ length: pieces }, (_value, index) => {
-    const piece = index + 1;
-    return {
-      document: layOutLabel(shipment, piece, { language, isCopy: printedPieces.includes(piece) }),
-      printCommand: { name: 'print.recordLabel', input: { receiptId, piece } },
-    };
-  });
+  return listPieceNumbers(pieces).map((piece) => ({
+    document: layOutLabel(shipment, piece, { language, isCopy: printedPieces.includes(piece) }),
+    printCommand: { name: 'print.recordLabel', input: { receiptId, piece } },
+  }));
 }
 
 export function createReceiptItem(
@@ -68,18 +65,23 @@ export function createReceiptItem(
 
 export async function loadHandoverItem(
   database: Database,
-  manifest: Manifest,
+  manifest: NamedManifest,
   language: Language,
 ): Promise<PrintItem> {
   const branches = await database.read(queryRecords('branch'));
-  const receiver = manifest.courierId
-    ? await database.read(queryRecord('user', manifest.courierId))
-    : branches.find(({ id }) => id === manifest.destinationBranchId);
+  const parcels = await database.read(
+    queryParcelPage(manifest.id, 'all', undefined, LIMITS.receiptsPerManifest),
+  );
   const handover = {
     manifest,
     originBranch: getBranch(branches, manifest.originBranchId),
-    receiverName: receiver?.name ?? '',
-    parcels: await database.read(queryHandoverParcels(manifest.id)),
+    receiverName: manifest.targetName ?? '',
+    parcels: parcels
+      .map(({ item, receipt }) => ({
+        receipt,
+        loadedPieceCount: getPieceCount(item, 'loading').countedCount,
+      }))
+      .sort((left, right) => (left.receipt.number < right.receipt.number ? -1 : 1)),
   };
   return {
     document: layOutHandoverSheet(handover, { language, isCopy: manifest.sheetPrinted }),

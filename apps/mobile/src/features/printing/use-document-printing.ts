@@ -1,4 +1,4 @@
-import type { Manifest } from '@courier/domain/manifests/manifest';
+import type { NamedManifest } from '@courier/client/manifests/manifest-queries';
 import type { Pickup } from '@courier/domain/pickups/pickup';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { Shipment } from '@courier/printing/documents/shipment';
@@ -21,7 +21,7 @@ interface DocumentPrinting {
   printReceipt: (receipt: Receipt) => Promise<void>;
   printLabelsAndReceipt: (receipt: Receipt) => Promise<void>;
   printPickupLabels: (pickup: Pickup) => Promise<void>;
-  printHandoverSheet: (manifest: Manifest) => Promise<void>;
+  printHandoverSheet: (manifest: NamedManifest) => Promise<void>;
 }
 
 export function useDocumentPrinting(): DocumentPrinting {

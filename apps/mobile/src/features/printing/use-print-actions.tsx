@@ -1,3 +1,4 @@
+import { listPieceNumbers } from '@courier/domain/manifests/piece-count';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
@@ -35,10 +36,10 @@ export function usePrintActions(receipt: Receipt): DetailActionGroup {
   }
 
   const pieceCount = receipt.pieces;
-  const pieceChoices = Array.from({ length: pieceCount }, (_value, index) => {
-    const piece = index + 1;
-    return { value: String(piece), label: t`Piece ${piece} of ${pieceCount}` };
-  });
+  const pieceChoices = listPieceNumbers(pieceCount).map((piece) => ({
+    value: String(piece),
+    label: t`Piece ${piece} of ${pieceCount}`,
+  }));
 
   function printPiece(piece: string): Promise<void> {
     setIsChoosingPiece(false);

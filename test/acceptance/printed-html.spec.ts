@@ -1,0 +1,74 @@
+import { layOutLabel } from '@courier/printing/documents/label';
+import { layOutSenderReceipt } from '@courier/printing/documents/sender-receipt';
+import { renderHtml } from '@courier/printing/render/html';
+import { expect, test } from '@playwright/test';
+import { decodeSymbols } from '../printing/decoder';
+import { SEEDED_SHIPMENTS } from '../printing/seeded-shipments';
+import { SERVER_URL } from '../printing/shipments';
+
+const PIXELS_PER_POINT = 96 / 72;
+const DOCUMENTS_PER_SCREENSHOT = 10;
+
+const LABELS = SEEDED_SHIPMENTS.map(({ shipment, piece, options, labelCodes }) => ({
+  document: layOutLabel(shipment, piece, options),
+  codes: Object.values(labelCodes),
+}));
+const RECEIPTS = SEEDED_SHIPMENTS.map(({ shipment, options, receiptCodes }) => ({
+  document: layOutSenderReceipt(shipment, SERVER_URL, options),
+  codes: Object.values(receiptCodes),
+}));
+
+// 240 dots per inch, which is coarser than an office printer.
+test.use({ deviceScaleFactor: 2.5 });
+
+async function showDocuments(page, samples, paperMm) {
+  const pages = renderHtml(
+    samples.map((sample) => sample.document),
+    paperMm,
+  );
+  await page.setViewportSize({ width: Math.floor(pages.widthPt * PIXELS_PER_POINT), height: 600 });
+  await page.setContent(pages.html);
+  return pages;
+}
+
+for (const paperMm of [58, 80]) {
+  test(`the HTML of 200 seeded labels and 20 receipts decodes at ${paperMm} mm`, async ({
+    page,
+  }) => {
+    const samples = [...LABELS, ...RECEIPTS.slice(0, 20)];
+    for (let index = 0; index < samples.length; index += DOCUMENTS_PER_SCREENSHOT) {
+      const batch = samples.slice(index, index + DOCUMENTS_PER_SCREENSHOT);
+      await showDocuments(page, batch, paperMm);
+      const symbols = await decodeSymbols(await page.screenshot({ fullPage: true, type: 'jpeg' }));
+      expect(symbols.map(({ text }) => text).sort()).toEqual(
+        batch.flatMap(({ codes }) => codes).sort(),
+      );
+    }
+  });
+
+  test(`entered text stays text and inside the page in HTML at ${paperMm} mm`, async ({ page }) => {
+    for (const samples of [LABELS, RECEIPTS]) {
+      await showDocuments(page, samples, paperMm);
+      const sectionTexts = await page.locator('section').allTextContents();
+      SEEDED_SHIPMENTS.forEach(({ texts }, index) => {
+        for (const { entered } of texts) {
+          // An HTML parser drops NUL and converts carriage returns to line feeds.
+          expect(sectionTexts[index]).toContain(
+            entered.replaceAll('\0', '').replaceAll('\r', '\n'),
+          );
+        }
+      });
+      await expect(page.locator('script, img')).toHaveCount(0);
+      expect(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth)).toBe(0);
+    }
+  });
+
+  test(`a PDF of 50 labels has 50 pages at ${paperMm} mm`, async ({ page }) => {
+    const { widthPt, heightPt } = await showDocuments(page, LABELS.slice(0, 50), paperMm);
+    const pdf = await page.pdf({
+      width: widthPt * PIXELS_PER_POINT,
+      height: heightPt * PIXELS_PER_POINT,
+    });
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(50);
+  });
+}

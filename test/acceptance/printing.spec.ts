@@ -1,0 +1,201 @@
+import { createManifest, createReceipt } from '../support/parcel-actions';
+import { expect, test } from './fixtures';
+import { pairPrinter, readPrintedSheets, setPrinterPower } from './printer-actions';
+import { fillReceiptForm } from './receipt-form-actions';
+import { takeSharedFile } from './share-actions';
+
+/** Past the first label of about 4,500 bytes, inside the barcode of the second. */
+const SECOND_LABEL_OFFSET = 5500;
+
+const getFirstLines = (sheets) => sheets.map(([firstLine]) => firstLine);
+
+const receiptTest = test.extend({
+  /** Opens a new receipt's detail on an agent's phone. */
+  openReceipt: ({ server, openPhone, openHeadlessPhone }, provide) =>
+    provide(async (fields = {}) => {
+      const receipt = await createReceipt(await openHeadlessPhone(server.jkt.agent), fields);
+      const phone = await openPhone(server.jkt.agent, { path: `/receipts/${receipt.id}` });
+      return { phone, receipt };
+    }),
+});
+
+async function interruptSecondLabel(phone) {
+  await pairPrinter(phone);
+  await phone.page.evaluate(
+    (byteCount) => window.phone.printer.device.scheduleLinkDrop(byteCount),
+    SECOND_LABEL_OFFSET,
+  );
+  await phone.getButton('Print label').click();
+  await expect(phone.getHeading('Printing was interrupted')).toBeVisible();
+  await expect(phone.getText('1 of 3 sent')).toBeVisible();
+}
+
+receiptTest(
+  'acceptance check 9: a printer that is switched off offers Retry and Save PDF, which opens the share sheet',
+  async ({ openReceipt }) => {
+    const { phone, receipt } = await openReceipt();
+    await pairPrinter(phone);
+    await setPrinterPower(phone, false);
+
+    await phone.getButton('Print label').click();
+    await expect(phone.getHeading('Cannot reach the printer')).toBeVisible();
+    await expect(phone.getDialogButton('Retry')).toBeVisible();
+    await phone.getDialogButton('Save PDF').click();
+
+    const { name, mimeType, bytes } = await takeSharedFile(phone);
+    expect([name, mimeType]).toEqual([`Label-${receipt.number}.pdf`, 'application/pdf']);
+    for (const text of [
+      receipt.number,
+      'KOTA BANDUNG',
+      'Siti Rahayu',
+      'Jl. Dago No. 112, Coblong',
+      '1/1',
+    ]) {
+      expect(String(bytes)).toContain(`>${text}<`);
+    }
+    expect(String(bytes)).not.toContain('COPY');
+  },
+);
+
+receiptTest('a retry after a failed print is not a copy', async ({ openReceipt }) => {
+  const { phone } = await openReceipt();
+  await pairPrinter(phone);
+  await setPrinterPower(phone, false);
+  await phone.getButton('Print label').click();
+  await phone.getHeading('Cannot reach the printer').waitFor();
+
+  await setPrinterPower(phone, true);
+  await phone.getDialogButton('Retry').click();
+
+  expect(getFirstLines(await readPrintedSheets(phone))).toEqual(['BDO 1/1']);
+  await expect(phone.getText('Sent to the printer')).toBeVisible();
+});
+
+receiptTest('a print error is reported', async ({ openReceipt }) => {
+  const { phone } = await openReceipt();
+  await pairPrinter(phone);
+  await setPrinterPower(phone, false);
+  const report = phone.page.waitForEvent('console', (message) => message.type() === 'warning');
+  await phone.getButton('Print label').click();
+  expect((await report).text()).toBe('Reported print error: DeviceConnectionFailed');
+});
+
+receiptTest('Retry goes on from the label that failed', async ({ openReceipt }) => {
+  const { phone } = await openReceipt({ pieces: 3 });
+  await interruptSecondLabel(phone);
+
+  await phone.getDialogButton('Retry').click();
+
+  const wholeLabels = (await readPrintedSheets(phone, 4)).filter((lines) =>
+    lines.includes('Budi Santoso'),
+  );
+  expect(getFirstLines(wholeLabels)).toEqual(['BDO 1/3', 'BDO 2/3', 'BDO 3/3']);
+});
+
+receiptTest('Save PDF holds only the labels that were not sent', async ({ openReceipt }) => {
+  const { phone } = await openReceipt({ pieces: 3 });
+  await interruptSecondLabel(phone);
+
+  await phone.getDialogButton('Save PDF').click();
+
+  const { bytes } = await takeSharedFile(phone);
+  expect(String(bytes).match(/>\d\/3</g)).toEqual(['>2/3<', '>3/3<']);
+});
+
+receiptTest(
+  'another phone marks only the piece that was printed as COPY',
+  async ({ server, openPhone, openReceipt }) => {
+    const { phone, receipt } = await openReceipt({ pieces: 2 });
+    await pairPrinter(phone);
+    await phone.selectMenuItem("Print one piece's label");
+    await phone.getOption('Piece 2 of 2').click();
+    expect(getFirstLines(await readPrintedSheets(phone))).toEqual(['BDO 2/2']);
+    await phone.sync();
+
+    const otherPhone = await openPhone(server.bdo.agent, { path: `/receipts/${receipt.id}` });
+    await pairPrinter(otherPhone);
+    await otherPhone.getButton('Print label').click();
+
+    expect(getFirstLines(await readPrintedSheets(otherPhone, 2))).toEqual(['BDO 1/2', 'COPY']);
+  },
+);
+
+receiptTest(
+  'without a printer, the second PDF of a receipt is marked COPY',
+  async ({ openReceipt }) => {
+    const { phone } = await openReceipt();
+    async function saveReceiptPdf() {
+      await phone.selectMenuItem('Print receipt');
+      await expect(phone.getHeading('No printer is paired')).toBeVisible();
+      await phone.getDialogButton('Save PDF').click();
+      const { bytes } = await takeSharedFile(phone);
+      await phone.getDialogButton('Close').click();
+      return String(bytes).match(/COPY|RECEIPT/g);
+    }
+
+    expect(await saveReceiptPdf()).toEqual(['RECEIPT']);
+    expect(await saveReceiptPdf()).toEqual(['COPY', 'RECEIPT']);
+  },
+);
+
+receiptTest('a job waits while the user pairs a printer', async ({ openReceipt }) => {
+  const { phone } = await openReceipt();
+  await phone.getButton('Print label').click();
+  await phone.getDialogButton('Pair a printer').click();
+  await phone.getRow('MPT-II').click();
+  await phone.getButton('Test print').waitFor();
+  await phone.getButton('Back').click();
+
+  await phone.getDialogButton('Retry').click();
+
+  expect(getFirstLines(await readPrintedSheets(phone))).toEqual(['BDO 1/1']);
+});
+
+receiptTest('Stop printing ends a long job after a whole label', async ({ openReceipt }) => {
+  const { phone } = await openReceipt({ pieces: 50 });
+  await pairPrinter(phone);
+  await phone.getButton('Print label').click();
+
+  await phone.getDialogButton('Stop printing').click();
+
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+  const sheets = await phone.page.evaluate(() =>
+    window.phone.printer.device.sheets.map(({ lines }) => lines),
+  );
+  expect(sheets.length).toBeLessThan(50);
+  expect(sheets.at(-1)).toContain('Budi Santoso');
+});
+
+test('Save and print gives a label and a receipt with no signal', async ({ server, openPhone }) => {
+  const phone = await openPhone(server.jkt.agent);
+  await pairPrinter(phone);
+  await phone.goOffline();
+  await phone.navigate('/receipts/new');
+  await fillReceiptForm(phone);
+
+  await phone.getButton('Save and print').click();
+
+  const [label, receipt] = await readPrintedSheets(phone, 2);
+  expect(label).toEqual(expect.arrayContaining(['BDO 1/1', 'WBJKT000000015']));
+  expect(receipt).toEqual(expect.arrayContaining(['RECEIPT', 'TOTAL Rp 27,000', 'Paid in cash']));
+});
+
+test('the second handover sheet of a manifest is marked COPY', async ({
+  server,
+  openPhone,
+  openHeadlessPhone,
+}) => {
+  const agent = await openHeadlessPhone(server.jkt.agent);
+  const receipt = await createReceipt(agent, { pieces: 2 });
+  const manifest = await createManifest(agent, { destinationBranchId: server.bdo.id }, [receipt]);
+  await agent.submit(() => ({ name: 'manifest.close', input: { manifestId: manifest.id } }));
+  const phone = await openPhone(server.jkt.agent, { path: `/manifests/${manifest.id}` });
+  await pairPrinter(phone);
+
+  await phone.getButton('Print handover sheet').click();
+  const [sheet] = await readPrintedSheets(phone);
+  expect(sheet).toEqual(expect.arrayContaining([manifest.code, `${receipt.number} 2 pc, 3 kg`]));
+
+  await phone.getButton('Print handover sheet').click();
+  expect(getFirstLines(await readPrintedSheets(phone, 2))).toEqual(['HANDOVER SHEET', 'COPY']);
+});
