@@ -11,12 +11,13 @@ import { addUpsertRoute } from '../receipts/upsert-route';
 import type { ServerContext } from '../server-context';
 import { addSyncRoutes } from '../sync/sync-routes';
 import { addWaitRoute } from '../sync/wait-route';
+import { addTrackingRoutes } from '../tracking/tracking-routes';
 import { addTariffRoutes } from '../tariffs/tariff-routes';
 import { addUserRoutes } from '../users/user-routes';
 import type { Api } from './api';
 import { addServiceRoutes } from './service-routes';
 
-const PUBLIC_ROUTES = [addServiceRoutes, addAuthRoutes];
+const PUBLIC_ROUTES = [addServiceRoutes, addAuthRoutes, addTrackingRoutes];
 
 /** These routes require an active user with a branch, and read that user from `request.caller`. */
 const SIGNED_IN_ROUTES = [

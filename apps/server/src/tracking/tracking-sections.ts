@@ -1,0 +1,138 @@
+import type { ReceiptStatus } from '@courier/domain/status/status-event';
+import { IANA_TIME_ZONES } from '@courier/domain/time/branch-time';
+import {
+  mdiAlertCircleOutline,
+  mdiCancel,
+  mdiCheckCircle,
+  mdiClipboardListOutline,
+  mdiFileOutline,
+  mdiKeyboardReturn,
+  mdiMoped,
+  mdiPackageUp,
+  mdiStore,
+  mdiStoreMarker,
+  mdiTruck,
+} from '@mdi/js';
+import { html, type Html } from './html';
+import type { Tracking, TrackingEvent } from './read-tracking';
+import type { TrackingText } from './tracking-text';
+
+const STATUS_APPEARANCES: Record<ReceiptStatus, { iconPath: string; tone: string }> = {
+  created: { iconPath: mdiFileOutline, tone: 'neutral' },
+  picked_up: { iconPath: mdiPackageUp, tone: 'brand' },
+  at_origin: { iconPath: mdiStore, tone: 'brand' },
+  in_manifest: { iconPath: mdiClipboardListOutline, tone: 'brand' },
+  in_transit: { iconPath: mdiTruck, tone: 'brand' },
+  at_destination: { iconPath: mdiStoreMarker, tone: 'brand' },
+  out_for_delivery: { iconPath: mdiMoped, tone: 'waiting' },
+  delivered: { iconPath: mdiCheckCircle, tone: 'success' },
+  failed_attempt: { iconPath: mdiAlertCircleOutline, tone: 'problem' },
+  returned: { iconPath: mdiKeyboardReturn, tone: 'problem' },
+  cancelled: { iconPath: mdiCancel, tone: 'neutral' },
+};
+
+function formatCity(city: string): string {
+  return city.replace('Kota Administrasi ', '');
+}
+
+function formatDate(date: string, { locale }: TrackingText): string {
+  return new Date(date).toLocaleDateString(locale, { dateStyle: 'full', timeZone: 'UTC' });
+}
+
+function formatEventTime({ at, timeZone }: TrackingEvent, { locale }: TrackingText): string {
+  const localTime = new Date(at).toLocaleString(locale, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone: IANA_TIME_ZONES[timeZone],
+  });
+  return `${localTime} ${timeZone}`;
+}
+
+function renderStatusIcon(status: ReceiptStatus): Html {
+  const { iconPath, tone } = STATUS_APPEARANCES[status];
+  return html`<svg class="${tone}" viewBox="0 0 24 24" aria-hidden="true">
+    <path d="${iconPath}" />
+  </svg>`;
+}
+
+function renderSummary(tracking: Tracking, text: TrackingText): Html {
+  const { currentEvent, expectedDate } = tracking;
+  return html`<section class="summary">
+    <div class="status">
+      ${renderStatusIcon(currentEvent.status)}
+      <div>
+        <h2>${text.statuses[currentEvent.status]}</h2>
+        <small>${formatEventTime(currentEvent, text)}</small>
+      </div>
+    </div>
+    ${expectedDate && html`<p class="banner brand">${text.expectedDate} <b>${formatDate(expectedDate, text)}</b></p>`}
+    <dl>
+      <div class="wide">
+        <dt>${text.numberLabel}</dt>
+        <dd>${tracking.number}</dd>
+      </div>
+      <div>
+        <dt>${text.origin}</dt>
+        <dd>${formatCity(tracking.originCity)}</dd>
+      </div>
+      <div>
+        <dt>${text.destination}</dt>
+        <dd>${formatCity(tracking.destinationCity)}</dd>
+      </div>
+    </dl>
+  </section>`;
+}
+
+function renderProof({ number, proof }: Tracking, key: string, text: TrackingText): Html {
+  if (!proof) return html`<small>${text.proofHint}</small>`;
+  const images = proof.photos.map(
+    ({ id }) => html`<img src="${number}/photos/${id}?key=${key}" alt="${text.proofPhoto}" />`,
+  );
+  return html`
+    <dl>
+      <div class="wide">
+        <dt>${text.receivedBy}</dt>
+        <dd>${proof.receiverName}</dd>
+      </div>
+    </dl>
+    ${images}
+  `;
+}
+
+function renderEvent(event: TrackingEvent, text: TrackingText): Html {
+  return html`<li>
+    ${renderStatusIcon(event.status)}
+    <div>
+      <b>${text.statuses[event.status]}</b>
+      <small>${formatEventTime(event, text)} · ${formatCity(event.city)}</small>
+    </div>
+  </li>`;
+}
+
+export function renderSection(title: string, content: Html): Html {
+  return html`<section>
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
+}
+
+export function renderTrackingSections(
+  tracking: Tracking,
+  key: string,
+  text: TrackingText,
+): Html[] {
+  const sections = [renderSummary(tracking, text)];
+  if (tracking.currentEvent.status === 'delivered') {
+    sections.push(renderSection(text.proofTitle, renderProof(tracking, key, text)));
+  }
+  const events = tracking.events.map((event) => renderEvent(event, text));
+  sections.push(
+    renderSection(
+      text.timelineTitle,
+      html`<ol>
+        ${events}
+      </ol>`,
+    ),
+  );
+  return sections;
+}
