@@ -26,6 +26,5 @@ export async function addReceipts(
 export async function departManifest(session: BranchSession, manifestId: string): Promise<void> {
   const items = await session.listRecords('manifestItem', { manifestId });
   const parcels = items.map(({ receiptId }) => session.createStep(receiptId));
-  await session.submit('agent', 'manifest.close', { manifestId });
   await session.submit('agent', 'manifest.depart', { manifestId, parcels });
 }

@@ -3,7 +3,7 @@ import type { ShippingPayment } from '@courier/domain/receipts/receipt';
 import type { Role } from '@courier/domain/users/user';
 import type { BranchSession } from './branch-session';
 import type { BranchCode } from './sample-accounts';
-import { getCustomer, getCyclicItem, type Customer } from './sample-customers';
+import { getCustomer, getCyclicItem } from './sample-customers';
 
 type ReceiptFields = CommandInput<'receipt.create'>['fields'];
 
@@ -87,11 +87,8 @@ const DESTINATIONS: Record<BranchCode, BranchCode[]> = {
 };
 
 /** Returns the fields of a branch's receipt at `index`. The lists have coprime lengths, so combinations vary. */
-export function getReceiptFields(
-  originCode: BranchCode,
-  index: number,
-  sender = getCustomer(originCode, index + Math.floor(index / 4)),
-): ReceiptFields {
+export function getReceiptFields(originCode: BranchCode, index: number): ReceiptFields {
+  const sender = getCustomer(originCode, index + Math.floor(index / 4));
   const recipient = getCustomer(getCyclicItem(DESTINATIONS[originCode], index), index);
   const { sizeCm, ...goods } = getCyclicItem(GOODS, index);
   const [lengthCm, widthCm, heightCm] = sizeCm;
@@ -114,8 +111,8 @@ export function getReceiptFields(
   };
 }
 
-export function takeNextReceiptFields(session: BranchSession, sender?: Customer): ReceiptFields {
-  return getReceiptFields(session.branch.code, session.receiptCount++, sender);
+export function takeNextReceiptFields(session: BranchSession): ReceiptFields {
+  return getReceiptFields(session.branch.code, session.receiptCount++);
 }
 
 /** Creates a receipt and returns its id. */

@@ -5,11 +5,13 @@ import type { Activity } from './activities/activity';
 import { COUNTER_ACTIVITIES } from './activities/counter';
 import { DELIVERY_ACTIVITIES } from './activities/deliveries';
 import { OUTBOUND_MANIFEST_ACTIVITIES } from './activities/outbound-manifests';
+import { PICKUP_ACTIVITIES } from './activities/pickups';
 import { BranchSession } from './branch-session';
 import type { StaffedBranch } from './staffed-branch';
 
 const ACTIVITIES: Activity[] = [
   ...COUNTER_ACTIVITIES,
+  ...PICKUP_ACTIVITIES,
   ...OUTBOUND_MANIFEST_ACTIVITIES,
   ...DELIVERY_ACTIVITIES,
 ].sort((left, right) => left.startTime.localeCompare(right.startTime));

@@ -54,6 +54,7 @@ async function startDeliveryRun(session: BranchSession, { daysAgo }: SampleDay):
     vehicleNote: 'Motor',
   });
   await addReceipts(session, manifestId, receipts);
+  await session.submit('agent', 'manifest.close', { manifestId });
   await departManifest(session, manifestId);
 }
 

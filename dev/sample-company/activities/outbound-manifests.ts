@@ -48,8 +48,20 @@ async function loadManifests(session: BranchSession): Promise<void> {
   }
 }
 
+async function closeManifests(session: BranchSession): Promise<void> {
+  for (const { id } of await listOpenManifests(session)) {
+    await session.submit('agent', 'manifest.close', { manifestId: id });
+  }
+}
+
+async function closeEarlyManifests(session: BranchSession, { daysAgo }: SampleDay): Promise<void> {
+  if (daysAgo === 0 && session.branch.code === 'SUB') await closeManifests(session);
+}
+
 async function departManifests(session: BranchSession): Promise<void> {
-  for (const { id } of await listOpenManifests(session)) await departManifest(session, id);
+  const originBranchId = session.branch.id;
+  const manifests = await session.listRecords('manifest', { originBranchId, status: 'closed' });
+  for (const { id } of manifests) await departManifest(session, id);
 }
 
 /** A trip takes one night, or two from Surabaya. */
@@ -79,6 +91,8 @@ async function unloadManifests(session: BranchSession, day: SampleDay): Promise<
 export const OUTBOUND_MANIFEST_ACTIVITIES: Activity[] = [
   { startTime: '06:30', run: unloadManifests },
   { startTime: '10:00', run: loadManifests },
+  { startTime: '11:40', run: closeEarlyManifests },
   { startTime: '17:00', run: loadManifests },
+  { startTime: '18:30', run: closeManifests },
   { startTime: '19:00', run: departManifests },
 ];
