@@ -55,7 +55,9 @@ export function createInMemoryCompany() {
     );
     if (!command.ok) return command;
     const environment = { actor, receivedAt: null, lastReservedSequence: 500 };
-    return executeCommand(command, environment, records, async () => ({}));
+    const result = await executeCommand(command, environment, records, async () => ({}));
+    if (result.ok) records.applyChanges(result.changes);
+    return result;
   }
 
   async function applyCommand(actor, name, input) {

@@ -1,5 +1,5 @@
 export const SYNC_TABLES = `
-create table "syncEpoch" (epoch text not null);
+create table "syncEpoch" (epoch text not null, "restoredAt" timestamptz);
 insert into "syncEpoch" values ('1');
 
 create table "feedCounters" (

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { exitOnOperatorError } from '../startup/operator-error';
 import { defineAddBranch } from './subcommands/add-branch';
 import { defineAddUser } from './subcommands/add-user';
+import { defineAfterRestore } from './subcommands/after-restore';
 import { defineMigrate } from './subcommands/migrate';
 import { defineMoveCity } from './subcommands/move-city';
 import { defineMoveUser } from './subcommands/move-user';
@@ -14,6 +15,7 @@ const SUBCOMMANDS = [
   defineResetPassword,
   defineMoveUser,
   defineMoveCity,
+  defineAfterRestore,
 ];
 
 const program = new Command('npm run admin --')

@@ -3,10 +3,12 @@ import {
   loadCommandRecords,
   type ParsedCommand,
 } from '@courier/domain/commands/execution';
+import { mustWaitForRecovery } from '@courier/domain/commands/recovery';
 import { createRefusedVerdict, type Verdict } from '@courier/domain/sync/protocol';
 import type { Actor } from '@courier/domain/users/user';
 import { readLastReservedSequence } from '../numbers/number-blocks';
 import type { UnitOfWork } from '../records/unit-of-work';
+import { readTimeSinceRestoreMs } from '../restore/epoch';
 import { claimCommands, createAppliedVerdict, settleClaims } from './command-claims';
 
 export interface CommandVerdicts {
@@ -31,16 +33,32 @@ export async function runCommands(
   const environment = { actor, receivedAt, lastReservedSequence };
   await loadCommandRecords(newCommands, actor, records, loadRecords);
 
+  const hasRecoveredCommand = newCommands.some(({ envelope }) => envelope.recovery);
+  const timeSinceRestoreMs = hasRecoveredCommand
+    ? await readTimeSinceRestoreMs(transaction, receivedAt)
+    : undefined;
+
+  async function judgeCommand(command: ParsedCommand): Promise<Verdict> {
+    const isRecovering =
+      timeSinceRestoreMs !== undefined && command.envelope.recovery !== undefined;
+    const recovery = isRecovering ? command.envelope.recovery : undefined;
+    const result = await executeCommand(
+      command,
+      { ...environment, recovery },
+      records,
+      loadRecords,
+    );
+    if (isRecovering && mustWaitForRecovery(command, records, result, timeSinceRestoreMs))
+      return { outcome: 'waiting' };
+    if (!result.ok) return createRefusedVerdict(result.refusal);
+    unit.stageChanges(result.changes);
+    return createAppliedVerdict(result.skipped);
+  }
+
   const verdicts = new Map<string, Verdict>();
   for (const command of newCommands) {
     const { id } = command.envelope;
-    if (verdicts.has(id)) continue;
-    const result = await executeCommand(command, environment, records, loadRecords);
-    if (result.ok) unit.stageChanges(result.changes);
-    verdicts.set(
-      id,
-      result.ok ? createAppliedVerdict(result.skipped) : createRefusedVerdict(result.refusal),
-    );
+    if (!verdicts.has(id)) verdicts.set(id, await judgeCommand(command));
   }
   await settleClaims(transaction, actor.id, verdicts);
 

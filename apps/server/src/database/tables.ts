@@ -38,7 +38,7 @@ export interface FeedRow {
 export interface Tables extends RecordTables {
   statusEvents: StatusEvent;
   remarks: Remark;
-  syncEpoch: { epoch: string };
+  syncEpoch: { epoch: string; restoredAt: string | null };
   feedCounters: { branchId: string; position: number };
   feed: FeedRow;
   appliedCommands: {

@@ -1,3 +1,4 @@
+import { deriveId } from '@courier/domain/records/derived-id';
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
 import type { User } from '@courier/domain/users/user';
 import { newUserSchema } from '@courier/domain/users/user-fields';
@@ -8,6 +9,19 @@ import { changeRecords } from '../records/change-records';
 import { findRecord } from '../records/read-records';
 import type { ServerContext } from '../server-context';
 
+/**
+ * An account that a restore lost gets its former id when it is added again, so that the user's
+ * database on their phone is still theirs.
+ */
+async function chooseUserId(
+  { database, createId }: ServerContext,
+  branchId: string | null,
+  email: string,
+): Promise<string> {
+  const id = deriveId('user', branchId ?? '', email);
+  return (await findRecord(database, 'user', 'id', id)) ? createId() : id;
+}
+
 export async function createUser(
   context: ServerContext,
   branchId: string | null,
@@ -16,7 +30,7 @@ export async function createUser(
   const { email, password, ...fields } = parseInput(newUserSchema, input);
   const passwordHash = await hash(password);
   const user: User = {
-    id: context.createId(),
+    id: await chooseUserId(context, branchId, email),
     revision: 1,
     authSubject: email,
     ...fields,

@@ -1,4 +1,5 @@
 import { CASH_TABLES } from '../cash/cash-tables';
+import { ACKNOWLEDGED_COMMAND_TABLES } from '../outbox/acknowledged-commands';
 import { RECORD_COLUMNS } from '../records/record-tables';
 import { DELIVERY_INDEX } from '../delivery/delivery-schema';
 import { SHORT_ITEMS_INDEX } from '../manifests/manifest-parcels';
@@ -61,6 +62,7 @@ export const ACCOUNT_MIGRATIONS: Migrations = [
     SETTINGS_TABLE,
     ...RECORD_TABLES,
     ...SYNC_TABLES,
+    ...ACKNOWLEDGED_COMMAND_TABLES,
     ...CASH_TABLES,
     ...LOCAL_PHOTO_TABLES,
     DELIVERY_INDEX,

@@ -43,8 +43,17 @@ export async function applyLocally(
   const results: CommandResult[] = [];
   const changedRecords = new WorkingSet();
   for (const command of commands) {
-    const result = await executeCommand(command, environment, records, loadRecords);
-    if (result.ok) changedRecords.applyChanges(result.changes);
+    const { recovery } = command.envelope;
+    const result = await executeCommand(
+      command,
+      { ...environment, recovery },
+      records,
+      loadRecords,
+    );
+    if (result.ok) {
+      records.applyChanges(result.changes);
+      changedRecords.applyChanges(result.changes);
+    }
     results.push(result);
   }
 

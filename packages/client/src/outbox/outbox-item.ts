@@ -15,7 +15,11 @@ import type { SqlValue } from '../ports';
 export type OutboxState = 'pending' | 'exhausted' | 'refused' | 'partial';
 
 export type OutboxError =
-  RequestFailure | { kind: 'try_again' } | { kind: 'skipped'; skipped: SkippedParcel[] };
+  | RequestFailure
+  | { kind: 'try_again' }
+  /** After a restore of the server, the item needs work that another phone has not resent yet. */
+  | { kind: 'waiting' }
+  | { kind: 'skipped'; skipped: SkippedParcel[] };
 
 export type OutboxPayload = {
   [Name in CommandName]: Omit<CommandEnvelope, 'name' | 'input'> & {

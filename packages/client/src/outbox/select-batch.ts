@@ -39,6 +39,8 @@ function listSendableItems(items: OutboxItem[], deviceTimeMs: number): OutboxIte
         ({ entityId, payload }) => entityId === item.entityId && payload.name === item.payload.name,
       );
     const isDue = item.state === 'pending' && getRemainingDelayMs(item, deviceTimeMs) === 0;
+    // The server orders recovered items, and one may wait for days, so it holds nothing back.
+    if (!isDue && item.lastError?.kind === 'waiting') continue;
 
     if (isDue && !awaitsVerdict && !dependsOnAny(dependencies, blockedKeys))
       sendableItems.push(item);

@@ -2,7 +2,7 @@ import type { Verdict } from '@courier/domain/sync/protocol';
 import type { Transaction } from '../database/database';
 import { JSON_LIST } from '../database/statements';
 import { selectOutboxItems, type OutboxError, type OutboxItem } from './outbox-item';
-import { getRetryDelayMs } from './retry-policy';
+import { getRetryDelayMs, RECOVERY_RETRY_DELAY_MS } from './retry-policy';
 import { listHeldItems } from './select-batch';
 
 /** Matches the id too, because the user may have replaced or discarded the item while it was in flight. */
@@ -58,6 +58,14 @@ export async function recordVerdicts(
     const verdict = verdicts[index];
     if (!verdict || verdict.outcome === 'try_again') {
       await recordFailedAttempt(transaction, item, { kind: 'try_again' }, deviceTimeMs);
+    } else if (verdict.outcome === 'waiting') {
+      const nextAttemptAt = deviceTimeMs + RECOVERY_RETRY_DELAY_MS;
+      await saveItemState(transaction, {
+        ...item,
+        attempts: 0,
+        nextAttemptAt,
+        lastError: { kind: 'waiting' },
+      });
     } else if (verdict.outcome === 'refused') {
       await saveItemState(transaction, {
         ...item,
@@ -84,6 +92,6 @@ export async function recordVerdicts(
 export function restartRetries(transaction: Transaction): Promise<void> {
   return transaction.execute(
     `update outbox set state = 'pending', attempts = 0, nextAttemptAt = 0
-      where attempts > 0 and state in ('pending', 'exhausted')`,
+      where nextAttemptAt > 0 and state in ('pending', 'exhausted')`,
   );
 }

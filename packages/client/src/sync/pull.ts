@@ -1,10 +1,12 @@
 import type { BackfillReply, PullReply } from '@courier/domain/sync/protocol';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Transaction } from '../database/database';
+import { requeueAcknowledgedCommands } from '../outbox/acknowledged-commands';
 import { rebase, storeServerChanges } from '../outbox/rebase';
+import { requeueUploadedPhotos } from '../photos/upload-queue';
 import { deleteAllRecords } from '../records/write-records';
 import type { AccountContext } from '../session/account-context';
-import { SYNC_POSITION, withCursor } from './sync-position';
+import { SYNC_POSITION, withCursor, type SyncPosition } from './sync-position';
 
 /** A full page must fit through a weak signal. */
 const PAGE_TIMEOUT_MS = 90_000;
@@ -34,6 +36,17 @@ async function storeFeedPage(
   await SYNC_POSITION.write(transaction, position && { ...position, ...progress });
 }
 
+/** Queues the recent work for a restored server. The cursor stays, so the pull after that push resyncs. */
+async function enterNewEpoch(
+  transaction: Transaction,
+  position: SyncPosition,
+  epoch: string,
+): Promise<void> {
+  await requeueAcknowledgedCommands(transaction);
+  await requeueUploadedPhotos(transaction);
+  await SYNC_POSITION.write(transaction, { ...position, epoch });
+}
+
 /** Reads the change feed up to its head. */
 export async function pullChanges(context: AccountContext): Promise<PullOutcome> {
   const { database, api, actor } = context;
@@ -52,7 +65,12 @@ export async function pullChanges(context: AccountContext): Promise<PullOutcome>
       context.onProfileChange(reset.profile);
       return 'failed';
     }
-    await database.write((transaction) => storeFeedPage(context, transaction, result.body));
+    const isNewEpoch = reset && position && reset.epoch !== position.epoch;
+    await database.write((transaction) =>
+      isNewEpoch
+        ? enterNewEpoch(transaction, position, reset.epoch)
+        : storeFeedPage(context, transaction, result.body),
+    );
     if (reset) return 'reset';
     if (!hasMore) return 'complete';
   }

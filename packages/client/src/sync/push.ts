@@ -5,6 +5,7 @@ import {
 } from '@courier/domain/sync/protocol';
 import { selectCount } from '../database/statements';
 import { getRefusalCode, type RequestFailure } from '../http/http-client';
+import { keepAcknowledgedCommands } from '../outbox/acknowledged-commands';
 import { selectOutboxItems, type OutboxItem } from '../outbox/outbox-item';
 import { rebase } from '../outbox/rebase';
 import { selectBatch } from '../outbox/select-batch';
@@ -14,11 +15,15 @@ import { SYNC_POSITION } from './sync-position';
 
 /** Retires the commands and stores their records in one transaction. */
 function storeReply(
-  { database, actor, ports }: AccountContext,
+  { database, actor, ports, serverClock }: AccountContext,
   batch: OutboxItem[],
   { verdicts, records }: PushReply,
 ): Promise<void> {
   return database.write(async (transaction) => {
+    const appliedIds = batch
+      .filter((_item, index) => verdicts[index]?.outcome === 'applied')
+      .map(({ id }) => id);
+    await keepAcknowledgedCommands(transaction, appliedIds, serverClock.getTime());
     await recordVerdicts(transaction, batch, verdicts, ports.clock.getTime());
     await rebase(transaction, actor, { records });
   });

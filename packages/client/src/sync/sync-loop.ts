@@ -120,7 +120,7 @@ export class SyncLoop {
     const { database, ports } = this.context;
     const position = await database.read(SYNC_POSITION);
     const retriedItems = await database.read({
-      run: (reader) => selectOutboxItems(reader, "state = 'pending' and attempts > 0"),
+      run: (reader) => selectOutboxItems(reader, "state = 'pending' and nextAttemptAt > 0"),
     });
     return retriedItems
       .map((item) => getRemainingDelayMs(item, ports.clock.getTime()))

@@ -12,21 +12,27 @@ import { checkCashHolder, postEntries, queryCashHolder, type EntryFields } from 
 
 /**
  * Moves the counted cash to the actor and books what is missing from the declared amount as a
- * shortage. With a new `handoverId` it records cash from someone whose phone cannot declare it.
+ * shortage. With `isUndeclared` it records cash from someone whose phone cannot declare it.
  */
 export const countHandover = defineCommand({
   version: 1,
   operation: 'update',
   isEvidence: true,
-  schema: z.object({ handoverId: idField, fromUserId: idField, countedAmount: amountField }),
+  schema: z.object({
+    handoverId: idField,
+    fromUserId: idField,
+    countedAmount: amountField,
+    isUndeclared: z.boolean().default(false),
+  }),
   listSubjects: listHandoverSubject,
   listReads: ({ actor }, { handoverId, fromUserId }) => [
     ...queryCashHolder(actor, fromUserId),
     ...queryCashHolder(actor, actor.id),
     queryById('ledgerEntry', deriveId(handoverId, actor.id)),
   ],
-  run(context, { handoverId, fromUserId, countedAmount }) {
+  run(context, { handoverId, fromUserId, countedAmount, isUndeclared }) {
     const { actor, records } = context;
+    if (!isUndeclared && !records.find('handover', handoverId)) return refuse('not_found');
     const handover =
       records.find('handover', handoverId) ??
       createHandover(context, { id: handoverId, fromUserId, declaredAmount: countedAmount });

@@ -12,6 +12,8 @@ export interface CommandEnvironment {
   receivedAt: string | null;
   /** The highest sequence number reserved for the actor's branch. A phone passes `MAX_SEQUENCE`. */
   lastReservedSequence: number;
+  /** The envelope's `recovery`. The server honors it only during the recovery from a restore. */
+  recovery?: 'acknowledged' | 'unsent';
 }
 
 export interface CommandContext extends CommandEnvironment {

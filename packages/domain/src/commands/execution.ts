@@ -17,6 +17,8 @@ export const commandEnvelopeSchema = z.object({
   version: z.int(),
   at: timestampField,
   input: z.unknown(),
+  /** Marks a command from before a restore, and tells whether the server had applied it. */
+  recovery: z.enum(['acknowledged', 'unsent']).optional(),
 });
 
 export type CommandEnvelope = z.output<typeof commandEnvelopeSchema>;
@@ -67,7 +69,7 @@ export async function loadCommandRecords(
   }
 }
 
-/** Loads what `command` still lacks, runs it and applies its changes to `records`. */
+/** Loads what `command` still lacks and runs it. The caller applies its changes to `records`. */
 export async function executeCommand(
   command: ParsedCommand,
   environment: CommandEnvironment,
@@ -76,7 +78,5 @@ export async function executeCommand(
 ): Promise<CommandResult> {
   await loadCommandRecords([command], environment.actor, records, loadRecords);
   const { id: commandId, at, input } = command.envelope;
-  const result = command.definition.run({ ...environment, commandId, at, records }, input);
-  if (result.ok) records.applyChanges(result.changes);
-  return result;
+  return command.definition.run({ ...environment, commandId, at, records }, input);
 }

@@ -8,6 +8,7 @@ import { toTimestamp } from '../time/branch-time';
 import { checkLoading } from './loading-rules';
 import { getManifestItemId, type ManifestItem } from './manifest-item';
 import {
+  acceptsScans,
   findPermittedManifest,
   listManifestSubjects,
   manifestReferenceSchema,
@@ -58,7 +59,7 @@ export const addReceipt = defineCommand({
       const isRepeat = loadedPieces.length === liveItem.loadedPieces.length;
       return applyChanges(isRepeat ? {} : { manifestItem: [{ ...liveItem, loadedPieces }] });
     }
-    if (manifest.status !== 'open') return refuse('manifest_not_open');
+    if (!acceptsScans(context, manifest)) return refuse('manifest_not_open');
     const otherManifest = liveItem && context.records.find('manifest', liveItem.manifestId);
     if (otherManifest?.originBranchId === manifest.originBranchId) {
       return refuse('in_other_manifest', { manifestCode: otherManifest.code });

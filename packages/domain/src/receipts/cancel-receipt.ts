@@ -24,7 +24,9 @@ export const cancelReceipt = defineCommand({
     queryByIds('receipt', [records.find('receipt', receiptId)?.returnOfReceiptId]),
   run(context, input) {
     // A cancellation is checked from the current status, so it never undoes physical handling.
-    const result = runOriginStep(context, { ...input, afterEventId: undefined }, 'cancelled');
+    // One that the server had applied before a restore keeps its place in the timeline.
+    const afterEventId = context.recovery === 'acknowledged' ? input.afterEventId : undefined;
+    const result = runOriginStep(context, { ...input, afterEventId }, 'cancelled');
     if (result.ok)
       appendToBatch(result.changes, 'receipt', unlinkOriginal(context.records, input.receiptId));
     return result;

@@ -4,7 +4,8 @@ import { queryByField, queryById, type RecordQuery } from '../records/record-que
 import type { RecordKey } from '../records/record-types';
 import { refuse, type Refused } from '../refusals/refusal';
 import { findCurrentTariff, isSameRoute, type Tariff } from '../tariffs/tariff';
-import { computeCost, type Cost } from './pricing';
+import { amountField } from '../validation/fields';
+import { computeCost, type Cost, type Rate } from './pricing';
 import type { Receipt } from './receipt';
 import type { Quote, ReceiptFields } from './receipt-fields';
 
@@ -12,6 +13,8 @@ const QUOTED_AMOUNTS = ['chargeableKg', 'shippingCost', 'insuranceCost', 'totalC
 
 export type Price = Cost &
   Pick<Receipt, 'tariffId' | 'etaDays' | 'costOverridden' | 'overrideReason'>;
+
+type PricingTariff = Rate & Pick<Tariff, 'id' | 'originBranchId'> & Pick<Receipt, 'etaDays'>;
 
 export interface QuotedReceipt {
   fields: ReceiptFields;
@@ -40,6 +43,23 @@ function findQuotedTariff(
   return tariff && isSameRoute(tariff, route) ? tariff : undefined;
 }
 
+/** After a restore that lost the quoted tariff version, the price that was printed stands. */
+function recoverLostTariff(
+  { actor, records, recovery }: CommandContext,
+  { quote }: QuotedReceipt,
+): PricingTariff | undefined {
+  const { tariffId, shippingCost } = quote;
+  if (!recovery || !tariffId || records.find('tariff', tariffId)) return undefined;
+  if (shippingCost === undefined || !amountField.safeParse(shippingCost).success) return undefined;
+  return {
+    id: tariffId,
+    originBranchId: actor.branchId,
+    pricePerKg: 0,
+    minCharge: shippingCost,
+    etaDays: null,
+  };
+}
+
 /** An edit by any permitted user keeps a supervisor's override while the computed cost is unchanged. */
 function isOverrideUnchanged(price: Price, previous: Receipt | undefined): boolean {
   return (
@@ -57,7 +77,7 @@ export function verifyQuote(
   previous?: Receipt,
 ): { ok: true; price: Price } | Refused {
   const { fields, quote } = input;
-  const tariff = findQuotedTariff(context, input);
+  const tariff = findQuotedTariff(context, input) ?? recoverLostTariff(context, input);
   if (!tariff) return refuse('no_tariff');
 
   const price: Price = {

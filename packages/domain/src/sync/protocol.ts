@@ -24,6 +24,8 @@ export const verdictSchema = z.discriminatedUnion('outcome', [
   // `status` is the 4xx that the same refusal gets from a single-write endpoint.
   z.object({ outcome: z.literal('refused'), status: z.int(), refusal: refusalSchema }),
   z.object({ outcome: z.literal('try_again') }),
+  // After a restore: the command needs work that another phone has not resent yet.
+  z.object({ outcome: z.literal('waiting') }),
 ]);
 
 export const pushReplySchema = z.object({

@@ -1,0 +1,52 @@
+// After the server is restored from a backup, phones resend their commands in any order. A command
+// waits while work that it built on has not come back from another phone.
+import type { RecordReader } from '../records/working-set';
+import type { Step } from '../status/step';
+import { DAY_MS } from '../time/branch-time';
+import type { CommandResult } from './command';
+import type { ParsedCommand } from './execution';
+
+/** Phones keep acknowledged commands for this long, and the server waits as long for them. */
+export const RECOVERY_PERIOD_MS = 7 * DAY_MS;
+
+/** After this long, a command that can be applied without the missing work is applied. */
+const COMPLETE_HISTORY_TIMEOUT_MS = DAY_MS;
+
+function followsMissingEvent({ envelope }: ParsedCommand, records: RecordReader): boolean {
+  const input = envelope.input as Partial<Step> & { parcels?: Step[] };
+  return [input, ...(input.parcels ?? [])].some(
+    ({ receiptId = '', afterEventId }) =>
+      afterEventId !== undefined &&
+      !records.find('receipt', receiptId)?.events.some(({ id }) => id === afterEventId),
+  );
+}
+
+function hasMissingSubject(
+  { definition, envelope }: ParsedCommand,
+  records: RecordReader,
+): boolean {
+  const subjects = definition
+    .listSubjects(envelope.input)
+    .slice(definition.operation === 'create' ? 1 : 0);
+  return subjects.some(({ type, id }) => !records.find(type, id));
+}
+
+/** Tells whether a command from before a restore must wait. `records` does not include `result` yet. */
+export function mustWaitForRecovery(
+  command: ParsedCommand,
+  records: RecordReader,
+  result: CommandResult,
+  timeSinceRestoreMs: number,
+): boolean {
+  const wasApplied = command.envelope.recovery === 'acknowledged';
+  if (!result.ok)
+    return (
+      wasApplied || hasMissingSubject(command, records) || followsMissingEvent(command, records)
+    );
+
+  const isIncomplete =
+    followsMissingEvent(command, records) ||
+    (wasApplied && result.skipped.length > 0) ||
+    (command.definition.isKeptWithoutSubjects === true && hasMissingSubject(command, records));
+  return isIncomplete && timeSinceRestoreMs < COMPLETE_HISTORY_TIMEOUT_MS;
+}

@@ -1,0 +1,182 @@
+import { execFileSync } from 'node:child_process';
+import { selectRecords } from '@courier/server/records/read-records';
+import { startNewEpoch } from '@courier/server/restore/epoch';
+import { createUser } from '@courier/server/users/create-user';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import {
+  countHandover,
+  createDeliveredCodReceipt,
+  declareHandover,
+  recordCollection,
+} from '../support/cash-actions';
+import {
+  createArrivedReceipt,
+  createManifest,
+  createReceipt,
+  DELIVERY_PROOF,
+  submitStep,
+} from '../support/parcel-actions';
+import { test as serverTest } from '../support/server-fixtures';
+import { PASSWORD } from '../support/test-company';
+
+/** Takes a backup before the test. Calling the fixture restores it and starts a new epoch. */
+const test = serverTest.extend('restoreBackup', ({ server: { context } }) => {
+  const dump = execFileSync('pg_dump', ['--format=custom', context.databaseUrl]);
+  return async () => {
+    execFileSync(
+      'pg_restore',
+      ['--clean', '--single-transaction', `--dbname=${context.databaseUrl}`],
+      { input: dump },
+    );
+    await startNewEpoch(context);
+  };
+});
+
+/** Signs each phone in again, in the given order, and syncs until none can be waiting for another. */
+async function recoverPhones(phones) {
+  for (const phone of phones) await phone.signIn(phone.account.profile);
+  for (let round = 0; round < phones.length; round++) {
+    for (const phone of phones) await phone.account.syncNow();
+  }
+}
+
+/** Reads the work without the fields that depend on when and in which batches the server received it. */
+async function readWork({ context }) {
+  const work = {};
+  for (const type of ['receipt', 'manifest', 'ledgerEntry', 'cashBalance', 'handover']) {
+    work[type] = await selectRecords(context.database, type, sql`true order by id`);
+  }
+  const omittedFields = ['revision', 'receivedAt', 'closedAt'];
+  return JSON.parse(
+    JSON.stringify(work, (field, value) => (omittedFields.includes(field) ? undefined : value)),
+  );
+}
+
+test("the day's work comes back from phones that return in reverse order", async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const origin = await openPhone(server.jkt.agent);
+  const destination = await openPhone(server.bdo.agent);
+  const courier = await openPhone(server.bdo.courier);
+  await recordCollection(courier, await createDeliveredCodReceipt(origin, destination, courier));
+  await countHandover(destination, await declareHandover(courier, 185_000), 180_000);
+  const expectedWork = await readWork(server);
+
+  await restoreBackup();
+  expect(await readWork(server)).not.toEqual(expectedWork);
+  await recoverPhones([courier, destination, origin]);
+
+  expect(await readWork(server)).toEqual(expectedWork);
+  for (const phone of [courier, destination, origin])
+    expect(await phone.listOutboxItems()).toEqual([]);
+});
+
+test('an unsent delivery waits for its receipt to come back', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const origin = await openPhone(server.jkt.agent);
+  const destination = await openPhone(server.bdo.agent);
+  const receipt = await createArrivedReceipt(origin, destination);
+  destination.goOffline();
+  await submitStep(destination, 'delivery.start', receipt);
+  await submitStep(destination, 'delivery.deliver', receipt, DELIVERY_PROOF);
+
+  await restoreBackup();
+  await destination.goOnline();
+  await recoverPhones([destination, origin]);
+  expect(await server.findRecord('receipt', receipt.id)).toMatchObject({ status: 'delivered' });
+});
+
+test("a scan comes back after another phone's close of its manifest", async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const first = await openPhone(server.jkt.agent);
+  const second = await openPhone(server.jkt.supervisor);
+  const { id: manifestId } = await createManifest(first, { destinationBranchId: server.bdo.id }, [
+    await createReceipt(first),
+  ]);
+  await submitStep(second, 'manifest.addReceipt', await createReceipt(second), { manifestId });
+  await first.submit(() => ({ name: 'manifest.close', input: { manifestId } }));
+
+  await restoreBackup();
+  await recoverPhones([first, second]);
+  expect(await server.findRecord('manifest', manifestId)).toMatchObject({
+    status: 'closed',
+    receiptCount: 2,
+  });
+});
+
+test('work that the backup holds is not applied twice', async ({ server, openPhone }) => {
+  const phone = await openPhone(server.jkt.agent);
+  await submitStep(phone, 'receipt.receive', await createReceipt(phone));
+  const expectedWork = await readWork(server);
+  await startNewEpoch(server.context);
+  await recoverPhones([phone]);
+  expect(await readWork(server)).toEqual(expectedWork);
+  expect(await phone.listOutboxItems()).toEqual([]);
+});
+
+test('a block that the backup does not know stays valid and is not issued again', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const oldPhone = await openPhone(server.jkt.agent);
+  await createReceipt(oldPhone);
+  await restoreBackup();
+  const newReceipt = await createReceipt(await openPhone(server.jkt.supervisor));
+  await recoverPhones([oldPhone]);
+  const { id, number } = await createReceipt(oldPhone);
+
+  expect(await server.findRecord('receipt', id)).toMatchObject({ number });
+  expect(Number(newReceipt.number.slice(5, 13)) - Number(number.slice(5, 13))).toBeGreaterThan(
+    499_000,
+  );
+});
+
+test('a price from a lost tariff version stands', async ({ server, openPhone, restoreBackup }) => {
+  const tariffId = crypto.randomUUID();
+  const fields = {
+    destinationCity: 'Kota Bandung',
+    service: 'regular',
+    pricePerKg: 11_000,
+    etaDays: 2,
+  };
+  await (
+    await openPhone(server.sub.supervisor)
+  ).submit(() => ({ name: 'tariff.set', input: { tariffId, fields } }));
+  const agent = await openPhone(server.sub.agent);
+  const { id } = await createReceipt(agent, {}, { quote: { tariffId, shippingCost: 33_000 } });
+
+  await restoreBackup();
+  await recoverPhones([agent]);
+  expect(await server.findRecord('receipt', id)).toMatchObject({ totalCost: 33_000 });
+});
+
+test('the work of a lost account comes back once the account is added again', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const account = {
+    email: 'new@example.com',
+    name: 'Baru',
+    phone: '081100000000',
+    role: 'agent',
+    password: PASSWORD,
+  };
+  const phone = await openPhone(await createUser(server.context, server.jkt.id, account));
+  const { id } = await createReceipt(phone);
+
+  await restoreBackup();
+  await createUser(server.context, server.jkt.id, account);
+  await recoverPhones([phone]);
+  expect(await server.findRecord('receipt', id)).toMatchObject({ id });
+});
