@@ -3,10 +3,9 @@
 // without a separator, so the code has only letters and digits, and a fixed length.
 import { normalizeNumber, parseDocumentNumber, type DocumentNumber } from './document-number';
 
-const PIECE_MARKER = 'P';
-const SEPARATORS = String.raw`[\p{Zs}\p{Pd}\p{Cf}]*`;
-const NUMBER_PATTERN = String.raw`(?:WB|MF)(?:${SEPARATORS}[A-Z]){3}(?:${SEPARATORS}\d){9}(?!\d)`;
-const CODE_PATTERN = new RegExp(String.raw`(${NUMBER_PATTERN})(?:${PIECE_MARKER}(\d{2}))?`, 'gu');
+const SEPARATORS = /[\p{Zs}\p{Pd}\p{Cf}]+/gu;
+/** Captures the document number and, if present, the piece digits. */
+const CODE_PATTERN = /((?:WB|MF)(?: ?[A-Z]){3}(?: ?\d){9})(?!\d)(?:P(\d{2}))?/g;
 
 export interface ScannedNumber extends DocumentNumber {
   /** The 1-based piece number. Null for a Code128, a typed number and a manifest code. */
@@ -17,12 +16,13 @@ export interface ScannedNumber extends DocumentNumber {
 export type ScannedCode = ScannedNumber | { kind: 'mistyped'; text: string };
 
 export function formatLabelCode(receiptNumber: string, piece: number): string {
-  return `${receiptNumber}${PIECE_MARKER}${String(piece).padStart(2, '0')}`;
+  return `${receiptNumber}P${String(piece).padStart(2, '0')}`;
 }
 
 /** Returns every document number in scanned, typed or pasted `text`, in order. */
 export function extractScannedCodes(text: string): ScannedCode[] {
-  return [...text.toUpperCase().matchAll(CODE_PATTERN)].map(([, numberText = '', pieceDigits]) => {
+  const matches = text.toUpperCase().replace(SEPARATORS, ' ').matchAll(CODE_PATTERN);
+  return [...matches].map(([, numberText = '', pieceDigits]) => {
     const number = parseDocumentNumber(numberText);
     if (number.kind !== 'receipt' && number.kind !== 'manifest') {
       return { kind: 'mistyped', text: normalizeNumber(numberText) };

@@ -1,0 +1,24 @@
+import { createSharing } from '@courier/mobile/src/platform/sharing';
+import { expect, test, vi } from 'vitest';
+import { createSharingStandIn } from '../../dev/preview/src/stand-ins/sharing';
+
+const BYTES = new Uint8Array([1]);
+
+test('entered text in a file name cannot change its directory', async () => {
+  const shareAsync = vi.fn();
+  const sharing = createSharing({ ...createSharingStandIn().libraries, shareAsync });
+  await sharing.shareFile('Toko/../Andrée #1', 'csv', BYTES);
+  expect(shareAsync.mock.calls[0][0]).toBe('file:///cache/shared/Toko-Andrée-1.csv');
+});
+
+test('a second share waits until the first share sheet has closed', async () => {
+  const events = [];
+  const shareAsync = async () => {
+    events.push('open');
+    await new Promise(setImmediate);
+    events.push('close');
+  };
+  const sharing = createSharing({ ...createSharingStandIn().libraries, shareAsync });
+  await Promise.all([sharing.shareFile('a', 'csv', BYTES), sharing.shareFile('b', 'csv', BYTES)]);
+  expect(events).toEqual(['open', 'close', 'open', 'close']);
+});
