@@ -1,11 +1,9 @@
 import type { ScannedCode } from '@courier/domain/numbers/label-code';
 import { refuse } from '@courier/domain/refusals/refusal';
+import { fetchReceiptByNumber, queryReceiptByNumber } from '../receipts/receipt-by-number';
 import { queryRecords } from '../records/record-queries';
 import type { Account } from '../session/account';
 import type { ScanOutcome } from './scan';
-
-/** The user is holding a parcel to the camera, so a weak signal is soon reported as being offline. */
-const LOOKUP_TIMEOUT_MS = 6_000;
 
 /** `remote_receipt` exists on the server but not on this phone, as another branch's receipt does. */
 export type CodeLookup =
@@ -13,15 +11,11 @@ export type CodeLookup =
   | { kind: 'remote_receipt'; number: string }
   | { kind: 'failed'; outcome: ScanOutcome };
 
-async function lookUpReceipt({ database, api }: Account, number: string): Promise<CodeLookup> {
-  const [receipt] = await database.read(queryRecords('receipt', 'where number = ?', [number]));
+async function lookUpReceipt(account: Account, number: string): Promise<CodeLookup> {
+  const receipt = await account.database.read(queryReceiptByNumber(number));
   if (receipt) return { kind: 'receipt', id: receipt.id };
 
-  const result = await api.request({
-    method: 'GET',
-    path: `/receipts/by-number/${number}`,
-    timeoutMs: LOOKUP_TIMEOUT_MS,
-  });
+  const result = await fetchReceiptByNumber(account, number);
   if (result.ok) return { kind: 'remote_receipt', number };
   return result.failure.kind === 'refused'
     ? { kind: 'failed', outcome: { kind: 'refused', number, refusal: result.failure.refusal } }

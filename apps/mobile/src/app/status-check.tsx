@@ -1,0 +1,1 @@
+export { StatusCheckScreen as default } from '../features/status-check/status-check-screen';
