@@ -2,6 +2,7 @@ import type { Client } from '@courier/client/client';
 import type { Language } from '@courier/domain/users/user';
 import { createContext } from 'react';
 import type { Camera } from './platform/camera';
+import type { Clipboard } from './platform/clipboard';
 import type { CrashReporter } from './platform/crash-reporter';
 import type { Links } from './platform/links';
 import type { PhotoCompressor } from './platform/photo-compressor';
@@ -19,6 +20,7 @@ export interface Services extends CrashReporter {
   watchPosition: PositionWatcher;
   getDeviceLanguage: () => Language;
   camera: Camera;
+  clipboard: Clipboard;
   links: Links;
   scanFeedback: ScanFeedback;
   printer: PrinterService;

@@ -1,5 +1,6 @@
 import { createClientLoader } from '@courier/mobile/src/client/client-loader';
 import { createCamera } from '@courier/mobile/src/platform/camera';
+import { createClipboard } from '@courier/mobile/src/platform/clipboard';
 import { getDeviceLanguage } from '@courier/mobile/src/platform/device-language';
 import { createLinks } from '@courier/mobile/src/platform/links';
 import { createPhotoCompressor } from '@courier/mobile/src/platform/photo-compressor';
@@ -9,6 +10,7 @@ import { createSecretStore } from '@courier/mobile/src/platform/secret-store';
 import { createSharing } from '@courier/mobile/src/platform/sharing';
 import { SYSTEM_CLOCK } from '@courier/mobile/src/platform/system-clock';
 import type { Services } from '@courier/mobile/src/services';
+import * as Clipboard from 'expo-clipboard';
 import * as Manipulator from 'expo-image-manipulator';
 import { router } from 'expo-router';
 import { BleError } from '../../printer/virtual-bluetooth';
@@ -67,6 +69,7 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
       reportError,
       setReportedRole: () => undefined,
       loadClient,
+      clipboard: createClipboard(Clipboard),
       compressPhoto: createPhotoCompressor(Manipulator, BROWSER_CACHE_FILES),
       watchPosition: createPositionWatcher(location.module),
       getDeviceLanguage: () => getDeviceLanguage(BROWSER_LOCALIZATION),

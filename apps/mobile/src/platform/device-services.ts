@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as Audio from 'expo-audio';
 import * as ExpoCamera from 'expo-camera';
+import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
 import * as Crypto from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -22,6 +23,7 @@ import type { Services } from '../services';
 import { parseApiUrl } from './api-url';
 import { watchForeground } from './app-state';
 import { createCamera } from './camera';
+import { createClipboard } from './clipboard';
 import { watchConnectivity } from './connectivity';
 import { createCrashReporter } from './crash-reporter';
 import { getDeviceLanguage } from './device-language';
@@ -67,6 +69,7 @@ export function createDeviceServices(): Services {
   return {
     ...crashReporter,
     loadClient,
+    clipboard: createClipboard(Clipboard),
     compressPhoto: createPhotoCompressor(Manipulator, createCacheFiles({ File })),
     watchPosition: createPositionWatcher(Location),
     getDeviceLanguage: () => getDeviceLanguage(Localization),

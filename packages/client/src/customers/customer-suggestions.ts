@@ -1,6 +1,7 @@
 // Customers are read from the receipts' search index, so there is no second table to keep current.
 import { splitWords } from '@courier/domain/cities/name-words';
 import { getCustomer, PARTIES, type Customer } from '@courier/domain/customers/customer';
+import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { LiveQuery, SqlReader } from '../database/database';
 import {
   listSpellings,
@@ -13,6 +14,21 @@ import { selectRecords } from '../records/read-records';
 const MAX_SUGGESTION_COUNT = 3;
 const RECEIPTS_PER_PAGE = 25;
 const MAX_PAGE_COUNT = 3;
+const PHONE_SUFFIX_LENGTH = 5;
+
+function isDigits(term: string): boolean {
+  return /^\d+$/.test(term);
+}
+
+/** Most phones share their first digits, whose index entries are too many to read on a keystroke. */
+function getPhoneSuffix(digits: string): string {
+  return digits.slice(-PHONE_SUFFIX_LENGTH);
+}
+
+/** Drops the `62` of a country code. The rest occurs in the phone whether or not it was one. */
+function removeCountryCode(term: string): string {
+  return term.replace(/^62(?=8\d\d)/, '');
+}
 
 function isMatch({ name, phone }: Customer, terms: string[]): boolean {
   const text = `${splitWords(name).join(' ')} ${phone}`;
@@ -32,38 +48,49 @@ function mergeDuplicates(customers: Customer[]): Customer[] {
   return [...customersByKey.values()];
 }
 
-async function selectRecentCustomers(reader: SqlReader, expression: string): Promise<Customer[]> {
-  const receipts = await selectRecords(
+/** `digits` must occur after the receipt number, which is the first line of `searchText`. */
+function selectRecentReceipts(
+  reader: SqlReader,
+  expression: string,
+  digits: string,
+): Promise<Receipt[]> {
+  return selectRecords(
     reader,
     'receipt',
     `join receiptSearch on receiptSearch.rowid = sortKey
-      where receiptSearch match ? and status <> 'cancelled' order by receiptSearch.rowid desc limit ?`,
-    [expression, RECEIPTS_PER_PAGE],
+      where receiptSearch match ? and receipts.searchText like ? and status <> 'cancelled'
+      order by receiptSearch.rowid desc limit ?`,
+    [expression, `%\n%${digits}%`, RECEIPTS_PER_PAGE],
   );
-  return receipts.flatMap((receipt) => PARTIES.map((party) => getCustomer(receipt, party)));
+}
+
+async function selectCustomers(reader: SqlReader, terms: string[]): Promise<Customer[]> {
+  const storedTerms = terms.map(removeCountryCode);
+  const digits = storedTerms.find(isDigits) ?? '';
+  const termExpression = matchAllTerms(
+    storedTerms.map((term) => (isDigits(term) ? getPhoneSuffix(term) : term)),
+  );
+  if (!termExpression) return [];
+
+  let customers: Customer[] = [];
+  let expression = termExpression;
+  for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex += 1) {
+    const receipts = await selectRecentReceipts(reader, expression, digits);
+    const matches = receipts
+      .flatMap((receipt) => PARTIES.map((party) => getCustomer(receipt, party)))
+      .filter((customer) => isMatch(customer, terms));
+    customers = mergeDuplicates([...customers, ...matches]);
+    const isLastPage = receipts.length < RECEIPTS_PER_PAGE || matches.length === 0;
+    if (isLastPage || customers.length >= MAX_SUGGESTION_COUNT) break;
+    // A frequent sender fills whole pages, so the next page leaves out the customers found.
+    const foundPhones = customers.map(({ phone }) => `${getPhoneSuffix(phone)}\n`);
+    expression = `(${termExpression}) NOT ${matchAnyPhrase(foundPhones)}`;
+  }
+  return customers.slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Yields the most recent senders and recipients whose name or phone contains `typedText`. */
 export function queryCustomerSuggestions(typedText: string): LiveQuery<Customer[]> {
-  const terms = splitSearchTerms(typedText);
-  const termExpression = matchAllTerms(terms);
-  return {
-    // The list is read once for each text, so that a sync does not reorder it under a finger.
-    tables: [],
-    async run(reader): Promise<Customer[]> {
-      if (!termExpression) return [];
-      let customers: Customer[] = [];
-      let expression = termExpression;
-      for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex += 1) {
-        const page = await selectRecentCustomers(reader, expression);
-        const matches = page.filter((customer) => isMatch(customer, terms));
-        customers = mergeDuplicates([...customers, ...matches]);
-        const isLastPage = page.length < RECEIPTS_PER_PAGE * PARTIES.length;
-        if (isLastPage || matches.length === 0 || customers.length >= MAX_SUGGESTION_COUNT) break;
-        // A frequent sender fills whole pages, so the next page leaves out the customers found.
-        expression = `(${termExpression}) NOT ${matchAnyPhrase(customers.map(({ phone }) => phone))}`;
-      }
-      return customers.slice(0, MAX_SUGGESTION_COUNT);
-    },
-  };
+  // The query watches no table, so that a sync does not reorder the list during a tap.
+  return { tables: [], run: (reader) => selectCustomers(reader, splitSearchTerms(typedText)) };
 }

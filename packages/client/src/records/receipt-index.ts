@@ -18,9 +18,11 @@ export function getFirstSortKey(timestamp: string): number {
   return Math.min(Math.max(Date.parse(timestamp), 0), MAX_TIME_MS) * KEYS_PER_MILLISECOND;
 }
 
+/** Every value ends with a line feed, so that a search can match the end of one. */
 function getSearchText(receipt: Receipt): string {
   const { number, senderName, senderPhone, recipientName, recipientPhone } = receipt;
-  return [number, senderName, senderPhone, recipientName, recipientPhone].join('\n').toLowerCase();
+  const values = [number, senderName, senderPhone, recipientName, recipientPhone];
+  return `${values.join('\n')}\n`.toLowerCase();
 }
 
 /** Moves each entry whose key is taken to the next millisecond, until all keys are free. */

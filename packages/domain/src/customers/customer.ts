@@ -13,7 +13,7 @@ export interface Customer {
   postal: string;
 }
 
-export function getCustomer(receipt: Receipt, party: Party): Customer {
+export function getCustomer(receipt: Receipt | ReceiptFormValues, party: Party): Customer {
   if (party === 'sender') {
     const { senderName: name, senderPhone: phone, senderAddress: address } = receipt;
     return { name, phone, address, city: '', postal: '' };
@@ -44,4 +44,24 @@ export function fillParty(
     destinationCity: city,
     recipientPostal: postal,
   };
+}
+
+/**
+ * Keeps what `pasted` lacks, because the details can come in several messages. A new address also
+ * replaces the city and the postal code of the address before it.
+ */
+export function fillPastedParty(
+  values: ReceiptFormValues,
+  party: Party,
+  pasted: Customer,
+): ReceiptFormValues {
+  const current = getCustomer(values, party);
+  const replacesAddress = pasted.address !== '' && current.address !== '';
+  return fillParty(values, party, {
+    name: pasted.name || current.name,
+    phone: pasted.phone || current.phone,
+    address: pasted.address || current.address,
+    city: replacesAddress ? pasted.city : pasted.city || current.city,
+    postal: replacesAddress ? pasted.postal : pasted.postal || current.postal,
+  });
 }

@@ -16,7 +16,6 @@ import { useForm } from '../../../ui/form/use-form';
 import { Screen } from '../../../ui/screen';
 import { useSnackbar } from '../../../ui/snackbar';
 import { CostSection } from './cost-section';
-import { DestinationFields } from './destination-fields';
 import { FormFooter } from './form-footer';
 import { PackageSection } from './package-section';
 import { PartySection } from './party-section';
@@ -82,9 +81,7 @@ export function ReceiptForm({
         <Screen title={title} subtitle={subtitle} footer={<FormFooter action={footerAction} />}>
           {children}
           <PartySection party="sender" />
-          <PartySection party="recipient">
-            <DestinationFields />
-          </PartySection>
+          <PartySection party="recipient" />
           <PackageSection />
           <ServiceSection />
           <CostSection />

@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+import { createClipboard } from '../../apps/mobile/src/platform/clipboard';
+
+test('the copied text is read without its surrounding whitespace', async () => {
+  const clipboard = createClipboard({ getStringAsync: async () => '\nWulan\n081299990001 ' });
+
+  expect(await clipboard.readText()).toBe('Wulan\n081299990001');
+});
+
+test('the empty string of an empty clipboard or a denied paste is read as null', async () => {
+  const clipboard = createClipboard({ getStringAsync: async () => '' });
+
+  expect(await clipboard.readText()).toBeNull();
+});
