@@ -1,0 +1,73 @@
+import { startScript } from '../support/npm-script';
+import { startTcpServer } from '../support/tcp-proxy';
+import { createTestDatabase } from '../support/test-database';
+import { expect, test } from './fixtures';
+
+// The tests share one `npm run dev`, which the last one stops.
+test.describe.configure({ mode: 'serial' });
+
+let database;
+let devScript;
+let workbenchUrl;
+let apiUrl;
+
+test.beforeAll(async () => {
+  // Dropping the database leaves its creation to the script.
+  database = await createTestDatabase();
+  await database.drop();
+  const { port, close } = await startTcpServer();
+  await close();
+  apiUrl = `http://127.0.0.1:${port}`;
+  devScript = startScript('dev', {
+    DATABASE_URL: database.url,
+    HOST: '127.0.0.1',
+    PORT: String(port),
+    PREVIEW_PORT: '0',
+  });
+  [workbenchUrl] = await devScript.waitForOutput(/http:\S+\/workbench/);
+});
+
+test.afterAll(async () => {
+  await devScript.stop('SIGKILL');
+  await database.drop();
+});
+
+function getStation(page, name) {
+  const controls = page.getByRole('region', { name: `Phone ${name}` });
+  return {
+    account: controls.getByLabel('Signed in as'),
+    network: controls.getByRole('switch', { name: 'Network' }),
+    screen: controls.getByTitle(`Screen of phone ${name}`).contentFrame(),
+  };
+}
+
+async function openWorkbench(page) {
+  await page.goto(workbenchUrl);
+  const stations = [getStation(page, 'A'), getStation(page, 'B')];
+  for (const { screen } of stations) await expect(screen.getByRole('tablist')).toBeVisible();
+  return stations;
+}
+
+test('each phone keeps its own account across a reload', async ({ page }) => {
+  const [phoneA, phoneB] = await openWorkbench(page);
+  await phoneB.account.selectOption('Denpasar supervisor');
+  await expect(phoneB.screen.getByText('Denpasar').first()).toBeVisible();
+
+  await page.reload();
+  await expect(phoneA.account).toHaveValue('agent.jkt@example.com');
+  await expect(phoneB.account).toHaveValue('supervisor.dps@example.com');
+});
+
+test('the network switch takes only its own phone offline', async ({ page }) => {
+  const [phoneA, phoneB] = await openWorkbench(page);
+  await phoneA.network.click();
+  await expect(phoneA.screen.getByText('Offline').first()).toBeVisible();
+  await expect(phoneB.screen.getByText(/^0 pending/)).toBeVisible();
+});
+
+test('Ctrl-C stops the API and the preview', async () => {
+  expect((await fetch(`${apiUrl}/health`)).status).toBe(200);
+  await devScript.stop('SIGINT');
+  await expect(fetch(`${apiUrl}/health`)).rejects.toThrow('fetch failed');
+  await expect(fetch(workbenchUrl)).rejects.toThrow('fetch failed');
+});
