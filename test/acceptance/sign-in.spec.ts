@@ -1,11 +1,5 @@
-import { PASSWORD } from '../support/test-company';
 import { expect, test } from './fixtures';
-
-async function submitCredentials(phone, email, password = PASSWORD) {
-  await phone.getField('Email').fill(email);
-  await phone.getField('Password').fill(password);
-  await phone.getButton('Sign in').click();
-}
+import { submitCredentials } from './user-actions';
 
 test('signing in opens the five tabs and shows the profile', async ({ openPhone }) => {
   const phone = await openPhone(null);

@@ -4,6 +4,7 @@ import { createContext } from 'react';
 import type { Camera } from './platform/camera';
 import type { Clipboard } from './platform/clipboard';
 import type { CrashReporter } from './platform/crash-reporter';
+import type { DocumentPicker } from './platform/document-picker';
 import type { Links } from './platform/links';
 import type { PhotoCompressor } from './platform/photo-compressor';
 import type { PositionWatcher } from './platform/position';
@@ -23,6 +24,7 @@ export interface Services extends CrashReporter {
   clipboard: Clipboard;
   links: Links;
   scanFeedback: ScanFeedback;
+  pickDocument: DocumentPicker;
   printer: PrinterService;
   sharing: Sharing;
 }

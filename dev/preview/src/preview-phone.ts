@@ -2,6 +2,7 @@ import { createClientLoader } from '@courier/mobile/src/client/client-loader';
 import { createCamera } from '@courier/mobile/src/platform/camera';
 import { createClipboard } from '@courier/mobile/src/platform/clipboard';
 import { getDeviceLanguage } from '@courier/mobile/src/platform/device-language';
+import { createDocumentPicker } from '@courier/mobile/src/platform/document-picker';
 import { createLinks } from '@courier/mobile/src/platform/links';
 import { createPhotoCompressor } from '@courier/mobile/src/platform/photo-compressor';
 import { createPositionWatcher } from '@courier/mobile/src/platform/position';
@@ -11,6 +12,7 @@ import { createSharing } from '@courier/mobile/src/platform/sharing';
 import { SYSTEM_CLOCK } from '@courier/mobile/src/platform/system-clock';
 import type { Services } from '@courier/mobile/src/services';
 import * as Clipboard from 'expo-clipboard';
+import { getDocumentAsync } from 'expo-document-picker';
 import * as Manipulator from 'expo-image-manipulator';
 import { router } from 'expo-router';
 import { BleError } from '../../printer/virtual-bluetooth';
@@ -76,6 +78,7 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
       camera: createCamera(camera.library, appState.isForeground),
       links: createLinks(links.linking),
       scanFeedback: scanFeedback.service,
+      pickDocument: createDocumentPicker({ getDocumentAsync }, BROWSER_CACHE_FILES),
       printer: createBlePrinter(printer.dependencies),
       sharing: createSharing(sharing.libraries),
     },

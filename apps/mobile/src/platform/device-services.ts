@@ -6,6 +6,7 @@ import * as ExpoCamera from 'expo-camera';
 import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
 import * as Crypto from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Manipulator from 'expo-image-manipulator';
 import * as Haptics from 'expo-haptics';
@@ -27,6 +28,7 @@ import { createClipboard } from './clipboard';
 import { watchConnectivity } from './connectivity';
 import { createCrashReporter } from './crash-reporter';
 import { getDeviceLanguage } from './device-language';
+import { createDocumentPicker } from './document-picker';
 import { createCacheFiles, createFileStore } from './file-store';
 import { createIdGenerator } from './id-generator';
 import { createLinks } from './links';
@@ -81,6 +83,7 @@ export function createDeviceServices(): Services {
       sounds: SCAN_SOUNDS,
       reportError: crashReporter.reportError,
     }),
+    pickDocument: createDocumentPicker({ getDocumentAsync }, createCacheFiles({ File })),
     printer: createBlePrinter({
       createCentral: () => new BleManager(),
       platform: Platform,

@@ -3,6 +3,7 @@ import { exitOnOperatorError } from '../startup/operator-error';
 import { defineAddBranch } from './subcommands/add-branch';
 import { defineAddUser } from './subcommands/add-user';
 import { defineAfterRestore } from './subcommands/after-restore';
+import { defineImportTariffs } from './subcommands/import-tariffs';
 import { defineMigrate } from './subcommands/migrate';
 import { defineMoveCity } from './subcommands/move-city';
 import { defineMoveUser } from './subcommands/move-user';
@@ -15,6 +16,7 @@ const SUBCOMMANDS = [
   defineResetPassword,
   defineMoveUser,
   defineMoveCity,
+  defineImportTariffs,
   defineAfterRestore,
 ];
 

@@ -23,6 +23,16 @@ export type ColumnRole = (typeof COLUMN_ROLES)[number];
 export const columnMappingSchema = z.partialRecord(z.enum(COLUMN_ROLES), z.int().min(0));
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
+/** Returns `mapping` with `role` at `columnIndex`, or without `role` when that is undefined. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  role: ColumnRole,
+  columnIndex: number | undefined,
+): ColumnMapping {
+  const entries = Object.entries({ ...mapping, [role]: columnIndex });
+  return Object.fromEntries(entries.filter(([, index]) => index !== undefined));
+}
+
 export function hasRequiredColumns(mapping: ColumnMapping): boolean {
   return mapping.city !== undefined && (mapping.price ?? mapping.expressPrice) !== undefined;
 }

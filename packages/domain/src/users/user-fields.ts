@@ -12,3 +12,5 @@ export const userFieldsSchema = z.object({
 });
 
 export const newUserSchema = userFieldsSchema.extend({ password: newPasswordField });
+
+export type NewUser = z.output<typeof newUserSchema>;

@@ -21,6 +21,7 @@ export function MoreScreen(): ReactNode {
       <ListCard>
         <LinkRow icon="magnify" title={t`Status check`} href="/status-check" />
         <LinkRow icon="tag-outline" title={t`Tariffs`} href="/tariffs" />
+        <LinkRow icon="map-marker-radius-outline" title={t`Delivery area`} href="/coverage" />
         {managesBranch && <LinkRow icon="account-group-outline" title={t`Users`} href="/users" />}
       </ListCard>
       <ListCard>
@@ -32,6 +33,7 @@ export function MoreScreen(): ReactNode {
         <LanguageRow />
       </ListCard>
       <ListCard>
+        <LinkRow icon="lock-outline" title={t`Change password`} href="/change-password" />
         <SignOutRow />
       </ListCard>
     </TabScreen>

@@ -130,7 +130,11 @@ export function parseRow(row: SheetRow, layout: RowLayout): ParsedRow {
 
   const results = priceColumns.map((columns) => parsePrice(row, columns, layout));
   const prices = results.flatMap((result) => result.prices);
-  const problems = results.flatMap((result) => result.problems);
+  // Both services can read one cell, whose problem is reported once.
+  const problemsByColumn = new Map(
+    results.flatMap((result) => result.problems).map((problem) => [problem.columnLetter, problem]),
+  );
+  const problems = [...problemsByColumn.values()];
   return prices.length === 0 && problems.length === 0
     ? rejectRow('price_missing', mapping.price ?? mapping.expressPrice)
     : { prices, problems };

@@ -52,7 +52,9 @@ export function readCsv(bytes: Uint8Array): { ok: true; sheets: Sheet[] } | Refu
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
   const delimiter = detectDelimiter(text);
   const { rows, unclosedQuoteRowNumber } = parseRows(text, delimiter, MAX_READ_ROW_COUNT);
-  return unclosedQuoteRowNumber === undefined
-    ? { ok: true, sheets: [{ name: '', rows }] }
-    : refuse('import_unclosed_quote', { rowNumber: String(unclosedQuoteRowNumber) });
+  if (unclosedQuoteRowNumber === undefined) return { ok: true, sheets: [{ name: '', rows }] };
+
+  const rowNumber = String(unclosedQuoteRowNumber);
+  const { refusal } = refuse('import_unclosed_quote', { rowNumber });
+  return { ok: false, refusal: { ...refusal, message: `Row ${rowNumber}: ${refusal.message}` } };
 }

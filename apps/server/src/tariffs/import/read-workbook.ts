@@ -1,14 +1,17 @@
 import { refuse, type Refused } from '@courier/domain/refusals/refusal';
 import { LIMITS } from '@courier/domain/validation/limits';
 import { zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
 import { Open } from 'unzipper-esm';
+import { parseInWorker } from './parse-in-worker';
 import { createTextCell, MAX_READ_ROW_COUNT, hasContent, type Cell, type Sheet } from './sheet';
+
+const PARSE_TIMEOUT_MS = 15_000;
 
 const XML_PART_PATH = /\.xml(\.rels)?$/;
 const SHEET_ELEMENT = /<(?:\w+:)?sheet\s/g;
-/** The `r` attribute of a row (`12`) or a cell (`C12`), with the rest of its tag. */
-const REFERENCE_ATTRIBUTE = /\br\s*=\s*["']([^"'<>\d]*)([^"'<>]*)([^<>]*)/g;
+/** Captures the letters and digits of a row's or cell's `r` attribute, and the rest of the tag. */
+const REFERENCE_ATTRIBUTE =
+  /<(?:\w+:)?(?:row|c)\s[^<]*?\br\s*=\s*["']([^"'<>\d]*)([^"'<>]*)([^<>]*)/g;
 
 /**
  * Inflates the XML parts of an archive, counting the actual bytes because the sizes that an archive
@@ -70,13 +73,15 @@ function convertCell(value: unknown): Cell {
 
 export async function readWorkbook(
   bytes: Buffer,
+  timeoutMs = PARSE_TIMEOUT_MS,
 ): Promise<{ ok: true; sheets: Sheet[] } | Refused> {
   try {
     const parts = await unpackXmlParts(bytes);
     if (!parts || !isWithinCellLimit(parts)) return refuse('import_workbook_too_large');
     // read-excel-file inflates without a limit, so it receives only the parts checked above.
     const checkedArchive = zipSync(Object.fromEntries(parts), { level: 0 });
-    const worksheets = await readXlsxFile(Buffer.from(checkedArchive));
+    const worksheets = await parseInWorker(checkedArchive, timeoutMs);
+    if (!worksheets) return refuse('import_workbook_too_large');
     const sheets = worksheets.map(({ sheet, data }) => ({
       name: createTextCell(sheet),
       rows: data

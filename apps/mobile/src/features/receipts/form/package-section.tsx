@@ -4,6 +4,7 @@ import { Card } from '../../../ui/card';
 import { TextField } from '../../../ui/form/text-field';
 import { Grid } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { DimensionFields } from './dimension-fields';
 import { SizePresets } from './size-presets';
 
 export function PackageSection(): ReactNode {
@@ -16,26 +17,7 @@ export function PackageSection(): ReactNode {
         <TextField name="weightKg" label={t`Weight (kg)`} kind="decimal" />
         <TextField name="pieces" label={t`Pieces`} kind="integer" selectTextOnFocus />
       </Grid>
-      <Grid minColumnWidth={80}>
-        <TextField
-          name="lengthCm"
-          label={t`L (cm)`}
-          accessibilityLabel={t`Length (cm)`}
-          kind="integer"
-        />
-        <TextField
-          name="widthCm"
-          label={t`W (cm)`}
-          accessibilityLabel={t`Width (cm)`}
-          kind="integer"
-        />
-        <TextField
-          name="heightCm"
-          label={t`H (cm)`}
-          accessibilityLabel={t`Height (cm)`}
-          kind="integer"
-        />
-      </Grid>
+      <DimensionFields />
       <SizePresets />
     </Card>
   );

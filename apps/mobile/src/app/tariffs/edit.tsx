@@ -1,0 +1,1 @@
+export { TariffFormScreen as default } from '../../features/tariffs/tariff-form-screen';

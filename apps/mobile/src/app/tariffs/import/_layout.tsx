@@ -1,0 +1,1 @@
+export { ImportLayout as default } from '../../../features/tariffs/import/import-layout';

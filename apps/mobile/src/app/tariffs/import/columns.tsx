@@ -1,0 +1,1 @@
+export { ColumnsScreen as default } from '../../../features/tariffs/import/columns-screen';

@@ -1,0 +1,1 @@
+export { TariffListScreen as default } from '../../features/tariffs/tariff-list-screen';

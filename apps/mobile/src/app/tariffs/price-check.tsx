@@ -1,0 +1,1 @@
+export { PriceCheckScreen as default } from '../../features/tariffs/price-check-screen';

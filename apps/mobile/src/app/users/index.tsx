@@ -1,0 +1,1 @@
+export { UserListScreen as default } from '../../features/users/user-list-screen';

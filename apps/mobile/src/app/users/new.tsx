@@ -1,0 +1,1 @@
+export { NewUserScreen as default } from '../../features/users/new-user-screen';

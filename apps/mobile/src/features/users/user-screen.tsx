@@ -1,0 +1,65 @@
+import { queryRecord } from '@courier/client/records/record-queries';
+import { updateUser } from '@courier/client/users/user-administration';
+import type { User } from '@courier/domain/users/user';
+import { userFieldsSchema } from '@courier/domain/users/user-fields';
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../client/use-account';
+import { useLiveQuery } from '../../client/use-live-query';
+import { EmptyState, LoadingState } from '../../ui/empty-state';
+import { Form, SubmitButton } from '../../ui/form/form';
+import { useForm } from '../../ui/form/use-form';
+import { Screen } from '../../ui/screen';
+import { AccessActions, DeactivatedBanner } from './access-actions';
+import { SupervisorOnly } from './supervisor-only';
+import { useFormCompletion } from './use-form-completion';
+import { UserFields } from './user-fields';
+
+function UserForm({ user }: { user: User }): ReactNode {
+  const { t } = useLingui();
+  const account = useAccount();
+  const completeForm = useFormCompletion();
+  const form = useForm({
+    schema: userFieldsSchema,
+    initialValues: { name: user.name, phone: user.phone, email: user.authSubject, role: user.role },
+    onSubmit: async (fields, formik) =>
+      completeForm(await updateUser(account, user.id, fields), formik, t`User saved`),
+  });
+  return (
+    <Form form={form} confirmsLeaving>
+      <Screen title={user.name} footer={<SubmitButton label={t`Save`} />}>
+        {!user.active && <DeactivatedBanner user={user} />}
+        <UserFields />
+        {user.id !== account.actor.id && <AccessActions user={user} />}
+      </Screen>
+    </Form>
+  );
+}
+
+function MissingUser({ isLoading }: { isLoading: boolean }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Screen title={t`Users`}>
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon="account-question-outline"
+          tone="neutral"
+          title={t`This user is not in your branch`}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function UserScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const user = useLiveQuery(queryRecord('user', id));
+  return (
+    <SupervisorOnly>
+      {user ? <UserForm key={user.id} user={user} /> : <MissingUser isLoading={user !== null} />}
+    </SupervisorOnly>
+  );
+}
