@@ -1,7 +1,9 @@
+import { queryCustomerSuggestions } from '@courier/client/customers/customer-suggestions';
 import type { Customer, Party } from '@courier/domain/customers/customer';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { useLiveQuery } from '../../client/use-live-query';
 import { TextField } from '../../ui/form/text-field';
 import { CustomerSuggestions } from './customer-suggestions';
 import { PARTY_LABELS } from './party-labels';
@@ -22,6 +24,8 @@ export function CustomerFields({ party, onSelectCustomer }: CustomerFieldsProps)
   const fieldNames = FIELD_NAMES[party];
   const labels = PARTY_LABELS[party];
   const [typing, setTyping] = useState<{ field: 'phone' | 'name'; text: string }>();
+  const customers = useLiveQuery(queryCustomerSuggestions(typing?.text ?? '')) ?? [];
+  const searchedField = customers.length > 0 ? typing?.field : undefined;
 
   function hideSuggestions(): void {
     setTyping(undefined);
@@ -33,9 +37,7 @@ export function CustomerFields({ party, onSelectCustomer }: CustomerFieldsProps)
     Keyboard.dismiss();
   }
 
-  const suggestions = typing && (
-    <CustomerSuggestions typedText={typing.text} onSelect={selectCustomer} />
-  );
+  const suggestions = <CustomerSuggestions customers={customers} onSelect={selectCustomer} />;
   return (
     <>
       <TextField
@@ -43,10 +45,11 @@ export function CustomerFields({ party, onSelectCustomer }: CustomerFieldsProps)
         label={t`Phone`}
         accessibilityLabel={t(labels.phone)}
         kind="phone"
+        defersError={searchedField === 'phone'}
         onFocus={hideSuggestions}
         onChangeText={(text) => setTyping({ field: 'phone', text })}
       />
-      {typing?.field === 'phone' && suggestions}
+      {searchedField === 'phone' && suggestions}
       <TextField
         name={fieldNames.name}
         label={t`Name`}
@@ -55,7 +58,7 @@ export function CustomerFields({ party, onSelectCustomer }: CustomerFieldsProps)
         onFocus={hideSuggestions}
         onChangeText={(text) => setTyping({ field: 'name', text })}
       />
-      {typing?.field === 'name' && suggestions}
+      {searchedField === 'name' && suggestions}
       <TextField
         name={fieldNames.address}
         label={t`Address`}

@@ -1,10 +1,8 @@
-import { queryCustomerSuggestions } from '@courier/client/customers/customer-suggestions';
 import { getShortCityName } from '@courier/domain/cities/cities';
 import type { Customer } from '@courier/domain/customers/customer';
 import { useLingui } from '@lingui/react/macro';
 import { use, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLiveQuery } from '../../client/use-live-query';
 import { ListCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Fill } from '../../ui/layout';
@@ -13,13 +11,12 @@ import { ScrollControlContext } from '../../ui/scroll-area';
 import { Text } from '../../ui/text';
 
 interface CustomerSuggestionsProps {
-  typedText: string;
+  customers: Customer[];
   onSelect: (customer: Customer) => void;
 }
 
-export function CustomerSuggestions({ typedText, onSelect }: CustomerSuggestionsProps): ReactNode {
+export function CustomerSuggestions({ customers, onSelect }: CustomerSuggestionsProps): ReactNode {
   const { t } = useLingui();
-  const customers = useLiveQuery(queryCustomerSuggestions(typedText));
   const scrollControl = use(ScrollControlContext);
   const firstRowRef = useRef<View>(null);
 
@@ -28,7 +25,6 @@ export function CustomerSuggestions({ typedText, onSelect }: CustomerSuggestions
     if (firstRowRef.current) scrollControl?.scrollIntoView(firstRowRef.current);
   }
 
-  if (!customers?.length) return null;
   return (
     <View role="group" aria-label={t`Past customers`} onLayout={revealFirstRow}>
       <ListCard>

@@ -16,6 +16,8 @@ interface TextFieldProps extends Omit<
   name: string;
   /** The keyboard's action key submits the form instead of moving to the next field. */
   submitsForm?: boolean;
+  /** Leaving the field shows no error, for as long as its text is a search term. */
+  defersError?: boolean;
   onFocus?: () => void;
   onBlur?: () => void;
 }
@@ -23,6 +25,7 @@ interface TextFieldProps extends Omit<
 export function TextField({
   name,
   submitsForm,
+  defersError,
   onChangeText,
   onFocus,
   onBlur,
@@ -56,7 +59,7 @@ export function TextField({
   function handleBlur(): void {
     scrollControl?.setFocusedView(null);
     // An empty field that the user only passed through shows no error before submission.
-    if (value !== '') void setFieldTouched(name);
+    if (value !== '' && !defersError) void setFieldTouched(name);
     onBlur?.();
   }
 
