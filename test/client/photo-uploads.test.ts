@@ -148,8 +148,14 @@ describe('a failed upload', () => {
     expect(courier.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 0 });
   });
 
+  test('is retried when the server does not have its outcome', async ({ courier, receipt }) => {
+    injectFault(courier, '/photos', replyWithStatus(404, 'not_found'));
+    await deliverWithPhoto(courier, receipt);
+    expect(await listUploads(courier)).toMatchObject([{ state: 'pending', attempts: 1 }]);
+  });
+
   test('is sent by Retry after a refusal', async ({ server, courier, receipt }) => {
-    const removeFault = injectFault(courier, '/photos', replyWithStatus(404, 'not_found'));
+    const removeFault = injectFault(courier, '/photos', replyWithStatus(403, 'not_permitted'));
     const photoId = await deliverWithPhoto(courier, receipt);
     removeFault();
     const [upload] = await listUploads(courier);
@@ -159,7 +165,7 @@ describe('a failed upload', () => {
   });
 
   test('cannot be dismissed while its file exists', async ({ courier, receipt }) => {
-    injectFault(courier, '/photos', replyWithStatus(404, 'not_found'));
+    injectFault(courier, '/photos', replyWithStatus(403, 'not_permitted'));
     await deliverWithPhoto(courier, receipt);
     const [upload] = await listUploads(courier);
     await courier.account.database.write((transaction) =>

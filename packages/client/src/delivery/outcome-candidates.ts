@@ -34,8 +34,8 @@ export function queryOutcomeCandidates(
         reader,
         'receipt',
         `where ${IS_IN_DELIVERY} and destinationBranchId = ? and id not in ${JSON_LIST}
-          and instr(data, ?)`,
-        [actor.branchId, idList, phone],
+          and (? <> 'courier' or holderId = ?) and instr(data, ?)`,
+        [actor.branchId, idList, actor.role, actor.id, phone],
       );
       return [...requestedReceipts, ...otherReceipts.filter(isEligible)].filter(
         (receipt) => getDeliveryContact(receipt).phone === phone,

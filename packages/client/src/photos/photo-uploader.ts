@@ -1,4 +1,5 @@
 import { MAX_IDS_PER_UPLOAD } from '@courier/domain/photos/photo';
+import type { RefusalCode } from '@courier/domain/refusals/refusal-codes';
 import { TaskQueue } from '../database/task-queue';
 import { getRemainingDelayMs, getRetryDelayMs } from '../outbox/retry-policy';
 import type { AccountContext } from '../session/account-context';
@@ -10,10 +11,13 @@ import {
   type UploadError,
 } from './upload-queue';
 
+/** `not_found` can mean that the outcome is still to be resent after a restore of the server. */
+const RETRIED_REFUSAL_CODES: RefusalCode[] = ['rate_limited', 'not_found'];
+
 function isPermanentError(error: UploadError): boolean {
   return (
     error.kind === 'file_missing' ||
-    (error.kind === 'refused' && error.refusal.code !== 'rate_limited')
+    (error.kind === 'refused' && !RETRIED_REFUSAL_CODES.includes(error.refusal.code))
   );
 }
 

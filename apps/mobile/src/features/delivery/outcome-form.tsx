@@ -1,16 +1,17 @@
 import { buildOutcomeRequests } from '@courier/client/delivery/outcome-requests';
 import { outcomeFieldsSchema, type OutcomeKind } from '@courier/domain/delivery/outcome-fields';
 import type { Receipt } from '@courier/domain/receipts/receipt';
+import { LIMITS } from '@courier/domain/validation/limits';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useSubmit } from '../../client/use-submit';
 import { Card } from '../../ui/card';
 import { Form, SubmitButton } from '../../ui/form/form';
 import { useForm, type FormState } from '../../ui/form/use-form';
-import { Row } from '../../ui/layout';
+import { Grid, Row } from '../../ui/layout';
 import { navigateBack, Screen } from '../../ui/screen';
 import { useSnackbar } from '../../ui/snackbar';
-import { PhotoField } from '../photos/photo-field';
+import { AddPhotoButton, PhotoField } from '../photos/photo-field';
 import { SignatureField } from '../proof/signature-field';
 import { TimeAndPositionLine } from '../proof/time-and-position-line';
 import { usePosition } from '../proof/use-position';
@@ -55,10 +56,19 @@ export function OutcomeForm({
     },
   });
   const isHandover = kind === 'delivered' || kind === 'counter';
+  const canAddPhoto = form.values.photos.length < LIMITS.photosPerOutcome;
 
   return (
     <Form form={form} confirmsLeaving>
-      <Screen title={t(OUTCOME_TEXTS[kind].title)} footer={<SubmitButton label={t`Save`} />}>
+      <Screen
+        title={t(OUTCOME_TEXTS[kind].title)}
+        footer={
+          <Grid>
+            {canAddPhoto && <AddPhotoButton name="photos" />}
+            <SubmitButton label={t`Save`} />
+          </Grid>
+        }
+      >
         <ParcelsCard firstReceipt={firstReceipt} candidates={candidates} />
         {isHandover && <AmountToCollectCard receipts={selectReceipts(form.values.receiptIds)} />}
         {isHandover && <ReceiverCard recipientName={firstReceipt.recipientName} />}

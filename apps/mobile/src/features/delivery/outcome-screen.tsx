@@ -1,8 +1,8 @@
 import { queryOutcomeCandidates } from '@courier/client/delivery/outcome-candidates';
-import { OUTCOME_KINDS } from '@courier/domain/delivery/outcome-fields';
+import { OUTCOME_KINDS, type OutcomeKind } from '@courier/domain/delivery/outcome-fields';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
@@ -10,21 +10,21 @@ import { navigateBack, Screen } from '../../ui/screen';
 import { OutcomeForm } from './outcome-form';
 import { OUTCOME_TEXTS } from './outcome-texts';
 
-export function OutcomeScreen(): ReactNode {
+interface OutcomeLoaderProps {
+  kind: OutcomeKind;
+  requestedIds: readonly string[];
+}
+
+function OutcomeLoader({ kind, requestedIds }: OutcomeLoaderProps): ReactNode {
   const { t } = useLingui();
   const { actor } = useAccount();
-  const { kind: requestedKind, receiptIds = '' } = useLocalSearchParams<{
-    kind?: string;
-    receiptIds?: string;
-  }>();
-  const kind = OUTCOME_KINDS.find((knownKind) => knownKind === requestedKind) ?? 'delivered';
-  const requestedIds = receiptIds.split(',');
-  const receipts = useLiveQuery(queryOutcomeCandidates(actor, kind, requestedIds));
+  // The query runs once, so that a change from another phone cannot close a half-filled form.
+  const [query] = useState(() => queryOutcomeCandidates(actor, kind, requestedIds));
+  const receipts = useLiveQuery(query);
 
   if (receipts?.[0]) {
     return (
       <OutcomeForm
-        key={`${kind}/${receipts[0].id}`}
         kind={kind}
         firstReceipt={receipts[0]}
         candidates={receipts}
@@ -47,4 +47,11 @@ export function OutcomeScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+export function OutcomeScreen(): ReactNode {
+  const params = useLocalSearchParams();
+  const kind = OUTCOME_KINDS.find((knownKind) => knownKind === params.kind) ?? 'delivered';
+  const idList = String(params.receiptIds);
+  return <OutcomeLoader key={`${kind}/${idList}`} kind={kind} requestedIds={idList.split(',')} />;
 }

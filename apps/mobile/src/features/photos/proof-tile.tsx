@@ -6,7 +6,7 @@ import { RADIUS, SPACING, useColors, type Tone } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { PressHandler } from '../../ui/use-guarded-press';
 
-const TILE_SIZE = 88;
+export const TILE_SIZE = 84;
 
 interface TileProps extends PropsWithChildren {
   /** Read by screen readers. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../ui/theme';
+import { TILE_SIZE } from '../photos/proof-tile';
 
 const VIEW_BOX = [0, 0, SIGNATURE_BOX.width, SIGNATURE_BOX.height].join(' ');
 
@@ -34,7 +35,7 @@ export function SignatureImage({ signature, width, strokeWidth }: SignatureImage
 }
 
 export function SignatureThumbnail({ signature }: { signature: string }): ReactNode {
-  return <SignatureImage signature={signature} width={176} strokeWidth={7} />;
+  return <SignatureImage signature={signature} width={2 * TILE_SIZE} strokeWidth={7} />;
 }
 
 const styles = StyleSheet.create({

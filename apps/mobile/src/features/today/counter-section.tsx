@@ -70,7 +70,7 @@ export function CounterSection(): ReactNode {
     <Section title={t`At the counter`}>
       <Grid minColumnWidth={80}>
         <Shortcut label={t`New receipt`} icon="plus-box-outline" href="/receipts/new" />
-        <Shortcut label={t`Receive parcels`} icon="tray-arrow-down" href="/scan/receive" />
+        <Shortcut label={t`Receive`} icon="tray-arrow-down" href="/scan/receive" />
         <Shortcut label={t`Status check`} icon="text-box-search-outline" href="/status-check" />
       </Grid>
       <WaitingWork />
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
   },
   shortcutLabel: { textAlign: 'center' },
 });

@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: 14,
     paddingTop: SPACING.md,
+    paddingBottom: 6,
   },
   number: { minWidth: 28, alignItems: 'center', padding: SPACING.xs, borderRadius: RADIUS.round },
   name: { flexShrink: 1 },

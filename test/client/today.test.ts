@@ -1,0 +1,70 @@
+import { queryStops } from '@courier/client/delivery/delivery-queries';
+import {
+  queryCounterCounts,
+  queryParcelsToDeliver,
+  queryTodayCounts,
+} from '@courier/client/today/today-queries';
+import { getDayRange } from '@courier/domain/time/branch-time';
+import { expect } from 'vitest';
+import { createHeldReceipt, failAttempts, recordOutcome } from '../support/delivery-actions';
+import { test } from '../support/delivery-fixtures';
+import { createArrivedReceipt, createReceipt } from '../support/parcel-actions';
+
+const DAY = getDayRange('2099-01-07', 'WIB');
+
+function readCounts({ account }) {
+  return account.database.read(queryTodayCounts(account.actor, DAY));
+}
+
+test("an agent's parcels to deliver exclude delivered and exhausted ones", async ({ phones }) => {
+  const { origin, agent, courier } = phones;
+  const arrivedReceipt = await createArrivedReceipt(origin, agent);
+  const failedReceipt = await createHeldReceipt(phones);
+  await failAttempts(courier, failedReceipt, 2);
+  await failAttempts(courier, await createHeldReceipt(phones), 3);
+  await recordOutcome(courier, [await createHeldReceipt(phones)]);
+  await agent.sync();
+
+  const { database, actor } = agent.account;
+  const readPage = (lastReceipt) => database.read(queryParcelsToDeliver(actor, lastReceipt, 1));
+  expect((await readCounts(agent)).parcelToDeliverCount).toBe(2);
+  expect(await readPage(undefined)).toMatchObject([{ id: arrivedReceipt.id }]);
+  expect(await readPage(arrivedReceipt)).toMatchObject([{ id: failedReceipt.id }]);
+  expect(await readPage(failedReceipt)).toEqual([]);
+});
+
+test("the day's receipts start at the branch's midnight", async ({ server, openPhone }) => {
+  server.advanceTime(Date.parse('2099-01-06T16:59:00Z') - server.context.getTime());
+  const phone = await openPhone(server.sub.agent);
+  await createReceipt(phone);
+  server.advanceTime(120_000);
+  await phone.sync();
+  await createReceipt(phone);
+  expect((await readCounts(phone)).createdReceiptCount).toBe(1);
+});
+
+test.for(['agent', 'courier'])(
+  "no query of the %s's Today scans the receipts",
+  async (role, { server, openPhone }) => {
+    const { database, actor } = (await openPhone(server.bdo[role])).account;
+    const planSteps = [];
+    const explainQueries = (reader) => ({
+      async select(sql, parameters) {
+        const steps = await reader.select(`explain query plan ${sql}`, parameters);
+        planSteps.push(...steps.map(({ detail }) => detail));
+        return [];
+      },
+    });
+
+    for (const query of [
+      queryTodayCounts(actor, DAY),
+      queryCounterCounts(actor.branchId),
+      queryParcelsToDeliver(actor, undefined, 30),
+      queryStops(actor),
+    ])
+      await database.read({ run: (reader) => query.run(explainQueries(reader)) });
+
+    expect(planSteps.join('\n')).toContain('receiptsInBranchWork');
+    expect(planSteps.join('\n')).not.toContain('SCAN receipts');
+  },
+);
