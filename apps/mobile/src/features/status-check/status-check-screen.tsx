@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useServices } from '../../services';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
 import { RADIUS } from '../../ui/theme';
 import { CameraPanel } from '../scanning/camera-panel';
@@ -81,11 +82,17 @@ function StatusCheck({ initialText }: { initialText: string }): ReactNode {
   return (
     <Screen title={t`Status check`} toolbar={numberInput}>
       {isScanning ? (
-        <CameraPanel
-          deniedMessage={t`The camera reads the barcodes on labels. Allow it in the phone's settings, or type the number above.`}
-          onBarcode={readBarcode}
-          style={styles.camera}
-        />
+        <>
+          <CameraPanel
+            deniedMessage={t`The camera reads the barcodes on labels. Allow it in the phone's settings, or type the number above.`}
+            onBarcode={readBarcode}
+            style={styles.camera}
+          />
+          <Text
+            variant="detail"
+            style={styles.hint}
+          >{t`Point the camera at a label or a printed receipt.`}</Text>
+        </>
       ) : (
         result
       )}
@@ -99,5 +106,6 @@ export function StatusCheckScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  hint: { textAlign: 'center' },
   camera: { height: 300, borderRadius: RADIUS.card, overflow: 'hidden' },
 });

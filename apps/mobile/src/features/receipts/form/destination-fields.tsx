@@ -1,3 +1,4 @@
+import { getShortCityName } from '@courier/domain/cities/cities';
 import type { ReceiptFormValues } from '@courier/domain/receipts/receipt-form-values';
 import { useLingui } from '@lingui/react/macro';
 import { useFormikContext } from 'formik';
@@ -18,6 +19,7 @@ export function DestinationFields({ cityCandidates }: { cityCandidates: string[]
   const city = values.destinationCity;
   const citiesWithTariff = tariffs.map(({ destinationCity }) => destinationCity);
   const lacksBranch = citiesWithTariff.includes(city) && !coveredCities.includes(city);
+  const hasNamesakes = new Set(cityCandidates.map(getShortCityName)).size < cityCandidates.length;
   return (
     <>
       <CityField
@@ -33,7 +35,7 @@ export function DestinationFields({ cityCandidates }: { cityCandidates: string[]
               <Chip
                 key={candidate}
                 kind="action"
-                label={candidate}
+                label={hasNamesakes ? candidate : getShortCityName(candidate)}
                 onPress={() => setFieldValue('destinationCity', candidate)}
               />
             ))}

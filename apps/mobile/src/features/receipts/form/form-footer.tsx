@@ -8,17 +8,16 @@ import { Banner } from '../../../ui/banner';
 import { SubmitButton } from '../../../ui/form/form';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
 import { useLiveEstimate } from './pricing-context';
 
-/** Says how the total comes about, such as `3 kg × Rp 9,000`. */
-function Calculation({ estimate }: { estimate: Estimate }): string {
+/** Says how the shipping cost is computed, such as `3 kg × Rp 9,000`. */
+function ShippingFormula({ chargeableKg, tariff, override }: Estimate): string {
   const { t } = useLingui();
   const { formatMoney, formatWeight } = useFormatters();
-  const { chargeableKg, tariff, override, insuranceCost } = estimate;
-  let shipping = `${formatWeight(chargeableKg)} × ${formatMoney(tariff.pricePerKg)}`;
-  if (chargeableKg * tariff.pricePerKg < tariff.minCharge) shipping = t`Minimum charge`;
-  if (override) shipping = t`Supervisor's price`;
-  return insuranceCost > 0 ? t`${shipping} + insurance` : shipping;
+  if (override) return t`Supervisor's price`;
+  if (chargeableKg * tariff.pricePerKg < tariff.minCharge) return t`Minimum charge`;
+  return `${formatWeight(chargeableKg)} × ${formatMoney(tariff.pricePerKg)}`;
 }
 
 export function FormFooter({ action }: { action?: ReactNode }): ReactNode {
@@ -32,17 +31,22 @@ export function FormFooter({ action }: { action?: ReactNode }): ReactNode {
         <Banner tone="problem" message={describeRefusal({ code: 'no_tariff' })} />
       )}
       <Row wraps>
-        <View accessible style={styles.growing}>
-          <Text variant="detail">{estimate ? <Calculation estimate={estimate} /> : t`Total`}</Text>
+        <View accessible style={styles.total}>
+          <Text variant="caption">{estimate ? <ShippingFormula {...estimate} /> : t`Total`}</Text>
+          {estimate?.parcel.insured && <Text variant="caption">{t`+ insurance`}</Text>}
           <Text variant="amount">{estimate ? formatMoney(estimate.totalCost) : '–'}</Text>
         </View>
-        <Row style={styles.growing}>
+        <Row style={styles.buttons}>
           {action}
-          <SubmitButton label={t`Save`} style={styles.growing} />
+          <SubmitButton label={t`Save`} style={styles.saveButton} />
         </Row>
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ growing: { flexGrow: 1, minWidth: 104, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, minWidth: 100, maxWidth: '100%' },
+  buttons: { flexGrow: 1, maxWidth: '100%' },
+  saveButton: { flexGrow: 1, minWidth: 80, paddingHorizontal: SPACING.sm },
+});
