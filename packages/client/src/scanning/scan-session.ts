@@ -66,9 +66,8 @@ export class ScanSession {
       reads.map(async (read) => {
         const outcome = await this.applyRead(read);
         const { lastOutcome } = this.state.getState();
-        if (read.followsCode128 && isSameResult(lastOutcome, outcome))
-          this.refreshPieceCount(outcome);
-        else if (isAwaitingQrCode(read, outcome)) this.state.setState({ lastOutcome: outcome });
+        if (read.followsCode128 && isSameResult(lastOutcome, outcome)) return;
+        if (isAwaitingQrCode(read, outcome)) this.state.setState({ lastOutcome: outcome });
         else this.announceOutcome(outcome);
       }),
     );
@@ -138,17 +137,6 @@ export class ScanSession {
   private announceOutcome(outcome: ScanOutcome): void {
     this.playSignal(SCAN_SIGNALS[outcome.kind]);
     this.state.setState({ lastOutcome: outcome });
-  }
-
-  private refreshPieceCount(outcome: ScanOutcome): void {
-    const { lastOutcome } = this.state.getState();
-    if (
-      isRecordedScan(outcome) &&
-      isRecordedScan(lastOutcome) &&
-      outcome.number === lastOutcome.number
-    ) {
-      this.state.setState({ lastOutcome: { ...lastOutcome, pieceCount: outcome.pieceCount } });
-    }
   }
 
   private addAcceptedReceipt(receipt: Receipt): void {

@@ -1,9 +1,8 @@
-import type { Receipt } from '@courier/domain/receipts/receipt';
-import type { ReceiptSummary } from '@courier/domain/receipts/receipt-summary';
 import { refuse, type Refusal } from '@courier/domain/refusals/refusal';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import { TaskQueue } from '../database/task-queue';
 import type { SqlValue, Unsubscribe } from '../ports';
+import { fetchReceiptByNumber } from '../receipts/receipt-by-number';
 import { SYNC_POSITION } from '../sync/sync-position';
 import { applyScan, type ScanContext } from './apply-scan';
 import type { ScanOutcome } from './scan';
@@ -94,11 +93,8 @@ export class WaitingScanProcessor {
   }
 
   private async lookUpWaitingScan(scan: WaitingScan): Promise<void> {
-    const { api, database, serverClock } = this.context;
-    const result = await api.request<Receipt | ReceiptSummary>({
-      method: 'GET',
-      path: `/receipts/by-number/${scan.number}`,
-    });
+    const { database, serverClock } = this.context;
+    const result = await fetchReceiptByNumber(this.context, scan.number);
     if (!result.ok && result.failure.kind === 'unreachable') return;
     if (result.ok && !('id' in result.body)) {
       const { destinationCity } = result.body;

@@ -112,7 +112,7 @@ export function useManifestActions(receipt: Receipt): DetailActionGroup {
       },
       {
         requires: 'addToDeliveryRun',
-        placement: 'footer',
+        placement: 'body',
         label: t`Add to delivery run`,
         icon: 'playlist-plus',
         onPress: () => setManifestType('delivery_run'),

@@ -12,6 +12,7 @@ import { AcceptedList } from './accepted-list';
 import { PieceCountSheet } from './piece-count-sheet';
 import { ScanBanner, ScanHint } from './scan-banner';
 import { ScannerFrame } from './scanner-frame';
+import { useCurrentOutcome } from './use-current-outcome';
 import { WaitingScansBanner } from './waiting-scans-banner';
 
 const CAMERA_HEIGHT_RATIO = 0.25;
@@ -37,6 +38,7 @@ function SessionScanner({
   const handleFailure = useFailureHandler();
   const [session] = useState(() => new ScanSession(account, target, scanFeedback.playSignal));
   const { lastOutcome, acceptedReceipts, unlistedScans } = useStore(session.state);
+  const outcome = useCurrentOutcome(lastOutcome);
   const [scanToCount, setScanToCount] = useState<RecordedScan | null>(null);
   const [unlistedScan] = unlistedScans;
   const unlistedNumber = unlistedScan?.number ?? '';
@@ -61,9 +63,9 @@ function SessionScanner({
       onDismiss={() => session.dismissUnlisted(unlistedScan)}
     />
   );
-  const banner = lastOutcome ? (
+  const banner = outcome ? (
     <ScanBanner
-      outcome={lastOutcome}
+      outcome={outcome}
       describeAccepted={describeAccepted}
       onCountPieces={setScanToCount}
     />

@@ -43,7 +43,7 @@ export function PieceCountSheet({
     <Sheet title={t`Count pieces`} onDismiss={onDismiss}>
       <Text variant="rowTitle">{[receipt.number, receipt.recipientName].join(' · ')}</Text>
       {identifiedPieces.length > 0 && (
-        <Text tone="success">{t`Already counted: ${pieceList}`}</Text>
+        <Text tone="success">{t`Labels already counted: ${pieceList}`}</Text>
       )}
       <Text variant="detail">{t`Each label shows its piece number. Untick the pieces that are not here.`}</Text>
       <ChipRow>

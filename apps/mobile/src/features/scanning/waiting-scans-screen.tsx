@@ -47,9 +47,10 @@ function WaitingScanRow({
   const describeRefusal = useDescribeRefusal();
   const showSnackbar = useSnackbar();
   const { number, target, refusal } = scan;
+  const isUnlisted = refusal?.code === 'unlisted_arrival';
 
-  async function acceptUnlisted(): Promise<void> {
-    const outcome = await applyScan(account, target, { ...scan, acceptUnlisted: true });
+  async function retryScan(): Promise<void> {
+    const outcome = await applyScan(account, target, { ...scan, acceptUnlisted: isUnlisted });
     if (outcome.kind === 'refused')
       showSnackbar(describeRefusal(outcome.refusal), { tone: 'problem' });
   }
@@ -69,8 +70,12 @@ function WaitingScanRow({
     >
       <View style={styles.actions}>
         <Grid>
-          {refusal?.code === 'unlisted_arrival' && (
-            <Button label={t`Record arrival`} size="compact" onPress={acceptUnlisted} />
+          {refusal && (
+            <Button
+              label={isUnlisted ? t`Record arrival` : t`Try again`}
+              size="compact"
+              onPress={retryScan}
+            />
           )}
           {target.kind === 'load' && (
             <Button
@@ -82,7 +87,7 @@ function WaitingScanRow({
           )}
           <Button
             label={t`Remove`}
-            accessibilityLabel={t`Remove ${number}`}
+            accessibilityLabel={t`Remove the scan of ${number}`}
             variant="outlined"
             size="compact"
             isDestructive
