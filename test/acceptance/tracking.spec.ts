@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import { createTrackingLink } from '@courier/domain/receipts/tracking-link';
-import { deliverWithPhoto } from '../support/deliver-with-photo';
+import { deliverWithPhoto } from '../support/delivery-actions';
 import { createArrivedReceipt, createReceipt, submitStep } from '../support/parcel-actions';
 import { expect, test as baseTest } from './fixtures';
 
@@ -100,7 +100,7 @@ test("the key adds only the receiver's name, as text, and the photo", async ({
 }) => {
   await page.goto(createTrackingLink(server.url, deliveredReceipt));
   await expect(page.getByText(RECEIVER_NAME, { exact: true })).toBeVisible();
-  await expect(page.getByAltText('Delivery photo')).toHaveJSProperty('naturalWidth', 320);
+  await expect(page.getByAltText('Delivery photo')).toHaveJSProperty('naturalWidth', 64);
   expect(await page.content()).not.toMatch(PRIVATE_PATTERN);
 });
 
@@ -119,7 +119,7 @@ test('switching to Indonesian keeps the key, also behind a path prefix', async (
   await page.goto(createTrackingLink(`${previewUrl}/api`, deliveredReceipt));
   await page.getByRole('link', { name: 'Indonesia' }).click();
   await expect(page.getByRole('heading', { name: 'Terkirim' })).toBeVisible();
-  await expect(page.getByAltText('Foto pengiriman')).toHaveJSProperty('naturalWidth', 320);
+  await expect(page.getByAltText('Foto pengiriman')).toHaveJSProperty('naturalWidth', 64);
 });
 
 test('a long history is one request of under 30 KB', async ({ page, server, deliveredReceipt }) => {

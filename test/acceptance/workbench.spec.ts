@@ -23,6 +23,7 @@ test.beforeAll(async () => {
     HOST: '127.0.0.1',
     PORT: String(port),
     PREVIEW_PORT: '0',
+    PHOTO_DIRECTORY: test.info().outputPath('photos'),
   });
   [workbenchUrl] = await devScript.waitForOutput(/http:\S+\/workbench/);
 });
@@ -44,7 +45,9 @@ function getStation(page, name) {
 async function openWorkbench(page) {
   await page.goto(workbenchUrl);
   const stations = [getStation(page, 'A'), getStation(page, 'B')];
-  for (const { screen } of stations) await expect(screen.getByRole('tablist')).toBeVisible();
+  for (const { screen } of stations) {
+    await expect(screen.getByText(/^0 pending · synced/)).toBeVisible({ timeout: 45_000 });
+  }
   return stations;
 }
 

@@ -1,7 +1,11 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { PICKUP_STATUSES } from '@courier/domain/pickups/pickup';
 import { RECEIPT_STATUSES } from '@courier/domain/status/status-event';
 import { signIn } from '@courier/server/auth/sign-in';
 import { migrateDatabase } from '@courier/server/database/migrate';
+import { createDirectoryPhotoStore } from '@courier/server/photos/directory-photo-store';
 import { findRecord, selectRecords } from '@courier/server/records/read-records';
 import { createServerContext } from '@courier/server/server-context';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -15,9 +19,20 @@ let context;
 
 async function openEmptyContext() {
   const { url, drop } = await createTestDatabase();
-  const emptyContext = { ...createServerContext(url), getTime: () => Date.parse(SEED_TIME) };
+  const photoDirectory = await mkdtemp(join(tmpdir(), 'courier-photos-'));
+  const emptyContext = {
+    ...createServerContext(url, createDirectoryPhotoStore(photoDirectory)),
+    getTime: () => Date.parse(SEED_TIME),
+  };
   await migrateDatabase(emptyContext.database);
-  return { ...emptyContext, close: () => emptyContext.database.destroy().then(drop) };
+  return {
+    ...emptyContext,
+    async close() {
+      await emptyContext.database.destroy();
+      await drop();
+      await rm(photoDirectory, { recursive: true });
+    },
+  };
 }
 
 const listRecords = (type) => selectRecords(context.database, type);

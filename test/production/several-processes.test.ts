@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
-import { deliverWithPhoto } from '../support/deliver-with-photo';
+import { deliverWithPhoto } from '../support/delivery-actions';
 import { createArrivedReceipt, createReceipt } from '../support/parcel-actions';
 import { createForegroundPorts, test } from './process-fixtures';
 import { createTestBucket, HAS_S3_SERVER } from './test-bucket';
@@ -44,7 +44,7 @@ describe.for(PHOTO_STORES)('with photos in $name', ({ isAvailable, createSetting
       const photoId = await deliverWithPhoto(courier, receipt);
       await expect
         .poll(() => downloadPhotoMetadata(reader, photoId), WITHIN_2_SECONDS)
-        .toMatchObject({ format: 'jpeg', width: 320, height: 240 });
+        .toMatchObject({ format: 'jpeg', width: 64, height: 48 });
     },
   );
 });

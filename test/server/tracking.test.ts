@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { deliverWithPhoto } from '../support/deliver-with-photo';
+import { deliverWithPhoto } from '../support/delivery-actions';
 import {
   createArrivedReceipt,
   createReceipt,

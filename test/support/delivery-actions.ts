@@ -50,3 +50,11 @@ export async function recordOutcome(phone, receipts, { jpegs = [], fields = {} }
 export function uploadPhotos(phone) {
   return phone.account.photoUploader.run();
 }
+
+/** Delivers an arrived receipt with one uploaded 64×48 photo, and returns the photo's id. */
+export async function deliverWithPhoto(courier, receipt, fields = {}) {
+  await submitStep(courier, 'delivery.start', receipt);
+  const [event] = await recordOutcome(courier, [receipt], { jpegs: [await createJpeg()], fields });
+  await uploadPhotos(courier);
+  return event.photoIds[0];
+}

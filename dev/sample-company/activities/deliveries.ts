@@ -4,12 +4,15 @@ import type { FailReason, Relation } from '@courier/domain/status/status-event';
 import { MAX_ATTEMPTS } from '@courier/domain/status/status-rule';
 import type { BranchSession } from '../branch-session';
 import { addReceipts, createManifest, departManifest } from '../sample-manifests';
+import { uploadSamplePhoto } from '../sample-photo';
 import type { Activity, SampleDay } from './activity';
 
 const FAILURES_BY_RECIPIENT: Record<string, { failReason: FailReason; attemptCount: number }> = {
   'Dewi Lestari': { failReason: 'recipient_absent', attemptCount: 1 },
   'Toko Maju Jaya': { failReason: 'recipient_absent', attemptCount: 1 },
   'Agus Pratama': { failReason: 'recipient_absent', attemptCount: 2 },
+  'Wulan Sari': { failReason: 'recipient_absent', attemptCount: 2 },
+  'Maya Anggraini': { failReason: 'recipient_absent', attemptCount: 2 },
   'Eko Prasetyo': { failReason: 'recipient_absent', attemptCount: 1 },
   'Dadang Supriatna': { failReason: 'address_not_found', attemptCount: MAX_ATTEMPTS },
   'Fajar Ramadhan': { failReason: 'refused', attemptCount: MAX_ATTEMPTS },
@@ -58,23 +61,34 @@ async function startDeliveryRun(session: BranchSession, { daysAgo }: SampleDay):
   await departManifest(session, manifestId);
 }
 
-function attemptDelivery(session: BranchSession, receipt: Receipt): Promise<void> {
-  const step = session.createStep(receipt.id);
-  const failure = FAILURES_BY_RECIPIENT[receipt.recipientName];
-  if (failure && receipt.attempts < failure.attemptCount) {
-    return session.submit('courier', 'delivery.fail', { ...step, failReason: failure.failReason });
-  }
-  return session.submit('courier', 'delivery.deliver', {
-    ...step,
+/** The courier takes a photo of every third delivery. */
+async function deliverParcel(
+  session: BranchSession,
+  receipt: Receipt,
+  stopIndex: number,
+): Promise<void> {
+  const photoIds = stopIndex % 3 === 0 ? [session.context.createId()] : [];
+  await session.submit('courier', 'delivery.deliver', {
+    ...session.createStep(receipt.id),
     recipientReceivedBy: receipt.recipientName,
     relation: 'self',
     ...RECEIVERS_BY_RECIPIENT[receipt.recipientName],
+    photoIds,
   });
+  for (const photoId of photoIds) await uploadSamplePhoto(session, photoId);
 }
 
 async function visitStops(session: BranchSession, maxStopCount: number): Promise<void> {
   const receipts = await listInboundReceipts(session, { status: 'out_for_delivery' });
-  for (const receipt of receipts.slice(0, maxStopCount)) await attemptDelivery(session, receipt);
+  for (const [stopIndex, receipt] of receipts.slice(0, maxStopCount).entries()) {
+    const failure = FAILURES_BY_RECIPIENT[receipt.recipientName];
+    if (failure && receipt.attempts < failure.attemptCount) {
+      const input = { ...session.createStep(receipt.id), failReason: failure.failReason };
+      await session.submit('courier', 'delivery.fail', input);
+    } else {
+      await deliverParcel(session, receipt, stopIndex);
+    }
+  }
 }
 
 async function finishDeliveryRun(session: BranchSession): Promise<void> {
@@ -89,7 +103,7 @@ async function finishDeliveryRun(session: BranchSession): Promise<void> {
 
 export const DELIVERY_ACTIVITIES: Activity[] = [
   { startTime: '07:45', run: startDeliveryRun },
-  { startTime: '09:30', run: (session) => visitStops(session, 4) },
+  { startTime: '09:30', run: (session) => visitStops(session, 3) },
   { startTime: '13:15', run: (session) => visitStops(session, Infinity) },
   { startTime: '16:30', run: finishDeliveryRun },
 ];

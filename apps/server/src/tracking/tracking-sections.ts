@@ -104,7 +104,8 @@ function renderEvent(event: TrackingEvent, text: TrackingText): Html {
     ${renderStatusIcon(event.status)}
     <div>
       <b>${text.statuses[event.status]}</b>
-      <small>${formatEventTime(event, text)} · ${formatCity(event.city)}</small>
+      <small>${formatCity(event.city)}</small>
+      <small>${formatEventTime(event, text)}</small>
     </div>
   </li>`;
 }

@@ -53,6 +53,7 @@ li:not(:last-child)::before {
 .success { color: var(--success); background: var(--success-ground); }
 .problem { color: var(--problem); background: var(--problem-ground); }
 .banner { padding: 12px; border-radius: 8px; }
+.banner b { display: block; }
 img { display: block; width: 100%; max-height: 28rem; object-fit: contain; border-radius: 8px; background: var(--background); }
 form { display: grid; gap: 8px; }
 input, button { width: 100%; min-height: 52px; padding: 0 14px; font: inherit; }
