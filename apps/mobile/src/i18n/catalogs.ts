@@ -1,7 +1,6 @@
 import type { Language } from '@courier/domain/users/user';
 import type { Messages } from '@lingui/core';
-
-const catalogFiles = require.context('..', true, /\/locales\/\w+\.po$/);
+import { catalogFiles } from './catalog-files';
 
 /** Merges the `language` catalogs of all directories. */
 export function loadMessages(language: Language): Messages {

@@ -1,0 +1,126 @@
+import { revokeUserSessions } from '@courier/server/auth/sessions';
+import { PASSWORD } from '../support/test-company';
+import { expect, test } from './fixtures';
+
+async function makeUnsentChange(phone) {
+  await phone.goOffline();
+  await phone.openTab('More');
+  await phone.getRow('Language').click();
+  await phone.getOption('English').click();
+  await expect(phone.getButton('Offline · 1 pending')).toBeVisible();
+}
+
+async function expectChangeOnServer(server) {
+  await expect
+    .poll(() => server.findRecord('user', server.jkt.agent.id))
+    .toMatchObject({ language: 'en' });
+}
+
+test('signing out with everything synced asks nothing', async ({ server, openPhone }) => {
+  const phone = await openPhone(server.jkt.agent, { path: '/more' });
+
+  await phone.getButton('Sign out').click();
+
+  await expect(phone.getField('Email')).toBeVisible();
+});
+
+test("the next user starts on Today, not on the previous user's screen", async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server.jkt.agent, { path: '/more' });
+  await phone.getButton('Sign out').click();
+
+  await phone.signIn(server.jkt.courier);
+
+  await expect(phone.page.getByRole('tab', { selected: true })).toHaveAccessibleName('Today');
+});
+
+test('signing out with unsent work warns, and sends it at the next sign-in', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server.jkt.agent);
+  await makeUnsentChange(phone);
+
+  await phone.getButton('Sign out').click();
+  await expect(phone.getText(/^1 change has not been sent/)).toBeVisible();
+  await phone.getDialogButton('Sign out').click();
+  await expect(
+    phone.getText('1 unsent change is waiting on this phone until Ani Jakarta signs in.'),
+  ).toBeVisible();
+
+  await phone.goOnline();
+  await phone.signIn(server.jkt.agent);
+  await expectChangeOnServer(server);
+});
+
+test('an ended session prompts for the password, then sends the unsent work', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server.jkt.agent);
+  await makeUnsentChange(phone);
+  await revokeUserSessions(server.context.database, server.jkt.agent.id);
+  await phone.goOnline();
+  await expect(phone.getText('Your session has ended. Sign in again.')).toBeVisible();
+
+  await phone.getButton('Sign in').click();
+  await phone.getField('Password').fill(PASSWORD);
+  await phone.getButton('Sign in').click();
+
+  await expect(phone.getButton(/^0 pending/)).toBeVisible();
+  await expectChangeOnServer(server);
+});
+
+test('an interrupted first sync can be retried', async ({ openPhone }) => {
+  const phone = await openPhone(null);
+  await phone.page.route('**/sync/**', (route) => route.abort());
+  await phone.getField('Email').fill('agent.jkt@example.com');
+  await phone.getField('Password').fill(PASSWORD);
+  await phone.getButton('Sign in').click();
+  await expect(phone.getHeading('The first sync did not finish')).toBeVisible();
+
+  await phone.page.unrouteAll();
+  await phone.getButton('Try again').click();
+
+  await expect(phone.page.getByRole('tablist')).toBeVisible();
+});
+
+test('Sync now confirms a complete sync', async ({ server, openPhone }) => {
+  const phone = await openPhone(server.jkt.agent, { path: '/more' });
+
+  await phone.getRow('Sync now').click();
+
+  await expect(phone.getText('Everything is synced')).toBeVisible();
+});
+
+test('Sync now without a network says that the work is saved', async ({ server, openPhone }) => {
+  const phone = await openPhone(server.jkt.agent);
+  await makeUnsentChange(phone);
+
+  await phone.getRow('Sync now').click();
+
+  await expect(phone.getText(/^No connection. Your work is saved/)).toBeVisible();
+});
+
+test('a save on a full disk is shown as failed and is reported', async ({ server, openPhone }) => {
+  const phone = await openPhone(server.jkt.agent, { path: '/more' });
+  await phone.goOffline();
+  await phone.page.evaluate(() => window.phone.storage.setFull(true));
+
+  await phone.getRow('Language').click();
+  await phone.getOption('Bahasa Indonesia').click();
+
+  await expect(phone.getText(/^Not saved: this phone's storage is full/)).toBeVisible();
+  expect(phone.takeErrors().map(({ message }) => message)).toContain('database or disk is full');
+});
+
+test('an unknown link leads back to Today', async ({ server, openPhone }) => {
+  const phone = await openPhone(server.jkt.agent);
+  await phone.page.goto('/no-such-route');
+
+  await phone.getButton('Go to Today').click();
+
+  await expect(phone.page.getByRole('tab', { selected: true })).toHaveAccessibleName('Today');
+});

@@ -1,0 +1,48 @@
+// Stand-ins for the native code that jest-expo does not provide, and for Metro's `require.context`.
+import { runInThisContext } from 'node:vm';
+import { NativeModules } from 'react-native';
+import { openSqliteConnection } from '../../support/sqlite-connection';
+
+// Jest's sandbox hides Node's fetch behind Expo's, which needs native code.
+globalThis.fetch = runInThisContext('fetch');
+jest.mock('expo/fetch', () => ({ fetch: globalThis.fetch }));
+
+NativeModules.OPSQLite = {};
+globalThis.__OPSQLiteProxy = {
+  open() {
+    const connection = openSqliteConnection(':memory:');
+    return {
+      execute: async (sql, parameters) => ({ rows: await connection.execute(sql, parameters) }),
+      close: connection.close,
+    };
+  },
+};
+
+NativeModules.RaygunNativeBridge = { DEVICE_ID: 'hardware-device-id' };
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `courierops://${path}`,
+}));
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => void values.set(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});
+
+jest.mock('@courier/mobile/src/routes', () => ({
+  routeFiles: jest.requireActual('./require-context').createRequireContext('app', /\.tsx$/),
+}));
+jest.mock('@courier/mobile/src/i18n/catalog-files', () => ({
+  catalogFiles: jest.requireActual('./require-context').createRequireContext('.', /\.po$/),
+}));
