@@ -12,7 +12,11 @@ globalThis.__OPSQLiteProxy = {
   open() {
     const connection = openSqliteConnection(':memory:');
     return {
-      execute: async (sql, parameters) => ({ rows: await connection.execute(sql, parameters) }),
+      async execute(sql, parameters) {
+        const rows = await connection.execute(sql, parameters);
+        // better-sqlite3 creates its rows outside the sandbox, with another Object.prototype.
+        return { rows: Array.from(rows, (row) => ({ ...row })) };
+      },
       close: connection.close,
     };
   },
@@ -26,6 +30,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

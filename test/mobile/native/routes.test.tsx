@@ -46,8 +46,8 @@ afterAll(async () => {
 
 /** Fills in a route's parameters. A route without an entry here gets the id of no record. */
 function buildPath(pattern) {
-  const { receipt, manifest, outForDelivery, user } = records;
-  const ids = { receipts: receipt.id, manifests: manifest.id, users: user.id };
+  const { receipt, manifest, pickup, outForDelivery, user } = records;
+  const ids = { receipts: receipt.id, manifests: manifest.id, pickups: pickup.id, users: user.id };
   const queries = { '/delivery/outcome': `?receiptIds=${outForDelivery.id}&kind=delivered` };
   const id = ids[pattern.split('/')[1]] ?? randomUUID();
   return pattern.replace(/\[\w+\]/g, id) + (queries[pattern] ?? '');

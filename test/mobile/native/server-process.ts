@@ -6,6 +6,7 @@ import {
   createReceipt,
   submitStep,
 } from '../../support/parcel-actions';
+import { requestPickup } from '../../support/pickup-actions';
 import { PASSWORD } from '../../support/test-company';
 import { startTestServer } from '../../support/test-server';
 
@@ -18,6 +19,7 @@ const receipt = await createReceipt(jakartaPhone);
 const manifest = await createManifest(jakartaPhone, { destinationBranchId: server.bdo.id }, [
   await createReceipt(jakartaPhone),
 ]);
+const pickup = await requestPickup(jakartaPhone);
 const outForDelivery = await createArrivedReceipt(bandungPhone, jakartaPhone);
 await submitStep(jakartaPhone, 'delivery.start', outForDelivery, {
   holderId: server.jkt.supervisor.id,
@@ -28,5 +30,5 @@ await bandungPhone.close();
 process.send({
   url: server.url,
   credentials: { email: server.jkt.supervisor.authSubject, password: PASSWORD },
-  records: { receipt, manifest, outForDelivery, user: server.jkt.courier },
+  records: { receipt, manifest, pickup, outForDelivery, user: server.jkt.courier },
 });

@@ -37,10 +37,11 @@ function getAppearance(isOnline: boolean, pendingCount: number): Omit<BadgeProps
 export function SyncBadge({ variant }: { variant: 'compact' | 'full' }): ReactNode {
   const { t } = useLingui();
   const { formatRecentTime } = useFormatters();
-  const { isOnline, pendingCount, failedCount, lastSyncedAt, loadingPhase } = useSyncStatus();
+  const { isOnline, isSyncing, pendingCount, failedCount, lastSyncedAt, loadingPhase } =
+    useSyncStatus();
   const isFull = variant === 'full';
   const syncTime = lastSyncedAt && formatRecentTime(lastSyncedAt);
-  const isLoading = isOnline && loadingPhase !== 'complete';
+  const isLoading = isOnline && isSyncing && loadingPhase !== 'complete';
   const summary = [
     !isOnline && t`Offline`,
     (isFull || pendingCount > 0) && t`${pendingCount} pending`,

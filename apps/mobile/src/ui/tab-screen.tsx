@@ -64,8 +64,8 @@ export function HeroTabScreen({ overline, title, ...contentProps }: HeroTabScree
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, alignContent: 'center', paddingHorizontal: SPACING.lg },
-  title: { flexGrow: 1 },
+  header: { rowGap: 0, paddingHorizontal: SPACING.lg, paddingVertical: 6 },
+  title: { flexGrow: 1, paddingVertical: 9 },
   hero: {
     gap: 2,
     paddingHorizontal: SPACING.lg,

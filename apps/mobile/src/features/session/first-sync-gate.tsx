@@ -1,18 +1,24 @@
+import { queryNumbersLeft } from '@courier/client/numbers/number-blocks';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useAccount, useSyncStatus } from '../../client/use-account';
 import { useClient } from '../../client/use-client';
+import { useLiveQuery } from '../../client/use-live-query';
 import { useDescribeRefusal } from '../../i18n/use-describe-refusal';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ScreenFrame } from '../../ui/screen-frame';
 
-/** Holds `children` back until the phone has the branch's tariffs and staff. */
+/** Holds `children` back until the phone has the branch's tariffs and a block of numbers. */
 export function FirstSyncGate({ children }: PropsWithChildren): ReactNode {
-  const hasReferenceData = useSyncStatus().loadingPhase !== 'reference';
+  const { loadingPhase, isSyncing } = useSyncStatus();
+  const numbersLeft = useLiveQuery(queryNumbersLeft(useAccount().branch.id)) ?? 0;
+  const hasReferenceData = loadingPhase !== 'reference';
+  // When the reservation fails, everything but creating a receipt still works.
+  const isReady = hasReferenceData && (numbersLeft > 0 || !isSyncing);
   // The gate stays open during a later resync, which must not close the screen in use.
   const [isOpen, setIsOpen] = useState(hasReferenceData);
-  if (hasReferenceData && !isOpen) setIsOpen(true);
+  if (isReady && !isOpen) setIsOpen(true);
   return isOpen ? children : <FirstSyncScreen />;
 }
 
