@@ -46,6 +46,15 @@ export default defineConfig(
     files: ['apps/mobile/src/{app,features,i18n,ui}/**/*.{ts,tsx}'],
     extends: [lingui.configs['flat/recommended']],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(LogicalExpression, ChainExpression) CallExpression[callee.name=/^use(Live|Device)Query$/] CallExpression',
+          message:
+            'React Compiler does not memoize inside `??` or `?.`, so this query would run on every render. Build it in its own statement.',
+        },
+      ],
       'lingui/no-unlocalized-strings': [
         'error',
         {

@@ -1,3 +1,4 @@
+import type { Clock } from '@courier/client/ports';
 import { getLocalDate, toTimestamp, type TimeZone } from '@courier/domain/time/branch-time';
 import { useLingui } from '@lingui/react/macro';
 import {
@@ -20,14 +21,21 @@ function subscribeToDate(listener: () => void): () => void {
   return () => clearInterval(timer);
 }
 
+export interface FormattersProviderProps extends PropsWithChildren {
+  timeZone: TimeZone;
+  /** The clock that stamps records, so that "today" is right on a phone with a wrong date. */
+  clock: Pick<Clock, 'getTime'>;
+}
+
 export function FormattersProvider({
   timeZone,
+  clock,
   children,
-}: PropsWithChildren<{ timeZone: TimeZone }>): ReactNode {
+}: FormattersProviderProps): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
   const today = useSyncExternalStore(subscribeToDate, () =>
-    getLocalDate(toTimestamp(Date.now()), timeZone),
+    getLocalDate(toTimestamp(clock.getTime()), timeZone),
   );
   const formatters = useMemo(() => {
     const dayNames = { yesterday: t`Yesterday`, today: t`Today`, tomorrow: t`Tomorrow` };

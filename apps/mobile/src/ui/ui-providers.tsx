@@ -1,20 +1,24 @@
-import type { TimeZone } from '@courier/domain/time/branch-time';
 import type { Language } from '@courier/domain/users/user';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { FormattersProvider } from '../i18n/formatters-context';
+import type { ReactNode } from 'react';
+import { FormattersProvider, type FormattersProviderProps } from '../i18n/formatters-context';
 import { LanguageProvider } from '../i18n/language-provider';
+import { SYSTEM_CLOCK } from '../platform/system-clock';
 import { SnackbarProvider } from './snackbar';
 import { ThemeProvider } from './theme-provider';
 
-interface UiProvidersProps extends PropsWithChildren {
+interface UiProvidersProps extends Partial<FormattersProviderProps> {
   language: Language;
-  timeZone?: TimeZone;
 }
 
-export function UiProviders({ language, timeZone = 'WIB', children }: UiProvidersProps): ReactNode {
+export function UiProviders({
+  language,
+  timeZone = 'WIB',
+  clock = SYSTEM_CLOCK,
+  children,
+}: UiProvidersProps): ReactNode {
   return (
     <LanguageProvider language={language}>
-      <FormattersProvider timeZone={timeZone}>
+      <FormattersProvider timeZone={timeZone} clock={clock}>
         <ThemeProvider>
           <SnackbarProvider>{children}</SnackbarProvider>
         </ThemeProvider>

@@ -24,7 +24,8 @@ export function CustomerFields({ party, onSelectCustomer }: CustomerFieldsProps)
   const fieldNames = FIELD_NAMES[party];
   const labels = PARTY_LABELS[party];
   const [typing, setTyping] = useState<{ field: 'phone' | 'name'; text: string }>();
-  const customers = useLiveQuery(queryCustomerSuggestions(typing?.text ?? '')) ?? [];
+  const suggestionsQuery = queryCustomerSuggestions(typing?.text ?? '');
+  const customers = useLiveQuery(suggestionsQuery) ?? [];
   const searchedField = customers.length > 0 ? typing?.field : undefined;
 
   function hideSuggestions(): void {

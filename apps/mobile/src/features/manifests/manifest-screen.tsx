@@ -36,8 +36,8 @@ function ManifestDetail({ manifest }: ManifestProps): ReactNode {
   const [isDeleting, setIsDeleting] = useState(false);
   const manifestId = manifest.id;
   const actions = listManifestActions(actor, manifest);
-  const counts =
-    useLiveQuery(pauseOffScreen(queryParcelCounts(manifestId, listParcelFilters(manifest)))) ?? {};
+  const countsQuery = pauseOffScreen(queryParcelCounts(manifestId, listParcelFilters(manifest)));
+  const counts = useLiveQuery(countsQuery) ?? {};
   const filters = listParcelFilters(manifest).filter((candidate) => counts[candidate]);
   const filter = filters.find((candidate) => candidate === chosenFilter) ?? filters[0] ?? 'all';
 

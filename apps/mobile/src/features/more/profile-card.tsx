@@ -15,7 +15,8 @@ export function ProfileCard(): ReactNode {
   const { t } = useLingui();
   const { tones } = useColors();
   const { profile, branch } = useAccount();
-  const user = useLiveQuery(queryRecord('user', profile.id)) ?? profile;
+  const storedUser = useLiveQuery(queryRecord('user', profile.id));
+  const user = storedUser ?? profile;
   return (
     <Card>
       <Row gap="md">

@@ -50,7 +50,11 @@ function SessionLayout({ client }: { client: Client }): ReactNode {
   if (!language) return <SplashScreen />;
   return (
     <ClientContext value={client}>
-      <UiProviders language={language} timeZone={account?.branch.timeZone}>
+      <UiProviders
+        language={language}
+        timeZone={account?.branch.timeZone}
+        clock={client.device.serverClock}
+      >
         <ErrorBoundary onError={reportError}>
           <SessionGate session={session}>
             <PrintProvider>

@@ -22,7 +22,8 @@ interface WaitingScansBannerProps {
 /** Counts the waiting scans and opens their list. It renders nothing when there are none. */
 export function WaitingScansBanner({ target, hasMargin }: WaitingScansBannerProps): ReactNode {
   const { t } = useLingui();
-  const { waitingCount = 0, refusedCount = 0 } = useLiveQuery(queryWaitingScanCounts(target)) ?? {};
+  const counts = useLiveQuery(queryWaitingScanCounts(target));
+  const { waitingCount = 0, refusedCount = 0 } = counts ?? {};
   if (waitingCount + refusedCount === 0) return null;
 
   const tone = refusedCount > 0 ? 'problem' : 'waiting';

@@ -12,10 +12,11 @@ import { ScreenFrame } from '../../ui/screen-frame';
 /** Holds `children` back until the phone has the branch's tariffs and a block of numbers. */
 export function FirstSyncGate({ children }: PropsWithChildren): ReactNode {
   const { loadingPhase, isSyncing } = useSyncStatus();
-  const numbersLeft = useLiveQuery(queryNumbersLeft(useAccount().branch.id)) ?? 0;
+  const { branch } = useAccount();
+  const numbersLeft = useLiveQuery(queryNumbersLeft(branch.id));
   const hasReferenceData = loadingPhase !== 'reference';
   // When the reservation fails, everything but creating a receipt still works.
-  const isReady = hasReferenceData && (numbersLeft > 0 || !isSyncing);
+  const isReady = hasReferenceData && ((numbersLeft ?? 0) > 0 || !isSyncing);
   // The gate stays open during a later resync, which must not close the screen in use.
   const [isOpen, setIsOpen] = useState(hasReferenceData);
   if (isReady && !isOpen) setIsOpen(true);

@@ -17,6 +17,9 @@ import { ValueRow } from '../../ui/value-row';
 import { ReceiptTimeline } from '../receipts/detail/receipt-timeline';
 import { Timeline, type TimelineEntry } from '../receipts/detail/timeline';
 
+const ALL_BRANCHES = queryRecords('branch');
+const ALL_USERS = queryRecords('user');
+
 function SummaryCard({
   summary,
   children,
@@ -37,8 +40,8 @@ function SummaryCard({
 
 export function OwnBranchStatus({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useLingui();
-  const branches = useLiveQuery(queryRecords('branch')) ?? [];
-  const users = useLiveQuery(queryRecords('user')) ?? [];
+  const branches = useLiveQuery(ALL_BRANCHES) ?? [];
+  const users = useLiveQuery(ALL_USERS) ?? [];
   return (
     <>
       <SummaryCard summary={createReceiptSummary(receipt, branches)}>

@@ -14,7 +14,8 @@ import { Text } from '../../ui/text';
 function IncomingManifestRow({ manifest }: { manifest: Manifest }): ReactNode {
   const { t } = useLingui();
   const { formatRecentTime } = useFormatters();
-  const branchName = useLiveQuery(queryRecord('branch', manifest.originBranchId))?.name ?? '';
+  const originBranch = useLiveQuery(queryRecord('branch', manifest.originBranchId));
+  const branchName = originBranch?.name ?? '';
   const { receiptCount } = manifest;
   const time = formatRecentTime(manifest.departedAt ?? manifest.createdAt);
   return (
