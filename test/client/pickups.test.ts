@@ -23,7 +23,7 @@ async function createPickupReceipt(phone, pickup) {
     const number = await scope.takeNumber('receipt');
     return [
       { name: 'receipt.create', input: { receiptId, number, fields: RECEIPT_FIELDS, quote: {} } },
-      ...(await buildAttachRequests(scope, phone.account.actor, pickup.id, receiptId)),
+      ...(await buildAttachRequests(scope.transaction, phone.account.actor, pickup.id, receiptId)),
     ];
   });
   return changes.receipt[0];

@@ -2,6 +2,7 @@ import { openAsync } from '@op-engineering/op-sqlite';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as Audio from 'expo-audio';
+import * as BackgroundTask from 'expo-background-task';
 import * as ExpoCamera from 'expo-camera';
 import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
@@ -15,6 +16,7 @@ import * as Location from 'expo-location';
 import { printToFileAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
+import * as TaskManager from 'expo-task-manager';
 import { fetch } from 'expo/fetch';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
@@ -23,6 +25,7 @@ import { createClientLoader } from '../client/client-loader';
 import type { Services } from '../services';
 import { parseApiUrl } from './api-url';
 import { watchForeground } from './app-state';
+import { registerBackgroundSync } from './background-sync';
 import { createCamera } from './camera';
 import { createClipboard } from './clipboard';
 import { watchConnectivity } from './connectivity';
@@ -65,6 +68,12 @@ export function createDeviceServices(): Services {
     files: createFileStore({ Directory, File, Paths }),
     isConnected: watchConnectivity(NetInfo, apiUrl),
     isForeground,
+    reportError: crashReporter.reportError,
+  });
+  registerBackgroundSync({
+    taskManager: TaskManager,
+    backgroundTask: BackgroundTask,
+    loadClient,
     reportError: crashReporter.reportError,
   });
 

@@ -1,3 +1,4 @@
+import { ATTENTION_INDEXES } from '../attention/attention-schema';
 import { CASH_TABLES } from '../cash/cash-tables';
 import { ACKNOWLEDGED_COMMAND_TABLES } from '../outbox/acknowledged-commands';
 import { RECORD_COLUMNS } from '../records/record-tables';
@@ -26,7 +27,7 @@ const RECORD_TABLES = [
   `create table receipts (
     sortKey integer primary key, id text not null unique, number text, status text, createdAt text,
     originBranchId text, destinationBranchId text, holderId text, searchText text,
-    differsAtOrigin integer, differsAtDoor integer, awaitsPayout integer,
+    differsAtOrigin integer, differsAtDoor integer, awaitsPayout integer, attentionAt text,
     ${RECORD_COLUMNS})`,
   'create index receiptsByNumber on receipts (number)',
   'create index receiptsByStatus on receipts (status)',
@@ -65,6 +66,7 @@ export const ACCOUNT_MIGRATIONS: Migrations = [
     ...ACKNOWLEDGED_COMMAND_TABLES,
     ...CASH_TABLES,
     ...LOCAL_PHOTO_TABLES,
+    ...ATTENTION_INDEXES,
     DELIVERY_INDEX,
   ],
 ];

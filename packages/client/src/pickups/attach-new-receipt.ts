@@ -3,7 +3,7 @@ import { listPickupActions } from '@courier/domain/pickups/pickup-actions';
 import { createFieldWork } from '@courier/domain/pickups/pickup-lookup';
 import type { Actor } from '@courier/domain/users/user';
 import { isPickupFull } from '@courier/domain/pickups/pickup';
-import type { CommandScope } from '../outbox/submit-commands';
+import type { SqlReader } from '../database/database';
 import { queryRecord } from '../records/record-queries';
 
 /**
@@ -11,12 +11,12 @@ import { queryRecord } from '../records/record-queries';
  * all-or-nothing, so the list is empty when the pickup would refuse the receipt.
  */
 export async function buildAttachRequests(
-  { transaction }: CommandScope,
+  reader: SqlReader,
   actor: Actor,
   pickupId: string | undefined,
   receiptId: string,
 ): Promise<CommandRequest[]> {
-  const pickup = pickupId ? await queryRecord('pickup', pickupId).run(transaction) : null;
+  const pickup = pickupId ? await queryRecord('pickup', pickupId).run(reader) : null;
   if (!pickup || isPickupFull(pickup)) return [];
   if (!listPickupActions(actor, pickup).includes('attach')) return [];
   // A receipt's `created` event has the receipt's id.

@@ -1,5 +1,7 @@
+import { getEarliestAttentionTime } from '@courier/domain/attention/attention-reasons';
 import { getSettlement } from '@courier/domain/cash/settlement';
 import type { RecordMap, RecordType } from '@courier/domain/records/record-types';
+import type { SqlValue } from '../ports';
 
 // `data` comes last, so that reading another column does not load its overflow pages.
 export const RECORD_COLUMNS =
@@ -9,8 +11,8 @@ interface RecordTable<Type extends RecordType> {
   name: string;
   /** The fields that are copied into columns beside the record's JSON. */
   columns: (keyof RecordMap[Type] & string)[];
-  /** Computes further columns, stored as 0 or 1, for partial indexes. */
-  getFlags?: (record: RecordMap[Type]) => object;
+  /** Computes further columns for partial indexes. A boolean is stored as 0 or 1. */
+  deriveColumns?: (record: RecordMap[Type]) => Record<string, SqlValue | boolean>;
   /** An SQL condition that keeps a row past the history limit, because open work names it. */
   keepWhile?: string;
 }
@@ -38,9 +40,13 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<Type> } = {
   },
   receipt: {
     name: 'receipts',
-    getFlags: getSettlement,
+    deriveColumns: (receipt) => ({
+      ...getSettlement(receipt),
+      attentionAt: getEarliestAttentionTime(receipt),
+    }),
     columns: ['number', 'status', 'createdAt', 'originBranchId', 'destinationBranchId', 'holderId'],
-    keepWhile: `data ->> 'pickupId' in (select id from pickups where closedAt is null)
+    keepWhile: `attentionAt is not null
+      or data ->> 'pickupId' in (select id from pickups where closedAt is null)
       or exists (select 1 from manifestItems join manifests on manifests.id = manifestId
         where receiptId = receipts.id and manifests.closedAt is null)`,
   },

@@ -29,8 +29,10 @@ function toRow<Type extends RecordType>(
     data: JSON.stringify(record),
   };
   for (const column of RECORD_TABLES[type].columns) row[column] = record[column] as SqlValue;
-  const flags = RECORD_TABLES[type].getFlags?.(record) ?? {};
-  for (const [column, isSet] of Object.entries(flags)) row[column] = Number(isSet);
+  const derivedColumns = RECORD_TABLES[type].deriveColumns?.(record) ?? {};
+  for (const [column, value] of Object.entries(derivedColumns)) {
+    row[column] = typeof value === 'boolean' ? Number(value) : value;
+  }
   return row;
 }
 

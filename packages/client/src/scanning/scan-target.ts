@@ -1,4 +1,5 @@
 import type { CommandRequest } from '@courier/domain/commands/registry';
+import type { FieldWork } from '@courier/domain/pickups/pickup-lookup';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { Step } from '@courier/domain/status/step';
 import type { Actor } from '@courier/domain/users/user';
@@ -7,6 +8,7 @@ import type { Scan } from './scan';
 /** What a continuous scanner does with each parcel. Waiting scans store it as JSON. */
 export type ScanTarget =
   | { kind: 'load'; manifestId: string }
+  | ({ kind: 'pickup' } & FieldWork)
   | { kind: 'arrival' }
   | { kind: 'receive' }
   | { kind: 'takeOut' };
@@ -41,6 +43,8 @@ export function buildScanCommands(
       return [
         { name: 'manifest.addReceipt', input: { ...step, manifestId: target.manifestId, pieces } },
       ];
+    case 'pickup':
+      return [{ name: 'pickup.attachReceipt', input: { ...step, ...target } }];
     case 'arrival':
       return [
         {

@@ -1,8 +1,1 @@
-import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { TabScreen } from '../../ui/tab-screen';
-
-export default function PickupsScreen(): ReactNode {
-  const { t } = useLingui();
-  return <TabScreen title={t`Pickups`} />;
-}
+export { PickupListScreen as default } from '../../features/pickups/pickup-list-screen';

@@ -8,6 +8,7 @@ import { TabScreen } from '../../ui/tab-screen';
 import { LanguageRow } from '../language/language-picker';
 import { PrinterRow } from '../printing/printer-row';
 import { SignOutRow } from '../session/sign-out-row';
+import { NumbersLeftRow } from '../sync/numbers-left-row';
 import { ProfileCard } from './profile-card';
 import { SyncNowRow } from './sync-now-row';
 
@@ -27,6 +28,7 @@ export function MoreScreen(): ReactNode {
       <ListCard>
         <SyncNowRow />
         <LinkRow icon="cloud-clock-outline" title={t`Sync log`} href="/sync-log" />
+        <NumbersLeftRow />
       </ListCard>
       <ListCard>
         <PrinterRow />

@@ -29,6 +29,7 @@ import { SPACING } from '../../ui/theme';
 
 const TARGET_LABELS: Record<ScanTarget['kind'], MessageDescriptor> = {
   load: msg`Add to manifest`,
+  pickup: msg`Attach receipt to pickup`,
   arrival: msg`Record arrival`,
   receive: msg`Receive parcels`,
   takeOut: msg`Take parcels out`,

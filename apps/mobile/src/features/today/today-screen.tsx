@@ -6,6 +6,7 @@ import { useFormatters } from '../../i18n/formatters-context';
 import { ROLE_LABELS } from '../../i18n/labels';
 import { FloatingButton } from '../../ui/button';
 import { HeroTabScreen } from '../../ui/tab-screen';
+import { AttentionCard } from '../exceptions/attention-card';
 import { WaitingScansBanner } from '../scanning/waiting-scans-banner';
 import { CountTiles } from './count-tiles';
 import { CounterSection } from './counter-section';
@@ -38,6 +39,7 @@ export function TodayScreen(): ReactNode {
           <>
             <CountTiles />
             <WaitingScansBanner />
+            <AttentionCard />
             <UndepartedRuns />
             {!isCourier && <CounterSection />}
             {!isCourier && <IncomingManifests />}

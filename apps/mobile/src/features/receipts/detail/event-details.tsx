@@ -1,6 +1,6 @@
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { StatusEvent } from '@courier/domain/status/status-event';
-import { listOvertakenEventIds } from '@courier/domain/status/status-rule';
+import { isVoided, listOvertakenEventIds } from '@courier/domain/status/status-rule';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,6 +43,9 @@ export function EventDetails({ receipt, event, holderName }: EventDetailsProps):
       {cause === 'counter' && <Text>{t`Collected at counter`}</Text>}
       {cause === 'unlisted' && (
         <EventMark label={t`Not listed on a manifest`} icon="playlist-remove" tone="waiting" />
+      )}
+      {isVoided(receipt, event) && (
+        <EventMark label={t`Voided`} icon="undo-variant" tone="problem" />
       )}
       {isOvertaken && (
         <EventMark label={t`Overtaken by another update`} icon="call-split" tone="neutral" />

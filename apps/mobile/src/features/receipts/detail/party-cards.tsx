@@ -1,5 +1,6 @@
 import type { ReceiptDetail } from '@courier/client/receipts/receipt-detail';
 import { getAttemptNumber } from '@courier/domain/delivery/attempt-number';
+import { getDeliveryContact } from '@courier/domain/receipts/delivery-contact';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { isAwaitingReturn } from '@courier/domain/receipts/receipt-actions';
 import { MAX_ATTEMPTS } from '@courier/domain/status/status-rule';
@@ -10,9 +11,9 @@ import { useFormatters } from '../../../i18n/formatters-context';
 import { Card } from '../../../ui/card';
 import { ContactButtons } from '../../../ui/contact-buttons';
 import { Fill, Row } from '../../../ui/layout';
-import { StatusBadge } from '../../../ui/status-badge';
 import { SyncMark } from '../../../ui/sync-mark';
 import { Text } from '../../../ui/text';
+import { ParcelBadge } from '../../exceptions/parcel-badge';
 
 /** The attempt during delivery, and otherwise the weight and the price. */
 function StatusSummary({ receipt }: { receipt: Receipt }): string {
@@ -26,13 +27,13 @@ function StatusSummary({ receipt }: { receipt: Receipt }): string {
 export function RecipientCard({ receipt }: Pick<ReceiptDetail, 'receipt'>): ReactNode {
   const { t } = useLingui();
   const { recipientName: name, destinationCity, recipientPostal } = receipt;
-  const { recipientAddress: address, recipientPhone: phone } = receipt;
+  const { address, phone, isCorrected } = getDeliveryContact(receipt);
   const fullAddress = `${address}, ${destinationCity} ${recipientPostal}`.trim();
   return (
     <Card>
       <Row role="status" aria-label={t`Status`} isSpread wraps>
         <Row>
-          <StatusBadge status={receipt.status} />
+          <ParcelBadge receipt={receipt} />
           <SyncMark syncState={receipt.syncState} />
         </Row>
         <Text variant="detail">
@@ -47,6 +48,12 @@ export function RecipientCard({ receipt }: Pick<ReceiptDetail, 'receipt'>): Reac
         <Text variant="detail" selectable>
           {phone}
         </Text>
+        {isCorrected && (
+          <Text
+            variant="detail"
+            tone="waiting"
+          >{t`Corrected by a note. The label may differ.`}</Text>
+        )}
       </View>
       {!isAwaitingReturn(receipt) && (
         <ContactButtons name={name} phone={phone} address={fullAddress} />

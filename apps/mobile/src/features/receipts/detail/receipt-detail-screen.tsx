@@ -6,20 +6,20 @@ import { useLiveQuery } from '../../../client/use-live-query';
 import { ListCard } from '../../../ui/card';
 import { LinkRow } from '../../../ui/link-row';
 import { Screen } from '../../../ui/screen';
-import { NoBranchBanner } from '../no-branch-banner';
+import { ExceptionCards } from '../../exceptions/exception-cards';
+import { PickupLinkCard } from '../../pickups/pickup-link-card';
+import { FailedItemBanner } from '../../sync/failed-item-banner';
 import { ReceiptPlaceholderScreen } from '../receipt-placeholder-screen';
 import { BodyActions, FooterActions, HeaderActions } from './action-controls';
 import { CollectCard, CostCard, PackageCard } from './parcel-cards';
 import { RecipientCard, SenderCard } from './party-cards';
 import { ReceiptTimeline } from './receipt-timeline';
-import { SyncProblemBanner } from './sync-problem-banner';
 import { useDetailActions } from './use-detail-actions';
 
 function LoadedReceiptScreen({ detail }: { detail: ReceiptDetail }): ReactNode {
   const { t } = useLingui();
   const { receipt, manifest, branches, users } = detail;
   const actions = useDetailActions(detail);
-  const lacksBranch = receipt.destinationBranchId === null && receipt.closedAt === null;
   return (
     <>
       <Screen
@@ -28,11 +28,12 @@ function LoadedReceiptScreen({ detail }: { detail: ReceiptDetail }): ReactNode {
         menuItems={actions.menu}
         footer={actions.footer.length > 0 && <FooterActions actions={actions.footer} />}
       >
-        <SyncProblemBanner syncState={receipt.syncState} />
-        {lacksBranch && <NoBranchBanner city={receipt.destinationCity} />}
+        <FailedItemBanner recordId={receipt.id} />
+        <ExceptionCards receipt={receipt} />
         <RecipientCard receipt={receipt} />
         <CollectCard receipt={receipt} />
         <BodyActions actions={actions.body} />
+        {receipt.pickupId !== null && <PickupLinkCard pickupId={receipt.pickupId} />}
         {manifest && (
           <ListCard>
             <LinkRow

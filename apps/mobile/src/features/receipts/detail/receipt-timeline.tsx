@@ -1,10 +1,12 @@
 import type { ReceiptDetail } from '@courier/client/receipts/receipt-detail';
 import type { Receipt } from '@courier/domain/receipts/receipt';
-import { getCurrentEvent } from '@courier/domain/status/status-rule';
+import { compareByTime, getCurrentEvent } from '@courier/domain/status/status-rule';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { STATUS_LABELS } from '../../../i18n/labels';
 import { STATUS_APPEARANCES } from '../../../ui/status-badge';
+import { RemarkDetails } from '../../exceptions/remark-details';
+import { REMARK_LABELS } from '../../exceptions/remark-labels';
 import { EventDetails } from './event-details';
 import { Timeline, type TimelineEntry } from './timeline';
 
@@ -19,7 +21,7 @@ function findName(records: { id: string; name: string }[], id: string | null): s
 export function ReceiptTimeline({ receipt, branches, users }: ReceiptTimelineProps): ReactNode {
   const { t } = useLingui();
   const currentEventId = getCurrentEvent(receipt).id;
-  const entries = receipt.events.map((event): TimelineEntry => ({
+  const eventEntries = receipt.events.map((event): TimelineEntry => ({
     id: event.id,
     title: t(STATUS_LABELS[event.status]),
     at: event.at,
@@ -29,5 +31,12 @@ export function ReceiptTimeline({ receipt, branches, users }: ReceiptTimelinePro
       <EventDetails receipt={receipt} event={event} holderName={findName(users, event.holderId)} />
     ),
   }));
-  return <Timeline entries={entries} />;
+  const remarkEntries = receipt.remarks.map((remark): TimelineEntry => ({
+    id: remark.id,
+    title: t(REMARK_LABELS[remark.kind]),
+    at: remark.at,
+    names: [findName(branches, remark.branchId), findName(users, remark.byUserId)],
+    details: <RemarkDetails remark={remark} />,
+  }));
+  return <Timeline entries={[...eventEntries, ...remarkEntries].sort(compareByTime)} />;
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useWhatsAppAction } from '../../customers/use-whatsapp-action';
 import { useDeliveryActions } from '../../delivery/use-delivery-actions';
+import { useExceptionActions } from '../../exceptions/use-exception-actions';
 import { useManifestActions } from '../../manifests/use-manifest-actions';
 import { usePrintActions } from '../../printing/use-print-actions';
 import { useProofActions } from '../../proof/use-proof-actions';
@@ -30,6 +31,7 @@ export function useDetailActions({ receipt, manifest }: ReceiptDetail): DetailAc
     useManifestActions(receipt),
     usePrintActions(receipt),
     useWhatsAppAction(receipt),
+    useExceptionActions(receipt),
     useEditingActions(receipt),
   ];
 

@@ -1,4 +1,5 @@
 import { queryNumbersLeft } from '@courier/client/numbers/number-blocks';
+import { buildAttachRequests } from '@courier/client/pickups/attach-new-receipt';
 import { defineReceiptDraft, queryFormStart } from '@courier/client/receipts/receipt-draft';
 import type { CommandRequest } from '@courier/domain/commands/registry';
 import type { QuotedReceipt } from '@courier/domain/receipts/quote';
@@ -27,6 +28,7 @@ function NoNumbersBanner(): ReactNode {
 export function NewReceiptScreen(): ReactNode {
   const { t } = useLingui();
   const { pickupId, senderOf } = useLocalSearchParams<{ pickupId?: string; senderOf?: string }>();
+  const { actor } = useAccount();
   const submit = useSubmit();
   const start = useLiveQuery(queryFormStart({ pickupId, senderOf }));
   const draft = defineReceiptDraft(pickupId);
@@ -44,7 +46,7 @@ export function NewReceiptScreen(): ReactNode {
           input: { receiptId, number, fields, quote, trackingKey: createId() },
         },
       ];
-      return commands;
+      return [...commands, ...(await buildAttachRequests(transaction, actor, pickupId, receiptId))];
     });
     const receipt = result?.changes.receipt?.[0];
     if (!receipt) return false;

@@ -9,8 +9,8 @@ import { useAccount } from '../../../client/use-account';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { SERVICE_LABELS } from '../../../i18n/labels';
 import { ListRow, type ListRowProps } from '../../../ui/list-row';
-import { StatusBadge } from '../../../ui/status-badge';
 import { SyncMark } from '../../../ui/sync-mark';
+import { ParcelBadge } from '../../exceptions/parcel-badge';
 
 interface ReceiptRowProps extends Pick<ListRowProps, 'onPress' | 'actions' | 'children'> {
   receipt: Receipt & { syncState?: SyncState };
@@ -32,7 +32,7 @@ export function ReceiptRow({ receipt, ...rowProps }: ReceiptRowProps): ReactNode
     <ListRow
       title={receipt.number}
       mark={receipt.syncState && <SyncMark syncState={receipt.syncState} />}
-      badge={<StatusBadge status={receipt.status} />}
+      badge={<ParcelBadge receipt={receipt} />}
       subtitle={`${receipt.recipientName} · ${getShortCityName(receipt.destinationCity)}`}
       detail={facts.join(' · ')}
       onPress={() => router.navigate(`/receipts/${receipt.id}`)}

@@ -1,0 +1,1 @@
+export { EditPickupScreen as default } from '../../../features/pickups/edit-pickup-screen';

@@ -1,0 +1,1 @@
+export { PickupScanScreen as default } from '../../../features/pickups/pickup-scan-screen';

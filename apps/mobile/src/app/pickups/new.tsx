@@ -1,0 +1,1 @@
+export { NewPickupScreen as default } from '../../features/pickups/new-pickup-screen';

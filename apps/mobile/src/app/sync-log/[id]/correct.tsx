@@ -1,0 +1,1 @@
+export { CorrectReceiptScreen as default } from '../../../features/sync/correct-receipt-screen';

@@ -1,0 +1,1 @@
+export { SyncLogScreen as default } from '../../features/sync/sync-log-screen';

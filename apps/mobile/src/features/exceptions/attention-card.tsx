@@ -1,0 +1,37 @@
+import { queryAttentionCount } from '@courier/client/attention/attention-queries';
+import { canReviewParcels } from '@courier/domain/attention/attention-reasons';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../client/use-account';
+import { useLiveQuery } from '../../client/use-live-query';
+import { ListCard } from '../../ui/card';
+import { LinkRow } from '../../ui/link-row';
+
+/** Counting evaluates each receipt, and runs again after every change to one. */
+const MAX_COUNT = 50;
+
+export function AttentionCard(): ReactNode {
+  const { t } = useLingui();
+  const account = useAccount();
+  const parcelCount = useLiveQuery(
+    canReviewParcels(account.actor) ? queryAttentionCount(account, MAX_COUNT) : null,
+  );
+  if (parcelCount === undefined) return null;
+
+  const summary =
+    parcelCount === MAX_COUNT
+      ? t`${parcelCount} or more parcels`
+      : t`${plural(parcelCount, { 0: 'No parcels', one: '# parcel', other: '# parcels' })}`;
+  return (
+    <ListCard>
+      <LinkRow
+        icon={parcelCount > 0 ? 'alert-circle-outline' : 'check-circle-outline'}
+        tone={parcelCount > 0 ? 'problem' : undefined}
+        title={t`Needs attention`}
+        detail={summary}
+        href="/attention"
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,63 @@
+import { createRemarkTarget } from '@courier/domain/remarks/append-remark';
+import { listVoidableOutcomes } from '@courier/domain/remarks/void-outcome';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import * as z from 'zod';
+import { idField, requiredTextField } from '@courier/domain/validation/fields';
+import { useSubmit } from '../../client/use-submit';
+import { useFormatters } from '../../i18n/formatters-context';
+import { STATUS_LABELS } from '../../i18n/labels';
+import { ConfirmDialog } from '../../ui/dialog';
+import { ChoiceField } from '../../ui/form/choice-field';
+import { Form } from '../../ui/form/form';
+import { TextField } from '../../ui/form/text-field';
+import { useForm } from '../../ui/form/use-form';
+import type { ReceiptDialogProps } from './remark-dialog';
+
+const voidSchema = z.object({ voidedEventId: idField, text: requiredTextField });
+
+export function VoidDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode {
+  const { t } = useLingui();
+  const { formatDateTime } = useFormatters();
+  const submit = useSubmit();
+  const [outcomes] = useState(() => listVoidableOutcomes(receipt).reverse());
+  const form = useForm({
+    schema: voidSchema,
+    initialValues: { voidedEventId: outcomes[0]?.id, text: '' },
+    onSubmit: async (fields) => {
+      const result = await submit(({ now }) => ({
+        name: 'remark.voidOutcome',
+        input: { ...createRemarkTarget(receipt, now), ...fields },
+      }));
+      if (result) onClose();
+      return result !== null;
+    },
+  });
+  const choices = outcomes.map(({ id, status, at }) => ({
+    value: id,
+    label: t(STATUS_LABELS[status]),
+    detail: formatDateTime(at),
+  }));
+
+  return (
+    <Form form={form}>
+      <ConfirmDialog
+        title={t`Void a mistaken outcome`}
+        message={t`It stays on the timeline but no longer counts, and any money collected with it is reversed.`}
+        confirmLabel={t`Void outcome`}
+        isDestructive
+        onConfirm={form.submitForm}
+        onDismiss={onClose}
+      >
+        <ChoiceField
+          name="voidedEventId"
+          label={t`Outcome`}
+          hidesLabel
+          layout="list"
+          choices={choices}
+        />
+        <TextField name="text" label={t`Reason`} kind="paragraph" />
+      </ConfirmDialog>
+    </Form>
+  );
+}

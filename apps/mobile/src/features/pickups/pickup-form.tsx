@@ -1,0 +1,56 @@
+import { PICKUP_WINDOWS } from '@courier/domain/pickups/pickup';
+import { pickupFieldsSchema, type PickupFields } from '@courier/domain/pickups/pickup-fields';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { useFormatters } from '../../i18n/formatters-context';
+import { Card } from '../../ui/card';
+import { ChoiceField } from '../../ui/form/choice-field';
+import { DateField } from '../../ui/form/date-field';
+import { Form, SubmitButton } from '../../ui/form/form';
+import { TextField } from '../../ui/form/text-field';
+import { useForm } from '../../ui/form/use-form';
+import { Grid } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { formatWindow } from './format-window';
+
+const WINDOW_CHOICES = PICKUP_WINDOWS.map((value) => ({ value, label: formatWindow(value) }));
+
+interface PickupFormProps {
+  title: string;
+  initialValues: Record<keyof PickupFields, string>;
+  /** Resolves to true when `fields` were saved. */
+  onSave: (fields: PickupFields) => Promise<boolean>;
+}
+
+export function PickupForm({ title, initialValues, onSave }: PickupFormProps): ReactNode {
+  const { t } = useLingui();
+  const { today } = useFormatters();
+  const form = useForm({ schema: pickupFieldsSchema, initialValues, onSubmit: onSave });
+  return (
+    <Form form={form} confirmsLeaving>
+      <Screen title={title} footer={<SubmitButton label={t`Save`} />}>
+        <Card title={t`Sender`} icon="account">
+          <TextField name="senderPhone" label={t`Phone`} kind="phone" />
+          <TextField name="senderName" label={t`Name`} kind="name" />
+          <TextField name="senderAddress" label={t`Address`} kind="address" />
+        </Card>
+        <Card title={t`Estimated load`} icon="package-variant-closed">
+          <Grid>
+            <TextField name="estPieces" label={t`Pieces`} kind="integer" />
+            <TextField name="estWeightKg" label={t`Weight (kg)`} kind="decimal" />
+          </Grid>
+        </Card>
+        <Card title={t`Preferred time`} icon="clock-outline">
+          <DateField name="date" label={t`Date`} minDate={today} />
+          <ChoiceField
+            name="window"
+            label={t`Time window`}
+            layout="chips"
+            choices={WINDOW_CHOICES}
+          />
+          <TextField name="notes" label={t`Notes (optional)`} kind="paragraph" />
+        </Card>
+      </Screen>
+    </Form>
+  );
+}

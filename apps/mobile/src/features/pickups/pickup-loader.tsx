@@ -1,0 +1,28 @@
+import { queryPickupDetail, type PickupDetail } from '@courier/client/pickups/pickup-queries';
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useLiveQuery } from '../../client/use-live-query';
+import { EmptyState, LoadingState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+
+interface PickupLoaderProps {
+  renderPickup: (detail: PickupDetail) => ReactNode;
+}
+
+/** Loads the pickup that the route's `id` parameter names. */
+export function PickupLoader({ renderPickup }: PickupLoaderProps): ReactNode {
+  const { t } = useLingui();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const detail = useLiveQuery(queryPickupDetail(id));
+  if (detail) return renderPickup(detail);
+  return (
+    <Screen title={t`Pickup`}>
+      {detail === undefined ? (
+        <LoadingState />
+      ) : (
+        <EmptyState icon="moped" tone="neutral" title={t`This pickup was not found.`} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Resolution } from '@courier/client/outbox/resolve-items';
+import { useAccount } from '../../client/use-account';
+import { useDescribeRefusal } from '../../i18n/use-describe-refusal';
+import { useSnackbar } from '../../ui/snackbar';
+
+/** Returns a function that resolves a failed outbox item. After a refusal it shows why and yields false. */
+export function useResolveItem(itemId: string): (resolution: Resolution) => Promise<boolean> {
+  const account = useAccount();
+  const describeRefusal = useDescribeRefusal();
+  const showSnackbar = useSnackbar();
+
+  return async (resolution) => {
+    const result = await account.resolveItem(itemId, resolution);
+    if (!result.ok) showSnackbar(describeRefusal(result.refusal), { tone: 'problem' });
+    return result.ok;
+  };
+}

@@ -1,0 +1,120 @@
+import { findCorrection } from '@courier/client/outbox/corrections';
+import { queryEditConflict } from '@courier/client/outbox/edit-conflicts';
+import { querySyncLog } from '@courier/client/outbox/sync-log';
+import { createFieldWork } from '@courier/domain/pickups/pickup-lookup';
+import { expect } from 'vitest';
+import { injectFault, replyWithStatus } from '../support/network-faults';
+import { createManifest, createReceipt, editReceipt, submitStep } from '../support/parcel-actions';
+import { PICKUP_FIELDS, requestPickup, submitPickupCommand } from '../support/pickup-actions';
+import { test as serverTest } from '../support/server-fixtures';
+
+const UNRESERVED_NUMBER = 'WBJKT900000008';
+
+const test = serverTest
+  .extend('phone', ({ server, openPhone }) => openPhone(server.jkt.agent))
+  .extend('otherPhone', ({ server, openPhone }) => openPhone(server.jkt.supervisor));
+
+const readLog = (phone, lastEntry = undefined) =>
+  phone.account.database.read(querySyncLog(lastEntry, 10));
+
+async function readConflict(phone) {
+  const [item] = await phone.listOutboxItems();
+  return phone.account.database.read(queryEditConflict(phone.account.actor, item.id));
+}
+
+async function correctItem(phone, { id }, build) {
+  await phone.account.resolveItem(id, { action: 'correct', build });
+  await phone.sync();
+}
+
+async function queueRefusedReceipt(phone) {
+  phone.goOffline();
+  const receipt = await createReceipt(phone, {}, { number: UNRESERVED_NUMBER });
+  await submitStep(phone, 'receipt.receive', receipt);
+  await phone.goOnline();
+}
+
+test('a held item names the receipt whose creation was refused', async ({ phone }) => {
+  await queueRefusedReceipt(phone);
+  const [refusedEntry] = await readLog(phone);
+  expect(await readLog(phone, refusedEntry)).toMatchObject([
+    { isHeld: true, subjects: [{ name: UNRESERVED_NUMBER, isStored: false }] },
+  ]);
+});
+
+test('a new number corrects a receipt with an unreserved one', async ({ server, phone }) => {
+  await queueRefusedReceipt(phone);
+  const [item] = await phone.listOutboxItems();
+  await correctItem(phone, item, findCorrection(item).build);
+  expect(await server.findRecord('receipt', item.entityId)).toMatchObject({ status: 'at_origin' });
+});
+
+test('another courier corrects a refused delivery run', async ({ server, phone }) => {
+  const removeFault = injectFault(phone, '/sync/push', replyWithStatus(422, 'user_not_in_branch'));
+  const { id } = await createManifest(phone, { courierId: server.jkt.courier.id });
+  removeFault();
+  const [item] = await phone.listOutboxItems();
+  const courierId = server.jkt.secondCourier.id;
+  await correctItem(phone, item, () => findCorrection(item).buildRequest(courierId));
+  expect(await server.findRecord('manifest', id)).toMatchObject({ courierId });
+});
+
+test('a skipped parcel is listed with its number and reason', async ({ phone, otherPhone }) => {
+  const receipt = await createReceipt(phone);
+  const attachment = { receiptId: receipt.id };
+  phone.goOffline();
+  const pickup = await requestPickup(phone);
+  await submitPickupCommand(phone, 'pickup.attachReceipt', pickup, attachment);
+  await submitPickupCommand(phone, 'pickup.attachReceipt', pickup, {
+    receiptId: (await createReceipt(phone)).id,
+  });
+  await phone.submit(({ createStep }) => ({
+    name: 'pickup.complete',
+    input: { ...createFieldWork(pickup), parcels: [createStep(receipt)] },
+  }));
+  await submitPickupCommand(
+    otherPhone,
+    'pickup.attachReceipt',
+    await requestPickup(otherPhone),
+    attachment,
+  );
+  await phone.goOnline();
+  expect((await readLog(phone)).at(-1).skippedParcels).toMatchObject([
+    { name: receipt.number, refusal: { code: 'not_in_pickup' } },
+  ]);
+});
+
+test('an edit cannot be applied once the parcel has been received', async ({
+  phone,
+  otherPhone,
+}) => {
+  const receipt = await createReceipt(phone);
+  phone.goOffline();
+  await editReceipt(phone, receipt, { description: 'Sepatu' });
+  await submitStep(otherPhone, 'receipt.receive', receipt);
+  await phone.goOnline();
+  expect(await readConflict(phone)).toMatchObject({ overwriteRequest: null });
+});
+
+test('applying a pickup edit keeps the fields that only the other user changed', async ({
+  server,
+  phone,
+  otherPhone,
+}) => {
+  const pickup = await requestPickup(phone);
+  const editPickup = (editor, changes) =>
+    submitPickupCommand(editor, 'pickup.edit', pickup, {
+      baseFields: PICKUP_FIELDS,
+      fields: { ...PICKUP_FIELDS, ...changes },
+    });
+  phone.goOffline();
+  await editPickup(phone, { estPieces: 5 });
+  await editPickup(otherPhone, { estPieces: 3, notes: 'Back door' });
+  await phone.goOnline();
+  const { item, overwriteRequest } = await readConflict(phone);
+  await correctItem(phone, item, () => overwriteRequest);
+  expect(await server.findRecord('pickup', pickup.id)).toMatchObject({
+    estPieces: 5,
+    notes: 'Back door',
+  });
+});

@@ -1,0 +1,35 @@
+// Real commands on headless phones that bring a parcel into an exceptional state.
+import {
+  createArrivedReceipt,
+  createDepartedManifest,
+  createReceipt,
+  submitStep,
+} from './parcel-actions';
+
+export async function createThriceFailedReceipt(originPhone, destinationPhone, fields = {}) {
+  const receipt = await createArrivedReceipt(originPhone, destinationPhone, fields);
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await submitStep(destinationPhone, 'delivery.start', receipt);
+    await submitStep(destinationPhone, 'delivery.fail', receipt, { failReason: 'refused' });
+  }
+  return receipt;
+}
+
+export async function createReturnedReceipt(originPhone, destinationPhone, fields = {}) {
+  const receipt = await createThriceFailedReceipt(originPhone, destinationPhone, fields);
+  await submitStep(destinationPhone, 'delivery.return', receipt);
+  return receipt;
+}
+
+/** Sends a three-piece parcel whose manifest arrives with only `arrivedPieces` scanned. */
+export async function createIncompleteArrival(originPhone, destinationPhone, arrivedPieces) {
+  const receipt = await createReceipt(originPhone, { pieces: 3 });
+  const target = { destinationBranchId: destinationPhone.account.branch.id };
+  const { id: manifestId } = await createDepartedManifest(originPhone, target, [receipt]);
+  await destinationPhone.sync();
+  if (arrivedPieces.length > 0) {
+    await submitStep(destinationPhone, 'manifest.scanArrival', receipt, { pieces: arrivedPieces });
+  }
+  await destinationPhone.submit(() => ({ name: 'manifest.arrive', input: { manifestId } }));
+  return receipt;
+}
