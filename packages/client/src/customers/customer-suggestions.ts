@@ -72,9 +72,11 @@ async function selectCustomers(reader: SqlReader, terms: string[]): Promise<Cust
   );
   if (!termExpression) return [];
 
+  // Someone who is typing a whole phone reaches another customer with the next digit.
+  const pageCount = digits.length > PHONE_SUFFIX_LENGTH ? 1 : MAX_PAGE_COUNT;
   let customers: Customer[] = [];
   let expression = termExpression;
-  for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex += 1) {
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     const receipts = await selectRecentReceipts(reader, expression, digits);
     const matches = receipts
       .flatMap((receipt) => PARTIES.map((party) => getCustomer(receipt, party)))
