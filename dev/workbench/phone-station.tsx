@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { AccountPanel } from './panels/account-panel';
+import { CameraPanel } from './panels/camera-panel';
 import { DevicePanel } from './panels/device-panel';
 import { LinksPanel } from './panels/links-panel';
 import { PrinterPanel } from './panels/printer-panel';
@@ -28,6 +29,7 @@ export function PhoneStation({ name, initialEmail }: PhoneStationProps): ReactNo
               phone={phone}
               onRestart={() => frame?.contentWindow?.location.assign('/')}
             />
+            <CameraPanel phone={phone} />
             <PrinterPanel phone={phone} />
             <LinksPanel phone={phone} />
           </>

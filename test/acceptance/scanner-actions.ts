@@ -22,3 +22,8 @@ export function getScanBanner(phone) {
 export function listSounds(phone) {
   return phone.page.evaluate(() => window.phone.scanFeedback.listSounds());
 }
+
+export const ENTRY_METHODS = [
+  ['by typed number', typeNumber],
+  ['by scanning', holdLabel],
+];

@@ -1,4 +1,5 @@
 import type { Client } from '@courier/client/client';
+import type { LiveQuery } from '@courier/client/database/database';
 
 export interface SessionControls {
   /** Replaces the current session and waits for the first sync. Rejects when the sign-in fails. */
@@ -6,6 +7,8 @@ export interface SessionControls {
   signOut: () => Promise<void>;
   /** Resolves when the phone has finished a sync cycle. */
   sync: () => Promise<void>;
+  /** Reads the signed-in user's database. Resolves to undefined while nobody is signed in. */
+  readQuery: <Result>(query: Pick<LiveQuery<Result>, 'run'>) => Promise<Result | undefined>;
   /** Null while nobody is signed in, and until the client has loaded. */
   getEmail: () => string | null;
 }
@@ -24,6 +27,7 @@ export function createSessionControls(loadClient: () => Promise<Client>): Sessio
     },
     signOut: async () => (await loadClient()).signOut(),
     sync: async () => (await loadClient()).account?.sync(),
+    readQuery: async (query) => (await loadClient()).account?.database.read(query),
     getEmail() {
       const session = loadedClient?.session.getState();
       const profile =

@@ -14,11 +14,13 @@ export interface CameraControls {
   /** Keeps an image in view. The camera reads its barcodes, and a photo shows it. */
   holdImage: (imageUrl: string) => Promise<void>;
   clear: () => void;
+  isHolding: () => boolean;
   /** Changes the permission as the system settings do, with the app in the background. */
   setPermitted: (isPermitted: boolean) => void;
   isPermitted: () => boolean;
   /** Replaces the stand-in view with expo-camera's own view on the browser's camera. */
   setBrowserCameraUsed: (isUsed: boolean) => Promise<void>;
+  isBrowserCameraUsed: () => boolean;
 }
 
 const EMPTY_SCENE: Scene = { codes: [], imageUrl: null };
@@ -57,12 +59,14 @@ export function createCameraStandIn(
         store.setState({ scene: { codes, imageUrl } });
       },
       clear: () => store.setState({ scene: EMPTY_SCENE }),
+      isHolding: () => store.getState().scene !== EMPTY_SCENE,
       setPermitted(isGranted): void {
         appState.setForeground(false);
         storage.setItem(PERMISSION_KEY, String(isGranted));
         appState.setForeground(true);
       },
       isPermitted,
+      isBrowserCameraUsed: () => store.getState().isBrowserCameraUsed,
       async setBrowserCameraUsed(isBrowserCameraUsed): Promise<void> {
         await loadBarcodeDecoder();
         store.setState({ isBrowserCameraUsed });

@@ -44,7 +44,7 @@ export async function startAccount(context: AccountContext): Promise<Account> {
   );
 
   function syncOnSuccess<Result extends { ok: boolean }>(result: Result): Result {
-    if (result.ok) void loop.run();
+    if (result.ok) loop.runAfterWrite();
     return result;
   }
 

@@ -16,6 +16,7 @@ import { SYNC_POSITION } from './sync-position';
 const SYNC_INTERVAL_MS = 5 * 60_000;
 /** The interval while the first sync is incomplete. */
 const FIRST_SYNC_INTERVAL_MS = 30_000;
+const UNREACHABLE_WRITE_DELAY_MS = 15_000;
 
 /** Runs sync cycles one at a time: push, pull, refill the numbers, backfill. */
 export class SyncLoop {
@@ -25,6 +26,7 @@ export class SyncLoop {
   private isRestartRequested = false;
   private wasUnreachable = false;
   private cancelTimer: (() => void) | undefined;
+  private cancelWriteTimer: (() => void) | undefined;
 
   constructor(
     private readonly context: AccountContext,
@@ -37,6 +39,23 @@ export class SyncLoop {
     this.isCycleRequested = true;
     this.running ??= this.runRequestedCycles();
     return this.running;
+  }
+
+  /**
+   * Runs a cycle for a new outbox item. A cycle reads the whole outbox, so while the server is
+   * unreachable, successive writes share one delayed cycle.
+   */
+  runAfterWrite(): void {
+    const { api, ports } = this.context;
+    if (api.isClosed) return;
+    if (api.state.getState().isReachable) {
+      void this.run();
+      return;
+    }
+    this.cancelWriteTimer ??= ports.clock.setTimer(() => {
+      this.cancelWriteTimer = undefined;
+      void this.run();
+    }, UNREACHABLE_WRITE_DELAY_MS);
   }
 
   /** Like `run`, and also starts the retries of failed items afresh. */
@@ -54,6 +73,7 @@ export class SyncLoop {
   /** The account's API must be closed first, which ends the cycle in progress. */
   async stop(): Promise<void> {
     await this.running;
+    this.cancelWriteTimer?.();
     this.cancelTimer?.();
   }
 

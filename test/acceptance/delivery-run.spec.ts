@@ -1,0 +1,48 @@
+import {
+  createArrivedReceipt,
+  createDepartedManifest,
+  DELIVERY_PROOF,
+  submitStep,
+} from '../support/parcel-actions';
+import { expect, test } from './fixtures';
+
+test('Add to delivery run creates a run that holds the parcel', async ({
+  server,
+  openPhone,
+  openHeadlessPhone,
+}) => {
+  const receipt = await createArrivedReceipt(
+    await openHeadlessPhone(server.jkt.agent),
+    await openHeadlessPhone(server.bdo.agent),
+  );
+  const phone = await openPhone(server.bdo.agent, { path: `/receipts/${receipt.id}` });
+
+  await phone.getRow('Add to delivery run').click();
+  await phone.getButton('New manifest').click();
+  await phone.getRow('Courier').click();
+  await phone.getOption('Kurnia Bandung').click();
+  await phone.getButton('Create manifest').click();
+
+  await expect(phone.getText('Delivery run · Kurnia Bandung')).toBeVisible();
+  await expect(phone.getButton(`Remove ${receipt.number}`)).toBeVisible();
+});
+
+test("a run's return lists what came back", async ({ server, openPhone, openHeadlessPhone }) => {
+  const origin = await openHeadlessPhone(server.jkt.agent);
+  const agent = await openHeadlessPhone(server.bdo.agent);
+  const delivered = await createArrivedReceipt(origin, agent);
+  const untried = await createArrivedReceipt(origin, agent);
+  const run = await createDepartedManifest(agent, { courierId: server.bdo.courier.id }, [
+    delivered,
+    untried,
+  ]);
+  await submitStep(agent, 'delivery.deliver', delivered, DELIVERY_PROOF);
+  const phone = await openPhone(server.bdo.agent, { path: `/manifests/${run.id}` });
+
+  await phone.getButton('Courier is back').click();
+  await expect(phone.getText('Take back 1 undelivered parcel from the courier.')).toBeVisible();
+  await phone.getDialogButton('Courier is back').click();
+
+  await expect(phone.getText('1 parcel came back')).toBeVisible();
+  await expect(phone.getRow('WBJKT')).toHaveText([new RegExp(`${untried.number}.*Not attempted`)]);
+});
