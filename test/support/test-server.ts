@@ -53,6 +53,8 @@ export async function startTestServer(contextOverrides = {}) {
       return (method, path, body = undefined) => sendRequest(method, path, body, accessToken);
     },
     async stop() {
+      // Node's fetch reconnects after an aborted request, and that idle socket would block the close.
+      api.server.on('connection', (socket) => socket.destroy());
       const closing = api.close();
       api.server.closeAllConnections();
       await closing;
