@@ -15,13 +15,18 @@ const FIRST_SEQUENCE = 124;
 /** Submits real commands as the staff of one branch, at the time that `context` reports. */
 export class BranchSession {
   /** Selects the customers and the goods of the next receipt. */
-  receiptCount = 0;
-  private nextSequence = FIRST_SEQUENCE;
+  receiptCount: number;
+  private nextSequence: number;
 
+  /** `counterOffset` differs per branch, so that branches write different receipts and numbers. */
   constructor(
     readonly context: ServerContext,
     readonly branch: StaffedBranch,
-  ) {}
+    counterOffset: number,
+  ) {
+    this.receiptCount = counterOffset;
+    this.nextSequence = FIRST_SEQUENCE + counterOffset;
+  }
 
   submit<Name extends CommandName>(
     role: Role,

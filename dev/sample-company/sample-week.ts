@@ -20,6 +20,8 @@ const DAY_COUNT = 7;
 const TIME_ZONE = 'WIB';
 const TODAY_END_TIME = '12:00';
 const COMMAND_INTERVAL_MS = 95_000;
+const BRANCH_TIME_OFFSET_MS = 140_000;
+const BRANCH_COUNTER_OFFSET = 83;
 
 function getEpochMs(date: string, time: string): number {
   return Date.parse(getDayRange(date, TIME_ZONE).start) + Date.parse(`1970-01-01T${time}Z`);
@@ -44,7 +46,10 @@ export async function runSampleWeek(
   let timeMs = nowMs;
   // Each command reads the clock once, which spaces the commands of an activity.
   const getTime = (): number => compressIntoPast((timeMs += COMMAND_INTERVAL_MS), today, nowMs);
-  const sessions = branches.map((branch) => new BranchSession({ ...context, getTime }, branch));
+  const sessions = branches.map(
+    (branch, index) =>
+      new BranchSession({ ...context, getTime }, branch, index * BRANCH_COUNTER_OFFSET),
+  );
 
   for (const { staff } of branches) {
     await reserveNumberBlock(context, staff.agent, {
@@ -56,8 +61,8 @@ export async function runSampleWeek(
     const date = addDays(today, -daysAgo);
     for (const { startTime, run } of ACTIVITIES) {
       if (daysAgo === 0 && startTime >= TODAY_END_TIME) break;
-      for (const session of sessions) {
-        timeMs = getEpochMs(date, startTime);
+      for (const [index, session] of sessions.entries()) {
+        timeMs = getEpochMs(date, startTime) + index * BRANCH_TIME_OFFSET_MS;
         await run(session, { date, daysAgo });
       }
     }

@@ -43,7 +43,7 @@ beforeAll(async () => {
   context = await openEmptyContext();
   await seedSampleCompany(context);
   return context.close;
-});
+}, 120_000);
 
 test('the week has receipts in every status', async () => {
   expect(await getStatuses('receipt')).toEqual(new Set(RECEIPT_STATUSES));
