@@ -22,6 +22,7 @@ export const FIELD_ERROR_MESSAGES: Record<FieldErrorCode, MessageDescriptor> = {
   pieces_range: msg`Use 1 to 50 pieces`,
   amount_format: msg`Enter whole rupiah, such as 150,000`,
   amount_range: msg`Use Rp 0 to Rp 10 billion`,
+  exceeds_cash_in_hand: msg`That is more than your cash in hand`,
   price_range: msg`Use Rp 1 to Rp 10 billion`,
   rate_too_low: msg`Enter the full price, such as 9,000`,
   eta_range: msg`Enter a whole number of days, up to 90`,

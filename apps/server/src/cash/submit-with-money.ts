@@ -1,7 +1,6 @@
+import { listCollections } from '@courier/domain/cash/collection-fields';
 import type { PaymentMethod } from '@courier/domain/cash/ledger-entry';
 import { listOriginPayments } from '@courier/domain/cash/origin-payments';
-import { countVoidedDeliveries } from '@courier/domain/cash/record-collection';
-import { getDueAtDoor } from '@courier/domain/cash/settlement';
 import type { CommandName, CommandRequest } from '@courier/domain/commands/registry';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { Actor } from '@courier/domain/users/user';
@@ -18,34 +17,8 @@ const COMMANDS_WITH_ORIGIN_PAYMENT: CommandName[] = [
 
 /** What was taken at the door. It defaults to the amount due, in cash. */
 export interface Collection {
-  collectedAmount?: number;
+  collectedAmount?: number | null;
   collectionMethod?: PaymentMethod;
-}
-
-function listCollections(
-  receipt: Receipt,
-  collection: Collection,
-  entryId: string,
-): CommandRequest[] {
-  const { collectedAmount: amount = getDueAtDoor(receipt), collectionMethod: method = 'cash' } =
-    collection;
-  const { id: receiptId, number: receiptNumber, holderId: collectorId } = receipt;
-  if (amount === 0 || !collectorId) return [];
-  const voidedDeliveryCount = countVoidedDeliveries(receipt);
-  return [
-    {
-      name: 'cash.recordCollection',
-      input: {
-        entryId,
-        receiptId,
-        receiptNumber,
-        collectorId,
-        amount,
-        method,
-        voidedDeliveryCount,
-      },
-    },
-  ];
 }
 
 /** Applies a command on one receipt together with the money that it implies, as a phone's screens do. */
@@ -53,12 +26,17 @@ export async function submitWithMoney(
   context: ServerContext,
   actor: Actor,
   submission: Submission,
-  collection: Collection = {},
+  { collectionMethod: method = 'cash', collectedAmount: amount = null }: Collection = {},
 ): Promise<void> {
   const { createId } = context;
   const listMoneyRequests = ({ previous, next }: RecordChange<'receipt'>): CommandRequest[] => {
-    if (submission.name === 'delivery.deliver')
-      return listCollections(next, collection, createId());
+    if (submission.name === 'delivery.deliver') {
+      return listCollections(
+        [next],
+        { collectorId: next.holderId ?? actor.id, method, amount },
+        createId,
+      );
+    }
     return COMMANDS_WITH_ORIGIN_PAYMENT.includes(submission.name)
       ? listOriginPayments(previous, next, createId)
       : [];

@@ -5,6 +5,7 @@ export const CASH_TABLES = [
 
   `create table handovers (id text primary key, fromUserId text, declaredAt text, ${RECORD_COLUMNS})`,
   'create index handoversByClosing on handovers (closedAt, declaredAt)',
+  'create index handoversByTime on handovers (declaredAt, id)',
 
   `create table payouts (id text primary key, ${RECORD_COLUMNS})`,
   'create index payoutsByTime on payouts (closedAt)',

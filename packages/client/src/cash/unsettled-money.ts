@@ -1,17 +1,17 @@
 import type { LedgerEntry } from '@courier/domain/cash/ledger-entry';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { LiveQuery } from '../database/database';
+import { selectCount } from '../database/statements';
 import { queryRecords } from '../records/record-queries';
+
+const DIFFERING_SORT_KEYS = `select sortKey from receipts where differsAtOrigin and originBranchId = ?
+  union select sortKey from receipts where differsAtDoor and destinationBranchId = ?`;
 
 /** The receipts whose due and paid differ at this branch, or whose collection is disputed, newest first. */
 export function queryDifferingReceipts(branchId: string, limit: number): LiveQuery<Receipt[]> {
   return queryRecords(
     'receipt',
-    `where sortKey in (
-      select sortKey from receipts where differsAtOrigin and originBranchId = ?
-      union select sortKey from receipts where differsAtDoor and destinationBranchId = ?
-      order by sortKey desc limit ?
-    ) order by sortKey desc`,
+    `where sortKey in (${DIFFERING_SORT_KEYS} order by sortKey desc limit ?) order by sortKey desc`,
     [branchId, branchId, limit],
   );
 }
@@ -25,3 +25,27 @@ export const UNMATCHED_ENTRIES: LiveQuery<LedgerEntry[]> = queryRecords(
     group by receiptId having sum(amount) <> 0
   ) order by at desc`,
 );
+
+export function queryUnsettledCounts(
+  branchId: string,
+): LiveQuery<{ differingCount: number; awaitingPayoutCount: number }> {
+  return {
+    tables: ['receipts'],
+    run: async (reader) => ({
+      differingCount: await selectCount(
+        reader,
+        `select count(*) as count from (${DIFFERING_SORT_KEYS})`,
+        [branchId, branchId],
+      ),
+      awaitingPayoutCount: await selectCount(
+        reader,
+        'select count(*) as count from receipts where awaitsPayout and originBranchId = ?',
+        [branchId],
+      ),
+    }),
+  };
+}
+
+export function queryEntriesOfReceipt(receiptId: string): LiveQuery<LedgerEntry[]> {
+  return queryRecords('ledgerEntry', 'where receiptId = ? order by at', [receiptId]);
+}

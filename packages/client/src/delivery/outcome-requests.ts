@@ -1,3 +1,4 @@
+import { listCollections } from '@courier/domain/cash/collection-fields';
 import type { CommandRequest } from '@courier/domain/commands/registry';
 import type { OutcomeFields } from '@courier/domain/delivery/outcome-fields';
 import type { Receipt } from '@courier/domain/receipts/receipt';
@@ -70,5 +71,7 @@ export async function buildOutcomeRequests(
   const requests: CommandRequest[] = [];
   for (const receipt of outcome.receipts)
     requests.push(...(await buildParcelRequests(scope, receipt, outcome)));
+  const collection = 'collection' in outcome.fields && outcome.fields.collection;
+  if (collection) requests.push(...listCollections(outcome.receipts, collection, scope.createId));
   return requests;
 }

@@ -34,3 +34,34 @@ export function getSettlement(receipt: Receipt): Settlement {
 export function isSettled(receipt: Receipt): boolean {
   return !Object.values(getSettlement(receipt)).includes(true);
 }
+
+/** What is due and paid at one end of a receipt's route. */
+export interface ReceiptAccount {
+  paidAt: 'origin' | 'door';
+  dueAmount: number;
+  paidAmount: number;
+  isDisputed: boolean;
+}
+
+/** Lists the ends of the route at which `branchId` takes the money. */
+export function listReceiptAccounts(receipt: Receipt, branchId: string): ReceiptAccount[] {
+  const { paidAtOrigin, paidAtDoor, isDisputed } = receipt;
+  const accounts: ReceiptAccount[] = [];
+  if (receipt.originBranchId === branchId) {
+    accounts.push({
+      paidAt: 'origin',
+      dueAmount: getDueAtOrigin(receipt),
+      paidAmount: paidAtOrigin,
+      isDisputed: false,
+    });
+  }
+  if (receipt.destinationBranchId === branchId) {
+    accounts.push({
+      paidAt: 'door',
+      dueAmount: getDueAtDoor(receipt),
+      paidAmount: paidAtDoor,
+      isDisputed,
+    });
+  }
+  return accounts;
+}

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { collectionFieldsSchema } from '../cash/collection-fields';
 import type { Receipt } from '../receipts/receipt';
 import { listReceiptActions, type ReceiptAction } from '../receipts/receipt-actions';
 import type { Actor } from '../users/user';
@@ -12,7 +13,12 @@ export type OutcomeKind = (typeof OUTCOME_KINDS)[number];
 
 /** What a user enters for each kind of outcome. */
 export const outcomeFieldsSchema = z.discriminatedUnion('kind', [
-  deliveryProofSchema.extend({ kind: z.enum(['delivered', 'counter']), note: optionalTextField }),
+  deliveryProofSchema.extend({
+    kind: z.enum(['delivered', 'counter']),
+    note: optionalTextField,
+    /** Null when nothing is due. */
+    collection: collectionFieldsSchema.nullable().default(null),
+  }),
   failureSchema.safeExtend({ kind: z.literal('failed') }),
   z.object({ kind: z.literal('returned'), note: optionalTextField }),
 ]);

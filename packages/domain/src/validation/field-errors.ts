@@ -21,6 +21,7 @@ const FIELD_ERROR_CODES = [
   'amount_format',
   'amount_range',
   'price_range',
+  'exceeds_cash_in_hand',
   'rate_too_low',
   'eta_range',
   'too_many_photos',

@@ -1,3 +1,4 @@
+import type { CollectionValues } from '../cash/collection-card';
 import type { PhotoDraft } from '@courier/client/photos/upload-queue';
 import type { OutcomeKind } from '@courier/domain/delivery/outcome-fields';
 import type { FailReason, Relation } from '@courier/domain/status/status-event';
@@ -12,12 +13,14 @@ export interface OutcomeFormValues {
   note: string;
   photos: PhotoDraft[];
   signature: string | null;
+  collection: CollectionValues;
 }
 
 export function createInitialValues(
   kind: OutcomeKind,
   receiptIds: string[],
   recipientName: string,
+  collectorId: string,
 ): OutcomeFormValues {
   return {
     kind,
@@ -28,5 +31,6 @@ export function createInitialValues(
     note: '',
     photos: [],
     signature: null,
+    collection: { collectorId, method: null, amount: '' },
   };
 }

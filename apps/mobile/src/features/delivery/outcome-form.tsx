@@ -1,3 +1,7 @@
+import { sumAmountsToCollect } from '@courier/domain/cash/collection-fields';
+import * as z from 'zod';
+import { useAccount } from '../../client/use-account';
+import { CollectionCard } from '../cash/collection-card';
 import { buildOutcomeRequests } from '@courier/client/delivery/outcome-requests';
 import { outcomeFieldsSchema, type OutcomeKind } from '@courier/domain/delivery/outcome-fields';
 import type { Receipt } from '@courier/domain/receipts/receipt';
@@ -18,7 +22,7 @@ import { usePosition } from '../proof/use-position';
 import { FailureCard, ReceiverCard, ReturnCard } from './outcome-cards';
 import { createInitialValues, type OutcomeFormValues } from './outcome-form-values';
 import { OUTCOME_TEXTS } from './outcome-texts';
-import { AmountToCollectCard, ParcelsCard } from './parcels-card';
+import { ParcelsCard } from './parcels-card';
 
 interface OutcomeFormProps {
   kind: OutcomeKind;
@@ -42,10 +46,17 @@ export function OutcomeForm({
   const initialIds = candidates.map(({ id }) => id).filter((id) => requestedIds.includes(id));
   const selectReceipts = (ids: string[]): Receipt[] =>
     candidates.filter(({ id }) => ids.includes(id));
+  const getDueAmount = (ids: string[]): number => sumAmountsToCollect(selectReceipts(ids));
+  const { actor } = useAccount();
+  const holderId = kind === 'delivered' ? (firstReceipt.holderId ?? actor.id) : actor.id;
 
   const form: FormState<OutcomeFormValues> = useForm({
-    schema: outcomeFieldsSchema,
-    initialValues: createInitialValues(kind, initialIds, firstReceipt.recipientName),
+    schema: z.preprocess(
+      (values: OutcomeFormValues) =>
+        getDueAmount(values.receiptIds) > 0 ? values : { ...values, collection: null },
+      outcomeFieldsSchema,
+    ),
+    initialValues: createInitialValues(kind, initialIds, firstReceipt.recipientName, holderId),
     onSubmit: async (fields) => {
       const { receiptIds, photos } = form.values;
       const outcome = { receipts: selectReceipts(receiptIds), fields, photos, position };
@@ -55,6 +66,7 @@ export function OutcomeForm({
       return true;
     },
   });
+  const dueAmount = getDueAmount(form.values.receiptIds);
   const isHandover = kind === 'delivered' || kind === 'counter';
   const canAddPhoto = form.values.photos.length < LIMITS.photosPerOutcome;
 
@@ -70,7 +82,9 @@ export function OutcomeForm({
         }
       >
         <ParcelsCard firstReceipt={firstReceipt} candidates={candidates} />
-        {isHandover && <AmountToCollectCard receipts={selectReceipts(form.values.receiptIds)} />}
+        {isHandover && dueAmount > 0 && (
+          <CollectionCard dueAmount={dueAmount} holderId={holderId} />
+        )}
         {isHandover && <ReceiverCard recipientName={firstReceipt.recipientName} />}
         {kind === 'failed' && <FailureCard />}
         {kind === 'returned' && <ReturnCard />}

@@ -1,12 +1,10 @@
 import { getAttemptNumber } from '@courier/domain/delivery/attempt-number';
-import { getAmountToCollect } from '@courier/domain/receipts/amount-to-collect';
 import { getDeliveryContact } from '@courier/domain/receipts/delivery-contact';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../i18n/formatters-context';
 import { Badge } from '../../ui/badge';
 import { Card, Divider } from '../../ui/card';
 import { useFormField } from '../../ui/form/use-form-field';
@@ -15,7 +13,6 @@ import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { ValueRow } from '../../ui/value-row';
 
 interface ParcelSummaryProps {
   receipt: Receipt;
@@ -93,18 +90,6 @@ export function ParcelsCard({ firstReceipt, candidates }: ParcelsCardProps): Rea
           <ParcelCheckbox key={receipt.id} receipt={receipt} shownAddress={address} />
         ))
       )}
-    </Card>
-  );
-}
-
-export function AmountToCollectCard({ receipts }: { receipts: readonly Receipt[] }): ReactNode {
-  const { t } = useLingui();
-  const { formatMoney } = useFormatters();
-  const amount = receipts.reduce((sum, receipt) => sum + getAmountToCollect(receipt), 0);
-  if (amount === 0) return null;
-  return (
-    <Card tone="waiting">
-      <ValueRow label={t`Collect on delivery`} value={formatMoney(amount)} isTotal />
     </Card>
   );
 }

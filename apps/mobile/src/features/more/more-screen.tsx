@@ -20,6 +20,7 @@ export function MoreScreen(): ReactNode {
     <TabScreen title={t`More`}>
       <ProfileCard />
       <ListCard>
+        <LinkRow icon="cash-multiple" title={t`Cash`} href="/cash" />
         <LinkRow icon="magnify" title={t`Status check`} href="/status-check" />
         <LinkRow icon="tag-outline" title={t`Tariffs`} href="/tariffs" />
         <LinkRow icon="map-marker-radius-outline" title={t`Delivery area`} href="/coverage" />

@@ -1,3 +1,4 @@
+import { CashInHandCard } from '../cash/cash-in-hand-card';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -38,6 +39,7 @@ export function TodayScreen(): ReactNode {
         header={
           <>
             <CountTiles />
+            <CashInHandCard />
             <WaitingScansBanner />
             <AttentionCard />
             <UndepartedRuns />

@@ -1,3 +1,4 @@
+import { ReceiptMoneyCard } from '../../cash/entries/receipt-money-rows';
 import { queryReceiptDetail, type ReceiptDetail } from '@courier/client/receipts/receipt-detail';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
@@ -48,6 +49,7 @@ function LoadedReceiptScreen({ detail }: { detail: ReceiptDetail }): ReactNode {
         <SenderCard receipt={receipt} branches={branches} />
         <PackageCard receipt={receipt} />
         <CostCard receipt={receipt} />
+        <ReceiptMoneyCard receipt={receipt} />
       </Screen>
       {actions.overlays.map((overlay, groupIndex) => (
         <Fragment key={groupIndex}>{overlay}</Fragment>

@@ -1,3 +1,5 @@
+import { withOriginPayments } from '@courier/client/cash/with-origin-payments';
+import { useFormatters } from '../../../i18n/formatters-context';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
@@ -12,6 +14,7 @@ export function useEditingActions(receipt: Receipt): DetailActionGroup {
   const { branch } = useAccount();
   const submit = useSubmit();
   const [isCancelling, setIsCancelling] = useState(false);
+  const refund = useFormatters().formatMoney(receipt.paidAtOrigin);
   const isNew = receipt.status === 'created';
 
   function openNextReceipt(): void {
@@ -21,10 +24,12 @@ export function useEditingActions(receipt: Receipt): DetailActionGroup {
   }
 
   async function cancelReceipt(note: string): Promise<void> {
-    const result = await submit(({ createStep }) => ({
-      name: 'receipt.cancel',
-      input: { ...createStep(receipt), note },
-    }));
+    const result = await submit((scope) =>
+      withOriginPayments(scope, {
+        name: 'receipt.cancel',
+        input: { ...scope.createStep(receipt), note },
+      }),
+    );
     if (result) setIsCancelling(false);
   }
 
@@ -56,7 +61,11 @@ export function useEditingActions(receipt: Receipt): DetailActionGroup {
     overlay: isCancelling && (
       <ReasonDialog
         title={t`Cancel this receipt?`}
-        message={t`A cancelled receipt cannot be used again.`}
+        message={
+          receipt.paidAtOrigin > 0
+            ? t`A cancelled receipt cannot be used again. You give ${refund} back to the sender.`
+            : t`A cancelled receipt cannot be used again.`
+        }
         confirmLabel={t`Cancel receipt`}
         dismissLabel={t`Keep it`}
         isDestructive

@@ -1,3 +1,5 @@
+import { withOriginPayments } from '@courier/client/cash/with-origin-payments';
+import { useAnnouncePayments } from '../../cash/use-announce-payments';
 import { queryRecord } from '@courier/client/records/record-queries';
 import type { QuotedReceipt } from '@courier/domain/receipts/quote';
 import type { Receipt } from '@courier/domain/receipts/receipt';
@@ -15,6 +17,7 @@ import { ReceiptForm } from './receipt-form';
 function EditReceiptForm({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useLingui();
   const submit = useSubmit();
+  const announcePayments = useAnnouncePayments();
   // The edit names the version that filled the form, even after a sync has brought a newer one.
   const [base, setBase] = useState(receipt);
   const [isSaved, setIsSaved] = useState(false);
@@ -23,11 +26,14 @@ function EditReceiptForm({ receipt }: { receipt: Receipt }): ReactNode {
 
   async function editReceipt({ fields, quote }: QuotedReceipt): Promise<boolean> {
     const { id: receiptId, version: baseVersion, lastEditId: baseEditId } = base;
-    const result = await submit(() => ({
-      name: 'receipt.edit',
-      input: { receiptId, baseVersion, baseEditId, fields, quote },
-    }));
+    const result = await submit((scope) =>
+      withOriginPayments(scope, {
+        name: 'receipt.edit',
+        input: { receiptId, baseVersion, baseEditId, fields, quote },
+      }),
+    );
     if (!result) return false;
+    announcePayments(result);
     setIsSaved(true);
     navigateBack();
     return true;

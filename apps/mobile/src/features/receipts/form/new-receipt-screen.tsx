@@ -1,7 +1,7 @@
+import { withOriginPayments } from '@courier/client/cash/with-origin-payments';
 import { queryNumbersLeft } from '@courier/client/numbers/number-blocks';
 import { buildAttachRequests } from '@courier/client/pickups/attach-new-receipt';
 import { defineReceiptDraft, queryFormStart } from '@courier/client/receipts/receipt-draft';
-import type { CommandRequest } from '@courier/domain/commands/registry';
 import type { QuotedReceipt } from '@courier/domain/receipts/quote';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
@@ -36,16 +36,15 @@ export function NewReceiptScreen(): ReactNode {
   const savedReceiptRef = useRef<Receipt>(null);
 
   async function createReceipt({ fields, quote }: QuotedReceipt): Promise<boolean> {
-    const result = await submit(async ({ transaction, createId, takeNumber }) => {
+    const result = await submit(async (scope) => {
+      const { transaction, createId, takeNumber } = scope;
       await draft.write(transaction, undefined);
       const receiptId = createId();
       const number = await takeNumber('receipt');
-      const commands: CommandRequest[] = [
-        {
-          name: 'receipt.create',
-          input: { receiptId, number, fields, quote, trackingKey: createId() },
-        },
-      ];
+      const commands = await withOriginPayments(scope, {
+        name: 'receipt.create',
+        input: { receiptId, number, fields, quote, trackingKey: createId() },
+      });
       return [...commands, ...(await buildAttachRequests(transaction, actor, pickupId, receiptId))];
     });
     const receipt = result?.changes.receipt?.[0];

@@ -1,3 +1,4 @@
+import { PaymentSection } from '../../cash/payment-section';
 import { queryDestinations } from '@courier/client/receipts/destinations';
 import { createQuote } from '@courier/domain/receipts/form-pricing';
 import type { QuotedReceipt } from '@courier/domain/receipts/quote';
@@ -85,6 +86,7 @@ export function ReceiptForm({
           <PackageSection />
           <ServiceSection />
           <CostSection />
+          <PaymentSection />
         </Screen>
       </FormPricingContext>
     </Form>

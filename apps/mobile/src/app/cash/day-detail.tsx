@@ -1,0 +1,1 @@
+export { DayDetailScreen as default } from '../../features/cash/closing/day-detail-screen';

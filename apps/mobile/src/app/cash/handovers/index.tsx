@@ -1,0 +1,1 @@
+export { HandoverListScreen as default } from '../../../features/cash/handover/handover-list-screen';

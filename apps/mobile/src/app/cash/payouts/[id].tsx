@@ -1,0 +1,1 @@
+export { PayoutScreen as default } from '../../../features/cash/payout/payout-screen';

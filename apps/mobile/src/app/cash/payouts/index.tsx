@@ -1,0 +1,1 @@
+export { PayoutListScreen as default } from '../../../features/cash/payout/payout-list-screen';

@@ -1,0 +1,1 @@
+export { NewPayoutScreen as default } from '../../../features/cash/payout/new-payout-screen';

@@ -1,0 +1,1 @@
+export { ReceiptMoneyScreen as default } from '../../../features/cash/entries/receipt-money-screen';

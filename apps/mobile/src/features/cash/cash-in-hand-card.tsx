@@ -1,0 +1,83 @@
+import { UNCOUNTED_HANDOVERS } from '@courier/client/cash/cash-overview';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../client/use-account';
+import { useLiveQuery } from '../../client/use-live-query';
+import { useSubmit } from '../../client/use-submit';
+import { useFormatters } from '../../i18n/formatters-context';
+import { Button } from '../../ui/button';
+import { ListCard } from '../../ui/card';
+import { Fill } from '../../ui/layout';
+import { ListItem } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { AmountDialog } from './handover/amount-dialog';
+import { HandoverRow } from './handover/handover-row';
+import { useCashHolders } from './use-cash-holders';
+
+/** The user's own cash, with the handovers that concern them. */
+export function CashInHandCard(): ReactNode {
+  const { t } = useLingui();
+  const { actor } = useAccount();
+  const { formatMoney } = useFormatters();
+  const submit = useSubmit();
+  const { cashInHand, shortage } = useCashHolders().getHolder(actor.id);
+  const handovers = useLiveQuery(UNCOUNTED_HANDOVERS) ?? [];
+  const [isDeclaring, setIsDeclaring] = useState(false);
+  const ownHandovers = handovers.filter(({ fromUserId }) => fromUserId === actor.id);
+  const undeclaredAmount = ownHandovers.reduce(
+    (amount, { declaredAmount }) => amount - declaredAmount,
+    cashInHand,
+  );
+  const owedAmount = formatMoney(shortage);
+
+  async function declareHandover(declaredAmount: number): Promise<boolean> {
+    const result = await submit(({ createId }) => ({
+      name: 'cash.declareHandover',
+      input: { handoverId: createId(), declaredAmount },
+    }));
+    return result !== null;
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListItem
+          onPress={() => router.navigate('/cash')}
+          actions={
+            undeclaredAmount > 0 && (
+              <Button
+                label={t`Hand over`}
+                variant="tonal"
+                size="compact"
+                onPress={() => setIsDeclaring(true)}
+              />
+            )
+          }
+        >
+          <Fill>
+            <Text variant="detail">{t`Cash in hand`}</Text>
+            <Text variant="amount">{formatMoney(cashInHand)}</Text>
+            {shortage > 0 && (
+              <Text variant="detail" tone="problem">{t`Shortage to repay: ${owedAmount}`}</Text>
+            )}
+          </Fill>
+        </ListItem>
+        {handovers.map((handover) => (
+          <HandoverRow key={handover.id} handover={handover} />
+        ))}
+      </ListCard>
+      {isDeclaring && (
+        <AmountDialog
+          title={t`Hand over cash`}
+          message={t`The cash stays in your name until an agent has counted it.`}
+          fieldLabel={t`Amount`}
+          initialAmount={undeclaredAmount}
+          maxAmount={undeclaredAmount}
+          onConfirm={declareHandover}
+          onDismiss={() => setIsDeclaring(false)}
+        />
+      )}
+    </>
+  );
+}

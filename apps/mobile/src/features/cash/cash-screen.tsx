@@ -1,0 +1,86 @@
+import { queryUnsettledCounts } from '@courier/client/cash/unsettled-money';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../client/use-account';
+import { useLiveQuery } from '../../client/use-live-query';
+import { useFormatters } from '../../i18n/formatters-context';
+import { ListCard, Section } from '../../ui/card';
+import { LinkRow } from '../../ui/link-row';
+import { Screen } from '../../ui/screen';
+import { AmountRow } from './amount-row';
+import { CashInHandCard } from './cash-in-hand-card';
+import { openCashDay } from './closing/use-cash-day';
+import { useCashHolders, useCountsCash } from './use-cash-holders';
+
+function BranchCash(): ReactNode {
+  const { t } = useLingui();
+  const { formatMoney } = useFormatters();
+  const { holders, getName } = useCashHolders();
+  const totalAmount = holders.reduce((sum, { cashInHand }) => sum + cashInHand, 0);
+  const describeShortage = (owedAmount: string): string => t`Shortage to repay: ${owedAmount}`;
+  return (
+    <Section title={t`Cash and closing`}>
+      <ListCard>
+        <AmountRow
+          title={t`Whole branch`}
+          amount={totalAmount}
+          hasChevron
+          onPress={() => openCashDay(null)}
+        />
+        {holders.map(({ userId, cashInHand, shortage }) => (
+          <AmountRow
+            key={userId}
+            title={getName(userId)}
+            amount={cashInHand}
+            detail={shortage === 0 ? undefined : describeShortage(formatMoney(shortage))}
+            hasChevron
+            onPress={() => openCashDay(userId)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function UnsettledLinks(): ReactNode {
+  const { t } = useLingui();
+  const { branch } = useAccount();
+  const counts = useLiveQuery(queryUnsettledCounts(branch.id));
+  const describeCount = (receiptCount = 0): string | undefined =>
+    receiptCount > 0
+      ? t`${plural(receiptCount, { one: '# receipt', other: '# receipts' })}`
+      : undefined;
+  return (
+    <ListCard>
+      <LinkRow
+        icon="scale-unbalanced"
+        title={t`Payments to check`}
+        detail={describeCount(counts?.differingCount)}
+        href="/cash/differences"
+      />
+      <LinkRow
+        icon="cash-refund"
+        title={t`COD payouts`}
+        detail={describeCount(counts?.awaitingPayoutCount)}
+        href="/cash/payouts"
+      />
+    </ListCard>
+  );
+}
+
+export function CashScreen(): ReactNode {
+  const { t } = useLingui();
+  const countsCash = useCountsCash();
+  return (
+    <Screen title={t`Cash`}>
+      <CashInHandCard />
+      {countsCash && <UnsettledLinks />}
+      <ListCard>
+        {!countsCash && <LinkRow icon="book-check-outline" title={t`Closing`} href="/cash/day" />}
+        <LinkRow icon="hand-coin-outline" title={t`Handovers`} href="/cash/handovers" />
+      </ListCard>
+      {countsCash && <BranchCash />}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { EntryKind, LedgerEntry } from '@courier/domain/cash/ledger-entry';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useFormatters } from '../../../i18n/formatters-context';
+import { Text } from '../../../ui/text';
+import { AmountRow } from '../amount-row';
+import { METHOD_LABELS } from '../method-field';
+import { useCashHolders } from '../use-cash-holders';
+
+const KIND_LABELS: Record<EntryKind, MessageDescriptor> = {
+  payment: msg`Payment`,
+  refund: msg`Refund`,
+  correction: msg`Correction`,
+  reversal: msg`Reversed`,
+  handover_out: msg`Handed over`,
+  handover_in: msg`Handover received`,
+  shortage: msg`Shortage`,
+  repayment: msg`Repaid shortage`,
+  deposit: msg`Bank deposit`,
+  payout: msg`COD paid out`,
+};
+
+function getSourcePath({ receiptId, handoverId, payoutId }: LedgerEntry): string | null {
+  if (receiptId) return `/cash/receipts/${receiptId}`;
+  if (handoverId) return `/cash/handovers/${handoverId}`;
+  return payoutId && `/cash/payouts/${payoutId}`;
+}
+
+interface EntryRowProps {
+  entry: LedgerEntry;
+  /** True on the screen of the entry's own receipt, where the row neither names nor opens it. */
+  isWithinReceipt?: boolean;
+}
+
+export function EntryRow({ entry, isWithinReceipt }: EntryRowProps): ReactNode {
+  const { t } = useLingui();
+  const { formatDateTime } = useFormatters();
+  const { getName } = useCashHolders();
+  const kind = t(KIND_LABELS[entry.kind]);
+  const number = isWithinReceipt ? null : entry.receiptNumber;
+  const path = isWithinReceipt ? null : getSourcePath(entry);
+  const facts = [number && kind, t(METHOD_LABELS[entry.method]), formatDateTime(entry.at)];
+  return (
+    <AmountRow
+      title={number ?? kind}
+      amount={entry.amount}
+      subtitle={getName(entry.userId)}
+      detail={facts.filter(Boolean).join(' · ')}
+      onPress={path ? (): void => router.navigate(path) : undefined}
+    >
+      {entry.reason ? <Text variant="detail">{entry.reason}</Text> : null}
+    </AmountRow>
+  );
+}

@@ -1,0 +1,131 @@
+import { queryRecord } from '@courier/client/records/record-queries';
+import type { Handover } from '@courier/domain/cash/handover';
+import { layOutCashSlip } from '@courier/printing/documents/cash-slip';
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../../client/use-account';
+import { useLiveQuery } from '../../../client/use-live-query';
+import { useSubmit } from '../../../client/use-submit';
+import { useFormatters } from '../../../i18n/formatters-context';
+import { useLanguage } from '../../../i18n/language-provider';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { Card, Divider } from '../../../ui/card';
+import { Row } from '../../../ui/layout';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { ValueRow } from '../../../ui/value-row';
+import { usePrint } from '../../printing/print-provider';
+import { MissingRecordScreen } from '../missing-record-screen';
+import { useCountsCash } from '../use-cash-holders';
+import { AmountDialog } from './amount-dialog';
+import { HandoverBadge } from './handover-row';
+
+function HandoverCard({ handover }: { handover: Handover }): ReactNode {
+  const { t } = useLingui();
+  const { formatMoney, formatDateTime } = useFormatters();
+  const { declaredAmount, countedAmount, countedByName } = handover;
+  return (
+    <Card>
+      <Row isSpread wraps>
+        <HandoverBadge handover={handover} />
+        <Text variant="detail">{formatDateTime(handover.closedAt ?? handover.declaredAt)}</Text>
+      </Row>
+      <ValueRow label={t`Handed over by`} value={handover.fromUserName} />
+      <ValueRow
+        label={t`Declared amount`}
+        value={formatMoney(declaredAmount)}
+        isTotal={countedAmount === null}
+      />
+      {countedAmount !== null && (
+        <>
+          <Divider />
+          <ValueRow label={t`Counted by`} value={countedByName ?? ''} />
+          <ValueRow label={t`Counted amount`} value={formatMoney(countedAmount)} />
+          <Divider />
+          <ValueRow
+            label={t`Difference`}
+            value={formatMoney(countedAmount - declaredAmount)}
+            tone={countedAmount === declaredAmount ? undefined : 'problem'}
+            isTotal
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function LoadedHandoverScreen({ handover }: { handover: Handover }): ReactNode {
+  const { t } = useLingui();
+  const { actor, branch } = useAccount();
+  const language = useLanguage();
+  const submit = useSubmit();
+  const print = usePrint();
+  const [isCounting, setIsCounting] = useState(false);
+  const { id: handoverId, fromUserId, status } = handover;
+  const canCount = useCountsCash() && status === 'declared' && fromUserId !== actor.id;
+
+  async function countHandover(countedAmount: number): Promise<boolean> {
+    return (
+      (await submit(() => ({
+        name: 'cash.countHandover',
+        input: { handoverId, fromUserId, countedAmount },
+      }))) !== null
+    );
+  }
+
+  function printSlip(): void {
+    print({
+      fileName: t`Cash handover`,
+      items: [{ document: layOutCashSlip(handover, branch, language) }],
+    });
+  }
+
+  const mainButton = canCount ? (
+    <Button label={t`Count the cash`} icon="cash-check" onPress={() => setIsCounting(true)} />
+  ) : (
+    <Button label={t`Print slip`} icon="printer" onPress={printSlip} />
+  );
+  return (
+    <Screen
+      title={t`Cash handover`}
+      menuItems={[
+        status === 'declared' && {
+          label: t`Withdraw`,
+          icon: 'undo-variant',
+          onPress: () => submit(() => ({ name: 'cash.withdrawHandover', input: { handoverId } })),
+        },
+      ]}
+      footer={status !== 'withdrawn' && mainButton}
+    >
+      {status === 'disputed' && (
+        <Banner
+          tone="problem"
+          message={t`Two people say that they received this cash, and it is booked on both. A supervisor must correct one.`}
+        />
+      )}
+      <HandoverCard handover={handover} />
+      {isCounting && (
+        <AmountDialog
+          title={t`Count the cash`}
+          message={t`Any difference stays on record with both names.`}
+          fieldLabel={t`Counted amount`}
+          onConfirm={countHandover}
+          onDismiss={() => setIsCounting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function HandoverScreen(): ReactNode {
+  const { t } = useLingui();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const handover = useLiveQuery(queryRecord('handover', id));
+  return handover ? (
+    <LoadedHandoverScreen handover={handover} />
+  ) : (
+    <MissingRecordScreen title={t`Cash handover`} isLoading={handover === undefined} />
+  );
+}
