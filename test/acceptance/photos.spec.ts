@@ -7,6 +7,7 @@ import {
 import { injectFault, replyWithStatus } from '../support/network-faults';
 import { addPhoto, getPhotoWidth, saveAsSelf, test } from './delivery-fixtures';
 import { expect } from './fixtures';
+import { getCard } from './receipt-form-actions';
 
 test('an outcome takes at most three photos', async ({ server, phones, openPhone }) => {
   await createHeldReceipt(phones);
@@ -91,4 +92,20 @@ test('a failed save keeps the form and its photo', async ({ server, phones, open
   await phone.page.evaluate(() => window.phone.storage.setFull(false));
   await saveAsSelf(phone);
   await expect(phone.getButton('Photo 1')).toBeVisible();
+});
+
+test('a refused photo is recovered from the sync log', async ({ server, phones, openPhone }) => {
+  const { number } = await createHeldReceipt(phones);
+  const phone = await openPhone(server.bdo.courier);
+  await phone.page.route(/\/photos\?/, (route) => route.continue({ postData: 'damaged' }), {
+    times: 1,
+  });
+  await phone.getButton('Deliver to Siti Rahayu').click();
+  await addPhoto(phone);
+  await saveAsSelf(phone);
+
+  await phone.getRow('1 failed').click();
+  await expect(getCard(phone, 'Photos (1)')).toContainText(number);
+  await phone.getButton('Retry').click();
+  await expect(phone.getHeading('Nothing to send')).toBeVisible();
 });

@@ -56,18 +56,18 @@ export class PhotoUploader {
 
   private async sendDueUploads(): Promise<void> {
     const { database, ports } = this.context;
-    let isReachable = true;
+    let canContinue = true;
     while (!this.isPaused) {
       const uploads = (await database.read(PHOTO_UPLOADS)).filter(
         ({ state, isHeld }) => state === 'pending' && !isHeld,
       );
       const delaysMs = uploads.map((upload) => getRemainingDelayMs(upload, ports.clock.getTime()));
       const dueUpload = uploads.find((_upload, index) => delaysMs[index] === 0);
-      if (!dueUpload || !isReachable) return this.scheduleRetry(delaysMs);
+      if (!dueUpload || !canContinue) return this.scheduleRetry(delaysMs);
 
       const error = await this.sendUpload(dueUpload);
       if (error) await this.recordFailure(dueUpload, error);
-      isReachable = !error || (error.kind !== 'unreachable' && ports.isConnected.get());
+      canContinue = !error || (error.kind !== 'unreachable' && ports.isConnected.get());
     }
   }
 

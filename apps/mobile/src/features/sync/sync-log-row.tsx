@@ -14,7 +14,7 @@ import { useDescribeOutboxError } from './use-describe-outbox-error';
 
 type Appearance = Omit<BadgeProps, 'label'> & { label: MessageDescriptor };
 
-const STATE_APPEARANCES: Record<OutboxState | 'held', Appearance> = {
+export const STATE_APPEARANCES: Record<OutboxState | 'held', Appearance> = {
   pending: { label: msg`Pending`, icon: 'cloud-upload-outline', tone: 'waiting' },
   held: { label: msg`On hold`, icon: 'pause-circle-outline', tone: 'neutral' },
   exhausted: { label: msg`Failed`, icon: 'cloud-alert', tone: 'problem' },

@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { SyncNowRow } from '../more/sync-now-row';
+import { PhotoUploadSection } from '../photos/photo-upload-section';
 import { WaitingScansBanner } from '../scanning/waiting-scans-banner';
 import { SignInPrompt } from '../session/sign-in-prompt';
 import { FailedItemButtons } from './failed-item-buttons';
@@ -65,6 +66,7 @@ export function SyncLogScreen(): ReactNode {
         )}
         onEndReached={loadNextPage}
         header={header}
+        footer={<PhotoUploadSection />}
         emptyState={emptyState}
       />
       {overlay?.kind === 'correct' && (

@@ -51,5 +51,5 @@ export function CountTiles(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, paddingVertical: 10, paddingStart: 10, paddingEnd: 0 },
+  tile: { flexGrow: 1, gap: 0, paddingVertical: 10, paddingStart: 10, paddingEnd: 6 },
 });
