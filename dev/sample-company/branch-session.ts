@@ -3,7 +3,7 @@ import { formatDocumentNumber, type DocumentKind } from '@courier/domain/numbers
 import type { RecordMap, RecordType } from '@courier/domain/records/record-types';
 import type { Step } from '@courier/domain/status/step';
 import type { Role } from '@courier/domain/users/user';
-import { submitCommands } from '@courier/server/commands/submit-commands';
+import { submitWithMoney } from '@courier/server/cash/submit-with-money';
 import { selectRecords } from '@courier/server/records/read-records';
 import type { ServerContext } from '@courier/server/server-context';
 import { sql } from 'kysely';
@@ -34,7 +34,7 @@ export class BranchSession {
     input: CommandInput<Name>,
   ): Promise<void> {
     const submission = { id: this.context.createId(), name, input };
-    return submitCommands(this.context, this.branch.staff[role], [submission]);
+    return submitWithMoney(this.context, this.branch.staff[role], submission);
   }
 
   takeNumber(kind: DocumentKind): string {

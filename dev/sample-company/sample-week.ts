@@ -2,6 +2,7 @@ import { addDays, getDayRange, getLocalDate, toTimestamp } from '@courier/domain
 import { reserveNumberBlock } from '@courier/server/numbers/number-blocks';
 import type { ServerContext } from '@courier/server/server-context';
 import type { Activity } from './activities/activity';
+import { CASH_ACTIVITIES } from './activities/cash';
 import { COUNTER_ACTIVITIES } from './activities/counter';
 import { DELIVERY_ACTIVITIES } from './activities/deliveries';
 import { OUTBOUND_MANIFEST_ACTIVITIES } from './activities/outbound-manifests';
@@ -14,6 +15,7 @@ const ACTIVITIES: Activity[] = [
   ...PICKUP_ACTIVITIES,
   ...OUTBOUND_MANIFEST_ACTIVITIES,
   ...DELIVERY_ACTIVITIES,
+  ...CASH_ACTIVITIES,
 ].sort((left, right) => left.startTime.localeCompare(right.startTime));
 
 const DAY_COUNT = 7;

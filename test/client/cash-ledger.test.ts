@@ -189,3 +189,30 @@ describe('a handover', () => {
     ).rejects.toThrow('own_handover');
   });
 });
+
+test('correcting a refused receipt to another total records the difference', async ({
+  delivery: { originAgent },
+}) => {
+  originAgent.goOffline();
+  await payShipping(
+    originAgent,
+    await createReceipt(originAgent, {}, { number: 'WBJKT900000008' }),
+  );
+  await originAgent.goOnline();
+  const [
+    {
+      id,
+      entityId,
+      payload: { name, input },
+    },
+  ] = await originAgent.listOutboxItems();
+  const repriced = { fields: { ...input.fields, weightKg: 4 }, quote: { totalCost: 36_000 } };
+  await originAgent.account.resolveItem(id, {
+    action: 'correct',
+    build: async ({ takeNumber }) => ({
+      name,
+      input: { ...input, ...repriced, number: await takeNumber('receipt') },
+    }),
+  });
+  expect(await originAgent.findRecord('receipt', entityId)).toMatchObject({ paidAtOrigin: 36_000 });
+});

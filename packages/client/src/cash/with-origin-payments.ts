@@ -2,7 +2,8 @@ import { listOriginPayments } from '@courier/domain/cash/origin-payments';
 import type { CommandRequest } from '@courier/domain/commands/registry';
 import type { ShippingPayment } from '@courier/domain/receipts/receipt';
 import { selectCount } from '../database/statements';
-import type { CommandScope } from '../outbox/submit-commands';
+import type { OutboxPayload } from '../outbox/outbox-item';
+import type { CommandBuilder, CommandScope } from '../outbox/submit-commands';
 import { queryRecord } from '../records/record-queries';
 
 type ReceiptRequest = Extract<
@@ -54,4 +55,22 @@ export async function withOriginPayments(
       createId,
     ),
   ];
+}
+
+/** Extends the builder of a correction with the payments by which it differs from `refused`. */
+export function withCorrectedPayments(
+  refused: OutboxPayload,
+  build: CommandBuilder,
+): CommandBuilder {
+  if (refused.name !== 'receipt.create' && refused.name !== 'receipt.edit') return build;
+  return async (scope) => {
+    const request = await build(scope);
+    const isPriced =
+      !Array.isArray(request) &&
+      request.name === refused.name &&
+      request.input.quote.totalCost !== undefined;
+    return isPriced
+      ? withOriginPayments(scope, request, refused.input.fields.shippingPayment)
+      : request;
+  };
 }

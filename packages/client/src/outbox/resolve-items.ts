@@ -1,5 +1,6 @@
 // What a user can do with a failed outbox item.
 import { RefusalError, refuse, type Refused } from '@courier/domain/refusals/refusal';
+import { withCorrectedPayments } from '../cash/with-origin-payments';
 import type { Transaction } from '../database/database';
 import { insertRows } from '../database/statements';
 import type { AccountContext } from '../session/account-context';
@@ -21,7 +22,11 @@ async function correctItem(
   item: OutboxItem,
   build: CommandBuilder,
 ): Promise<void> {
-  const commands = await buildCommands(context, transaction, build);
+  const commands = await buildCommands(
+    context,
+    transaction,
+    withCorrectedPayments(item.payload, build),
+  );
   const rows = commands.map((command, index) =>
     createOutboxRow(command, index === 0 ? item.sequence : null),
   );
