@@ -78,3 +78,15 @@ test('an unknown number is not found online, and not on this device offline', as
   await typeNumber(phone, 'WBJKT000001237');
   await expect(getScanBanner(phone)).toContainText('Not on this device — check when online');
 });
+
+test("another branch's label opens Status check", async ({
+  server,
+  openPhone,
+  openHeadlessPhone,
+}) => {
+  const { number } = await createReceipt(await openHeadlessPhone(server.jkt.agent));
+  const phone = await openPhone(server.sub.agent, { path: '/scan' });
+  await holdLabel(phone, number);
+  await expect(phone.getHeading('Status check')).toBeVisible();
+  await expect(phone.getText('Kota Bandung')).toBeVisible();
+});
