@@ -42,6 +42,12 @@ describe('notes', () => {
     });
   });
 
+  test('a correction is refused while the receipt can be edited', async () => {
+    receiptId = await company.createReceipt();
+    const note = { correctedPhone: '0811111111' };
+    expect(await getRefusalCode(jkt.agent, 'remark.addNote', note)).toBe('illegal_step');
+  });
+
   test('an empty note is refused', async () => {
     expect(await getRefusalCode(bdo.agent, 'remark.addNote', { text: ' ' })).toBe('invalid_input');
   });

@@ -1,8 +1,9 @@
 import { expect, vi } from 'vitest';
 import { createClientLoader } from '../../apps/mobile/src/client/client-loader';
 import { registerBackgroundSync } from '../../apps/mobile/src/platform/background-sync';
+import { createHeldReceipt, createJpeg, recordOutcome } from '../support/delivery-actions';
+import { test } from '../support/delivery-fixtures';
 import { createReceipt } from '../support/parcel-actions';
-import { test } from '../support/server-fixtures';
 
 const BackgroundTaskResult = { Success: 1, Failed: 2 };
 
@@ -55,6 +56,18 @@ test('the task sends work after the app was closed', async ({ server, openPhone 
   await registerTask(loadClient).runTask();
   phone.client = await loadClient();
   expect(await server.findRecord('receipt', receipt.id)).toMatchObject({ status: 'created' });
+});
+
+test('the task uploads unsent photos', async ({ server, phones }) => {
+  const { courier } = phones;
+  const receipt = await createHeldReceipt(phones);
+  courier.goOffline();
+  const [event] = await recordOutcome(courier, [receipt], { jpegs: [await createJpeg()] });
+  reconnectWithoutEvent(courier);
+  await registerTask(async () => courier.client).runTask();
+  expect(await server.findRecord('photo', event.photoIds[0])).toMatchObject({
+    receiptId: receipt.id,
+  });
 });
 
 test('the task fails while the server is unreachable', async ({ server, openPhone }) => {

@@ -1,4 +1,5 @@
 // Real commands on headless phones that bring a parcel into an exceptional state.
+import { failAttempts } from './delivery-actions';
 import {
   createArrivedReceipt,
   createDepartedManifest,
@@ -8,10 +9,8 @@ import {
 
 export async function createThriceFailedReceipt(originPhone, destinationPhone, fields = {}) {
   const receipt = await createArrivedReceipt(originPhone, destinationPhone, fields);
-  for (let attempt = 0; attempt < 3; attempt++) {
-    await submitStep(destinationPhone, 'delivery.start', receipt);
-    await submitStep(destinationPhone, 'delivery.fail', receipt, { failReason: 'refused' });
-  }
+  await submitStep(destinationPhone, 'delivery.start', receipt);
+  await failAttempts(destinationPhone, receipt, 3);
   return receipt;
 }
 
@@ -21,9 +20,14 @@ export async function createReturnedReceipt(originPhone, destinationPhone, field
   return receipt;
 }
 
-/** Sends a three-piece parcel whose manifest arrives with only `arrivedPieces` scanned. */
-export async function createIncompleteArrival(originPhone, destinationPhone, arrivedPieces) {
-  const receipt = await createReceipt(originPhone, { pieces: 3 });
+/** Sends a parcel whose manifest arrives with only `arrivedPieces` scanned. */
+export async function createIncompleteArrival(
+  originPhone,
+  destinationPhone,
+  arrivedPieces,
+  pieces = 3,
+) {
+  const receipt = await createReceipt(originPhone, { pieces });
   const target = { destinationBranchId: destinationPhone.account.branch.id };
   const { id: manifestId } = await createDepartedManifest(originPhone, target, [receipt]);
   await destinationPhone.sync();

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { listReversalReads, reverseDoorEntries } from '../cash/reversal';
 import { applyChanges, defineCommand } from '../commands/command';
 import type { Receipt } from '../receipts/receipt';
@@ -8,7 +9,9 @@ import { listEffectiveEvents } from '../status/status-rule';
 import { idField, requiredTextField } from '../validation/fields';
 import { appendRemark, findPermittedReceipt, remarkTargetSchema } from './append-remark';
 
-/** A return rests on its three failed attempts, so those can be voided only after it. */
+export const voidSchema = z.object({ voidedEventId: idField, text: requiredTextField });
+
+/** A return depends on its three failed attempts, so those can be voided only after it. */
 export function listVoidableOutcomes(receipt: Receipt): StatusEvent[] {
   const events = listEffectiveEvents(receipt);
   const isReturned = events.some(({ status }) => status === 'returned');
@@ -22,7 +25,7 @@ export function listVoidableOutcomes(receipt: Receipt): StatusEvent[] {
 export const voidOutcome = defineCommand({
   version: 1,
   operation: 'update',
-  schema: remarkTargetSchema.extend({ voidedEventId: idField, text: requiredTextField }),
+  schema: remarkTargetSchema.extend(voidSchema.shape),
   listSubjects: listReceiptSubject,
   listReads: (context, { receiptId }) => listReversalReads(context, receiptId),
   run(context, input) {

@@ -5,18 +5,17 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
+import { useFormatters } from '../../i18n/formatters-context';
 import { ListCard } from '../../ui/card';
 import { LinkRow } from '../../ui/link-row';
 
 /** Counting evaluates each receipt, and runs again after every change to one. */
 const MAX_COUNT = 50;
 
-export function AttentionCard(): ReactNode {
+function AttentionCount(): ReactNode {
   const { t } = useLingui();
   const account = useAccount();
-  const parcelCount = useLiveQuery(
-    canReviewParcels(account.actor) ? queryAttentionCount(account, MAX_COUNT) : null,
-  );
+  const parcelCount = useLiveQuery(queryAttentionCount(account, MAX_COUNT));
   if (parcelCount === undefined) return null;
 
   const summary =
@@ -34,4 +33,11 @@ export function AttentionCard(): ReactNode {
       />
     </ListCard>
   );
+}
+
+export function AttentionCard(): ReactNode {
+  const { actor } = useAccount();
+  const { today } = useFormatters();
+  // Parcels become overdue at midnight without any write, so the key reruns the query then.
+  return canReviewParcels(actor) && <AttentionCount key={today} />;
 }

@@ -2,6 +2,7 @@ import {
   queryAttentionEntries,
   type AttentionEntry,
 } from '@courier/client/attention/attention-queries';
+import { canReviewParcels } from '@courier/domain/attention/attention-reasons';
 import { getShortCityName } from '@courier/domain/cities/cities';
 import { useLingui } from '@lingui/react/macro';
 import { Redirect } from 'expo-router';
@@ -14,7 +15,6 @@ import { LinkRow } from '../../ui/link-row';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { useAttentionTexts } from './use-attention-texts';
-import { canReviewParcels } from '@courier/domain/attention/attention-reasons';
 
 function AttentionRow({ entry }: { entry: AttentionEntry }): ReactNode {
   const { advice, ...badge } = useAttentionTexts(entry);

@@ -1,4 +1,4 @@
-import { noteSchema } from '@courier/domain/remarks/add-note';
+import { acceptsCorrections, noteSchema } from '@courier/domain/remarks/add-note';
 import { createRemarkTarget } from '@courier/domain/remarks/append-remark';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
@@ -13,6 +13,7 @@ export function NoteDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode 
   const { t } = useLingui();
   const submit = useSubmit();
   const { destinationCity } = receipt;
+  const isCorrectable = acceptsCorrections(receipt);
   const form = useForm({
     schema: noteSchema,
     initialValues: { text: '', correctedAddress: '', correctedPhone: '' },
@@ -30,19 +31,27 @@ export function NoteDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode 
     <Form form={form}>
       <ConfirmDialog
         title={t`Add note`}
-        message={t`A corrected address or phone replaces the recipient's on the courier's stop.`}
+        message={
+          isCorrectable
+            ? t`A corrected address or phone replaces the recipient's on the courier's stop.`
+            : t`To change the address or phone, edit the receipt.`
+        }
         confirmLabel={t`Save`}
         onConfirm={form.submitForm}
         onDismiss={onClose}
       >
         <TextField name="text" label={t`Note`} kind="paragraph" />
-        <TextField
-          name="correctedAddress"
-          label={t`Corrected address`}
-          kind="address"
-          hint={t`Within ${destinationCity}`}
-        />
-        <TextField name="correctedPhone" label={t`Corrected phone`} kind="phone" />
+        {isCorrectable && (
+          <>
+            <TextField
+              name="correctedAddress"
+              label={t`Corrected address`}
+              kind="address"
+              hint={t`Within ${destinationCity}`}
+            />
+            <TextField name="correctedPhone" label={t`Corrected phone`} kind="phone" />
+          </>
+        )}
       </ConfirmDialog>
     </Form>
   );

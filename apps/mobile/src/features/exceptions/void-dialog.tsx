@@ -1,9 +1,7 @@
 import { createRemarkTarget } from '@courier/domain/remarks/append-remark';
-import { listVoidableOutcomes } from '@courier/domain/remarks/void-outcome';
+import { listVoidableOutcomes, voidSchema } from '@courier/domain/remarks/void-outcome';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
-import * as z from 'zod';
-import { idField, requiredTextField } from '@courier/domain/validation/fields';
 import { useSubmit } from '../../client/use-submit';
 import { useFormatters } from '../../i18n/formatters-context';
 import { STATUS_LABELS } from '../../i18n/labels';
@@ -13,8 +11,6 @@ import { Form } from '../../ui/form/form';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import type { ReceiptDialogProps } from './remark-dialog';
-
-const voidSchema = z.object({ voidedEventId: idField, text: requiredTextField });
 
 export function VoidDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode {
   const { t } = useLingui();

@@ -67,13 +67,15 @@ export function FailedItemButtons({ entry, onOpenOverlay }: FailedItemButtonsPro
   const { item } = entry;
   const resolveItem = useResolveItem(item.id);
   const isApplied = item.state === 'partial';
+  const isConflict = findCorrection(item)?.kind === 'review_conflict';
   return (
     <Column gap="xs" style={styles.container}>
       <Row wraps>
         <CorrectionButton entry={entry} onOpenOverlay={onOpenOverlay} />
-        {isApplied ? (
+        {isApplied && (
           <ItemButton label={t`Got it`} onPress={() => resolveItem({ action: 'discard' })} />
-        ) : (
+        )}
+        {!isApplied && !isConflict && (
           <ItemButton label={t`Retry`} onPress={() => resolveItem({ action: 'retry' })} />
         )}
         {!isApplied && isDiscardable(item) && (
