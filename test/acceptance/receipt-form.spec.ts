@@ -221,7 +221,7 @@ test("an open edit does not overwrite another phone's edit", async ({
 
   await phone.getButton('Save').click();
 
-  await expect(phone.getText('Someone else changed this receipt first.')).toBeVisible();
+  await expect(phone.getText('Someone else changed this first.')).toBeVisible();
   await phone.getButton('Start from their version').click();
   await expect(phone.getField('Contents')).toHaveValue('Buku');
 });

@@ -1,5 +1,6 @@
 import { getDeliveryContact } from '@courier/domain/receipts/delivery-contact';
 import { listReceiptActions } from '@courier/domain/receipts/receipt-actions';
+import { getClosedAt } from '@courier/domain/records/retention';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DELIVERY_PROOF } from '../support/parcel-actions';
 import { failAttempts } from './delivery-steps';
@@ -77,6 +78,17 @@ describe('marks', () => {
       closedAt: expect.any(String),
     });
   });
+
+  test.each([
+    { mark: LOST, expected: null },
+    { mark: HANDED_BACK, expected: expect.any(String) },
+  ])(
+    'the retention time of a settled $mark.kind parcel is $expected',
+    async ({ mark, expected }) => {
+      await markParcel(mark);
+      expect(getClosedAt('receipt', { ...getReceipt(), paidAtOrigin: 27_000 })).toEqual(expected);
+    },
+  );
 
   test('a lost parcel offers no ordinary action', async () => {
     await markParcel(LOST);

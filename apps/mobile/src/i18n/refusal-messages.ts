@@ -29,7 +29,7 @@ export const REFUSAL_MESSAGES: Record<RefusalCode, RefusalMessage> = {
   other_branch: msg`This belongs to another branch.`,
   no_tariff: msg`No tariff for this destination`,
   price_mismatch: msg`The price does not match the tariff. Check it and save again.`,
-  edit_conflict: msg`Someone else changed this receipt first.`,
+  edit_conflict: msg`Someone else changed this first.`,
   illegal_step: ({ status = '' }) =>
     status
       ? msg`Not possible at status “${status}”.`

@@ -45,8 +45,7 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<Type> } = {
       attentionAt: getEarliestAttentionTime(receipt),
     }),
     columns: ['number', 'status', 'createdAt', 'originBranchId', 'destinationBranchId', 'holderId'],
-    keepWhile: `attentionAt is not null
-      or data ->> 'pickupId' in (select id from pickups where closedAt is null)
+    keepWhile: `data ->> 'pickupId' in (select id from pickups where closedAt is null)
       or exists (select 1 from manifestItems join manifests on manifests.id = manifestId
         where receiptId = receipts.id and manifests.closedAt is null)`,
   },

@@ -1,8 +1,17 @@
+import { getEarliestAttentionTime } from '../attention/attention-reasons';
 import { isSettled } from '../cash/settlement';
+import type { Receipt } from '../receipts/receipt';
+import { findClosingMark } from '../status/closing-mark';
 import type { RecordMap, RecordType } from './record-types';
 
 /** A phone keeps closed work for this long. The server keeps everything. */
 export const HISTORY_DAYS = 90;
+
+/** A lost parcel stays unresolved, so that a phone can resume it whenever it is found. */
+function isResolved(receipt: Receipt): boolean {
+  const isLost = findClosingMark(receipt)?.kind === 'lost';
+  return isSettled(receipt) && !isLost && getEarliestAttentionTime(receipt) === null;
+}
 
 const CLOSING_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => string | null } = {
   branch: () => null,
@@ -11,7 +20,7 @@ const CLOSING_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => string
   tariff: (tariff) => tariff.retiredAt,
   pickup: (pickup) => pickup.closedAt,
   manifest: (manifest) => manifest.deletedAt ?? manifest.arrivedAt,
-  receipt: (receipt) => (isSettled(receipt) ? receipt.closedAt : null),
+  receipt: (receipt) => (isResolved(receipt) ? receipt.closedAt : null),
   manifestItem: (item) => item.exitedAt,
   photo: (photo) => photo.uploadedAt,
   handover: (handover) => handover.closedAt,

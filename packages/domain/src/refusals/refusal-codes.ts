@@ -22,7 +22,7 @@ export const REFUSALS = {
   other_branch: [403, 'The record belongs to another branch.'],
   no_tariff: [422, 'No tariff for this destination'],
   price_mismatch: [422, 'The costs differ from those computed from the tariff.'],
-  edit_conflict: [409, 'baseVersion is stale or the receipt status is not created.'],
+  edit_conflict: [409, 'baseVersion or baseFields is stale, or the receipt status is not created.'],
   illegal_step: [409, 'The receipt status does not allow this step.'],
   receipt_cancelled: [409, 'The receipt is cancelled.'],
   attempts_exhausted: [409, 'The receipt has 3 failed attempts and can only be returned.'],

@@ -1,6 +1,7 @@
 import type { ManifestParcel } from '@courier/client/manifests/manifest-parcels';
 import type { ItemState } from '@courier/domain/manifests/item-state';
 import { isShortCount } from '@courier/domain/manifests/piece-count';
+import { findClosingMark } from '@courier/domain/status/closing-mark';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -11,6 +12,7 @@ import { Badge, type BadgeProps } from '../../ui/badge';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { STATUS_APPEARANCES } from '../../ui/status-badge';
+import { ParcelBadge } from '../exceptions/parcel-badge';
 import { useDescribeLoad } from '../scanning/use-describe-load';
 
 type StateBadge = Omit<BadgeProps, 'label'> & { label: MessageDescriptor };
@@ -25,6 +27,13 @@ const STATE_BADGES: Partial<Record<ItemState, StateBadge>> = {
   brought_back: { label: msg`Not attempted`, icon: 'backup-restore', tone: 'waiting' },
 };
 
+function ParcelStateBadge({ parcel }: { parcel: ManifestParcel }): ReactNode {
+  const { t } = useLingui();
+  if (findClosingMark(parcel.receipt)) return <ParcelBadge receipt={parcel.receipt} />;
+  const stateBadge = STATE_BADGES[parcel.state];
+  return stateBadge && <Badge {...stateBadge} label={t(stateBadge.label)} />;
+}
+
 interface ParcelRowProps {
   parcel: ManifestParcel;
   onRemove?: (parcel: ManifestParcel) => unknown;
@@ -37,7 +46,6 @@ export function ParcelRow({ parcel, onRemove, onCountPieces }: ParcelRowProps): 
   const describeLoad = useDescribeLoad();
   const { id, number, recipientName, pieces, chargeableKg } = parcel.receipt;
   const { stage, countedCount, expectedCount } = parcel.pieceCount;
-  const stateBadge = STATE_BADGES[parcel.state];
   const isShort = isShortCount(parcel.pieceCount);
   const countLabel =
     stage === 'loading'
@@ -47,7 +55,7 @@ export function ParcelRow({ parcel, onRemove, onCountPieces }: ParcelRowProps): 
   return (
     <ListRow
       title={number}
-      badge={stateBadge && <Badge {...stateBadge} label={t(stateBadge.label)} />}
+      badge={<ParcelStateBadge parcel={parcel} />}
       detail={[recipientName, describeLoad(pieces, chargeableKg)].join(' · ')}
       onPress={() => router.navigate(`/receipts/${id}`)}
       actions={
