@@ -20,3 +20,7 @@ export async function readPrintedSheets(phone, sheetCount = 1) {
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
   return (await listSheets()).map((lines) => lines.map((line) => line.trim().replace(/ +/g, ' ')));
 }
+
+export function getFirstLines(sheets) {
+  return sheets.map(([firstLine]) => firstLine);
+}

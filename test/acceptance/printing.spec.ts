@@ -1,13 +1,10 @@
-import { createManifest, createReceipt } from '../support/parcel-actions';
+import { createReceipt } from '../support/parcel-actions';
 import { expect, test } from './fixtures';
-import { pairPrinter, readPrintedSheets, setPrinterPower } from './printer-actions';
-import { fillReceiptForm } from './receipt-form-actions';
+import { getFirstLines, pairPrinter, readPrintedSheets, setPrinterPower } from './printer-actions';
 import { takeSharedFile } from './share-actions';
 
 /** Past the first label of about 4,500 bytes, inside the barcode of the second. */
 const SECOND_LABEL_OFFSET = 5500;
-
-const getFirstLines = (sheets) => sheets.map(([firstLine]) => firstLine);
 
 const receiptTest = test.extend({
   /** Opens a new receipt's detail on an agent's phone. */
@@ -164,38 +161,4 @@ receiptTest('Stop printing ends a long job after a whole label', async ({ openRe
   );
   expect(sheets.length).toBeLessThan(50);
   expect(sheets.at(-1)).toContain('Budi Santoso');
-});
-
-test('Save and print gives a label and a receipt with no signal', async ({ server, openPhone }) => {
-  const phone = await openPhone(server.jkt.agent);
-  await pairPrinter(phone);
-  await phone.goOffline();
-  await phone.navigate('/receipts/new');
-  await fillReceiptForm(phone);
-
-  await phone.getButton('Save and print').click();
-
-  const [label, receipt] = await readPrintedSheets(phone, 2);
-  expect(label).toEqual(expect.arrayContaining(['BDO 1/1', 'WBJKT000000015']));
-  expect(receipt).toEqual(expect.arrayContaining(['RECEIPT', 'TOTAL Rp 27,000', 'Paid in cash']));
-});
-
-test('the second handover sheet of a manifest is marked COPY', async ({
-  server,
-  openPhone,
-  openHeadlessPhone,
-}) => {
-  const agent = await openHeadlessPhone(server.jkt.agent);
-  const receipt = await createReceipt(agent, { pieces: 2 });
-  const manifest = await createManifest(agent, { destinationBranchId: server.bdo.id }, [receipt]);
-  await agent.submit(() => ({ name: 'manifest.close', input: { manifestId: manifest.id } }));
-  const phone = await openPhone(server.jkt.agent, { path: `/manifests/${manifest.id}` });
-  await pairPrinter(phone);
-
-  await phone.getButton('Print handover sheet').click();
-  const [sheet] = await readPrintedSheets(phone);
-  expect(sheet).toEqual(expect.arrayContaining([manifest.code, `${receipt.number} 2 pc, 3 kg`]));
-
-  await phone.getButton('Print handover sheet').click();
-  expect(getFirstLines(await readPrintedSheets(phone, 2))).toEqual(['HANDOVER SHEET', 'COPY']);
 });

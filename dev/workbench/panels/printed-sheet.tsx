@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { drawSheetPixels, type Sheet } from '../../printer/paper-roll';
 import { usePolledValue } from '../use-polled-value';
 
@@ -10,25 +10,21 @@ function listPhoneWindows(): Window[] {
   return [...document.querySelectorAll('iframe')].flatMap((frame) => frame.contentWindow ?? []);
 }
 
+function drawSheetUrl(sheet: Sheet, rowCount: number): string {
+  const canvas = document.createElement('canvas');
+  canvas.width = sheet.widthDots + 2 * MARGIN_DOTS;
+  canvas.height = rowCount + MARGIN_DOTS;
+  const context = canvas.getContext('2d') as CanvasRenderingContext2D;
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  const imageData = new ImageData(drawSheetPixels(sheet), sheet.widthDots);
+  context.putImageData(imageData, MARGIN_DOTS, MARGIN_DOTS);
+  return canvas.toDataURL();
+}
+
 export function PrintedSheet({ sheet }: { sheet: Sheet }): ReactNode {
-  const canvasRef = useRef<HTMLCanvasElement>(null);
   const rowCount = usePolledValue(() => sheet.rows.length);
-
-  useEffect(() => {
-    const context = canvasRef.current?.getContext('2d');
-    if (!context) return;
-    context.fillStyle = 'white';
-    context.fillRect(0, 0, context.canvas.width, context.canvas.height);
-    context.putImageData(
-      new ImageData(drawSheetPixels(sheet), sheet.widthDots),
-      MARGIN_DOTS,
-      MARGIN_DOTS,
-    );
-  }, [sheet, rowCount]);
-
-  function holdToCamera({ phone }: Window): void {
-    if (canvasRef.current) void phone?.camera.holdImage(canvasRef.current.toDataURL());
-  }
+  const imageUrl = useMemo(() => drawSheetUrl(sheet, rowCount), [sheet, rowCount]);
 
   return (
     <figure className="printed-sheet">
@@ -38,19 +34,13 @@ export function PrintedSheet({ sheet }: { sheet: Sheet }): ReactNode {
           <button
             key={phoneWindow.name}
             aria-label={`Hold to the camera of phone ${phoneWindow.name}`}
-            onClick={() => holdToCamera(phoneWindow)}
+            onClick={() => void phoneWindow.phone?.camera.holdImage(imageUrl)}
           >
             {phoneWindow.name}
           </button>
         ))}
       </figcaption>
-      <canvas
-        ref={canvasRef}
-        role="img"
-        aria-label={sheet.lines.join(' ')}
-        width={sheet.widthDots + 2 * MARGIN_DOTS}
-        height={rowCount + MARGIN_DOTS}
-      />
+      <img src={imageUrl} alt={sheet.lines.join(' ')} />
     </figure>
   );
 }

@@ -1,7 +1,8 @@
 .paper-tray {
   display: grid;
   gap: 12px;
-  max-height: 460px;
+  align-content: start;
+  height: min(62vh, 600px);
   padding: 8px;
   border-radius: 8px;
   background: var(--background);
@@ -24,7 +25,7 @@
     background: var(--card);
   }
 
-  canvas {
+  img {
     display: block;
     width: 100%;
     box-shadow: 0 1px 4px #0005;

@@ -1,5 +1,5 @@
 import { mdiPrinterPos } from '@mdi/js';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Panel, Switch, type PanelProps } from '../controls';
 import { usePolledValue } from '../use-polled-value';
 import { PrintedSheet } from './printed-sheet';
@@ -17,6 +17,12 @@ export function PrinterPanel({ phone }: PanelProps): ReactNode {
   const isPermitted = usePolledValue(() => bluetooth.isPermitted);
   const lastFault = usePolledValue(() => device.faults.at(-1));
   const sheetCount = usePolledValue(() => device.sheets.length);
+  const trayRef = useRef<HTMLDivElement>(null);
+
+  useEffect(() => {
+    trayRef.current?.scrollTo({ top: 0 });
+    trayRef.current?.scrollIntoView({ block: 'nearest' });
+  }, [sheetCount]);
 
   return (
     <Panel title={`Printer ${device.model.name}`} icon={mdiPrinterPos}>
@@ -45,7 +51,7 @@ export function PrinterPanel({ phone }: PanelProps): ReactNode {
       {sheetCount === 0 ? (
         <p className="hint">Pair it under More › Printer. What it prints appears here.</p>
       ) : (
-        <div className="paper-tray">
+        <div ref={trayRef} className="paper-tray">
           {device.sheets
             .map((sheet, index) => <PrintedSheet key={index} sheet={sheet} />)
             .slice(-MAX_VISIBLE_SHEETS)
