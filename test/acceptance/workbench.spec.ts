@@ -37,6 +37,7 @@ function getStation(page, name) {
   const controls = page.getByRole('region', { name: `Phone ${name}` });
   return {
     account: controls.getByLabel('Signed in as'),
+    label: controls.getByLabel('Hold a label'),
     network: controls.getByRole('switch', { name: 'Network' }),
     screen: controls.getByTitle(`Screen of phone ${name}`).contentFrame(),
   };
@@ -84,6 +85,13 @@ test('a printed label that is held to the camera opens its receipt', async ({ pa
   await page.getByRole('button', { name: 'Hold to the camera of phone A' }).click();
 
   await expect(screen.getByRole('heading', { name: 'WBJKT000001237' })).toBeVisible();
+});
+
+test('a sample label held to the camera opens its receipt', async ({ page }) => {
+  const [phoneA] = await openWorkbench(page);
+  await phoneA.screen.getByRole('button', { name: 'Scan', exact: true }).click();
+  await phoneA.label.selectOption('WBJKT000001237P01');
+  await expect(phoneA.screen.getByRole('heading', { name: 'WBJKT000001237' })).toBeVisible();
 });
 
 test('Ctrl-C stops the API and the preview', async () => {
