@@ -7,9 +7,6 @@ import { Text } from './text';
 import { DARK_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from './theme';
 import { Touchable } from './touchable';
 
-const SHORT_DURATION_MS = 4_000;
-const LONG_DURATION_MS = 8_000;
-
 /** Shows the current snackbar. The focused screen and each open overlay mount one. */
 export function SnackbarOutlet(): ReactNode {
   const outletId = useId();
@@ -24,16 +21,6 @@ export function SnackbarOutlet(): ReactNode {
       store.setState(({ outletIds }) => ({ outletIds: outletIds.filter((id) => id !== outletId) }));
     };
   }, [store, outletId]);
-
-  useEffect(() => {
-    if (!snackbar) return;
-    const needsAttention = snackbar.tone === 'problem' || snackbar.action !== undefined;
-    const timer = setTimeout(
-      () => store.setState({ current: null }),
-      needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [store, snackbar]);
 
   if (!snackbar) return null;
   const { message, tone, action } = snackbar;

@@ -1,7 +1,10 @@
-import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { useRequiredContext } from './use-required-context';
+
+const SHORT_DURATION_MS = 4_000;
+const LONG_DURATION_MS = 8_000;
 
 export interface SnackbarOptions {
   tone?: 'success' | 'problem';
@@ -20,6 +23,18 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
   const [store] = useState(() =>
     createStore<SnackbarState>(() => ({ current: null, outletIds: [] })),
   );
+  const snackbar = useStore(store, ({ current }) => current);
+
+  useEffect(() => {
+    if (!snackbar) return;
+    const needsAttention = snackbar.tone === 'problem' || snackbar.action !== undefined;
+    const timer = setTimeout(
+      () => store.setState({ current: null }),
+      needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [store, snackbar]);
+
   return <SnackbarContext value={store}>{children}</SnackbarContext>;
 }
 

@@ -1,5 +1,5 @@
-import { OUTBOX_COUNTS } from '@courier/client/outbox/outbox-counts';
 import { SYNC_POSITION } from '@courier/client/sync/sync-position';
+import { UNSENT_COUNTS } from '@courier/client/sync/unsent-counts';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -24,7 +24,7 @@ export function SyncNowRow(): ReactNode {
     await account.syncNow();
     const { accessProblem, isOnline } = account.syncStatus.getState();
     const position = await account.database.read(SYNC_POSITION);
-    const { pendingCount, failedCount } = await account.database.read(OUTBOX_COUNTS);
+    const { pendingCount, failedCount } = await account.database.read(UNSENT_COUNTS);
     if (accessProblem) {
       showSnackbar(describeRefusal({ code: accessProblem }), { tone: 'problem' });
     } else if (!isOnline) {
