@@ -60,6 +60,8 @@ test.each([
   ['Kab. Gayo Luwes', ['Kabupaten Gayo Lues']],
   ['Tidore', ['Kota Tidore Kepulauan']],
   ['Kota Garut', ['Kabupaten Garut']],
+  ['Kab. Pontianak', ['Kabupaten Mempawah']],
+  ['Sinabang', []],
   ['Atlantis', []],
   ['', []],
 ])('the suggestions for "%s" are %j', (text, expected) => {

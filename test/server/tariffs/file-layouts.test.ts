@@ -108,6 +108,17 @@ test('floating-point noise in a computed cell is ignored', async () => {
   expect((await planImport(workbook)).rows).toEqual([['Kota Medan', 'regular', 3300, 0, 0]]);
 });
 
+test('service names below a merged price title give a column per service', async () => {
+  const { rows } = await planImport(
+    createCsv('Kota,Tarif,', ',Reguler,Ekspres', 'Medan,6000,9000'),
+  );
+
+  expect(rows).toEqual([
+    ['Kota Medan', 'express', 9000, 0, 0],
+    ['Kota Medan', 'regular', 6000, 0, 0],
+  ]);
+});
+
 test('a minimum weight becomes a minimum charge', async () => {
   const { rows } = await planImport(createCsv('Tujuan,Tarif,Min (kg)', 'Medan,6000,10 kg'));
 

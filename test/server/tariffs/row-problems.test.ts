@@ -9,6 +9,7 @@ test.each([
   ['Medan,Reguler,,,', 'price_missing', 'C', ''],
   ['Medan,Reguler,9000 - 12000,,', 'amount_range', 'C', '9000 - 12000'],
   ['Medan,Reguler,"12,5",,', 'amount_format', 'C', '12,5'],
+  ['Ciputat,Reguler,nego,,', 'amount_format', 'C', 'nego'],
   ['Medan,Reguler,-9000,,', 'amount_format', 'C', '-9000'],
   ['Medan,Reguler,=B2*2,,', 'amount_format', 'C', '=B2*2'],
   ['Medan,Reguler,99,,', 'amount_too_low', 'C', '99'],

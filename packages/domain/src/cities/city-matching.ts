@@ -58,7 +58,7 @@ const FORMER_NAMES: ReadonlyMap<string, string> = new Map([
   ['yapen waropen', 'Kepulauan Yapen'],
 ]);
 
-const MAX_SUGGESTION_COUNT = 4;
+export const MAX_SUGGESTION_COUNT = 4;
 
 function expandWords(text: string): string[] {
   return splitWords(text)
@@ -103,17 +103,17 @@ function findCitiesByWords(words: string[]): City[] {
   return namesakes.filter((city) => getCityType(city.name) === cityType);
 }
 
+/** The test is by island group, because provinces get split and sales areas cross their borders. */
+export function isNearProvince(city: City, province: Province | undefined): boolean {
+  return !province || findProvince(city.province)?.islandGroup === province.islandGroup;
+}
+
 /**
- * Returns the cities that the whole of `text` names: one for `KAB.SERANG`, several for the
- * ambiguous `Bandung` and `Jakarta`, and none for a town or a typo.
- *
- * `province` selects among namesakes. It excludes only cities of another island group, because
- * provinces have been split and a sales area often includes neighbouring cities.
+ * Returns the cities near `province` that the whole of `text` names: one for `KAB.SERANG`, several
+ * for the ambiguous `Bandung` and `Jakarta`, and none for a town or a typo.
  */
 export function matchCities(text: string, province?: Province): City[] {
-  const cities = findCitiesByWords(expandWords(text));
-  if (!province) return cities;
-  return cities.filter((city) => findProvince(city.province)?.islandGroup === province.islandGroup);
+  return findCitiesByWords(expandWords(text)).filter((city) => isNearProvince(city, province));
 }
 
 /** Keeps the cities in `province`, or all of `cities` when none is in it. */

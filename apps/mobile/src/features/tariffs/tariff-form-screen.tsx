@@ -50,10 +50,10 @@ function RouteCard({ replacedTariff }: { replacedTariff: Tariff | undefined }): 
   );
 }
 
-function PriceCard(): ReactNode {
+function PriceCard({ title }: { title: string }): ReactNode {
   const { t } = useLingui();
   return (
-    <Card title={t`Price`} icon="tag-outline">
+    <Card title={title} icon="tag-outline">
       <TextField name="pricePerKg" label={t`Price per kg (Rp)`} kind="money" selectTextOnFocus />
       <TextField name="minCharge" label={t`Minimum charge (Rp)`} kind="money" selectTextOnFocus />
       <TextField
@@ -107,12 +107,11 @@ function TariffForm({ tariffs, route }: { tariffs: Tariff[]; route: RouteValues 
     navigateBack();
   }
 
-  const routeName = joinDetails(t(SERVICE_LABELS[route.service]), route.destinationCity);
+  const routeName = joinDetails(route.destinationCity, t(SERVICE_LABELS[route.service]));
   return (
     <Form form={form} confirmsLeaving>
       <Screen
         title={isEditing ? t`Edit tariff` : t`New tariff`}
-        subtitle={isEditing ? routeName : undefined}
         menuItems={[
           editedTariff !== undefined && {
             label: t`Remove tariff`,
@@ -124,7 +123,7 @@ function TariffForm({ tariffs, route }: { tariffs: Tariff[]; route: RouteValues 
         footer={<SubmitButton label={t`Save`} />}
       >
         {!isEditing && <RouteCard replacedTariff={findTariff(tariffs, form.values)} />}
-        <PriceCard />
+        <PriceCard title={isEditing ? routeName : t`Price`} />
       </Screen>
     </Form>
   );

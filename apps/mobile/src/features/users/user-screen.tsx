@@ -4,7 +4,7 @@ import type { User } from '@courier/domain/users/user';
 import { userFieldsSchema } from '@courier/domain/users/user-fields';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
@@ -20,11 +20,18 @@ function UserForm({ user }: { user: User }): ReactNode {
   const { t } = useLingui();
   const account = useAccount();
   const completeForm = useFormCompletion();
+  const { name, phone, authSubject: email, role } = user;
+  const [initialValues] = useState<Record<string, string>>({ name, phone, email, role });
   const form = useForm({
     schema: userFieldsSchema,
-    initialValues: { name: user.name, phone: user.phone, email: user.authSubject, role: user.role },
-    onSubmit: async (fields, formik) =>
-      completeForm(await updateUser(account, user.id, fields), formik, t`User saved`),
+    initialValues,
+    onSubmit: async (fields, formik) => {
+      // Sending only the edited fields keeps another supervisor's concurrent change to the rest.
+      const changes = Object.fromEntries(
+        Object.entries(fields).filter(([field, value]) => value !== initialValues[field]),
+      );
+      return completeForm(await updateUser(account, user.id, changes), formik, t`User saved`);
+    },
   });
   return (
     <Form form={form} confirmsLeaving>

@@ -56,6 +56,17 @@ export function isScaledTitle(title: string): boolean {
   return listConcepts(title).has('scale');
 }
 
+const SUBTITLE_CONCEPTS: Concept[] = ['price', 'minimum', 'weight', 'eta', 'scale'];
+
+/** True when `texts` name a value or a unit, as in `TARIF, ETD`, or name both services. */
+export function hasSubtitles(texts: string[]): boolean {
+  const concepts = new Set(texts.flatMap((text) => [...listConcepts(text)]));
+  return (
+    SUBTITLE_CONCEPTS.some((concept) => concepts.has(concept)) ||
+    SERVICES.every((service) => concepts.has(service))
+  );
+}
+
 const HEADER_CONCEPTS: Concept[] = ['price', 'service', 'minimum', 'eta', 'regular', 'express'];
 
 /** Counts the recognized titles of a row. It is 0 unless they name a destination and a tariff field. */

@@ -1,6 +1,6 @@
 import { matchCities } from '@courier/domain/cities/city-matching';
 import { LIMITS } from '@courier/domain/validation/limits';
-import { scoreHeader, type SheetColumn } from './detect-columns';
+import { hasSubtitles, scoreHeader, type SheetColumn } from './detect-columns';
 import { formatCell, getCellText, HEADER_SEARCH_ROW_COUNT, type SheetRow } from './sheet';
 
 export interface Table {
@@ -14,20 +14,20 @@ export interface Table {
 const listTexts = (row: SheetRow | undefined): string[] =>
   row?.cells.slice(0, LIMITS.importColumnCount).map(formatCell) ?? [];
 
-const namesCity = (texts: string[]): boolean => texts.some((text) => matchCities(text).length > 0);
+const AMOUNT = /^(Rp\.? ?)?[1-9][\d.,]{2,}/i;
+
+function hasData(texts: string[]): boolean {
+  return texts.some((text) => AMOUNT.test(text) || matchCities(text).length > 0);
+}
 
 function findHeaderIndex(rows: SheetRow[]): number {
   const scores = rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .map(listTexts)
     // The data row `Kota Bandung, Reguler, Rp 9.000` has header keywords too.
-    .map((texts) => (namesCity(texts) || texts.some(isNumeric) ? 0 : scoreHeader(texts)));
+    .map((texts) => (hasData(texts) ? 0 : scoreHeader(texts)));
   const maxScore = Math.max(0, ...scores);
   return maxScore === 0 ? -1 : scores.indexOf(maxScore);
-}
-
-function isNumeric(text: string): boolean {
-  return /^(Rp\.? ?)?\d[\d.,]*$/i.test(text);
 }
 
 /** Prefixes each title with its group's. A merged group cell has text only in its first column. */
@@ -45,10 +45,9 @@ function hasDuplicates(titles: string[]): boolean {
   return new Set(nonEmptyTitles).size < nonEmptyTitles.length;
 }
 
-/** True for a row of subtitles or units, such as `TARIF, ETD`. A lone cell is a section heading. */
+/** A lone cell is a section heading, and a row with a city or an amount is data. */
 function isSubheader(texts: string[]): boolean {
-  const nonEmptyTexts = texts.filter(Boolean);
-  return nonEmptyTexts.length > 1 && !namesCity(texts) && !texts.some((text) => /\d/.test(text));
+  return texts.filter(Boolean).length > 1 && hasSubtitles(texts) && !hasData(texts);
 }
 
 function readHeader(rows: SheetRow[], index: number): { titles: string[]; dataIndex: number } {

@@ -109,8 +109,9 @@ function isAnnotation(row: SheetRow, { mapping, header, priceColumns }: RowLayou
   const label = cityText || String(row.cells.find((cell) => cell !== ''));
   if (SUMMARY_LABEL.test(label)) return true;
   if (cityText !== '' && cityText === getCellText(header, mapping.city)) return true;
-  const hasDigits = priceColumns.some(({ price }) => /\d/.test(getCellText(row, mapping[price])));
-  return !hasDigits && matchCities(cityText).length === 0;
+  const priceText = priceColumns.map(({ price }) => getCellText(row, mapping[price])).join('');
+  if (cityText === '') return !/\d/.test(priceText);
+  return priceText === '' && matchCities(cityText).length === 0;
 }
 
 /** Reads the prices of a row. A price with an unreadable cell is omitted and reported as a problem. */

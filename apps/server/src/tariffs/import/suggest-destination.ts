@@ -1,10 +1,13 @@
 import { CITIES, type City } from '@courier/domain/cities/cities';
-import { preferProvince, suggestCities } from '@courier/domain/cities/city-matching';
+import {
+  isNearProvince,
+  MAX_SUGGESTION_COUNT,
+  preferProvince,
+  suggestCities,
+} from '@courier/domain/cities/city-matching';
 import { splitWords } from '@courier/domain/cities/name-words';
-import { findProvince, type Province } from '@courier/domain/cities/provinces';
+import type { Province } from '@courier/domain/cities/provinces';
 import districtsByCity from './districts-by-city.json' with { type: 'json' };
-
-const MAX_SUGGESTION_COUNT = 4;
 
 /** A town is often split into districts that are named after it: `Cikarang Barat`, `Kota Soe`. */
 const DISTRICT_QUALIFIER = /^Kota | (Utara|Selatan|Barat|Timur|Tengah|Pusat|Kota)$/;
@@ -32,9 +35,7 @@ export function suggestDestination(text: string, province: Province | undefined)
     ...(CITIES_BY_TOWN.get(getNameKey(text)) ?? []),
     ...suggestCities(text, province),
   ]);
-  const nearbyCities = [...cities].filter(
-    (city) => !province || findProvince(city.province)?.islandGroup === province.islandGroup,
-  );
+  const nearbyCities = [...cities].filter((city) => isNearProvince(city, province));
   return preferProvince(nearbyCities, province)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map((city) => city.name);

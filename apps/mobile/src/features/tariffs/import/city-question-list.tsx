@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../ui/chip';
 import { searchCityChoices } from '../../../ui/city-choices';
+import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
 import { PagedList } from '../../../ui/paged-list';
 import { PickerSheet } from '../../../ui/picker-sheet';
@@ -27,6 +28,14 @@ function CityQuestionRow({
   const { text, province, cities, suggestions, firstRowNumber: rowNumber } = destination;
   const selectedCities = answer ?? [];
   const candidates = [...new Set([...cities, ...suggestions, ...selectedCities])];
+  const searchButton = cities.length === 0 && (
+    <IconButton
+      label={t`Find the city of ${text}`}
+      icon="magnify"
+      tone="brand"
+      onPress={onSearch}
+    />
+  );
 
   function toggleCity(city: string): void {
     const otherCities = selectedCities.filter((selectedCity) => selectedCity !== city);
@@ -34,7 +43,11 @@ function CityQuestionRow({
   }
 
   return (
-    <ListRow title={text} detail={joinDetails(t`Row ${rowNumber}`, province)}>
+    <ListRow
+      title={text}
+      detail={joinDetails(t`Row ${rowNumber}`, province)}
+      actions={searchButton}
+    >
       <View role="group" aria-label={text}>
         <ChipRow>
           {candidates.map((city) => (
@@ -46,9 +59,6 @@ function CityQuestionRow({
             />
           ))}
           <Chip label={t`Skip`} isSelected={answer?.length === 0} onPress={() => onAnswer([])} />
-          {cities.length === 0 && (
-            <Chip kind="action" label={t`Search`} icon="magnify" onPress={onSearch} />
-          )}
         </ChipRow>
       </View>
     </ListRow>

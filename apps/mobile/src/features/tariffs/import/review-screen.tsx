@@ -24,8 +24,8 @@ function PlannedTariffRow({ status, fields, current }: PlannedTariff): ReactNode
   return (
     <ListRow
       title={fields.destinationCity}
-      badge={<Text variant="label">{formatRate(fields)}</Text>}
-      detail={joinDetails(t(SERVICE_LABELS[fields.service]), formatConditions(fields))}
+      subtitle={joinDetails(t(SERVICE_LABELS[fields.service]), formatRate(fields))}
+      detail={formatConditions(fields)}
     >
       {status === 'changed' && previousTerms !== undefined && (
         <Text variant="detail" tone="waiting">{t`Was ${previousTerms}`}</Text>
