@@ -68,6 +68,8 @@ test.each([
   ],
   ['Wulan\nSMP Harapan, Jl. Kenanga 4', 'SMP Harapan, Jl. Kenanga 4'],
   ['Wulan\nPT Sinar Jaya\nJl. Kenanga 4', 'PT Sinar Jaya, Jl. Kenanga 4'],
+  ['Wulan\nPesantren Al Hikmah, Jl. Kenanga 4', 'Pesantren Al Hikmah, Jl. Kenanga 4'],
+  ['Alamat: Jl. Kenanga 4\nPesanggrahan', 'Jl. Kenanga 4, Pesanggrahan'],
   ['alamatnya di Jl. Kenanga 4 ya kak', 'Jl. Kenanga 4'],
 ])('the address of %j is %j', (message, address) => {
   expect(parsePastedCustomer(message).address).toBe(address);

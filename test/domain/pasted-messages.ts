@@ -48,4 +48,10 @@ export const PASTED_MESSAGES = [
   ['a number in a shop name', 'Toko 88\n081299990001\nPasar Atom Lt 2 Surabaya', 'Toko 88', 'Kota Surabaya', ''],
   ['a street without Jl.', 'Wulan\n081299990001\nKenanga Pojok 12\nKota Bandung', 'Wulan', 'Kota Bandung', ''],
   ['blank lines everywhere', 'Wulan\n\nJl. Kenanga 4\n\nKota Bandung 40111\n\n081299990001', 'Wulan', 'Kota Bandung', '40111'],
+  ['a request before the details', 'Kak kirim ke sini ya\nWulan Sari 081299990001\nJl. Kenanga 4, Depok 16412', 'Wulan Sari', 'Kota Depok', '16412'],
+  ['abbreviated labels', 'nm: Wulan\nalmt: Jl. Kenanga 4, Pekanbaru\nnope: 081299990001', 'Wulan', 'Kota Pekanbaru', ''],
+  ['a WhatsApp link as the phone', 'Wulan\nJl. Kenanga 4, Brebes\nhttps://wa.me/6281299990001', 'Wulan', 'Kabupaten Brebes', ''],
+  ['a struck-through value', 'Nama: ~Wilan~ Wulan\nHP: 081299990001', 'Wulan', '', ''],
+  ['a buyer as the only name', 'Pembeli: Wulan Sari\nNo. Telepon: 081299990001\nDikirim ke: Jl. Kenanga 4, Klaten', 'Wulan Sari', 'Kabupaten Klaten', ''],
+  ['a bare "no" before the phone', 'alamat jl. kenanga 4 kota malang. nama tetap wulan, no 081299990001', 'wulan', 'Kota Malang', ''],
 ];

@@ -9,7 +9,7 @@ export interface Segment {
   text: string;
 }
 
-const PHONE_WORD = String.raw`(?:hp|wa|whats ?app|handphone|ponsel|tele?p(?:on)?|telfon|tlpn?|tel|phone|mobile|kontak|contact|cp)`;
+const PHONE_WORD = String.raw`(?:hp|hape|nope|wa|whats ?app|handphone|ponsel|tele?p(?:on)?|telfon|tlpn?|tel|phone|mobile|kontak|contact|cp)`;
 const NUMBER_WORD = String.raw`(?:no|nomor|nomer|nmr)`;
 const CITY_WORD = String.raw`(?:kota|kabupaten|kab\.?|kodya|city)`;
 const VILLAGE_WORD = String.raw`(?:kelurahan|kel\.?|desa|dusun)`;
@@ -20,19 +20,19 @@ const RECIPIENT_WORDS =
 const LABEL_WORDS = {
   other:
     '(?:nama )?(?:barang|produk)|pesanan|order(?:an)?|jumlah|qty|total|harga|kurir|ekspedisi|catatan|note|e-?mail',
-  phone: String.raw`(?:${NUMBER_WORD}\.? ?)?${PHONE_WORD}(?:\.? ?/ ?${PHONE_WORD})*|${NUMBER_WORD}(?= ?: ?[+(]?[068]\d\d| penerima| pengirim)`,
+  phone: String.raw`(?:${NUMBER_WORD}\.? ?)?${PHONE_WORD}(?:\.? ?/ ?${PHONE_WORD})*|${NUMBER_WORD}(?= ?: ?[+(]?[068]\d\d|\.? (?:0|\+?62)8\d\d| penerima| pengirim)`,
   postal: 'kode ?pos|kd\\.? ?pos|post(?:al)? ?code|zip(?: code)?',
   city: String.raw`${CITY_WORD}(?: ?(?:/|atau) ?${CITY_WORD})?`,
   province: 'pro[vp]insi|prov|province',
   locality: String.raw`${VILLAGE_WORD}(?: ?/ ?${VILLAGE_WORD})?|kecamatan|kec|rt(?: ?/? ?rw)?|rw|blok|no\.? rumah|patokan|ancer(?:-ancer|2)?`,
   address: '(?:shipping |delivery )?address|(?:detail )?alamat|almt|(?:nama )?jalan|lokasi',
-  name: String.raw`(?:atas )?nama|(?:full )?name|a[./]n`,
+  name: String.raw`(?:atas )?nama|(?:full )?name|a[./]n|(?:nm|pembeli|pemesan|customer)(?= ?:)`,
   /** Its value can hold a name, a phone and an address together. */
-  party: `(?:data )?(?:${SENDER_WORDS}|${RECIPIENT_WORDS})|(?:di)?kirim(?:kan|in)? ke(?! alamat)`,
+  party: `(?:data )?(?:${SENDER_WORDS}|${RECIPIENT_WORDS})|(?:di)?kirim(?:kan|in)? ke(?! alamat| sini)`,
 };
 
 const LABEL_KINDS = Object.keys(LABEL_WORDS) as (keyof typeof LABEL_WORDS)[];
-const QUALIFIERS = String.raw`(?:nya)?(?:\.? (?:lengkap|aktif|saya|di|rumah|kirim|pengiriman|pengirim|penerima|tujuan|pemesan|pembeli|customer|number|name|phone|address))*`;
+const QUALIFIERS = String.raw`(?:nya)?(?:\.? (?:lengkap|aktif|tet[ae]p|saya|di|rumah|kirim|pengiriman|pengirim|penerima|tujuan|pemesan|pembeli|customer|number|name|phone|address))*`;
 /** A hint in brackets, which order templates often leave unclosed, and then the colon. */
 const LABEL_END = String.raw`\.?(?: ?\([^:)]{0,60}\)?| ?[+&/][a-z +&/]{1,30})? ?[:=]`;
 const LABEL_GROUPS = LABEL_KINDS.map((kind) => `(${LABEL_WORDS[kind]})`).join('|');
