@@ -8,6 +8,7 @@ import { addPickupRoutes } from '../pickups/pickup-routes';
 import { addReceiptReadRoutes } from '../receipts/receipt-read-routes';
 import { addStatusEventRoute } from '../receipts/status-event-route';
 import { addUpsertRoute } from '../receipts/upsert-route';
+import { addExportRoute } from '../reports/export-route';
 import type { ServerContext } from '../server-context';
 import { addSyncRoutes } from '../sync/sync-routes';
 import { addWaitRoute } from '../sync/wait-route';
@@ -28,6 +29,7 @@ const SIGNED_IN_ROUTES = [
   addManifestRoutes,
   addPickupRoutes,
   addPayoutRoute,
+  addExportRoute,
   addPhotoRoutes,
   addTariffRoutes,
   addUserRoutes,

@@ -53,7 +53,7 @@ export const timestampField = z.iso
   .transform((text) => new Date(text).toISOString())
   .pipe(z.string().regex(/^[12]\d{3}-/));
 
-export const dateField = z.iso.date(withCode('required')).regex(/^[1-9]/);
+export const dateField = z.iso.date(withCode('required')).regex(/^[12]/);
 
 const textField = z.string(withCode('required')).overwrite(normalizeText);
 

@@ -21,6 +21,7 @@ export function MoreScreen(): ReactNode {
       <ProfileCard />
       <ListCard>
         <LinkRow icon="cash-multiple" title={t`Cash`} href="/cash" />
+        {managesBranch && <LinkRow icon="chart-bar" title={t`Reports`} href="/reports" />}
         <LinkRow icon="magnify" title={t`Status check`} href="/status-check" />
         <LinkRow icon="tag-outline" title={t`Tariffs`} href="/tariffs" />
         <LinkRow icon="map-marker-radius-outline" title={t`Delivery area`} href="/coverage" />
