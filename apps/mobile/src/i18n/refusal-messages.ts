@@ -89,5 +89,6 @@ export const REFUSAL_MESSAGES: Record<RefusalCode, RefusalMessage> = {
   not_voidable: msg`Undo this parcel's return first.`,
   not_returnable: msg`This parcel cannot be sent back on a return receipt.`,
   return_exists: msg`This parcel already has a return receipt.`,
+  needed_by_proof: msg`This receipt has unsent proof of delivery. Retry or correct it instead.`,
   return_not_editable: msg`A return receipt cannot be edited. Cancel it and create another.`,
 };

@@ -30,7 +30,7 @@ const COMMANDS_BY_STATUS: Partial<Record<ReceiptStatus, CommandName>> = {
 const newEventSchema = z.object({
   id: idField,
   status: z.enum(RECEIPT_STATUSES),
-  ...stepSchema.omit({ eventId: true }).shape,
+  ...stepSchema.omit({ eventId: true, baseAttempts: true }).shape,
   ...statusEventSchema
     .pick({
       note: true,

@@ -22,10 +22,8 @@ export interface Outcome {
 /** The step follows the event that the user saw, so a takeover meanwhile cannot refuse the proof. */
 async function createOutcomeStep(scope: CommandScope, receipt: Receipt): Promise<Step> {
   const latestReceipt = await queryRecord('receipt', receipt.id).run(scope.transaction);
-  return {
-    ...scope.createStep(latestReceipt ?? receipt),
-    afterEventId: getCurrentEvent(receipt).id,
-  };
+  const { id: afterEventId, attempts: baseAttempts } = getCurrentEvent(receipt);
+  return { ...scope.createStep(latestReceipt ?? receipt), afterEventId, baseAttempts };
 }
 
 function createFollowingStep({ createId, now }: CommandScope, step: Step): Step {
@@ -33,6 +31,7 @@ function createFollowingStep({ createId, now }: CommandScope, step: Step): Step 
     receiptId: step.receiptId,
     eventId: createId(),
     afterEventId: step.eventId,
+    baseAttempts: step.baseAttempts,
     at: toTimestamp(Date.parse(step.at ?? now) + 1),
   };
 }
@@ -43,7 +42,9 @@ async function buildParcelRequests(
   { fields, photos, position }: Outcome,
 ): Promise<CommandRequest[]> {
   const step = await createOutcomeStep(scope, receipt);
-  const proof = { photoIds: await queuePhotoUploads(scope, receipt.id, photos), position };
+  const photoIds = await queuePhotoUploads(scope, receipt.id, photos);
+  const collectorId = 'collection' in fields ? fields.collection?.collectorId : null;
+  const proof = { photoIds, position, collectorId, isCheckedOnPhone: true };
   switch (fields.kind) {
     case 'delivered':
       return [{ name: 'delivery.deliver', input: { ...step, ...proof, ...fields } }];

@@ -15,6 +15,13 @@ export function isDiscardable(item: OutboxItem): boolean {
   return item.state === 'partial' || !getItemCommand(item).definition.isEvidence;
 }
 
+/** True when proof in the outbox needs the record that `item` creates. */
+async function isNeededByEvidence(transaction: Transaction, item: OutboxItem): Promise<boolean> {
+  if (item.operation !== 'create') return false;
+  const items = await selectOutboxItems(transaction, 'entityId = ?', [item.entityId]);
+  return !items.every(isDiscardable);
+}
+
 /** The first replacement takes the item's position, so the items that waited for it still follow it. */
 async function correctItem(
   context: AccountContext,
@@ -46,7 +53,10 @@ export function resolveItem(
   return writeOrRefuse(context, async (transaction) => {
     const [item] = await selectOutboxItems(transaction, "id = ? and state <> 'pending'", [itemId]);
     if (!item) return refuse('not_found');
-    if (resolution.action === 'discard' && !isDiscardable(item)) return refuse('not_permitted');
+    if (resolution.action === 'discard') {
+      if (!isDiscardable(item)) return refuse('not_permitted');
+      if (await isNeededByEvidence(transaction, item)) return refuse('needed_by_proof');
+    }
 
     await transaction.execute('delete from outbox where sequence = ?', [item.sequence]);
     if (resolution.action === 'retry') {

@@ -35,6 +35,8 @@ export async function startAccount(context: AccountContext): Promise<Account> {
   photoFiles.deleteAbandonedFiles().catch(context.ports.reportError);
   const loop = new SyncLoop(context, photoUploader, photoFiles);
   const { status, subscriptions } = await watchSyncStatus(context, loop);
+  const { lastSyncedAt } = status.getState();
+  if (lastSyncedAt) context.serverClock.observePastTime(Date.parse(lastSyncedAt));
   subscriptions.push(
     api.state.subscribe(({ accessProblem }) => {
       if (accessProblem === 'no_branch')

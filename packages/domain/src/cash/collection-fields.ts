@@ -5,7 +5,6 @@ import type { CommandRequest } from '../commands/registry';
 import { withCode } from '../validation/field-errors';
 import { amountField, idField, withFallback } from '../validation/fields';
 import { PAYMENT_METHODS } from './ledger-entry';
-import { countVoidedDeliveries } from './record-collection';
 
 /** What the user confirms at the door. A null `amount` is the amount due. */
 export const collectionFieldsSchema = z.object({
@@ -35,10 +34,9 @@ export function listCollections(
       : Math.min(remainingAmount, getAmountToCollect(receipt));
     remainingAmount -= amount;
     const reference = { entryId: createId(), receiptId: receipt.id, receiptNumber: receipt.number };
-    const voidedDeliveryCount = countVoidedDeliveries(receipt);
     return {
       name: 'cash.recordCollection',
-      input: { ...reference, collectorId, amount, method, voidedDeliveryCount },
+      input: { ...reference, collectorId, amount, method },
     };
   });
 }

@@ -63,7 +63,8 @@ export function postEntries(
       payoutId: null,
       reason: '',
       recordedBy: actor.id,
-      at,
+      // No closing would include an entry that a wrong phone clock dated years ahead.
+      at: receivedAt !== null && receivedAt < at ? receivedAt : at,
       receivedAt,
       ...fields,
     }));

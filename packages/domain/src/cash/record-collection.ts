@@ -1,9 +1,7 @@
 import * as z from 'zod';
 import { applyChanges, defineCommand } from '../commands/command';
 import { checkPermission } from '../permissions/permissions';
-import type { Receipt } from '../receipts/receipt';
 import { deriveId } from '../records/derived-id';
-import { isVoided } from '../status/status-rule';
 import { idField } from '../validation/fields';
 import { PAYMENT_METHODS, sumAmounts, type LedgerEntry } from './ledger-entry';
 import { checkCashHolder, queryCashHolder, type EntryFields } from './post-entries';
@@ -16,12 +14,7 @@ import {
   splitDoorEntry,
 } from './receipt-entries';
 import { MAX_PAYMENT_AMOUNT } from './record-payment';
-import { createReversal } from './reversal';
-
-export function countVoidedDeliveries(receipt: Receipt): number {
-  return receipt.events.filter((event) => event.status === 'delivered' && isVoided(receipt, event))
-    .length;
-}
+import { createReversal, isCollectionVoided, isReversed } from './reversal';
 
 /** True when an agent reported the collection for its collector, and with another amount or method. */
 function isContradicted(
@@ -35,7 +28,7 @@ function isContradicted(
   );
 }
 
-/** Records money taken at the door. The entry ids follow from the collection, so two reports of it count once. */
+/** Records money taken at the door. A person collects once for a receipt, however many phones report it. */
 export const recordCollection = defineCommand({
   ...RECEIPT_ENTRY_DEFINITION,
   version: 1,
@@ -43,8 +36,6 @@ export const recordCollection = defineCommand({
     collectorId: idField,
     amount: z.int().min(0).max(MAX_PAYMENT_AMOUNT),
     method: z.enum(PAYMENT_METHODS),
-    /** `countVoidedDeliveries` as the user saw it. A delivery after a void is a new collection. */
-    voidedDeliveryCount: z.int().min(0).default(0),
   }),
   listReads: ({ actor }, { receiptId, collectorId }) => [
     queryReceiptEntries(receiptId),
@@ -58,23 +49,24 @@ export const recordCollection = defineCommand({
       checkCashHolder(context, userId);
     if (refused) return refused;
 
-    const receipt = records.find('receipt', receiptId);
-    const id = deriveId('collection', receiptId, userId, String(input.voidedDeliveryCount));
-    const collection: EntryFields = { id, userId, kind: 'payment', method, amount };
-    const entries = splitDoorEntry(receipt, collection);
-    const doorEntries = listDoorEntries(context, receiptId);
-    const reportedEntries = doorEntries.filter((stored) =>
-      entries.some((entry) => entry.id === stored.id),
+    const payments = listDoorEntries(context, receiptId).filter(
+      (entry) => entry.kind === 'payment' && entry.userId === userId,
     );
-    if (reportedEntries.length === 0)
-      return applyChanges(postReceiptEntries(context, input, entries));
+    // Two phones derive the same id, so a closing on either one lists the entry that is kept.
+    const id = deriveId('collection', receiptId, userId, String(payments.length));
+    const collection: EntryFields = { id, userId, kind: 'payment', method, amount };
+    const reportedEntries = payments.filter((entry) => !isReversed(records, entry));
+    // The collector's own report replaces one that was made for them.
+    const replacesReport = actor.id === userId && isContradicted(reportedEntries, collection);
+    if (reportedEntries.length > 0 && !replacesReport) return applyChanges({});
 
-    // The collector's own report replaces one made for them, unless a void has reversed that.
-    const reversals = reportedEntries.map((entry) => createReversal(entry, ''));
-    const isReversed = reversals.some((reversal) => records.find('ledgerEntry', reversal.id));
-    if (actor.id !== userId || isReversed || !isContradicted(reportedEntries, collection))
-      return applyChanges({});
-    const ownEntries = splitDoorEntry(receipt, { ...collection, id: deriveId(id, 'own') });
-    return applyChanges(postReceiptEntries(context, input, [...reversals, ...ownEntries]));
+    const receipt = records.find('receipt', receiptId);
+    const entries = splitDoorEntry(receipt, collection);
+    // A void can reach the server between a delivery and its collection.
+    const voidedEntries = receipt && isCollectionVoided(receipt, userId) ? entries : [];
+    const reversals = [...reportedEntries, ...voidedEntries].map((entry) =>
+      createReversal(entry, ''),
+    );
+    return applyChanges(postReceiptEntries(context, input, [...reversals, ...entries]));
   },
 });

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineCommand } from '../commands/command';
 import { RELATIONS } from '../status/status-event';
 import { withCode } from '../validation/field-errors';
-import { nameField } from '../validation/fields';
+import { idField, nameField } from '../validation/fields';
 import { OUTCOME_DEFINITION, outcomeSchema, runOutcome } from './outcome';
 import { signatureField } from './signature';
 
@@ -18,15 +18,17 @@ export const deliverParcel = defineCommand({
   schema: outcomeSchema.extend({
     ...deliveryProofSchema.shape,
     isAtCounter: z.boolean().optional(),
+    collectorId: idField.nullable().default(null),
   }),
   run(context, input) {
-    const { recipientReceivedBy, relation, signature } = input;
+    const { recipientReceivedBy, relation, signature, collectorId } = input;
     return runOutcome(context, input, {
       status: 'delivered',
       cause: input.isAtCounter ? 'counter' : null,
       recipientReceivedBy,
       relation,
       signature,
+      collectorId,
     });
   },
 });

@@ -1,15 +1,21 @@
 import * as z from 'zod';
 import { applyChanges, type CommandContext, type CommandResult } from '../commands/command';
 import { exitLiveItem, queryReceiptItems } from '../manifests/membership';
-import { checkPermission } from '../permissions/permissions';
+import { checkPermission, isPermitted } from '../permissions/permissions';
 import type { Receipt } from '../receipts/receipt';
 import { listReceiptSubject } from '../receipts/receipt-lookup';
 import type { RecordQuery } from '../records/record-query';
 import type { Refused } from '../refusals/refusal';
 import { positionSchema, type StatusEvent } from '../status/status-event';
-import { hasReachedDestination } from '../status/status-rule';
-import { appendStep, resolveStep, stepSchema, type ResolvedStep } from '../status/step';
-import { checkTransition } from '../status/transitions';
+import { hasReachedDestination, MAX_ATTEMPTS } from '../status/status-rule';
+import {
+  appendStep,
+  resolveReceiptStep,
+  resolveStep,
+  stepSchema,
+  type ResolvedStep,
+} from '../status/step';
+import { canFollow, checkTransition } from '../status/transitions';
 import type { Actor } from '../users/user';
 import { withCode } from '../validation/field-errors';
 import { idField, optionalTextField } from '../validation/fields';
@@ -22,6 +28,8 @@ export const outcomeSchema = stepSchema.extend({
   note: optionalTextField,
   photoIds: z.array(idField).max(LIMITS.photosPerOutcome, withCode('too_many_photos')).default([]),
   position: positionSchema.nullable().default(null),
+  /** True when `checkOutcome` passed on the phone's copy of the receipt as the user opened the form. */
+  isCheckedOnPhone: z.boolean().optional(),
 });
 
 type OutcomeInput = z.output<typeof outcomeSchema>;
@@ -51,10 +59,50 @@ export function checkOutcome(
   );
 }
 
-/** True when the phone acted on an event that the server refused, after the parcel had arrived. */
-function followsRefusedEvent({ receipt, preceding }: ResolvedStep, input: OutcomeInput): boolean {
-  const { afterEventId = preceding.id } = input;
-  return afterEventId !== preceding.id && hasReachedDestination(receipt.status);
+/**
+ * Tells whether the actor's phone can have shown their branch as the destination. That includes an
+ * agent at the origin, after a same-city manifest whose route the server did not accept.
+ */
+function canHaveHeldParcel(actor: Actor, step: ResolvedStep): boolean {
+  const { receipt, preceding, followsAbsentEvent } = step;
+  if (isPermitted(actor, 'takeParcelOut', receipt)) return true;
+  const wasDestination =
+    receipt.formerDestinationBranchIds.includes(actor.branchId) ||
+    isPermitted(actor, 'buildManifest', receipt);
+  return wasDestination && (followsAbsentEvent || preceding.branchId === actor.branchId);
+}
+
+/**
+ * What happened at the door is kept when it lost a race: the events before it were refused or
+ * voided, the destination was edited, or the user's role changed.
+ */
+function isKeptAfterRace(
+  actor: Actor,
+  step: ResolvedStep,
+  { isCheckedOnPhone }: OutcomeInput,
+  status: OutcomeStatus,
+): boolean {
+  const { receipt, preceding, followsAbsentEvent, attempts } = step;
+  if (!isCheckedOnPhone) {
+    return (
+      followsAbsentEvent &&
+      hasReachedDestination(receipt.status) &&
+      isPermitted(actor, 'takeParcelOut', receipt)
+    );
+  }
+  return (
+    canHaveHeldParcel(actor, step) &&
+    (followsAbsentEvent || canFollow(preceding.status, status)) &&
+    (status !== 'returned' || attempts >= MAX_ATTEMPTS)
+  );
+}
+
+/** A former destination no longer sees the receipt. */
+function resolveOutcomeStep(context: CommandContext, input: OutcomeInput): ResolvedStep | Refused {
+  const receipt = context.records.find('receipt', input.receiptId);
+  return receipt?.formerDestinationBranchIds.includes(context.actor.branchId)
+    ? resolveReceiptStep(context, receipt, input)
+    : resolveStep(context, input);
 }
 
 export function runOutcome(
@@ -63,21 +111,17 @@ export function runOutcome(
   fields: { status: OutcomeStatus } & Partial<StatusEvent>,
 ): CommandResult {
   const { actor } = context;
-  const step = resolveStep(context, input);
+  const step = resolveOutcomeStep(context, input);
   if (!step.ok) return step;
-  // What happened at the door is kept even when the step before it lost a race.
-  const isOrphaned = followsRefusedEvent(step, input);
-  const refused = isOrphaned
-    ? checkPermission(actor, 'takeParcelOut', step.receipt)
-    : checkOutcome(actor, step.receipt, step.preceding, fields.status);
-  if (refused) return refused;
+  const refused = checkOutcome(actor, step.receipt, step.preceding, fields.status);
+  if (refused && !isKeptAfterRace(actor, step, input, fields.status)) return refused;
 
   const receipt = appendStep(context, step, {
     note: input.note,
     photoIds: input.photoIds,
     position: input.position,
-    holderId: isOrphaned ? actor.id : step.preceding.holderId,
-    attempts: step.preceding.attempts + (fields.status === 'failed_attempt' ? 1 : 0),
+    holderId: step.followsAbsentEvent ? actor.id : step.preceding.holderId,
+    attempts: step.attempts + (fields.status === 'failed_attempt' ? 1 : 0),
     ...fields,
   });
   return applyChanges({

@@ -81,8 +81,11 @@ export const addReceipt = defineCommand({
       loadedPieces: mergePieces(receipt, [], input.pieces),
       arrivedPieces: [],
     };
+    // An item that left by an outcome or an arrival scan is still in the totals.
+    const formerItem = context.records.find('manifestItem', item.id);
+    const isCounted = formerItem !== undefined && formerItem.exit !== 'removed';
     return applyChanges({
-      manifest: [adjustTotals(manifest, receipt, 1)],
+      manifest: isCounted ? [] : [adjustTotals(manifest, receipt, 1)],
       manifestItem: [item],
       receipt: manifest.type === 'outbound' ? appendOutboundEvents(context, step) : [],
     });

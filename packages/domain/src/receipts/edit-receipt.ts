@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { applyChanges, defineCommand } from '../commands/command';
+import { applyChanges, defineCommand, type CommandContext } from '../commands/command';
 import { checkPermission } from '../permissions/permissions';
 import { queryById } from '../records/record-query';
 import { refuse } from '../refusals/refusal';
@@ -15,6 +15,19 @@ function keepTariffVersion({ fields, quote }: QuotedReceipt, receipt?: Receipt):
     receipt?.destinationCity === fields.destinationCity && receipt.service === fields.service;
   const ownTariffId = isRouteUnchanged ? receipt.tariffId : null;
   return { fields, quote: { ...quote, tariffId: quote.tariffId ?? ownTariffId ?? undefined } };
+}
+
+function getRouteChanges(
+  { records }: CommandContext,
+  receipt: Receipt,
+  destinationCity: string,
+): Partial<Receipt> {
+  if (destinationCity === receipt.destinationCity) return {};
+  const formerIds = new Set([...receipt.formerDestinationBranchIds, receipt.destinationBranchId]);
+  return {
+    destinationBranchId: records.find('coverage', destinationCity)?.branchId ?? null,
+    formerDestinationBranchIds: [...formerIds].filter((id) => id !== null),
+  };
 }
 
 export const editReceipt = defineCommand({
@@ -57,10 +70,7 @@ export const editReceipt = defineCommand({
       ...receipt,
       ...fields,
       ...quote.price,
-      destinationBranchId:
-        fields.destinationCity === receipt.destinationCity
-          ? receipt.destinationBranchId
-          : (context.records.find('coverage', fields.destinationCity)?.branchId ?? null),
+      ...getRouteChanges(context, receipt, fields.destinationCity),
       version: receipt.version + 1,
       lastEditId: context.commandId,
       updatedAt: context.at,

@@ -42,6 +42,7 @@ export function buildNewReceipt(
     lastEditId: null,
     originBranchId: actor.branchId,
     ...contents,
+    formerDestinationBranchIds: [],
     paidAtDoor: 0,
     isDisputed: false,
     payoutId: null,

@@ -19,6 +19,8 @@ export const receiptSchema = z.object({
   originBranchId: z.string(),
   destinationCity: z.string(),
   destinationBranchId: z.string().nullable(),
+  /** The branches that an edit replaced. An outcome that one recorded offline is still accepted. */
+  formerDestinationBranchIds: z.array(z.string()),
 
   senderName: z.string(),
   senderPhone: z.string(),

@@ -74,6 +74,7 @@ export const REFUSALS = {
   not_voidable: [409, 'The event is not a delivery outcome, or a return depends on it.'],
   not_returnable: [409, 'The receipt is itself a return, or is marked lost or handed back.'],
   return_exists: [409, 'The receipt already has a return receipt.'],
+  needed_by_proof: [409, 'An unsent delivery outcome needs the receipt that this item creates.'],
   return_not_editable: [409, 'A return receipt cannot be edited.'],
 
   own_handover: [403, 'A handover is counted by someone other than the person who gives the cash.'],

@@ -10,7 +10,7 @@ import { compareByTime, getCurrentEvent } from '../status/status-rule';
 import { getTimeAfter, stepSchema } from '../status/step';
 
 /** Positions a new remark in a receipt's timeline. The remark takes the command's id. */
-export const remarkTargetSchema = stepSchema.omit({ eventId: true });
+export const remarkTargetSchema = stepSchema.omit({ eventId: true, baseAttempts: true });
 
 export type RemarkTarget = z.output<typeof remarkTargetSchema>;
 

@@ -52,6 +52,8 @@ export const statusEventSchema = z.object({
   cause: z.enum(['removal', 'unlisted', 'counter']).nullable(),
   recipientReceivedBy: z.string().nullable(),
   relation: z.enum(RELATIONS).nullable(),
+  /** On a delivery: the person who took the money at the door. Null means the holder. */
+  collectorId: z.string().nullable(),
   failReason: z.enum(FAIL_REASONS).nullable(),
   photoIds: z.array(z.string()),
   /** SVG path data of a finger signature. */

@@ -10,12 +10,17 @@ import { appendEvent } from './receipt-state';
 import type { StatusEvent } from './status-event';
 import { compareByProgress, getCurrentEvent } from './status-rule';
 
+/** Each voided failure lets an event's attempt count exceed `MAX_ATTEMPTS` by one. */
+const MAX_BASE_ATTEMPTS = 1000;
+
 /** Identifies a new event of one receipt. */
 export const stepSchema = z.object({
   receiptId: idField,
   eventId: idField,
   /** The event that was current when the user acted. Defaults to the current event. */
   afterEventId: idField.optional(),
+  /** The attempt count of that event. It is used only when the server does not have the event. */
+  baseAttempts: z.int().min(0).max(MAX_BASE_ATTEMPTS).optional(),
   /** Defaults to the command's time, moved past the receipt's latest event. */
   at: timestampField.optional(),
 });
@@ -33,6 +38,10 @@ export interface ResolvedStep {
   ok: true;
   receipt: Receipt;
   preceding: StatusEvent;
+  /** True when the receipt lacks the step's `afterEventId`, so that `preceding` is its current event. */
+  followsAbsentEvent: boolean;
+  /** The attempt count that the user acted on. */
+  attempts: number;
   eventId: string;
   at: string;
 }
@@ -45,25 +54,37 @@ export function getTimeAfter(entries: readonly { at: string }[], now: string): s
 
 /** Describes a step from the state of `receipt` that the user sees. */
 export function createStep(receipt: Receipt, eventId: string, now: string): Step {
+  const current = getCurrentEvent(receipt);
   return {
     receiptId: receipt.id,
     eventId,
-    afterEventId: getCurrentEvent(receipt).id,
+    afterEventId: current.id,
+    baseAttempts: current.attempts,
     at: getTimeAfter(receipt.events, now),
   };
 }
 
+/** The caller has checked that the actor may act on `receipt`. */
+export function resolveReceiptStep(
+  context: CommandContext,
+  receipt: Receipt,
+  step: Step,
+): ResolvedStep | Refused {
+  const { eventId, afterEventId, baseAttempts } = step;
+  if (receipt.events.some(({ id }) => id === eventId)) return refuse('id_in_use');
+  // The named event is absent when the server refused it or took it for a repeat. The step then
+  // stands or falls by the current status.
+  const preceding =
+    receipt.events.find(({ id }) => id === afterEventId) ?? getCurrentEvent(receipt);
+  const followsAbsentEvent = afterEventId !== undefined && afterEventId !== preceding.id;
+  const attempts = (followsAbsentEvent ? baseAttempts : undefined) ?? preceding.attempts;
+  const at = step.at ?? getTimeAfter(receipt.events, context.at);
+  return { ok: true, receipt, preceding, followsAbsentEvent, attempts, eventId, at };
+}
+
 export function resolveStep(context: CommandContext, step: Step): ResolvedStep | Refused {
   const found = findVisibleReceipt(context, step.receiptId);
-  if (!found.ok) return found;
-  const { receipt } = found;
-  if (receipt.events.some(({ id }) => id === step.eventId)) return refuse('id_in_use');
-  // The named event is absent when the server refused it. The step then stands or falls by the
-  // current status.
-  const preceding =
-    receipt.events.find(({ id }) => id === step.afterEventId) ?? getCurrentEvent(receipt);
-  const at = step.at ?? getTimeAfter(receipt.events, context.at);
-  return { ok: true, receipt, preceding, eventId: step.eventId, at };
+  return found.ok ? resolveReceiptStep(context, found.receipt, step) : found;
 }
 
 export function createEvent(
@@ -81,6 +102,7 @@ export function createEvent(
     cause: null,
     recipientReceivedBy: null,
     relation: null,
+    collectorId: null,
     failReason: null,
     photoIds: [],
     signature: null,
@@ -101,11 +123,11 @@ export function appendStep(
     receiptId: receipt.id,
     at: step.at,
     afterEventId: preceding.id,
-    attempts: preceding.attempts,
+    attempts: step.attempts,
     ...fields,
   });
   // Within a stage the timestamp decides, and a step must outrank the event that it follows.
-  const at =
-    compareByProgress(event, preceding) > 0 ? event.at : getTimeAfter([preceding], event.at);
+  const isBehind = event.attempts >= preceding.attempts && compareByProgress(event, preceding) <= 0;
+  const at = isBehind ? getTimeAfter([preceding], event.at) : event.at;
   return appendEvent(receipt, { ...event, at });
 }

@@ -17,6 +17,10 @@ const PRECEDING_STATUSES: Record<ReceiptStatus, readonly ReceiptStatus[]> = {
   returned: ['failed_attempt'],
 };
 
+export function canFollow(precedingStatus: ReceiptStatus, status: ReceiptStatus): boolean {
+  return PRECEDING_STATUSES[status].includes(precedingStatus);
+}
+
 export function refuseStepFrom(status: ReceiptStatus): Refused {
   return status === 'cancelled' ? refuse('receipt_cancelled') : refuse('illegal_step', { status });
 }
@@ -26,8 +30,7 @@ export function checkTransition(
   preceding: StatusEvent,
   status: ReceiptStatus,
 ): Refused | undefined {
-  if (!PRECEDING_STATUSES[status].includes(preceding.status))
-    return refuseStepFrom(preceding.status);
+  if (!canFollow(preceding.status, status)) return refuseStepFrom(preceding.status);
   const hasAttemptsLeft = countAttempts(timeline, preceding) < MAX_ATTEMPTS;
   if (status === 'out_for_delivery' && !hasAttemptsLeft) return refuse('attempts_exhausted');
   if (status === 'returned' && hasAttemptsLeft) return refuse('attempts_remaining');
