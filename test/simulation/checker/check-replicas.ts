@@ -1,0 +1,55 @@
+// A replica is one user's database on one phone.
+import assert from 'node:assert/strict';
+import { checkColumns } from './check-writes';
+import { RECORD_TABLES } from './server-state';
+
+/** Each query counts rows that a fully synchronized replica does not have. */
+const UNFINISHED_WORK_QUERIES = [
+  'select count(*) from serverCopies',
+  'select count(*) from localPhotos where transferredAt is null',
+  'select count(*) from waitingScans join receipts using (number) where refusal is null',
+  'select count(*) from receipts where sortKey not in (select rowid from receiptSearch)',
+  'select count(*) from receiptSearch where rowid not in (select sortKey from receipts)',
+];
+
+export function isVisible({ id, role, branchId }, table, row) {
+  switch (table) {
+    case 'branches':
+    case 'coverage':
+      return true;
+    case 'users':
+    case 'pickups':
+      return row.branchId === branchId;
+    case 'tariffs':
+    case 'receipts':
+    case 'manifests':
+    case 'manifestItems':
+    case 'photos':
+      return row.originBranchId === branchId || row.destinationBranchId === branchId;
+    default:
+      // The remaining tables hold cash, of which a courier sees only their own.
+      return (
+        row.branchId === branchId && (role !== 'courier' || (row.userId ?? row.fromUserId) === id)
+      );
+  }
+}
+
+/** The replica equals the server's view for its user and holds nothing else. */
+export function checkReplica(state, { phoneName, user, sqlite }) {
+  const owner = `${user.authSubject} on ${phoneName}`;
+  for (const table of Object.values(RECORD_TABLES)) {
+    const dataById = new Map(sqlite.prepare(`select id, data from ${table}`).raw().all());
+    for (const row of state[table].filter((stored) => isVisible(user, table, stored))) {
+      checkColumns(`${table}/${row.id} of ${owner}`, JSON.parse(dataById.get(row.id) ?? null), row);
+      dataById.delete(row.id);
+    }
+    assert(
+      dataById.size === 0,
+      `${owner} holds ${table} outside the server's view: ${[...dataById.keys()]}.`,
+    );
+  }
+  for (const query of UNFINISHED_WORK_QUERIES) {
+    const rowCount = sqlite.prepare(query).pluck().get();
+    assert(rowCount === 0, `"${query}" is ${rowCount} for ${owner}, expected 0.`);
+  }
+}

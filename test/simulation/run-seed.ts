@@ -1,0 +1,47 @@
+import { AssertionError } from 'node:assert';
+import { checkInvariants, checkWallets } from './checker/check-invariants';
+import { checkReplica } from './checker/check-replicas';
+import { checkWrites } from './checker/check-writes';
+import { readServerState } from './checker/server-state';
+import { healWorld } from './heal';
+import { runWorkload } from './workload';
+import { World } from './world';
+
+/** A run takes about 10 scheduler tasks per command. */
+const MAX_TASKS_PER_COMMAND = 200;
+
+async function checkFinalState({ server, phones, history, model, wallets, trace }) {
+  const state = await readServerState(server.selectRows);
+  trace.addEntry(`Final server state: ${JSON.stringify(state)}`);
+  const replicas = phones.flatMap((phone) => phone.listReplicas());
+  checkWrites(state, { history, model, replicas, storedImages: server.images });
+  checkInvariants(state, history);
+  checkWallets(state, history, wallets);
+  for (const replica of replicas) checkReplica(state, replica);
+}
+
+/** Runs one seed on `server`. The result has `failure` when a check fails or anything throws. */
+export async function runSeed(server, seed, { commandCount, printLine }) {
+  const world = new World(server, seed, printLine);
+  const { scheduler, random, trace, history } = world;
+  const maxTaskCount = MAX_TASKS_PER_COMMAND * (commandCount + world.phones.length);
+  let failure;
+  try {
+    await server.startSeed(scheduler, random);
+    await scheduler.runUntilSettled(runWorkload(world, commandCount), maxTaskCount);
+    await scheduler.runUntilSettled(healWorld(world), maxTaskCount);
+    world.checkNoErrors();
+    await checkFinalState(world);
+  } catch (error) {
+    failure = error instanceof AssertionError ? error.message : error.stack;
+  }
+  world.closeDatabases();
+  const { counts } = trace;
+  return {
+    seed,
+    failure,
+    counts,
+    commandCount: history.commands.length,
+    digest: trace.getDigest(),
+  };
+}

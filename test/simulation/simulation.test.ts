@@ -1,0 +1,33 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { COMMANDS } from '@courier/domain/commands/registry';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { EFFECTS } from './checker/effects';
+import { SimulatedServer } from './environment/simulated-server';
+import { runSeed } from './run-seed';
+
+const server = new SimulatedServer();
+beforeAll(() => server.start());
+afterAll(() => server.stop());
+
+test.each([1, 2, 3])('seed %i passes every check', async (seed) => {
+  const { failure } = await runSeed(server, seed, { commandCount: 500 });
+  expect(failure).toBeUndefined();
+});
+
+test('one seed gives one trace, also after another seed has used the database', async () => {
+  const firstRun = await runSeed(server, 4, { commandCount: 150 });
+  const otherRun = await runSeed(server, 5, { commandCount: 20 });
+  const secondRun = await runSeed(server, 4, { commandCount: 150 });
+  expect(secondRun.digest).toBe(firstRun.digest);
+  expect(otherRun.digest).not.toBe(firstRun.digest);
+});
+
+test('the checker models every registered command', () => {
+  expect(Object.keys(EFFECTS).sort()).toEqual(Object.keys(COMMANDS).sort());
+});
+
+test('the checker imports only Node and its own files', () => {
+  const directory = new URL('checker/', import.meta.url);
+  for (const fileName of readdirSync(directory))
+    expect(readFileSync(new URL(fileName, directory), 'utf8')).not.toMatch(/from '(?!node:|\.\/)/);
+});
