@@ -5,7 +5,7 @@ import {
   submitPickupCommand,
 } from '../support/pickup-actions';
 import { expect, test as baseTest } from './fixtures';
-import { fillReceiptForm } from './receipt-form-actions';
+import { fillReceiptForm, getStatusLine } from './receipt-form-actions';
 import { getScanBanner, holdLabel } from './scanner-actions';
 
 const test = baseTest.extend({
@@ -44,9 +44,9 @@ test('acceptance check 8: a pickup completes only with a receipt, and then appea
 test("an agent's request reaches the assigned courier", async ({ server, openPhone }) => {
   const phone = await openPhone(server.jkt.agent, { path: '/pickups' });
   await phone.getButton('Request pickup').click();
-  await phone.getField('Phone').fill('+62 812-9876-5432');
-  await phone.getField('Name').fill('CV Sinar Abadi');
-  await phone.getField('Address').fill('Jl. Cikini Raya No. 9');
+  await phone.getField('Sender phone').fill('+62 812-9876-5432');
+  await phone.getField('Sender name').fill('CV Sinar Abadi');
+  await phone.getField('Sender address').fill('Jl. Cikini Raya No. 9');
   await phone.getField('Weight (kg)').fill('4,5');
   await phone.getOption('16–20').click();
   await phone.getButton('Save').click();
@@ -57,13 +57,31 @@ test("an agent's request reaches the assigned courier", async ({ server, openPho
   await expect(courierPhone.getRow('CV Sinar Abadi')).toContainText('16–20 · 1 piece · 4.5 kg');
 });
 
-test('Start puts the pickup on the way', async ({ server, openPhone, pickup }) => {
+test('a double tap on Start does not also press the Picked up that replaces it', async ({
+  server,
+  openPhone,
+  agent,
+  pickup,
+}) => {
+  const { id: receiptId } = await createReceipt(agent);
+  await submitPickupCommand(agent, 'pickup.attachReceipt', pickup, { receiptId });
   const phone = await openPhone(server.jkt.courier, { path: `/pickups/${pickup.id}` });
+  const { clock, mouse } = phone.page;
+  await phone.getButton('Start').waitFor();
+  // With the clock paused, the second tap is within the timeout however slow the machine is.
+  await clock.pauseAt(Date.now() + 5_000);
+
   await phone.getButton('Start').click();
-  await expect(phone.getText('On the way')).toBeVisible();
+  await phone.getText('On the way').waitFor();
+  await mouse.down();
+  await mouse.up();
+
+  await clock.resume();
+  await phone.sync();
+  expect(await server.findRecord('pickup', pickup.id)).toMatchObject({ status: 'on_the_way' });
 });
 
-test("the pickup's sender is prefilled, and a correction is kept for the next receipt", async ({
+test("a pickup's next receipt keeps the corrected sender and the pickup", async ({
   server,
   openPhone,
   pickup,
@@ -73,8 +91,11 @@ test("the pickup's sender is prefilled, and a correction is kept for the next re
   await expect(phone.getField('Sender name')).toHaveValue('Toko Maju Jaya');
   await fillReceiptForm(phone, { 'Sender name': 'Toko Maju Jaya Abadi' });
   await phone.getButton('Save').click();
+  await phone.getButton('Picked up').click();
+  await expect(getStatusLine(phone)).toContainText('Picked up');
   await phone.getButton('Another from this sender').click();
   await expect(phone.getField('Sender name')).toHaveValue('Toko Maju Jaya Abadi');
+  await expect(phone.page).toHaveURL((url) => url.searchParams.get('pickupId') === pickup.id);
 });
 
 test('scanning attaches receipts without a tap between them', async ({

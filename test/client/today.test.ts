@@ -1,4 +1,5 @@
 import { queryStops } from '@courier/client/delivery/delivery-queries';
+import { queryReceiptPage } from '@courier/client/receipts/receipt-list';
 import {
   queryCounterCounts,
   queryParcelsToDeliver,
@@ -8,7 +9,7 @@ import { getDayRange } from '@courier/domain/time/branch-time';
 import { expect } from 'vitest';
 import { createHeldReceipt, failAttempts, recordOutcome } from '../support/delivery-actions';
 import { test } from '../support/delivery-fixtures';
-import { createArrivedReceipt, createReceipt } from '../support/parcel-actions';
+import { createArrivedReceipt, createReceipt, submitStep } from '../support/parcel-actions';
 
 const DAY = getDayRange('2099-01-07', 'WIB');
 
@@ -68,3 +69,21 @@ test.for(['agent', 'courier'])(
     expect(planSteps.join('\n')).not.toContain('SCAN receipts');
   },
 );
+
+test('a lost parcel is in neither the count of parcels to load nor its list', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server.sub.supervisor);
+  const [waitingReceipt, lostReceipt] = [await createReceipt(phone), await createReceipt(phone)];
+  await submitStep(phone, 'receipt.receive', waitingReceipt);
+  await submitStep(phone, 'receipt.receive', lostReceipt);
+  await submitStep(phone, 'remark.markParcel', lostReceipt, { kind: 'lost', text: 'Not found' });
+
+  const { database, branch } = phone.account;
+  const filter = { status: 'at_origin', direction: 'outgoing' };
+  expect(await database.read(queryCounterCounts(branch.id))).toMatchObject({ atOriginCount: 1 });
+  expect(await database.read(queryReceiptPage(branch, filter, { limit: 5 }))).toMatchObject([
+    { id: waitingReceipt.id },
+  ]);
+});

@@ -11,6 +11,7 @@ const {
   getRefusalCode,
   createReceipt,
   createArrivedReceipt,
+  createManifest,
   createDepartedManifest,
 } = createInMemoryCompany();
 
@@ -105,6 +106,19 @@ describe('a delivery run', () => {
       status: 'out_for_delivery',
       holderId: bdo.courier.id,
     });
+  });
+
+  test('does not take back a parcel that another courier took out after loading', async () => {
+    const receiptId = await createArrivedReceipt();
+    const fields = { type: 'delivery_run', courierId: bdo.courier.id };
+    const manifestId = await createManifest([receiptId], bdo.agent, fields);
+    await applyCommand(bdo.agent, 'manifest.close', { manifestId });
+    await applyStep(bdo.secondCourier, 'delivery.start', receiptId);
+    await applyCommand(bdo.agent, 'manifest.depart', {
+      manifestId,
+      parcels: [prepareStep(receiptId)],
+    });
+    expect(getReceipt(receiptId).holderId).toBe(bdo.secondCourier.id);
   });
 
   test('passes an untried parcel to the next run without spending an attempt', async () => {

@@ -22,7 +22,9 @@ export function createSessionControls(loadClient: () => Promise<Client>): Sessio
       const client = await loadClient();
       const result = await client.signIn({ email, password });
       if (!result.ok)
-        throw new Error(`Sign-in as ${email} failed: ${JSON.stringify(result.failure)}`);
+        throw new Error(
+          `Sign-in as ${email} failed: ${result.failure.kind === 'refused' ? result.failure.refusal.message : result.failure.kind}`,
+        );
       await client.account?.sync();
     },
     signOut: async () => (await loadClient()).signOut(),

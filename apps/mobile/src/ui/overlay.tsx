@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLockFooters } from './footer-lock';
 import { SnackbarOutlet } from './snackbar-outlet';
 import { SPACING, useColors } from './theme';
 
@@ -26,6 +27,11 @@ export function Overlay({
 }: OverlayProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const lockFooters = useLockFooters();
+
+  // Closing reveals the footer beneath the button that was just pressed.
+  useLayoutEffect(() => () => lockFooters(), [lockFooters]);
+
   return (
     <Modal
       aria-label={label}

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LockableFooter } from './footer-lock';
 import { Column, Fill } from './layout';
 import { FLOATING_BUTTON_CLEARANCE, ScrollArea } from './scroll-area';
 import { SnackbarOutlet } from './snackbar-outlet';
@@ -76,7 +77,9 @@ export function ScreenFrame({
         ]}
       >
         {footer ? (
-          <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
+          <LockableFooter style={[styles.footer, { borderColor: colors.border }]}>
+            {footer}
+          </LockableFooter>
         ) : null}
       </View>
     </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FormattersProvider, type FormattersProviderProps } from '../i18n/formatters-context';
 import { LanguageProvider } from '../i18n/language-provider';
 import { SYSTEM_CLOCK } from '../platform/system-clock';
+import { FooterLockProvider } from './footer-lock';
 import { SnackbarProvider } from './snackbar';
 import { ThemeProvider } from './theme-provider';
 
@@ -20,7 +21,9 @@ export function UiProviders({
     <LanguageProvider language={language}>
       <FormattersProvider timeZone={timeZone} clock={clock}>
         <ThemeProvider>
-          <SnackbarProvider>{children}</SnackbarProvider>
+          <SnackbarProvider>
+            <FooterLockProvider>{children}</FooterLockProvider>
+          </SnackbarProvider>
         </ThemeProvider>
       </FormattersProvider>
     </LanguageProvider>

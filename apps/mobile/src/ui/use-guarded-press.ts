@@ -1,11 +1,14 @@
-import { useRef, useState } from 'react';
+import { createContext, use, useRef, useState } from 'react';
 import { useFailureHandler } from './use-failure-handler';
 
 /** A handler that returns a promise locks its control until the promise settles. */
 export type PressHandler = () => unknown;
 
 // A local write settles faster than the two taps of a double tap, so the lock has a minimum duration.
-const MIN_LOCK_DURATION_MS = 350;
+export const DOUBLE_TAP_TIMEOUT_MS = 350;
+
+/** Called on each press of a control beneath the provider. */
+export const PressListenerContext = createContext<(() => void) | null>(null);
 
 interface GuardedPress {
   handlePress: () => void;
@@ -14,18 +17,20 @@ interface GuardedPress {
 
 export function useGuardedPress(onPress: PressHandler): GuardedPress {
   const handleFailure = useFailureHandler();
+  const notifyPress = use(PressListenerContext);
   const [isLocked, setIsLocked] = useState(false);
   // Covers a second press that arrives before React has rendered `isLocked`.
   const isLockedRef = useRef(false);
 
   function handlePress(): void {
     if (isLockedRef.current) return;
+    notifyPress?.();
     const result = onPress();
     if (!(result instanceof Promise)) return;
 
     isLockedRef.current = true;
     setIsLocked(true);
-    const minimumDelay = new Promise<void>((resolve) => setTimeout(resolve, MIN_LOCK_DURATION_MS));
+    const minimumDelay = new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
     void Promise.all([result.catch(handleFailure), minimumDelay]).then(() => {
       isLockedRef.current = false;
       setIsLocked(false);

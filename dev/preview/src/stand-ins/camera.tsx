@@ -11,7 +11,7 @@ import { CameraViewStandIn, type LibraryViewProps, type Scene } from './camera-v
 export interface CameraControls {
   /** Keeps barcodes with these contents in view until the next call or `clear`. */
   holdCodes: (codes: string[]) => void;
-  /** Keeps an image in view. The camera reads its barcodes, and a photo shows it. */
+  /** Keeps an image in view, instead of the browser's camera. The camera reads its barcodes, and a photo shows it. */
   holdImage: (imageUrl: string) => Promise<void>;
   clear: () => void;
   isHolding: () => boolean;
@@ -56,7 +56,7 @@ export function createCameraStandIn(
       holdCodes: (codes) => store.setState({ scene: { codes, imageUrl: null } }),
       async holdImage(imageUrl): Promise<void> {
         const codes = await decodeBarcodes(await drawCameraFrame(imageUrl));
-        store.setState({ scene: { codes, imageUrl } });
+        store.setState({ scene: { codes, imageUrl }, isBrowserCameraUsed: false });
       },
       clear: () => store.setState({ scene: EMPTY_SCENE }),
       isHolding: () => store.getState().scene !== EMPTY_SCENE,

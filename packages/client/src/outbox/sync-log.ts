@@ -128,6 +128,13 @@ export function queryFailedItem(itemId: string): LiveQuery<OutboxItem | null> {
 }
 
 /** Yields the oldest failed item whose main subject is `recordId`. */
-export function queryFailedItemOfRecord(recordId: string): LiveQuery<OutboxItem | null> {
-  return queryFirstFailedItem('entityId = ?', [recordId]);
+export function queryFailedEntryOfRecord(recordId: string): LiveQuery<SyncLogEntry | null> {
+  const itemQuery = queryFirstFailedItem('entityId = ?', [recordId]);
+  return {
+    tables: itemQuery.tables,
+    async run(reader) {
+      const item = await itemQuery.run(reader);
+      return item && readEntry(reader, item, false);
+    },
+  };
 }

@@ -8,12 +8,20 @@ import { queryRecords } from '../records/record-queries';
 
 export type PickupView = WithSyncState<Pickup> & { courierName: string | null };
 
+export const ASSIGNMENTS = ['assigned', 'unassigned'] as const;
+type Assignment = (typeof ASSIGNMENTS)[number];
+
 interface PickupPage {
   /** Null selects the pickups of every courier, and those without one. */
   courierId: string | null;
   lastPickup: Pickup | undefined;
   limit: number;
 }
+
+const ASSIGNMENT_CONDITIONS: Record<Assignment, string> = {
+  assigned: 'assignedCourierId is not null',
+  unassigned: 'assignedCourierId is null',
+};
 
 const COURIER_CONDITION = 'coalesce(?, assignedCourierId) is assignedCourierId';
 
@@ -37,12 +45,15 @@ function queryPickupViews(clauses: string, parameters: SqlValue[]): LiveQuery<Pi
 /** Pages through the open pickups, earliest time window first. */
 export function queryActivePickups({
   courierId,
+  assignment,
   lastPickup,
   limit,
-}: PickupPage): LiveQuery<PickupView[]> {
+}: PickupPage & { assignment?: Assignment }): LiveQuery<PickupView[]> {
+  const assignmentCondition = assignment ? ASSIGNMENT_CONDITIONS[assignment] : 'true';
   const lastKey = lastPickup ? [lastPickup.date, lastPickup.window, lastPickup.id] : ['', '', ''];
   return queryPickupViews(
-    `where closedAt is null and ${COURIER_CONDITION} and (date, data ->> 'window', id) > (?, ?, ?)
+    `where closedAt is null and ${COURIER_CONDITION} and ${assignmentCondition}
+     and (date, data ->> 'window', id) > (?, ?, ?)
       order by date, data ->> 'window', id limit ?`,
     [courierId, ...lastKey, limit],
   );

@@ -1,5 +1,6 @@
 import type { Branch } from '@courier/domain/branches/branch';
 import type { Receipt } from '@courier/domain/receipts/receipt';
+import { FINAL_STATUSES } from '@courier/domain/status/receipt-state';
 import type { ReceiptStatus } from '@courier/domain/status/status-event';
 import { getDayRange } from '@courier/domain/time/branch-time';
 import type { LiveQuery } from '../database/database';
@@ -49,6 +50,13 @@ function listSearchConditions(searchText: string): Condition[] {
   ];
 }
 
+/** A lost or handed-back parcel keeps its last status, but its row shows the mark instead. */
+function getStatusCondition(status: ReceiptStatus): Condition {
+  return FINAL_STATUSES.includes(status)
+    ? ['status = ?', status]
+    : ["status = ? and data ->> 'closedAt' is null", status];
+}
+
 /** Yields up to `limit` receipts that match `filter` and are older than `afterId`, newest first. */
 export function queryReceiptPage(
   branch: Pick<Branch, 'id' | 'timeZone'>,
@@ -59,7 +67,7 @@ export function queryReceiptPage(
   const isSearch = conditions.length > 0;
   // The search index returns rows without sorting only when its own rowid is the sort column.
   const key = isSearch ? 'receiptSearch.rowid' : 'sortKey';
-  if (status) conditions.push(['status = ?', status]);
+  if (status) conditions.push(getStatusCondition(status));
   if (direction) conditions.push([`${BRANCH_COLUMNS[direction]} = ?`, branch.id]);
   if (afterId) conditions.push([`${key} < (select sortKey from receipts where id = ?)`, afterId]);
   if (date) {

@@ -2,6 +2,7 @@ import { applyChanges, defineCommand, type CommandContext } from '../commands/co
 import { queryById } from '../records/record-query';
 import { refuse } from '../refusals/refusal';
 import { moveParcels, type ParcelResult } from '../status/parcel-list';
+import { isBroughtBack } from '../status/receipt-state';
 import { appendStep, stepListSchema, type ResolvedStep } from '../status/step';
 import { checkTransition } from '../status/transitions';
 import { hasDeparted, type Manifest } from './manifest';
@@ -22,8 +23,8 @@ function departParcel(
   if (!item || item.exit === 'removed') return refuse('not_in_manifest');
 
   const status = manifest.type === 'outbound' ? 'in_transit' : 'out_for_delivery';
-  // A left-behind parcel, or one that another phone departed, is already there.
-  if (receipt.status === status && receipt.holderId === manifest.courierId) return { ok: true };
+  // A left-behind parcel is already in transit. One taken out since it was loaded stays with its holder.
+  if (receipt.status === status && !isBroughtBack(receipt)) return { ok: true };
   return (
     checkTransition(receipt, step.preceding, status) ?? {
       ok: true,

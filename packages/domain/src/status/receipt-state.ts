@@ -3,7 +3,7 @@ import { findClosingMark } from './closing-mark';
 import type { ReceiptStatus, StatusEvent } from './status-event';
 import { compareByTime, countAttempts, getCurrentEvent } from './status-rule';
 
-const FINAL_STATUSES: readonly ReceiptStatus[] = ['delivered', 'returned', 'cancelled'];
+export const FINAL_STATUSES: readonly ReceiptStatus[] = ['delivered', 'returned', 'cancelled'];
 
 /** True while a delivery run has brought the parcel back untried and nobody has taken it out again. */
 export function isBroughtBack(receipt: Receipt): boolean {

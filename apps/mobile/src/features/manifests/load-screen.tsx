@@ -5,6 +5,7 @@ import { NoScansMessage, RunningCount } from '../scanning/accepted-list';
 import { ContinuousScanner } from '../scanning/continuous-scanner';
 import { DoneButton } from '../scanning/parcel-scanner-screens';
 import { useDescribeLoad } from '../scanning/use-describe-load';
+import { FailedItemBanner } from '../sync/failed-item-banner';
 import { ManifestGate, type ManifestProps } from './manifest-gate';
 import { ParcelList } from './parcel-list';
 import { useManifestTexts } from './use-manifest-texts';
@@ -31,10 +32,13 @@ function LoadScanner({ manifest }: ManifestProps): ReactNode {
         filter="all"
         maxCount={RECENT_PARCEL_COUNT}
         header={
-          <RunningCount
-            label={describeParcelCount(manifest)}
-            detail={describeLoad(manifest.pieceCount, manifest.chargeableKg)}
-          />
+          <>
+            <RunningCount
+              label={describeParcelCount(manifest)}
+              detail={describeLoad(manifest.pieceCount, manifest.chargeableKg)}
+            />
+            <FailedItemBanner recordId={manifest.id} />
+          </>
         }
         footer={
           earlierCount > 0 && (

@@ -5,6 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useLiveQuery } from '../../client/use-live-query';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { FailedItemBanner } from '../sync/failed-item-banner';
 import { useOffScreenPause } from './use-off-screen-pause';
 
 export interface ManifestProps {
@@ -23,11 +24,16 @@ export function ManifestGate({ Content }: { Content: ComponentType<ManifestProps
       {manifest === undefined ? (
         <LoadingState />
       ) : (
-        <EmptyState
-          icon="truck-remove-outline"
-          tone="neutral"
-          title={t`Manifest not found`}
-          message={t`It was deleted, or it has not synced to this phone.`}
+        <FailedItemBanner
+          recordId={id}
+          fallback={
+            <EmptyState
+              icon="truck-remove-outline"
+              tone="neutral"
+              title={t`Manifest not found`}
+              message={t`It was deleted, or it has not synced to this phone.`}
+            />
+          }
         />
       )}
     </Screen>

@@ -10,6 +10,7 @@ import { ConfirmDialog } from '../../ui/dialog';
 import { EmptyState } from '../../ui/empty-state';
 import { navigateBack, Screen } from '../../ui/screen';
 import { HandoverSheetButton } from '../printing/print-buttons';
+import { FailedItemBanner } from '../sync/failed-item-banner';
 import { ManifestFooter } from './manifest-footer';
 import { ManifestGate, type ManifestProps } from './manifest-gate';
 import { ManifestNotices } from './manifest-notices';
@@ -75,6 +76,7 @@ function ManifestDetail({ manifest }: ManifestProps): ReactNode {
         filter={filter}
         header={
           <>
+            <FailedItemBanner recordId={manifestId} />
             <ManifestSummary manifest={manifest} />
             <ManifestNotices manifest={manifest} counts={counts} />
             <ParcelFilterChips

@@ -1,3 +1,4 @@
+import type { Customer } from '@courier/domain/customers/customer';
 import { PICKUP_WINDOWS } from '@courier/domain/pickups/pickup';
 import { pickupFieldsSchema, type PickupFields } from '@courier/domain/pickups/pickup-fields';
 import { useLingui } from '@lingui/react/macro';
@@ -11,6 +12,7 @@ import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { Grid } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { CustomerFields } from '../customers/customer-fields';
 import { formatWindow } from './format-window';
 
 const WINDOW_CHOICES = PICKUP_WINDOWS.map((value) => ({ value, label: formatWindow(value) }));
@@ -26,13 +28,21 @@ export function PickupForm({ title, initialValues, onSave }: PickupFormProps): R
   const { t } = useLingui();
   const { today } = useFormatters();
   const form = useForm({ schema: pickupFieldsSchema, initialValues, onSubmit: onSave });
+
+  function fillSender({ name, phone, address }: Customer): void {
+    void form.setValues({
+      ...form.values,
+      senderName: name,
+      senderPhone: phone,
+      senderAddress: address,
+    });
+  }
+
   return (
     <Form form={form} confirmsLeaving>
       <Screen title={title} footer={<SubmitButton label={t`Save`} />}>
         <Card title={t`Sender`} icon="account">
-          <TextField name="senderPhone" label={t`Phone`} kind="phone" />
-          <TextField name="senderName" label={t`Name`} kind="name" />
-          <TextField name="senderAddress" label={t`Address`} kind="address" />
+          <CustomerFields party="sender" onSelectCustomer={fillSender} />
         </Card>
         <Card title={t`Estimated load`} icon="package-variant-closed">
           <Grid>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../client/use-live-query';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { FailedItemBanner } from '../sync/failed-item-banner';
 
 interface PickupLoaderProps {
   renderPickup: (detail: PickupDetail) => ReactNode;
@@ -21,7 +22,12 @@ export function PickupLoader({ renderPickup }: PickupLoaderProps): ReactNode {
       {detail === undefined ? (
         <LoadingState />
       ) : (
-        <EmptyState icon="moped" tone="neutral" title={t`This pickup was not found.`} />
+        <FailedItemBanner
+          recordId={id}
+          fallback={
+            <EmptyState icon="moped" tone="neutral" title={t`This pickup was not found.`} />
+          }
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { PickupDetail } from '@courier/client/pickups/pickup-queries';
 import { listPickupActions } from '@courier/domain/pickups/pickup-actions';
+import { createFieldWork } from '@courier/domain/pickups/pickup-lookup';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { Grid } from '../../ui/layout';
 import { ReasonDialog } from '../../ui/reason-dialog';
 import { Screen } from '../../ui/screen';
 import { PickupLabelsButton } from '../printing/print-buttons';
+import { WaitingScansBanner } from '../scanning/waiting-scans-banner';
 import { FailedItemBanner } from '../sync/failed-item-banner';
 import { CourierPicker } from './courier-picker';
 import { PickupCards } from './pickup-cards';
@@ -27,14 +29,14 @@ function AttachButtons({ pickupId }: { pickupId: string }): ReactNode {
         icon="plus"
         variant="tonal"
         size="compact"
-        onPress={() => router.push(`/receipts/new?pickupId=${pickupId}`)}
+        onPress={() => router.navigate(`/receipts/new?pickupId=${pickupId}`)}
       />
       <Button
         label={t`Scan receipts`}
         icon="barcode-scan"
         variant="tonal"
         size="compact"
-        onPress={() => router.push(`/pickups/${pickupId}/scan`)}
+        onPress={() => router.navigate(`/pickups/${pickupId}/scan`)}
       />
     </Grid>
   );
@@ -58,7 +60,7 @@ function PickupDetailScreen({ detail }: { detail: PickupDetail }): ReactNode {
         actions.includes('edit') && {
           label: t`Edit pickup`,
           icon: 'pencil-outline',
-          onPress: () => router.push(`/pickups/${pickup.id}/edit`),
+          onPress: () => router.navigate(`/pickups/${pickup.id}/edit`),
         },
         actions.includes('assign') &&
           pickup.assignedCourierId !== null && {
@@ -87,6 +89,7 @@ function PickupDetailScreen({ detail }: { detail: PickupDetail }): ReactNode {
             <PickupCards pickup={pickup} />
             <Section title={t`Receipts (${receiptCount})`}>
               {actions.includes('attach') && <AttachButtons pickupId={pickup.id} />}
+              <WaitingScansBanner target={{ kind: 'pickup', ...createFieldWork(pickup) }} />
               <PickupLabelsButton detail={detail} />
             </Section>
           </>

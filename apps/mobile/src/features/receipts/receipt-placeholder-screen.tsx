@@ -1,20 +1,28 @@
 import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { FailedItemBanner } from '../sync/failed-item-banner';
 
-/** Shown while a receipt is being read, and when the phone does not hold it. */
+/** Shown while the route's receipt is being read, and when the phone lacks it, as after a refused creation. */
 export function ReceiptPlaceholderScreen({ isLoading }: { isLoading: boolean }): ReactNode {
   const { t } = useLingui();
+  const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen title={t`Receipt`}>
       {isLoading ? (
         <LoadingState />
       ) : (
-        <EmptyState
-          icon="cloud-search-outline"
-          tone="neutral"
-          title={t`Not on this device — check when online`}
+        <FailedItemBanner
+          recordId={id}
+          fallback={
+            <EmptyState
+              icon="cloud-search-outline"
+              tone="neutral"
+              title={t`Not on this device — check when online`}
+            />
+          }
         />
       )}
     </Screen>

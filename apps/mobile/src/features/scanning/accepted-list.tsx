@@ -53,7 +53,7 @@ export function AcceptedList({ receipts }: { receipts: Receipt[] }): ReactNode {
           detail={[receipt.recipientName, describeLoad(receipt.pieces, receipt.chargeableKg)].join(
             ' · ',
           )}
-          onPress={() => router.push(`/receipts/${receipt.id}`)}
+          onPress={() => router.navigate(`/receipts/${receipt.id}`)}
         />
       )}
     />

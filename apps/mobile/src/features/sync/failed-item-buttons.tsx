@@ -35,7 +35,7 @@ function CorrectionButton({ entry, onOpenOverlay }: FailedItemButtonsProps): Rea
         <ItemButton
           label={t`Review`}
           variant="filled"
-          onPress={() => router.push(`/sync-log/${id}/conflict`)}
+          onPress={() => router.navigate(`/sync-log/${id}/conflict`)}
         />
       );
     case 'edit_receipt':
@@ -43,7 +43,7 @@ function CorrectionButton({ entry, onOpenOverlay }: FailedItemButtonsProps): Rea
         <ItemButton
           label={t`Correct`}
           variant="filled"
-          onPress={() => router.push(`/sync-log/${id}/correct`)}
+          onPress={() => router.navigate(`/sync-log/${id}/correct`)}
         />
       );
     case 'renumber':
@@ -55,7 +55,7 @@ function CorrectionButton({ entry, onOpenOverlay }: FailedItemButtonsProps): Rea
         subject && (
           <ItemButton
             label={t`View`}
-            onPress={() => router.push(`${SUBJECT_PATHS[subject.type]}/${subject.id}`)}
+            onPress={() => router.navigate(`${SUBJECT_PATHS[subject.type]}/${subject.id}`)}
           />
         )
       );

@@ -10,6 +10,7 @@ import { useFormatters } from '../../i18n/formatters-context';
 import { Card } from '../../ui/card';
 import { Grid } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 
 interface CountTileProps {
   /** Undefined during the first load. */
@@ -35,7 +36,11 @@ export function CountTiles(): ReactNode {
   const counts = useLiveQuery(queryTodayCounts(actor, getDayRange(today, branch.timeZone)));
   return (
     <Grid minColumnWidth={80}>
-      <CountTile count={counts?.assignedPickupCount} label={t`Pickups assigned`} href="/pickups" />
+      <CountTile
+        count={counts?.assignedPickupCount}
+        label={t`Pickups assigned`}
+        href={actor.role === 'courier' ? '/pickups?scope=own' : '/pickups?assignment=assigned'}
+      />
       <CountTile
         count={counts?.parcelToDeliverCount}
         label={t`Parcels to deliver`}
@@ -51,5 +56,5 @@ export function CountTiles(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, paddingVertical: 10, paddingStart: 10, paddingEnd: 6 },
+  tile: { flexGrow: 1, gap: 0, paddingVertical: 10, paddingHorizontal: SPACING.md },
 });

@@ -43,7 +43,7 @@ function WaitingWork(): ReactNode {
         <LinkRow
           icon="account-clock-outline"
           title={t`${plural(unassignedPickupCount, { one: '# pickup needs a courier', other: '# pickups need a courier' })}`}
-          href="/pickups"
+          href="/pickups?assignment=unassigned"
         />
       )}
       {pickedUpCount > 0 && (

@@ -1,4 +1,6 @@
 import { withOriginPayments } from '@courier/client/cash/with-origin-payments';
+import { queryRecord } from '@courier/client/records/record-queries';
+import { useLiveQuery } from '../../../client/use-live-query';
 import { useFormatters } from '../../../i18n/formatters-context';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
@@ -15,11 +17,11 @@ export function useEditingActions(receipt: Receipt): DetailActionGroup {
   const submit = useSubmit();
   const [isCancelling, setIsCancelling] = useState(false);
   const refund = useFormatters().formatMoney(receipt.paidAtOrigin);
-  const isNew = receipt.status === 'created';
+  const pickup = useLiveQuery(receipt.pickupId ? queryRecord('pickup', receipt.pickupId) : null);
+  const isInOpenPickup = pickup?.closedAt === null;
 
   function openNextReceipt(): void {
-    // Completing a pickup moves its receipts on, so the pickup of a `created` one is still open.
-    const params = isNew && receipt.pickupId ? { pickupId: receipt.pickupId } : {};
+    const params = isInOpenPickup ? { pickupId: pickup.id } : {};
     router.replace({ pathname: '/receipts/new', params: { ...params, senderOf: receipt.id } });
   }
 
@@ -34,7 +36,7 @@ export function useEditingActions(receipt: Receipt): DetailActionGroup {
   }
 
   const anotherAction: DetailAction = {
-    placement: isNew ? 'body' : 'menu',
+    placement: receipt.status === 'created' || isInOpenPickup ? 'body' : 'menu',
     label: t`Another from this sender`,
     icon: 'plus-box-multiple-outline',
     onPress: openNextReceipt,

@@ -2,7 +2,7 @@ import { queryReceiptPage } from '@courier/client/receipts/receipt-list';
 import type { WithSyncState } from '@courier/client/records/read-records';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../../../client/use-account';
@@ -25,6 +25,9 @@ export function ReceiptListScreen(): ReactNode {
   );
   const { status, date, direction } = useRouteFilter();
   const [searchText, setSearchText] = useState('');
+  // A search left from earlier would hide some of the receipts that a count on Today links to.
+  const isTodayOpen = usePathname() === '/';
+  if (isTodayOpen && searchText !== '') setSearchText('');
   const filter = { searchText, status, date, direction };
   const isFiltered = Boolean(searchText || status || date || direction);
   const { items, loadNextPage } = usePagedQuery<WithSyncState<Receipt>>(
