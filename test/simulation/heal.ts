@@ -1,3 +1,4 @@
+import { updateUser } from '@courier/server/users/update-user';
 import { listFailedItems, resolveItem } from './actions/sync-log-actions';
 import { UserSession } from './actions/user-session';
 import { MAX_FAULT_DURATION_MS } from './environment/faults';
@@ -5,6 +6,18 @@ import { MINUTE_MS } from './environment/scheduler';
 
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 const MAX_ROUND_COUNT = 10;
+
+/** From the fewest permissions to the most. */
+const ROLES = ['courier', 'agent', 'supervisor'];
+
+function hasVerdict({ state }) {
+  return state === 'refused' || state === 'partial';
+}
+
+function needsFormerRole({ lastError, operation, payload }) {
+  const isRequired = operation === 'create' || payload.name === 'cash.countHandover';
+  return isRequired && lastError?.refusal?.code === 'not_permitted';
+}
 
 async function endFaults({ network, phones, scheduler }) {
   network.faultProbability = 0;
@@ -40,22 +53,33 @@ async function waitForRetries({ scheduler }, account) {
   if (delayMs <= 0) return;
   await scheduler.waitFor(Math.min(delayMs, MAX_RETRY_DELAY_MS));
   await account.sync();
+  await scheduler.waitFor(0);
 }
 
-/** The user does only what the sync log asks: Sync now after five failures, and Retry after a role is restored. */
-async function drainOutbox(world, phone) {
-  const account = await openSyncedAccount(world, phone);
-  const session = new UserSession(world, phone);
-  await waitForRetries(world, account);
-  if (account.syncStatus.getState().failedCount > 0) await account.syncNow();
-  for (const item of await listFailedItems(session)) {
-    const command = world.history.commandsById.get(item.id);
-    if (item.lastError?.refusal?.code !== 'not_permitted' || command.isRetriedAfterFaults) continue;
-    command.isRetriedAfterFaults = true;
-    await resolveItem(session, item, { action: 'retry' });
-    await account.sync();
+/** Cash or a creation that a demotion refused is accepted once the user has their former role again. */
+async function retryWithFormerRole(world, phone, item) {
+  const { history, scheduler, server, changedUsers } = world;
+  const { user, roleOnPhone } = history.commandsById.get(item.id);
+  if (ROLES.indexOf(roleOnPhone) > ROLES.indexOf(world.getCurrentUser(user.id).role)) {
+    scheduler.scheduleTask(0, async () =>
+      changedUsers.set(user, await updateUser(server.context, user, { role: roleOnPhone })),
+    );
+    await scheduler.waitFor(0);
   }
-  await account.photoUploader.run();
+  const account = await openSyncedAccount(world, phone);
+  await resolveItem({ account, world }, item, { action: 'retry' });
+  await openSyncedAccount(world, phone);
+}
+
+/** The user does only what the sync log asks: Sync now after five failures, and Retry after a demotion. */
+async function drainOutbox(world, phone) {
+  await waitForRetries(world, await openSyncedAccount(world, phone));
+  const failedItems = await listFailedItems(new UserSession(world, phone));
+  if (phone.account.syncStatus.getState().failedCount > failedItems.filter(hasVerdict).length)
+    await phone.account.syncNow();
+  for (const item of failedItems.filter(needsFormerRole)) await retryWithFormerRole(world, phone, item);
+  await world.scheduler.waitFor(0);
+  await phone.account.photoUploader.run();
 }
 
 /** Drains the outbox of every user who has a database on `phone`, starting with the current one. */

@@ -56,11 +56,17 @@ function isBoundElsewhere({ author, receipt, manifest }, { destinationCity }) {
   );
 }
 
-/** True when the server lacks the event that the user saw, or has one that it does not follow. */
-function hasParcelMoved({ input, receipt, events }) {
+function findSeenEvent({ input, receipt, events }) {
   const step = input.parcels?.find(({ receiptId }) => receiptId === receipt.id) ?? input;
+  return events.find(({ id }) => id === step.afterEventId);
+}
+
+/** True when the server lacks the event that the user saw, or has one that it does not follow. */
+function hasParcelMoved(facts) {
+  const { events } = facts;
   let seenCount = 0;
-  let event = events.find(({ id }) => id === step.afterEventId);
+  let event = findSeenEvent(facts);
+  if (event?.status !== facts.receipt.status) return true;
   while (event) {
     seenCount++;
     const { afterEventId } = event;
