@@ -77,7 +77,8 @@ async function drainOutbox(world, phone) {
   const failedItems = await listFailedItems(new UserSession(world, phone));
   if (phone.account.syncStatus.getState().failedCount > failedItems.filter(hasVerdict).length)
     await phone.account.syncNow();
-  for (const item of failedItems.filter(needsFormerRole)) await retryWithFormerRole(world, phone, item);
+  for (const item of failedItems.filter(needsFormerRole))
+    await retryWithFormerRole(world, phone, item);
   await world.scheduler.waitFor(0);
   await phone.account.photoUploader.run();
 }

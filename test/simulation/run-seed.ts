@@ -10,14 +10,15 @@ import { World } from './world';
 /** A run takes about 10 scheduler tasks per command. */
 const MAX_TASKS_PER_COMMAND = 200;
 
-async function checkFinalState({ server, phones, history, model, wallets, trace }) {
+async function checkFinalState({ server, phones, history, model, wallets, trace, getCurrentUser }) {
   const state = await readServerState(server.selectRows);
   trace.addEntry(`Final server state: ${JSON.stringify(state)}`);
   const replicas = phones.flatMap((phone) => phone.listReplicas());
   checkWrites(state, { history, model, replicas, storedImages: server.images });
   checkInvariants(state, history);
   checkWallets(state, history, wallets);
-  for (const replica of replicas) checkReplica(state, replica);
+  for (const replica of replicas)
+    checkReplica(state, { ...replica, user: getCurrentUser(replica.user.id) });
 }
 
 /** Runs one seed on `server`. The result has `failure` when a check fails or anything throws. */
