@@ -165,9 +165,7 @@ test('a supervisor settles a disputed collection with a correction', async ({
   const phone = await openPhone(server.bdo.supervisor, { path: '/cash/differences' });
   await phone.getRow('Disputed').click();
   await expectFigures(phone, { Due: 'Rp 185,000', Paid: 'Rp 370,000' });
-  await phone.getButton('Add a correction').click();
-  await phone.getRow('Whose cash').click();
-  await phone.getOption('Ani Bandung').click();
+  await phone.getButton('Ani Bandung did not collect it').click();
   await phone.getField('Reason').fill('Uang diterima kurir');
   await phone.getButton('Save').click();
   await expect(phone.getText('Settled')).toBeVisible();

@@ -1,26 +1,17 @@
-import { queryDifferingReceipts, UNMATCHED_ENTRIES } from '@courier/client/cash/unsettled-money';
+import { UNMATCHED_ENTRIES } from '@courier/client/cash/unsettled-money';
 import { describe, expect } from 'vitest';
 import {
   countHandover,
   createDeliveredCodReceipt,
   declareHandover,
   getBalance,
+  isListedAsDiffering,
   payShipping,
   recordCollection,
+  submitEntry,
 } from '../support/cash-actions';
 import { createReceipt } from '../support/parcel-actions';
 import { test } from './cash-fixtures';
-
-const submitEntry = (phone, name, input) =>
-  phone.submit(({ createId }) => ({ name, input: { entryId: createId(), ...input } }));
-
-async function isListedAsDiffering(phone, { id }) {
-  await phone.sync();
-  const receipts = await phone.account.database.read(
-    queryDifferingReceipts(phone.account.branch.id, 100),
-  );
-  return receipts.some((receipt) => receipt.id === id);
-}
 
 describe('a collection', () => {
   test('reported by two phones counts once', async ({

@@ -64,3 +64,12 @@ test('two characters offer nobody', async () => {
 
   expect(await listNames(database, '08')).toEqual([]);
 });
+
+test('a recipient is offered with their corrected phone and address', async () => {
+  const note = { kind: 'note', correctedPhone: '081300000009', correctedAddress: 'Jl. Riau No. 5' };
+  const database = await openReceiptDatabase([{ events: [{ id: 'created' }], remarks: [note] }]);
+
+  expect(await database.read(queryCustomerSuggestions('siti'))).toMatchObject([
+    { phone: '081300000009', address: 'Jl. Riau No. 5' },
+  ]);
+});

@@ -1,4 +1,5 @@
 import { queryCashDay } from '@courier/client/cash/cash-day';
+import { queryDifferingReceipts } from '@courier/client/cash/unsettled-money';
 import { listOriginPayments } from '@courier/domain/cash/origin-payments';
 import { getLocalDate, toTimestamp } from '@courier/domain/time/branch-time';
 import { createArrivedReceipt, DELIVERY_PROOF, submitStep } from './parcel-actions';
@@ -67,4 +68,33 @@ export async function countHandover(phone, { id, fromUserId }, countedAmount) {
 export function readCashDay({ account }, userId = null) {
   const date = getLocalDate(toTimestamp(account.serverClock.getTime()), account.branch.timeZone);
   return account.database.read(queryCashDay(account.branch, userId, date));
+}
+
+export function submitEntry(phone, name, input) {
+  return phone.submit(({ createId }) => ({ name, input: { entryId: createId(), ...input } }));
+}
+
+/** Pays out the COD of `receipts` by transfer, and returns the payout's id. */
+export async function payOut(phone, receipts) {
+  const { api, ports } = phone.account;
+  const receiptIds = receipts.map(({ id }) => id);
+  const body = { payoutId: ports.createId(), receiptIds, method: 'transfer' };
+  const result = await api.request({ method: 'POST', path: '/payouts', body });
+  if (!result.ok) throw new Error(`The payout failed: ${JSON.stringify(result.failure)}`);
+  return body.payoutId;
+}
+
+export async function voidDelivery(phone, receipt) {
+  await phone.sync();
+  const { events } = await phone.findRecord('receipt', receipt.id);
+  const input = { voidedEventId: events.at(-1).id, text: 'Salah paket' };
+  await submitStep(phone, 'remark.voidOutcome', receipt, input);
+}
+
+export async function isListedAsDiffering(phone, { id }) {
+  await phone.sync();
+  const receipts = await phone.account.database.read(
+    queryDifferingReceipts(phone.account.branch.id, 100),
+  );
+  return receipts.some((receipt) => receipt.id === id);
 }

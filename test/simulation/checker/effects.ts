@@ -177,6 +177,16 @@ const CASH_EFFECTS = {
     else if (countedBy !== user.id)
       model.updateRow('handovers', handoverId, { status: 'disputed' });
   },
+  'cash.settleHandover': (model, { handoverId, receiverId }) =>
+    model.updateRow('handovers', handoverId, {
+      status: 'counted',
+      countedBy: receiverId,
+      countedAmount: NOT_NULL,
+    }),
+  'cash.recoverPayout'(model, { receiptId, payoutId, method }) {
+    if (method !== 'waived' && model.findRow('receipts', receiptId).payoutId === payoutId)
+      model.updateRow('receipts', receiptId, { payoutId: null });
+  },
   'cash.closeDay': (model, input) =>
     model.updateRow(
       'closings',

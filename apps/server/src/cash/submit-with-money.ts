@@ -1,19 +1,15 @@
 import { listCollections } from '@courier/domain/cash/collection-fields';
 import type { PaymentMethod } from '@courier/domain/cash/ledger-entry';
-import { listOriginPayments } from '@courier/domain/cash/origin-payments';
-import type { CommandName, CommandRequest } from '@courier/domain/commands/registry';
-import type { Receipt } from '@courier/domain/receipts/receipt';
+import {
+  COMMANDS_WITH_ORIGIN_PAYMENT,
+  listOriginPayments,
+} from '@courier/domain/cash/origin-payments';
+import type { CommandRequest } from '@courier/domain/commands/registry';
 import type { Actor } from '@courier/domain/users/user';
 import { applySubmissions, type Submission } from '../commands/submit-commands';
 import { changeRecords } from '../records/change-records';
 import type { RecordChange } from '../records/write-records';
 import type { ServerContext } from '../server-context';
-
-const COMMANDS_WITH_ORIGIN_PAYMENT: CommandName[] = [
-  'receipt.create',
-  'receipt.edit',
-  'receipt.cancel',
-];
 
 /** What was taken at the door. It defaults to the amount due, in cash. */
 export interface Collection {

@@ -41,5 +41,6 @@ export const RECEIPT_SHEET: ExportSheet<'receipt'> = {
     ['COD', 'COD', (receipt) => receipt.codAmount],
     ['Paid by sender', 'Dibayar pengirim', (receipt) => receipt.paidAtOrigin],
     ['Paid by recipient', 'Dibayar penerima', (receipt) => receipt.paidAtDoor],
+    ['COD paid out', 'COD dicairkan', ({ payoutId, codAmount }) => (payoutId ? codAmount : 0)],
   ],
 };

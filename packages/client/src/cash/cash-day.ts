@@ -17,6 +17,8 @@ export interface CashDay extends DayFigures {
   closing: Closing | undefined;
   /** The entries of a closed day that the closing does not include. */
   lateEntries: LedgerEntry[];
+  /** The cash of earlier days that the closing did not bring forward, because it synced later. */
+  lateOpeningAmount: number;
 }
 
 /** Matches every user when its parameter is null. */
@@ -93,11 +95,12 @@ export function queryCashDay(
       const [closing] = await selectRecords(reader, 'closing', 'where id = ?', [
         getClosingId({ branchId, userId, date }),
       ]);
+      const openingBalance = await selectOpeningBalance(reader, userId, range);
       const contents = closing ?? {
         branchId,
         userId,
         date,
-        openingBalance: await selectOpeningBalance(reader, userId, range),
+        openingBalance,
         entryIds: entries.map(({ id }) => id),
         cancellations: await selectCancellations(reader, branchId, userId, range),
         overrides: await selectOverrides(reader, branchId, userId, range),
@@ -111,6 +114,7 @@ export function queryCashDay(
         contents,
         closing,
         lateEntries: entries.filter(({ id }) => !includedIds.has(id)),
+        lateOpeningAmount: openingBalance - contents.openingBalance,
       };
     },
   };

@@ -1,6 +1,9 @@
 import type { CashBalance } from '@courier/domain/cash/cash-balance';
-import type { Handover } from '@courier/domain/cash/handover';
+import { deriveCountEntryId, type Handover } from '@courier/domain/cash/handover';
+import type { LedgerEntry } from '@courier/domain/cash/ledger-entry';
+import { deriveRejectionId } from '@courier/domain/cash/settle-handover';
 import type { LiveQuery } from '../database/database';
+import { JSON_LIST } from '../database/statements';
 import { selectRecords, type WithSyncState } from '../records/read-records';
 import { queryRecords } from '../records/record-queries';
 
@@ -37,7 +40,8 @@ export const CASH_HOLDERS: LiveQuery<CashHolder[]> = {
   },
 };
 
-export const UNCOUNTED_HANDOVERS = queryRecords(
+/** The handovers that are still to be counted or are disputed. */
+export const OPEN_HANDOVERS = queryRecords(
   'handover',
   'where closedAt is null order by declaredAt',
 );
@@ -54,4 +58,23 @@ export function queryHandoverPage(
         limit,
       ])
     : queryRecords('handover', order, [limit]);
+}
+
+/** The entries of the people who say that they received a handover, without the rejected ones. */
+export function queryHandoverCounts(handoverId: string): LiveQuery<LedgerEntry[]> {
+  return {
+    tables: ['ledgerEntries', 'cashBalances'],
+    async run(reader) {
+      const selectEntries = (ids: string[]): Promise<LedgerEntry[]> =>
+        selectRecords(reader, 'ledgerEntry', `where id in ${JSON_LIST} order by at`, [
+          JSON.stringify(ids),
+        ]);
+      const balances = await selectRecords(reader, 'cashBalance');
+      const counts = await selectEntries(
+        balances.map(({ userId }) => deriveCountEntryId(handoverId, userId)),
+      );
+      const rejections = await selectEntries(counts.map(({ id }) => deriveRejectionId(id)));
+      return counts.filter((count) => !rejections.some(({ userId }) => userId === count.userId));
+    },
+  };
 }

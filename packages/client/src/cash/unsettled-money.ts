@@ -16,25 +16,25 @@ export function queryDifferingReceipts(branchId: string, limit: number): LiveQue
   );
 }
 
+const UNMATCHED_RECEIPT_IDS = `select receiptId from ledgerEntries indexed by unmatchedEntries
+  where originBranchId is null and receiptId is not null and receiptId not in (select id from receipts)
+  group by receiptId having sum(amount) <> 0`;
+
 /** Money that is still held for a receipt which the server does not have. */
 export const UNMATCHED_ENTRIES: LiveQuery<LedgerEntry[]> = queryRecords(
   'ledgerEntry',
-  `where receiptId in (
-    select receiptId from ledgerEntries indexed by unmatchedEntries
-    where originBranchId is null and receiptId is not null and receiptId not in (select id from receipts)
-    group by receiptId having sum(amount) <> 0
-  ) order by at desc`,
+  `where receiptId in (${UNMATCHED_RECEIPT_IDS}) order by at desc`,
 );
 
 export function queryUnsettledCounts(
   branchId: string,
 ): LiveQuery<{ differingCount: number; awaitingPayoutCount: number }> {
   return {
-    tables: ['receipts'],
+    tables: ['receipts', 'ledgerEntries'],
     run: async (reader) => ({
       differingCount: await selectCount(
         reader,
-        `select count(*) as count from (${DIFFERING_SORT_KEYS})`,
+        `select count(*) as count from (${DIFFERING_SORT_KEYS} union all ${UNMATCHED_RECEIPT_IDS})`,
         [branchId, branchId],
       ),
       awaitingPayoutCount: await selectCount(

@@ -1,4 +1,6 @@
 // What a user can do with a failed outbox item.
+import { applyChanges, type Applied } from '@courier/domain/commands/command';
+import { WorkingSet } from '@courier/domain/records/working-set';
 import { RefusalError, refuse, type Refused } from '@courier/domain/refusals/refusal';
 import { withCorrectedPayments } from '../cash/with-origin-payments';
 import type { Transaction } from '../database/database';
@@ -28,7 +30,7 @@ async function correctItem(
   transaction: Transaction,
   item: OutboxItem,
   build: CommandBuilder,
-): Promise<void> {
+): Promise<Applied> {
   const commands = await buildCommands(
     context,
     transaction,
@@ -39,17 +41,21 @@ async function correctItem(
   );
   await insertRows(transaction, 'outbox', rows);
   const resultsById = await rebase(transaction, context.actor);
+  const changedRecords = new WorkingSet();
   for (const { envelope } of commands) {
     const result = resultsById.get(envelope.id);
     if (result?.ok === false) throw new RefusalError(result);
+    changedRecords.applyChanges(result?.changes ?? {});
   }
+  return applyChanges(changedRecords.toBatch());
 }
 
+/** The result's `changes` are those of a correction, and are otherwise empty. */
 export function resolveItem(
   context: AccountContext,
   itemId: string,
   resolution: Resolution,
-): Promise<{ ok: true } | Refused> {
+): Promise<Applied | Refused> {
   return writeOrRefuse(context, async (transaction) => {
     const [item] = await selectOutboxItems(transaction, "id = ? and state <> 'pending'", [itemId]);
     if (!item) return refuse('not_found');
@@ -65,8 +71,8 @@ export function resolveItem(
       ]);
     }
     if (resolution.action === 'correct')
-      await correctItem(context, transaction, item, resolution.build);
-    else await rebase(transaction, context.actor);
-    return { ok: true };
+      return correctItem(context, transaction, item, resolution.build);
+    await rebase(transaction, context.actor);
+    return applyChanges({});
   });
 }

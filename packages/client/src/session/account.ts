@@ -1,3 +1,4 @@
+import type { Applied } from '@courier/domain/commands/command';
 import type { CommandResult } from '@courier/domain/commands/command';
 import type { Refused } from '@courier/domain/refusals/refusal';
 import type { StoreApi } from 'zustand/vanilla';
@@ -20,7 +21,7 @@ export interface Account extends AccountContext {
   waitingScans: WaitingScanProcessor;
   /** Saves commands on the phone without waiting for the network. It rejects on a storage failure. */
   submit: (build: CommandBuilder) => Promise<CommandResult>;
-  resolveItem: (itemId: string, resolution: Resolution) => Promise<{ ok: true } | Refused>;
+  resolveItem: (itemId: string, resolution: Resolution) => Promise<Applied | Refused>;
   /** Runs a sync cycle that respects the retry delays, and resolves when the loop is idle. */
   sync: () => Promise<void>;
   /** Like `sync`, and starts the retries of failed items afresh. */

@@ -7,6 +7,8 @@ import { recordCollection } from './record-collection';
 import { recordDeposit } from './record-deposit';
 import { recordPayment } from './record-payment';
 import { recordRepayment } from './record-repayment';
+import { recoverPayout } from './recover-payout';
+import { settleHandover } from './settle-handover';
 import { withdrawHandover } from './withdraw-handover';
 
 export const CASH_COMMANDS = {
@@ -16,8 +18,10 @@ export const CASH_COMMANDS = {
   'cash.declareHandover': declareHandover,
   'cash.withdrawHandover': withdrawHandover,
   'cash.countHandover': countHandover,
+  'cash.settleHandover': settleHandover,
   'cash.recordDeposit': recordDeposit,
   'cash.recordRepayment': recordRepayment,
   'cash.closeDay': closeDay,
   'cash.payOut': payOut,
+  'cash.recoverPayout': recoverPayout,
 };

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { applyChanges, defineCommand } from '../commands/command';
+import { applyChanges, defineCommand, type CommandContext } from '../commands/command';
 import { checkPermission } from '../permissions/permissions';
 import { queryById } from '../records/record-query';
 import { withCode } from '../validation/field-errors';
@@ -13,6 +13,8 @@ import {
   type EntryFields,
 } from './post-entries';
 import {
+  listClaims,
+  listDoorEntries,
   postReceiptEntries,
   queryReceiptEntries,
   receiptEntrySchema,
@@ -26,6 +28,19 @@ export const correctionFieldsSchema = z.object({
   method: z.enum(ENTRY_METHODS, withCode('required')),
   reason: requiredTextField,
 });
+
+/** In a dispute each claim covers the COD by itself, so the correction applies to its user's claim. */
+function splitDoorCorrection(
+  context: CommandContext,
+  receiptId: string,
+  entry: EntryFields,
+): EntryFields[] {
+  const receipt = context.records.find('receipt', receiptId);
+  if (!receipt?.isDisputed) return splitDoorEntry(receipt, entry, receipt?.paidAtDoor);
+  const claims = listClaims(listDoorEntries(context, receiptId));
+  const claim = claims.find(({ userId }) => userId === entry.userId);
+  return splitDoorEntry(receipt, entry, claim?.amount);
+}
 
 /** Appends a supervisor's correction to one person's money and, with `receipt`, to that receipt's paid total. */
 export const correctCash = defineCommand({
@@ -59,7 +74,7 @@ export const correctCash = defineCommand({
     const entries: EntryFields[] =
       receipt.paidAt === 'origin'
         ? [{ ...entry, purpose: 'origin_shipping' }]
-        : splitDoorEntry(context.records.find('receipt', receipt.receiptId), entry);
+        : splitDoorCorrection(context, receipt.receiptId, entry);
     return applyChanges(postReceiptEntries(context, receipt, entries));
   },
 });

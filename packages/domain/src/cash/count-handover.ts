@@ -7,7 +7,7 @@ import { refuse } from '../refusals/refusal';
 import { amountField, idField } from '../validation/fields';
 import { createTransferEntries } from './cash-transfer';
 import { createHandover, listHandoverSubject } from './declare-handover';
-import type { Handover } from './handover';
+import { deriveCountEntryId, getMissingAmount, type Handover } from './handover';
 import { checkCashHolder, postEntries, queryCashHolder, type EntryFields } from './post-entries';
 
 /**
@@ -28,7 +28,7 @@ export const countHandover = defineCommand({
   listReads: ({ actor }, { handoverId, fromUserId }) => [
     ...queryCashHolder(actor, fromUserId),
     ...queryCashHolder(actor, actor.id),
-    queryById('ledgerEntry', deriveId(handoverId, actor.id)),
+    queryById('ledgerEntry', deriveCountEntryId(handoverId, actor.id)),
   ],
   run(context, { handoverId, fromUserId, countedAmount, isUndeclared }) {
     const { actor, records } = context;
@@ -41,7 +41,7 @@ export const countHandover = defineCommand({
     if (refused) return refused;
     if (handover.fromUserId !== fromUserId) return refuse('id_in_use');
     if (fromUserId === actor.id) return refuse('own_handover');
-    const transferId = deriveId(handoverId, actor.id);
+    const transferId = deriveCountEntryId(handoverId, actor.id);
     if (handover.countedBy === actor.id || records.find('ledgerEntry', transferId))
       return applyChanges({});
 
@@ -62,7 +62,7 @@ export const countHandover = defineCommand({
     if (handover.countedBy) return applyCount({ ...handover, status: 'disputed' }, entries);
 
     const countedByName = records.find('user', actor.id)?.name ?? '';
-    const missingAmount = Math.max(0, handover.declaredAmount - countedAmount);
+    const missingAmount = getMissingAmount({ ...handover, countedAmount });
     return applyCount(
       {
         ...handover,

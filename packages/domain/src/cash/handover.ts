@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { deriveId } from '../records/derived-id';
 import { revisionField, storedTimestamp } from '../records/record-fields';
 
 export const handoverSchema = z.object({
@@ -20,3 +21,16 @@ export const handoverSchema = z.object({
 });
 
 export type Handover = z.infer<typeof handoverSchema>;
+
+/** The id of the entry by which `counterId` received the cash of a handover. */
+export function deriveCountEntryId(handoverId: string, counterId: string): string {
+  return deriveId(handoverId, counterId);
+}
+
+/** Returns what the count lacks of the declared amount. */
+export function getMissingAmount({
+  declaredAmount,
+  countedAmount,
+}: Pick<Handover, 'declaredAmount' | 'countedAmount'>): number {
+  return Math.max(0, declaredAmount - (countedAmount ?? declaredAmount));
+}

@@ -1,7 +1,13 @@
-import type { ParsedInput } from '../commands/registry';
+import type { CommandName, ParsedInput } from '../commands/registry';
 import type { Receipt } from '../receipts/receipt';
 import type { PaymentMethod } from './ledger-entry';
 import { getDueAtOrigin } from './settlement';
+
+export const COMMANDS_WITH_ORIGIN_PAYMENT: CommandName[] = [
+  'receipt.create',
+  'receipt.edit',
+  'receipt.cancel',
+];
 
 type ChangedReceipt = Pick<Receipt, 'id' | 'number' | 'status' | 'shippingPayment' | 'totalCost'>;
 type PaidReceipt = Pick<Receipt, 'shippingPayment' | 'paidAtOrigin'>;

@@ -9,7 +9,7 @@ import {
   getCashBalanceId,
   type CashBalance,
 } from './cash-balance';
-import type { LedgerEntry } from './ledger-entry';
+import { isDoorEntry, type LedgerEntry } from './ledger-entry';
 
 export type EntryFields = Pick<LedgerEntry, 'id' | 'userId' | 'kind' | 'method' | 'amount'> &
   Partial<LedgerEntry>;
@@ -43,15 +43,17 @@ export function checkCashHolder(
 }
 
 /**
- * Appends entries and updates their users' balances, which must be loaded. An entry without an
- * amount is left out, and so is a loaded one, so that posting it again changes nothing.
+ * Appends entries and updates their users' balances, which must be loaded. A loaded entry is left
+ * out, so that posting it again changes nothing. An amount of zero is kept only at the door, where it
+ * is the report that nothing was collected.
  */
 export function postEntries(
   { actor, records, at, receivedAt }: CommandContext,
   entryFields: EntryFields[],
 ): LedgerChanges {
   const entries = entryFields
-    .filter(({ id, amount }) => amount !== 0 && !records.find('ledgerEntry', id))
+    .filter(({ amount, purpose = null }) => amount !== 0 || isDoorEntry({ purpose }))
+    .filter(({ id }) => !records.find('ledgerEntry', id))
     .map((fields): LedgerEntry => ({
       revision: 0,
       branchId: actor.branchId,

@@ -36,11 +36,19 @@ export function queryReceiptEntries(receiptId: string): RecordQuery {
   return queryByField('ledgerEntry', 'receiptId', receiptId);
 }
 
-/** Splits money at the door into COD, which is the sender's and is covered first, and shipping. */
-export function splitDoorEntry(receipt: Receipt | undefined, entry: EntryFields): EntryFields[] {
+/**
+ * Splits money at the door into COD, which is the sender's and is covered first, and shipping.
+ * `paidAmount` is the total that `entry` is added to.
+ */
+export function splitDoorEntry(
+  receipt: Receipt | undefined,
+  entry: EntryFields,
+  paidAmount = 0,
+): EntryFields[] {
   const maxCodAmount = receipt?.shippingPayment === 'recipient' ? receipt.codAmount : Infinity;
-  const codAmount = Math.sign(entry.amount) * Math.min(Math.abs(entry.amount), maxCodAmount);
-  return [
+  const codAmount =
+    Math.min(paidAmount + entry.amount, maxCodAmount) - Math.min(paidAmount, maxCodAmount);
+  const parts: EntryFields[] = [
     { ...entry, id: deriveId(entry.id, 'cod'), purpose: 'cod', amount: codAmount },
     {
       ...entry,
@@ -49,16 +57,23 @@ export function splitDoorEntry(receipt: Receipt | undefined, entry: EntryFields)
       amount: entry.amount - codAmount,
     },
   ];
+  return entry.amount === 0 ? parts.slice(0, 1) : parts.filter(({ amount }) => amount !== 0);
 }
 
-function countCollectors(entries: LedgerEntry[]): number {
+/** What one person reported at the door, net of corrections, with the method of their last report. */
+export type Claim = Pick<LedgerEntry, 'userId' | 'method' | 'amount'>;
+
+export function listClaims(entries: readonly LedgerEntry[]): Claim[] {
   const paidEntries = entries.filter((entry) => isDoorEntry(entry) && entry.method !== 'waived');
-  const claimantIds = new Set(
-    paidEntries.filter(({ kind }) => kind === 'payment').map(({ userId }) => userId),
-  );
-  return [...claimantIds].filter(
-    (id) => sumAmounts(paidEntries.filter(({ userId }) => userId === id)) > 0,
-  ).length;
+  const payments = paidEntries.filter(({ kind }) => kind === 'payment');
+  const methodsByUserId = new Map(payments.map(({ userId, method }) => [userId, method]));
+  return [...methodsByUserId]
+    .map(([userId, method]) => ({
+      userId,
+      method,
+      amount: sumAmounts(paidEntries.filter((entry) => entry.userId === userId)),
+    }))
+    .filter(({ amount }) => amount > 0);
 }
 
 export function sumPaidAtOrigin(originBranchId: string, entries: LedgerEntry[]): number {
@@ -106,7 +121,7 @@ export function postReceiptEntries(
     return { ...changes, receipt: [{ ...receipt, paidAtOrigin: receipt.paidAtOrigin + amount }] };
 
   const isDisputed =
-    countCollectors([...listDoorEntries(context, receiptId), ...changes.ledgerEntry]) > 1;
+    listClaims([...listDoorEntries(context, receiptId), ...changes.ledgerEntry]).length > 1;
   return {
     ...changes,
     receipt: [{ ...receipt, paidAtDoor: receipt.paidAtDoor + amount, isDisputed }],

@@ -20,24 +20,29 @@ export const repaymentFieldsSchema = depositFieldsSchema.extend({
   method: z.enum(ENTRY_METHODS, withCode('required')),
 });
 
-/** Reduces the shortage of `userId`. Cash goes to the supervisor who records it. */
+/**
+ * Reduces the shortage of `userId`. Cash goes to the supervisor who records it. `isRefund` gives back
+ * what was repaid beyond the shortage, as happens when two phones record one repayment.
+ */
 export const recordRepayment = defineCommand({
   version: 1,
   operation: 'create',
   isEvidence: true,
-  schema: repaymentFieldsSchema.extend({ entryId: idField }),
+  schema: repaymentFieldsSchema.extend({ entryId: idField, isRefund: z.boolean().default(false) }),
   listSubjects: listEntrySubject,
   listReads: ({ actor }, { userId }) => [
     ...queryCashHolder(actor, userId),
     queryBalance(actor, actor.id),
   ],
-  run(context, { entryId: id, userId, amount, method, note }) {
+  run(context, input) {
+    const { entryId: id, userId, method, note } = input;
     const { actor } = context;
     const refused =
       checkPermission(actor, 'manageBranch', actor) ?? checkCashHolder(context, userId);
     if (refused) return refused;
     if (context.records.find('ledgerEntry', id)) return refuse('id_in_use');
 
+    const amount = input.isRefund ? -input.amount : input.amount;
     const changesHands = method === 'cash' && userId !== actor.id;
     const transfer = { id: deriveId(id, 'in'), fromUserId: userId, toUserId: actor.id, amount };
     return applyChanges(

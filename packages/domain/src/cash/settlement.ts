@@ -13,8 +13,15 @@ export function getDueAtDoor(receipt: Receipt): number {
   return receipt.status === 'delivered' ? getAmountToCollect(receipt) : 0;
 }
 
+/** True while the sender holds the COD of a delivery that was voided, unless it is written off. */
+export function awaitsRecovery({ payoutId, status, remarks }: Receipt): boolean {
+  return (
+    payoutId !== null && status !== 'delivered' && !remarks.some(({ kind }) => kind === 'write_off')
+  );
+}
+
 export interface Settlement {
-  /** Due and paid differ at the origin. */
+  /** Due and paid differ at the origin, or its payout awaits recovery. */
   differsAtOrigin: boolean;
   /** Due and paid differ at the door, or two people claim the collection. */
   differsAtDoor: boolean;
@@ -24,7 +31,7 @@ export interface Settlement {
 
 export function getSettlement(receipt: Receipt): Settlement {
   return {
-    differsAtOrigin: receipt.paidAtOrigin !== getDueAtOrigin(receipt),
+    differsAtOrigin: receipt.paidAtOrigin !== getDueAtOrigin(receipt) || awaitsRecovery(receipt),
     differsAtDoor: receipt.isDisputed || receipt.paidAtDoor !== getDueAtDoor(receipt),
     awaitsPayout:
       receipt.status === 'delivered' && receipt.codAmount > 0 && receipt.payoutId === null,

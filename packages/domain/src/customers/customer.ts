@@ -1,3 +1,4 @@
+import { getDeliveryContact } from '../receipts/delivery-contact';
 import type { Receipt } from '../receipts/receipt';
 import type { ReceiptFormValues } from '../receipts/receipt-form-values';
 
@@ -13,15 +14,17 @@ export interface Customer {
   postal: string;
 }
 
+/** A saved receipt's recipient has the latest corrected phone and address. */
 export function getCustomer(receipt: Receipt | ReceiptFormValues, party: Party): Customer {
   if (party === 'sender') {
     const { senderName: name, senderPhone: phone, senderAddress: address } = receipt;
     return { name, phone, address, city: '', postal: '' };
   }
+  const { phone, address } = getDeliveryContact({ remarks: [], ...receipt });
   return {
     name: receipt.recipientName,
-    phone: receipt.recipientPhone,
-    address: receipt.recipientAddress,
+    phone,
+    address,
     city: receipt.destinationCity,
     postal: receipt.recipientPostal,
   };

@@ -9,6 +9,7 @@ export const REMARK_KINDS = [
   'reinstated',
   'follow_up',
   'void',
+  'write_off',
 ] as const;
 export type RemarkKind = (typeof REMARK_KINDS)[number];
 

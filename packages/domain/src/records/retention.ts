@@ -23,7 +23,7 @@ const CLOSING_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => string
   receipt: (receipt) => (isResolved(receipt) ? receipt.closedAt : null),
   manifestItem: (item) => item.exitedAt,
   photo: (photo) => photo.uploadedAt,
-  handover: (handover) => handover.closedAt,
+  handover: (handover) => (handover.status === 'disputed' ? null : handover.closedAt),
   payout: (payout) => payout.paidAt,
   cashBalance: () => null,
   ledgerEntry: (entry) => entry.receivedAt,

@@ -22,6 +22,7 @@ const FIELD_ERROR_CODES = [
   'amount_range',
   'price_range',
   'exceeds_cash_in_hand',
+  'exceeds_amount_owed',
   'rate_too_low',
   'eta_range',
   'too_many_photos',

@@ -3,7 +3,7 @@ import type { Payout } from '@courier/domain/cash/payout';
 import { formatRupiah } from '@courier/domain/money/format-rupiah';
 import type { Language } from '@courier/domain/users/user';
 import { createRow, createText, RULE, type PrintDocument } from '../layout/blocks';
-import { formatPrintedTime, layOutTitle } from '../layout/sections';
+import { formatPrintedTime, layOutSignatureLine, layOutTitle } from '../layout/sections';
 
 const ENGLISH = {
   title: 'COD STATEMENT',
@@ -12,6 +12,7 @@ const ENGLISH = {
   methods: { cash: 'Cash', transfer: 'Transfer' },
   receipts: 'Receipts',
   total: 'Total',
+  receivedBy: 'Received by',
 };
 
 const TEXT: Record<Language, typeof ENGLISH> = {
@@ -23,6 +24,7 @@ const TEXT: Record<Language, typeof ENGLISH> = {
     methods: { cash: 'Tunai', transfer: 'Transfer' },
     receipts: 'Jumlah resi',
     total: 'Total',
+    receivedBy: 'Diterima oleh',
   },
 };
 
@@ -53,6 +55,7 @@ export function layOutPayoutStatement(
       RULE,
       createRow(text.receipts, String(payout.lines.length)),
       createRow(text.total, formatRupiah(payout.amount, language), { isBold: true }),
+      ...(payout.method === 'cash' ? layOutSignatureLine(text.receivedBy) : []),
     ],
   };
 }

@@ -1,7 +1,8 @@
-import { UNCOUNTED_HANDOVERS } from '@courier/client/cash/cash-overview';
+import { OPEN_HANDOVERS } from '@courier/client/cash/cash-overview';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
 import { useSubmit } from '../../client/use-submit';
@@ -11,8 +12,10 @@ import { ListCard } from '../../ui/card';
 import { Fill } from '../../ui/layout';
 import { ListItem } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { AmountDialog } from './handover/amount-dialog';
 import { HandoverRow } from './handover/handover-row';
+import { ShortageLine } from './holder-rows';
 import { useCashHolders } from './use-cash-holders';
 
 /** The user's own cash, with the handovers that concern them. */
@@ -22,14 +25,15 @@ export function CashInHandCard(): ReactNode {
   const { formatMoney } = useFormatters();
   const submit = useSubmit();
   const { cashInHand, shortage } = useCashHolders().getHolder(actor.id);
-  const handovers = useLiveQuery(UNCOUNTED_HANDOVERS) ?? [];
+  const handovers = useLiveQuery(OPEN_HANDOVERS) ?? [];
   const [isDeclaring, setIsDeclaring] = useState(false);
-  const ownHandovers = handovers.filter(({ fromUserId }) => fromUserId === actor.id);
+  const ownHandovers = handovers.filter(
+    ({ fromUserId, status }) => fromUserId === actor.id && status === 'declared',
+  );
   const undeclaredAmount = ownHandovers.reduce(
     (amount, { declaredAmount }) => amount - declaredAmount,
     cashInHand,
   );
-  const owedAmount = formatMoney(shortage);
 
   async function declareHandover(declaredAmount: number): Promise<boolean> {
     const result = await submit(({ createId }) => ({
@@ -50,6 +54,7 @@ export function CashInHandCard(): ReactNode {
                 label={t`Hand over`}
                 variant="tonal"
                 size="compact"
+                style={styles.button}
                 onPress={() => setIsDeclaring(true)}
               />
             )
@@ -58,9 +63,13 @@ export function CashInHandCard(): ReactNode {
           <Fill>
             <Text variant="detail">{t`Cash in hand`}</Text>
             <Text variant="amount">{formatMoney(cashInHand)}</Text>
-            {shortage > 0 && (
-              <Text variant="detail" tone="problem">{t`Shortage to repay: ${owedAmount}`}</Text>
+            {cashInHand < 0 && (
+              <Text
+                variant="detail"
+                tone="problem"
+              >{t`You gave more cash than you took. Tell your supervisor.`}</Text>
             )}
+            <ShortageLine shortage={shortage} />
           </Fill>
         </ListItem>
         {handovers.map((handover) => (
@@ -81,3 +90,5 @@ export function CashInHandCard(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 72, marginEnd: SPACING.sm } });

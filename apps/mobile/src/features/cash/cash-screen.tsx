@@ -4,21 +4,19 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
-import { useFormatters } from '../../i18n/formatters-context';
 import { ListCard, Section } from '../../ui/card';
 import { LinkRow } from '../../ui/link-row';
 import { Screen } from '../../ui/screen';
 import { AmountRow } from './amount-row';
 import { CashInHandCard } from './cash-in-hand-card';
 import { openCashDay } from './closing/use-cash-day';
+import { HolderRow } from './holder-rows';
 import { useCashHolders, useCountsCash } from './use-cash-holders';
 
 function BranchCash(): ReactNode {
   const { t } = useLingui();
-  const { formatMoney } = useFormatters();
-  const { holders, getName } = useCashHolders();
+  const { holders } = useCashHolders();
   const totalAmount = holders.reduce((sum, { cashInHand }) => sum + cashInHand, 0);
-  const describeShortage = (owedAmount: string): string => t`Shortage to repay: ${owedAmount}`;
   return (
     <Section title={t`Cash and closing`}>
       <ListCard>
@@ -28,15 +26,8 @@ function BranchCash(): ReactNode {
           hasChevron
           onPress={() => openCashDay(null)}
         />
-        {holders.map(({ userId, cashInHand, shortage }) => (
-          <AmountRow
-            key={userId}
-            title={getName(userId)}
-            amount={cashInHand}
-            detail={shortage === 0 ? undefined : describeShortage(formatMoney(shortage))}
-            hasChevron
-            onPress={() => openCashDay(userId)}
-          />
+        {holders.map((holder) => (
+          <HolderRow key={holder.userId} holder={holder} />
         ))}
       </ListCard>
     </Section>

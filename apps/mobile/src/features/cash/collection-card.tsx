@@ -46,7 +46,13 @@ export function CollectionCard({ dueAmount, holderId }: CollectionCardProps): Re
           />
         )}
         {isAmountShown ? (
-          <TextField name="collection.amount" label={t`Amount received`} kind="money" autoFocus />
+          <TextField
+            name="collection.amount"
+            label={t`Amount received`}
+            kind="money"
+            hint={t`Without the change that you gave back`}
+            autoFocus
+          />
         ) : (
           <Button
             label={t`Received another amount`}

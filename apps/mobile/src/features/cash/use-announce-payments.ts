@@ -20,6 +20,6 @@ export function useAnnouncePayments(): (result: Applied) => void {
   }
 
   return ({ changes }) => {
-    if (changes.ledgerEntry) showSnackbar(changes.ledgerEntry.map(describeEntry).join(' '));
+    if (changes.ledgerEntry?.length) showSnackbar(changes.ledgerEntry.map(describeEntry).join(' '));
   };
 }

@@ -5,6 +5,7 @@ import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
 
 interface CashHolders {
+  isLoaded: boolean;
   /** The people who are active or whose balance is not zero. */
   holders: CashHolder[];
   getHolder: (userId: string) => Pick<CashHolder, 'cashInHand' | 'shortage'>;
@@ -16,13 +17,14 @@ export function useCashHolders(): CashHolders {
   const allHolders = useLiveQuery(CASH_HOLDERS) ?? [];
   const findHolder = (userId: string): CashHolder | undefined =>
     allHolders.find((holder) => holder.userId === userId);
+  const isLoaded = allHolders.length > 0;
   return {
+    isLoaded,
     holders: allHolders.filter(
       ({ isActive, cashInHand, shortage }) => isActive || cashInHand !== 0 || shortage !== 0,
     ),
     getHolder: (userId) => findHolder(userId) ?? { cashInHand: 0, shortage: 0 },
-    getName: (userId) =>
-      findHolder(userId)?.name ?? (allHolders.length > 0 ? t`Former staff member` : ''),
+    getName: (userId) => findHolder(userId)?.name ?? (isLoaded ? t`Former staff member` : ''),
   };
 }
 

@@ -16,6 +16,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
+import { RecoveryBanner } from '../cash/payout/recovery-banner';
 import { NoBranchBanner } from '../receipts/no-branch-banner';
 import { ParcelBadge } from './parcel-badge';
 import { RemarkDialog } from './remark-dialog';
@@ -112,6 +113,7 @@ export function ExceptionCards({ receipt }: { receipt: Receipt }): ReactNode {
   return (
     <>
       <MarkBanner receipt={receipt} />
+      <RecoveryBanner receipt={receipt} />
       <NoBranchCards receipt={receipt} />
       {entry && entry.reason !== 'no_branch' && <AttentionBanner entry={entry} />}
       {returnReceiptId !== null && (

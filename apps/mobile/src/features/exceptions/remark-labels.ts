@@ -12,6 +12,7 @@ export const REMARK_LABELS: Record<RemarkKind, MessageDescriptor> = {
   reinstated: msg`Shipment resumed`,
   follow_up: msg`Follow-up`,
   void: msg`Outcome voided`,
+  write_off: msg`COD payout written off`,
 };
 
 export const REMARK_ICONS: Record<RemarkKind, IconName> = {
@@ -22,6 +23,7 @@ export const REMARK_ICONS: Record<RemarkKind, IconName> = {
   reinstated: 'restore',
   follow_up: 'comment-check-outline',
   void: 'undo-variant',
+  write_off: 'cash-remove',
 };
 
 export const MARK_ACTION_LABELS: Record<MarkKind, MessageDescriptor> = {

@@ -5,6 +5,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { useSubmit } from '../../client/use-submit';
+import { useFormatters } from '../../i18n/formatters-context';
+import { Banner } from '../../ui/banner';
 import { ConfirmDialog } from '../../ui/dialog';
 import { Form } from '../../ui/form/form';
 import { TextField } from '../../ui/form/text-field';
@@ -16,6 +18,7 @@ export function ReturnDialog({ receipt, onClose }: ReceiptDialogProps): ReactNod
   const { actor, ports } = useAccount();
   const submit = useSubmit();
   const { senderName, senderAddress } = receipt;
+  const amount = useFormatters().formatMoney(receipt.totalCost);
 
   async function createReturn({ charge }: { charge: number }): Promise<boolean> {
     const receiptId = ports.createId();
@@ -49,6 +52,12 @@ export function ReturnDialog({ receipt, onClose }: ReceiptDialogProps): ReactNod
         onConfirm={form.submitForm}
         onDismiss={onClose}
       >
+        {receipt.shippingPayment === 'recipient' && (
+          <Banner
+            tone="waiting"
+            message={t`The recipient never paid the shipping of ${amount}. A supervisor can charge it on the return.`}
+          />
+        )}
         {isPermitted(actor, 'chargeReturn', receipt) && (
           <TextField
             name="charge"

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useSubmit } from '../../client/use-submit';
 import { useFormatters } from '../../i18n/formatters-context';
 import { STATUS_LABELS } from '../../i18n/labels';
+import { Banner } from '../../ui/banner';
 import { ConfirmDialog } from '../../ui/dialog';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { Form } from '../../ui/form/form';
@@ -14,7 +15,7 @@ import type { ReceiptDialogProps } from './remark-dialog';
 
 export function VoidDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode {
   const { t } = useLingui();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
   const submit = useSubmit();
   const [outcomes] = useState(() => listVoidableOutcomes(receipt).reverse());
   const form = useForm({
@@ -34,6 +35,7 @@ export function VoidDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode 
     label: t(STATUS_LABELS[status]),
     detail: formatDateTime(at),
   }));
+  const amount = formatMoney(receipt.codAmount);
 
   return (
     <Form form={form}>
@@ -45,6 +47,13 @@ export function VoidDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode 
         onConfirm={form.submitForm}
         onDismiss={onClose}
       >
+        {receipt.status === 'delivered' && receipt.payoutId !== null && (
+          <Banner
+            tone="problem"
+            title={t`The sender has already been paid ${amount}`}
+            message={t`Unless the parcel is delivered again, the origin branch must take that money back.`}
+          />
+        )}
         <ChoiceField
           name="voidedEventId"
           label={t`Outcome`}

@@ -67,6 +67,8 @@ const COMMAND_DESCRIPTIONS: { [Name in CommandName]: Description<Name> } = {
   'cash.recordDeposit': msg`Bank deposit`,
   'cash.recordRepayment': msg`Shortage repaid`,
   'cash.closeDay': msg`Daily cash closing`,
+  'cash.settleHandover': msg`Disputed handover settled`,
+  'cash.recoverPayout': msg`COD payout settled after a void`,
   'cash.payOut': msg`COD payout`,
 
   'print.recordLabel': msg`Label sent to the printer`,

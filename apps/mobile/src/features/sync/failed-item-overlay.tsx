@@ -1,9 +1,11 @@
 import { findCorrection } from '@courier/client/outbox/corrections';
 import type { OutboxItem } from '@courier/client/outbox/outbox-item';
 import type { CommandBuilder } from '@courier/client/outbox/submit-commands';
+import { COMMANDS_WITH_ORIGIN_PAYMENT } from '@courier/domain/cash/origin-payments';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ConfirmDialog } from '../../ui/dialog';
+import { StandingPaymentBanner } from '../cash/entries/standing-payment-banner';
 import { CourierPicker } from '../pickups/courier-picker';
 import { useResolveItem } from './use-resolve-item';
 
@@ -35,7 +37,11 @@ export function DiscardDialog({ item, onResolved, onDismiss }: OverlayProps): Re
       isDestructive
       onConfirm={discardItem}
       onDismiss={onDismiss}
-    />
+    >
+      {COMMANDS_WITH_ORIGIN_PAYMENT.includes(item.payload.name) && (
+        <StandingPaymentBanner receiptId={item.entityId} />
+      )}
+    </ConfirmDialog>
   );
 }
 

@@ -1,4 +1,3 @@
-import { CashInHandCard } from '../cash/cash-in-hand-card';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,6 +6,8 @@ import { useFormatters } from '../../i18n/formatters-context';
 import { ROLE_LABELS } from '../../i18n/labels';
 import { FloatingButton } from '../../ui/button';
 import { HeroTabScreen } from '../../ui/tab-screen';
+import { CashInHandCard } from '../cash/cash-in-hand-card';
+import { ColleagueCashSection } from '../cash/holder-rows';
 import { AttentionCard } from '../exceptions/attention-card';
 import { WaitingScansBanner } from '../scanning/waiting-scans-banner';
 import { CountTiles } from './count-tiles';
@@ -45,6 +46,7 @@ export function TodayScreen(): ReactNode {
             <UndepartedRuns />
             {!isCourier && <CounterSection />}
             {!isCourier && <IncomingManifests />}
+            {!isCourier && <ColleagueCashSection />}
           </>
         }
         footer={<UndeliveredParcels />}

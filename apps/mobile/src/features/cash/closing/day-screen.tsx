@@ -6,6 +6,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSyncStatus } from '../../../client/use-account';
 import { useSubmit } from '../../../client/use-submit';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { Banner } from '../../../ui/banner';
@@ -50,12 +51,13 @@ function DateStepper({ date }: { date: string }): ReactNode {
 
 function ClosingBanners({ day }: { day: CashDay }): ReactNode {
   const { t } = useLingui();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
   const { getName } = useCashHolders();
   if (!day.closing) return null;
   const name = getName(day.closing.closedBy);
   const time = formatDateTime(day.closing.closedAt);
   const lateCount = day.lateEntries.length;
+  const amount = formatMoney(day.lateOpeningAmount);
   return (
     <>
       <Banner tone="success" message={t`Closed by ${name} · ${time}`} />
@@ -67,6 +69,12 @@ function ClosingBanners({ day }: { day: CashDay }): ReactNode {
           action={{ label: t`Show late entries`, onPress: () => openDayDetail(day, 'lateEntries') }}
         />
       )}
+      {day.lateOpeningAmount !== 0 && (
+        <Banner
+          tone="waiting"
+          message={t`${amount} from earlier days synced after this closing, and is brought forward to the next day.`}
+        />
+      )}
     </>
   );
 }
@@ -76,6 +84,8 @@ export function DayScreen(): ReactNode {
   const submit = useSubmit();
   const { userId, date, day, ownerName } = useCashDay();
   const menu = useHolderMenu(userId);
+  // A closing is final, so it must not be made from the part of the ledger that a new phone has.
+  const isLedgerLoaded = useSyncStatus().loadingPhase === 'complete';
   const [isClosing, setIsClosing] = useState(false);
 
   async function closeDay({ contents }: CashDay): Promise<void> {
@@ -90,6 +100,7 @@ export function DayScreen(): ReactNode {
       menuItems={menu.items}
       footer={
         day &&
+        isLedgerLoaded &&
         !day.closing && (
           <Button
             label={t`Close the day`}
@@ -100,7 +111,13 @@ export function DayScreen(): ReactNode {
       }
     >
       <DateStepper date={date} />
-      {day && <ClosingBanners day={day} />}
+      {!isLedgerLoaded && (
+        <Banner
+          tone="waiting"
+          message={t`This phone is still loading the ledger, so these figures are incomplete.`}
+        />
+      )}
+      {day && isLedgerLoaded && <ClosingBanners day={day} />}
       {day ? <DaySections day={day} /> : <LoadingState />}
       {menu.dialog}
       {day && isClosing && (

@@ -1,7 +1,9 @@
+import { OPEN_HANDOVERS } from '@courier/client/cash/cash-overview';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
+import { useLiveQuery } from '../../../client/use-live-query';
 import { useSubmit } from '../../../client/use-submit';
 import { Screen } from '../../../ui/screen';
 import { useManagesBranch } from '../../users/supervisor-only';
@@ -16,24 +18,34 @@ interface HolderMenu {
 /** The rare actions on one person's cash. On the whole branch, they start from the user's own. */
 export function useHolderMenu(holderId: string | null): HolderMenu {
   const { t } = useLingui();
-  const { actor } = useAccount();
+  const { actor, ports } = useAccount();
+  const handovers = useLiveQuery(OPEN_HANDOVERS);
   const submit = useSubmit();
   const countsCash = useCountsCash();
   const managesBranch = useManagesBranch();
   const [isReceiving, setIsReceiving] = useState(false);
   const userId = holderId ?? actor.id;
   const { shortage } = useCashHolders().getHolder(userId);
-  const openForm = (form: 'deposit' | 'repayment' | 'correction'): void =>
-    router.navigate({ pathname: `/cash/${form}`, params: { userId } });
+  const openForm = (form: 'deposit' | 'repayment' | 'correction', params = {}): void =>
+    router.navigate({ pathname: `/cash/${form}`, params: { userId, ...params } });
+
+  /** Receiving declared cash without its handover would book it twice. */
+  function startReceiving(): void {
+    const declared = handovers?.find(
+      ({ fromUserId, status }) => fromUserId === userId && status === 'declared',
+    );
+    if (declared) router.navigate(`/cash/handovers/${declared.id}`);
+    else setIsReceiving(true);
+  }
 
   async function receiveCash(countedAmount: number): Promise<boolean> {
-    const input = { fromUserId: userId, countedAmount, isUndeclared: true };
-    return (
-      (await submit(({ createId }) => ({
-        name: 'cash.countHandover',
-        input: { handoverId: createId(), ...input },
-      }))) !== null
-    );
+    const handoverId = ports.createId();
+    const result = await submit(() => ({
+      name: 'cash.countHandover',
+      input: { handoverId, fromUserId: userId, countedAmount, isUndeclared: true },
+    }));
+    if (result) router.navigate(`/cash/handovers/${handoverId}`);
+    return result !== null;
   }
 
   return {
@@ -42,7 +54,7 @@ export function useHolderMenu(holderId: string | null): HolderMenu {
         userId !== actor.id && {
           label: t`Receive cash`,
           icon: 'hand-coin-outline',
-          onPress: () => setIsReceiving(true),
+          onPress: startReceiving,
         },
       managesBranch && {
         label: t`Bank deposit`,
@@ -50,10 +62,10 @@ export function useHolderMenu(holderId: string | null): HolderMenu {
         onPress: () => openForm('deposit'),
       },
       managesBranch &&
-        shortage > 0 && {
-          label: t`Repaid shortage`,
+        shortage !== 0 && {
+          label: shortage > 0 ? t`Repaid shortage` : t`Refund a repayment`,
           icon: 'cash-plus',
-          onPress: () => openForm('repayment'),
+          onPress: () => openForm('repayment', { isRefund: String(shortage < 0) }),
         },
       managesBranch && {
         label: t`Correction`,

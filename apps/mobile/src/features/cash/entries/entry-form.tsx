@@ -1,9 +1,10 @@
 import type { CommandRequest } from '@courier/domain/commands/registry';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import * as z from 'zod';
+import type * as z from 'zod';
 import { useAccount } from '../../../client/use-account';
 import { useSubmit } from '../../../client/use-submit';
+import { useFormatters } from '../../../i18n/formatters-context';
 import { Card } from '../../../ui/card';
 import { Form, SubmitButton } from '../../../ui/form/form';
 import { SelectField } from '../../../ui/form/select-field';
@@ -32,6 +33,7 @@ export function EntryForm<Values extends { userId: string }, Fields>({
 }: EntryFormProps<Values, Fields>): ReactNode {
   const { t } = useLingui();
   const { ports } = useAccount();
+  const { formatMoney } = useFormatters();
   const submit = useSubmit();
   const { holders, getName } = useCashHolders();
   // One id for the form's lifetime, so that saving twice writes one entry.
@@ -53,7 +55,11 @@ export function EntryForm<Values extends { userId: string }, Fields>({
             <SelectField
               name="userId"
               label={t`Whose cash`}
-              choices={holders.map(({ userId }) => ({ value: userId, label: getName(userId) }))}
+              choices={holders.map(({ userId, cashInHand }) => ({
+                value: userId,
+                label: getName(userId),
+                detail: formatMoney(cashInHand),
+              }))}
             />
             <TextField name="amount" label={t`Amount`} kind="money" />
             {children}

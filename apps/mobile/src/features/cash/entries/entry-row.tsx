@@ -11,7 +11,7 @@ import { METHOD_LABELS } from '../method-field';
 import { useCashHolders } from '../use-cash-holders';
 
 const KIND_LABELS: Record<EntryKind, MessageDescriptor> = {
-  payment: msg`Payment`,
+  payment: msg`Shipping`,
   refund: msg`Refund`,
   correction: msg`Correction`,
   reversal: msg`Reversed`,
@@ -22,6 +22,12 @@ const KIND_LABELS: Record<EntryKind, MessageDescriptor> = {
   deposit: msg`Bank deposit`,
   payout: msg`COD paid out`,
 };
+
+function getKindLabel({ kind, purpose, amount }: LedgerEntry): MessageDescriptor {
+  if (kind === 'payment' && purpose === 'cod') return msg`COD`;
+  if (kind === 'payout' && amount > 0) return msg`Payout settled`;
+  return KIND_LABELS[kind];
+}
 
 function getSourcePath({ receiptId, handoverId, payoutId }: LedgerEntry): string | null {
   if (receiptId) return `/cash/receipts/${receiptId}`;
@@ -39,7 +45,7 @@ export function EntryRow({ entry, isWithinReceipt }: EntryRowProps): ReactNode {
   const { t } = useLingui();
   const { formatDateTime } = useFormatters();
   const { getName } = useCashHolders();
-  const kind = t(KIND_LABELS[entry.kind]);
+  const kind = t(getKindLabel(entry));
   const number = isWithinReceipt ? null : entry.receiptNumber;
   const path = isWithinReceipt ? null : getSourcePath(entry);
   const facts = [number && kind, t(METHOD_LABELS[entry.method]), formatDateTime(entry.at)];

@@ -3,6 +3,7 @@ import { ENTRY_METHODS, PAYMENT_METHODS } from '@courier/domain/cash/ledger-entr
 import { depositFieldsSchema } from '@courier/domain/cash/record-deposit';
 import { repaymentFieldsSchema } from '@courier/domain/cash/record-repayment';
 import type { ReceiptAccount } from '@courier/domain/cash/settlement';
+import { withCode } from '@courier/domain/validation/field-errors';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -10,16 +11,29 @@ import { useFormatters } from '../../../i18n/formatters-context';
 import { ChoiceField } from '../../../ui/form/choice-field';
 import { TextField } from '../../../ui/form/text-field';
 import { MethodField } from '../method-field';
+import { MissingRecordScreen } from '../missing-record-screen';
+import { useCashHolders } from '../use-cash-holders';
 import { EntryForm } from './entry-form';
+
+// The forms check the balances that the phone knows. The commands do not, because the server keeps
+// money that has moved even when another phone changed a balance meanwhile.
 
 export function DepositScreen(): ReactNode {
   const { t } = useLingui();
+  const { formatNumber } = useFormatters();
+  const { isLoaded, getHolder } = useCashHolders();
   const { userId = '' } = useLocalSearchParams<{ userId?: string }>();
+  if (!isLoaded) return <MissingRecordScreen title={t`Bank deposit`} isLoading />;
+  const { cashInHand } = getHolder(userId);
+  const schema = depositFieldsSchema.refine(
+    (fields) => fields.amount <= getHolder(fields.userId).cashInHand,
+    { path: ['amount'], ...withCode('exceeds_cash_in_hand') },
+  );
   return (
     <EntryForm
       title={t`Bank deposit`}
-      schema={depositFieldsSchema}
-      initialValues={{ userId, amount: '', note: '' }}
+      schema={schema}
+      initialValues={{ userId, amount: cashInHand > 0 ? formatNumber(cashInHand) : '', note: '' }}
       buildRequest={(input) => ({ name: 'cash.recordDeposit', input })}
     >
       <TextField name="note" label={t`Bank or reference (optional)`} kind="text" />
@@ -27,15 +41,32 @@ export function DepositScreen(): ReactNode {
   );
 }
 
+/** With `isRefund`, it gives back what was repaid beyond the shortage. */
 export function RepaymentScreen(): ReactNode {
   const { t } = useLingui();
-  const { userId = '' } = useLocalSearchParams<{ userId?: string }>();
+  const { formatNumber } = useFormatters();
+  const { isLoaded, getHolder } = useCashHolders();
+  const { userId = '', ...params } = useLocalSearchParams<{ userId?: string; isRefund?: string }>();
+  const isRefund = params.isRefund === 'true';
+  const title = isRefund ? t`Refund a repayment` : t`Repaid shortage`;
+  if (!isLoaded) return <MissingRecordScreen title={title} isLoading />;
+  const getOwedAmount = (id: string): number =>
+    Math.max(0, isRefund ? -getHolder(id).shortage : getHolder(id).shortage);
+  const schema = repaymentFieldsSchema.refine(
+    (fields) => fields.amount <= getOwedAmount(fields.userId),
+    { path: ['amount'], ...withCode('exceeds_amount_owed') },
+  );
   return (
     <EntryForm
-      title={t`Repaid shortage`}
-      schema={repaymentFieldsSchema}
-      initialValues={{ userId, amount: '', method: 'cash', note: '' }}
-      buildRequest={(input) => ({ name: 'cash.recordRepayment', input })}
+      title={title}
+      schema={schema}
+      initialValues={{
+        userId,
+        amount: formatNumber(getOwedAmount(userId)),
+        method: 'cash',
+        note: '',
+      }}
+      buildRequest={(input) => ({ name: 'cash.recordRepayment', input: { ...input, isRefund } })}
     >
       <MethodField methods={ENTRY_METHODS} />
       <TextField name="note" label={t`Note (optional)`} kind="text" />
@@ -45,7 +76,7 @@ export function RepaymentScreen(): ReactNode {
 
 /** `amount` is signed, and is the correction that would settle the receipt. */
 export type CorrectionParams = Partial<
-  Record<'userId' | 'amount' | 'receiptId' | 'receiptNumber', string>
+  Record<'userId' | 'amount' | 'method' | 'receiptId' | 'receiptNumber' | 'isDisputed', string>
 > & { paidAt?: ReceiptAccount['paidAt'] };
 
 export function CorrectionScreen(): ReactNode {
@@ -54,12 +85,16 @@ export function CorrectionScreen(): ReactNode {
   const {
     userId = '',
     amount,
+    method = 'cash',
+    isDisputed,
     receiptId,
     receiptNumber,
     paidAt,
   } = useLocalSearchParams<CorrectionParams>();
   const receipt =
     receiptId && receiptNumber && paidAt ? { receiptId, receiptNumber, paidAt } : undefined;
+  // A write-off moves no money, so it would leave a false claim on its claimant.
+  const canWriteOff = receipt !== undefined && isDisputed !== 'true';
   const signedAmount = Number(amount);
   const suggestion = signedAmount
     ? {
@@ -72,7 +107,7 @@ export function CorrectionScreen(): ReactNode {
       title={t`Correction`}
       subtitle={receiptNumber}
       schema={correctionFieldsSchema}
-      initialValues={{ userId, ...suggestion, method: 'cash', reason: '' }}
+      initialValues={{ userId, ...suggestion, method, reason: '' }}
       buildRequest={(input) => ({ name: 'cash.correct', input: { ...input, receipt } })}
     >
       <ChoiceField
@@ -84,7 +119,7 @@ export function CorrectionScreen(): ReactNode {
           { value: 'subtract', label: t`This much less` },
         ]}
       />
-      <MethodField methods={receipt ? ENTRY_METHODS : PAYMENT_METHODS} />
+      <MethodField methods={canWriteOff ? ENTRY_METHODS : PAYMENT_METHODS} />
       <TextField name="reason" label={t`Reason`} kind="paragraph" />
     </EntryForm>
   );

@@ -1,4 +1,9 @@
-import { listReceiptAccounts, type ReceiptAccount } from '@courier/domain/cash/settlement';
+import {
+  getSettlement,
+  listReceiptAccounts,
+  type ReceiptAccount,
+} from '@courier/domain/cash/settlement';
+import { isPermitted } from '@courier/domain/permissions/permissions';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
@@ -10,6 +15,7 @@ import { useFormatters } from '../../../i18n/formatters-context';
 import { Badge } from '../../../ui/badge';
 import { ListCard } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
+import { AmountRow } from '../amount-row';
 
 interface ReceiptMoneyRowProps {
   receipt: Receipt;
@@ -56,13 +62,33 @@ export const ACCOUNT_LABELS: Record<ReceiptAccount['paidAt'], MessageDescriptor>
   door: msg`Paid by the recipient`,
 };
 
+/** Answers a sender who asks whether their COD has been paid out. */
+function PayoutRow({ receipt }: { receipt: Receipt }): ReactNode {
+  const { t } = useLingui();
+  const { payoutId, senderPhone, codAmount } = receipt;
+  const href = payoutId
+    ? `/cash/payouts/${payoutId}`
+    : `/cash/payouts/new?senderPhone=${senderPhone}`;
+  return (
+    <AmountRow
+      title={payoutId ? t`COD paid out` : t`COD to pay out`}
+      amount={codAmount}
+      onPress={() => router.navigate(href)}
+    />
+  );
+}
+
 /** The receipt detail's summary of the money that this branch took. */
 export function ReceiptMoneyCard({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useLingui();
-  const accounts = listReceiptAccounts(receipt, useAccount().branch.id).filter(
+  const { actor, branch } = useAccount();
+  const accounts = listReceiptAccounts(receipt, branch.id).filter(
     ({ dueAmount, paidAmount }) => dueAmount !== 0 || paidAmount !== 0,
   );
-  if (accounts.length === 0) return null;
+  const showsPayout =
+    isPermitted(actor, 'payOut', receipt) &&
+    (receipt.payoutId !== null || getSettlement(receipt).awaitsPayout);
+  if (accounts.length === 0 && !showsPayout) return null;
   return (
     <ListCard>
       {accounts.map((account) => (
@@ -73,6 +99,7 @@ export function ReceiptMoneyCard({ receipt }: { receipt: Receipt }): ReactNode {
           title={t(ACCOUNT_LABELS[account.paidAt])}
         />
       ))}
+      {showsPayout && <PayoutRow receipt={receipt} />}
     </ListCard>
   );
 }

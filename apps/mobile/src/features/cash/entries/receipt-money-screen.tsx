@@ -1,71 +1,20 @@
 import { queryEntriesOfReceipt } from '@courier/client/cash/unsettled-money';
 import { queryRecord } from '@courier/client/records/record-queries';
 import { isDoorEntry, sumAmounts, type LedgerEntry } from '@courier/domain/cash/ledger-entry';
-import { listReceiptAccounts, type ReceiptAccount } from '@courier/domain/cash/settlement';
-import type { Receipt } from '@courier/domain/receipts/receipt';
+import { listReceiptAccounts } from '@courier/domain/cash/settlement';
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useLiveQuery } from '../../../client/use-live-query';
-import { useFormatters } from '../../../i18n/formatters-context';
-import { Button } from '../../../ui/button';
 import { Card, ListCard, Section } from '../../../ui/card';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { ValueRow } from '../../../ui/value-row';
 import { ReceiptRow } from '../../receipts/list/receipt-row';
-import { useManagesBranch } from '../../users/supervisor-only';
 import { MissingRecordScreen } from '../missing-record-screen';
+import { RecoveryBanner } from '../payout/recovery-banner';
+import { AccountCard, CorrectionButton } from './account-card';
 import { EntryRow } from './entry-row';
-import type { CorrectionParams } from './entry-screens';
-import { ACCOUNT_LABELS, AccountBadge } from './receipt-money-rows';
-
-function CorrectionButton({ params }: { params: CorrectionParams }): ReactNode {
-  const { t } = useLingui();
-  if (!useManagesBranch())
-    return <Text variant="detail">{t`A supervisor can add a correction.`}</Text>;
-  return (
-    <Button
-      label={t`Add a correction`}
-      variant="tonal"
-      size="compact"
-      onPress={() => router.navigate({ pathname: '/cash/correction', params })}
-    />
-  );
-}
-
-function AccountCard({
-  receipt,
-  account,
-}: {
-  receipt: Receipt;
-  account: ReceiptAccount;
-}): ReactNode {
-  const { t } = useLingui();
-  const { formatMoney } = useFormatters();
-  const { paidAt, dueAmount, paidAmount } = account;
-  const userId = paidAt === 'origin' ? receipt.createdBy : receipt.holderId;
-  return (
-    <Card title={t(ACCOUNT_LABELS[paidAt])} trailing={<AccountBadge account={account} />}>
-      {account.isDisputed && (
-        <Text tone="problem">{t`Two people say that they collected this money.`}</Text>
-      )}
-      <ValueRow label={t`Due`} value={formatMoney(dueAmount)} />
-      <ValueRow label={t`Paid`} value={formatMoney(paidAmount)} />
-      <ValueRow label={t`Difference`} value={formatMoney(paidAmount - dueAmount)} isTotal />
-      <CorrectionButton
-        params={{
-          receiptId: receipt.id,
-          receiptNumber: receipt.number,
-          paidAt,
-          userId: account.isDisputed ? '' : (userId ?? ''),
-          amount: String(dueAmount - paidAmount),
-        }}
-      />
-    </Card>
-  );
-}
 
 function UnmatchedCard({
   receiptId,
@@ -87,6 +36,7 @@ function UnmatchedCard({
           receiptNumber: entry.receiptNumber,
           paidAt,
           userId: entry.userId,
+          method: entry.method,
           amount: String(-sumAmounts(entries)),
         }}
       />
@@ -115,9 +65,10 @@ export function ReceiptMoneyScreen(): ReactNode {
       ) : (
         <UnmatchedCard receiptId={id} entries={entries} />
       )}
+      {receipt && <RecoveryBanner receipt={receipt} />}
       {receipt &&
         listReceiptAccounts(receipt, branch.id).map((account) => (
-          <AccountCard key={account.paidAt} receipt={receipt} account={account} />
+          <AccountCard key={account.paidAt} receipt={receipt} account={account} entries={entries} />
         ))}
       {entries.length > 0 && (
         <Section title={t`Ledger entries`}>

@@ -8,6 +8,7 @@ import { ConfirmDialog } from '../../../ui/dialog';
 import { Form } from '../../../ui/form/form';
 import { TextField } from '../../../ui/form/text-field';
 import { useForm } from '../../../ui/form/use-form';
+import { ValueRow } from '../../../ui/value-row';
 
 interface AmountDialogProps {
   title: string;
@@ -16,6 +17,8 @@ interface AmountDialogProps {
   initialAmount?: number;
   /** The cash in hand that the amount may not exceed. */
   maxAmount?: number;
+  /** The amount that the user is checking. A difference from it is shown before saving. */
+  expectedAmount?: number;
   /** Resolves to true when the amount was saved, which dismisses the dialog. */
   onConfirm: (amount: number) => Promise<boolean>;
   onDismiss: () => void;
@@ -25,11 +28,12 @@ export function AmountDialog({
   fieldLabel,
   initialAmount,
   maxAmount = Infinity,
+  expectedAmount,
   onConfirm,
   ...dialogProps
 }: AmountDialogProps): ReactNode {
   const { t } = useLingui();
-  const { formatNumber } = useFormatters();
+  const { formatMoney, formatNumber } = useFormatters();
   const form = useForm({
     schema: z.object({
       amount: positiveAmountField.refine(
@@ -44,10 +48,20 @@ export function AmountDialog({
       return isSaved;
     },
   });
+  const typedAmount = positiveAmountField.safeParse(form.values.amount).data;
+  const difference = typedAmount && expectedAmount ? typedAmount - expectedAmount : undefined;
   return (
     <Form form={form}>
       <ConfirmDialog {...dialogProps} confirmLabel={t`Save`} onConfirm={form.submitForm}>
         <TextField name="amount" label={fieldLabel} kind="money" autoFocus={!initialAmount} />
+        {expectedAmount !== undefined && (
+          <ValueRow
+            label={t`Difference`}
+            value={difference === undefined ? '–' : formatMoney(difference)}
+            tone={difference ? 'problem' : undefined}
+            isTotal
+          />
+        )}
       </ConfirmDialog>
     </Form>
   );

@@ -15,11 +15,13 @@ import { Card, Divider } from '../../../ui/card';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import type { PressHandler } from '../../../ui/use-guarded-press';
 import { ValueRow } from '../../../ui/value-row';
 import { usePrint } from '../../printing/print-provider';
 import { MissingRecordScreen } from '../missing-record-screen';
-import { useCountsCash } from '../use-cash-holders';
+import { useCashHolders, useCountsCash } from '../use-cash-holders';
 import { AmountDialog } from './amount-dialog';
+import { HandoverDispute } from './handover-dispute';
 import { HandoverBadge } from './handover-row';
 
 function HandoverCard({ handover }: { handover: Handover }): ReactNode {
@@ -56,6 +58,31 @@ function HandoverCard({ handover }: { handover: Handover }): ReactNode {
   );
 }
 
+/** Warns of a declaration whose cash has since been booked another way, such as by Receive cash. */
+function UncoveredBanner({
+  handover,
+  onWithdraw,
+}: {
+  handover: Handover;
+  onWithdraw: PressHandler;
+}): ReactNode {
+  const { t } = useLingui();
+  const { formatMoney } = useFormatters();
+  const { isLoaded, getHolder } = useCashHolders();
+  const { fromUserId, fromUserName: name, declaredAmount } = handover;
+  const { cashInHand } = getHolder(fromUserId);
+  if (!isLoaded || cashInHand >= declaredAmount) return null;
+  const amount = formatMoney(cashInHand);
+  return (
+    <Banner
+      tone="waiting"
+      title={t`${name} holds only ${amount}`}
+      message={t`If this cash has already been received, withdraw the handover instead of counting it again.`}
+      action={{ label: t`Withdraw`, onPress: onWithdraw }}
+    />
+  );
+}
+
 function LoadedHandoverScreen({ handover }: { handover: Handover }): ReactNode {
   const { t } = useLingui();
   const { actor, branch } = useAccount();
@@ -73,6 +100,10 @@ function LoadedHandoverScreen({ handover }: { handover: Handover }): ReactNode {
         input: { handoverId, fromUserId, countedAmount },
       }))) !== null
     );
+  }
+
+  async function withdrawHandover(): Promise<void> {
+    await submit(() => ({ name: 'cash.withdrawHandover', input: { handoverId } }));
   }
 
   function printSlip(): void {
@@ -94,23 +125,22 @@ function LoadedHandoverScreen({ handover }: { handover: Handover }): ReactNode {
         status === 'declared' && {
           label: t`Withdraw`,
           icon: 'undo-variant',
-          onPress: () => submit(() => ({ name: 'cash.withdrawHandover', input: { handoverId } })),
+          onPress: withdrawHandover,
         },
       ]}
-      footer={status !== 'withdrawn' && mainButton}
+      footer={(status === 'declared' || status === 'counted') && mainButton}
     >
-      {status === 'disputed' && (
-        <Banner
-          tone="problem"
-          message={t`Two people say that they received this cash, and it is booked on both. A supervisor must correct one.`}
-        />
+      {status === 'disputed' && <HandoverDispute handoverId={handoverId} />}
+      {status === 'declared' && (
+        <UncoveredBanner handover={handover} onWithdraw={withdrawHandover} />
       )}
       <HandoverCard handover={handover} />
-      {isCounting && (
+      {isCounting && !handover.countedBy && (
         <AmountDialog
           title={t`Count the cash`}
           message={t`Any difference stays on record with both names.`}
           fieldLabel={t`Counted amount`}
+          expectedAmount={handover.declaredAmount}
           onConfirm={countHandover}
           onDismiss={() => setIsCounting(false)}
         />

@@ -11,6 +11,7 @@ import { ChoiceGroup } from '../../../ui/choice-group';
 import { EmptyState } from '../../../ui/empty-state';
 import { PagedList } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
+import { AgentOnly } from '../agent-only';
 import { AmountRow } from '../amount-row';
 import { METHOD_LABELS } from '../method-field';
 
@@ -68,23 +69,25 @@ export function PayoutListScreen(): ReactNode {
   const { t } = useLingui();
   const [tab, setTab] = useState<'owed' | 'paid'>('owed');
   return (
-    <Screen
-      title={t`COD payouts`}
-      isScrollable={false}
-      toolbar={
-        <ChoiceGroup
-          label={t`COD payouts`}
-          layout="chips"
-          choices={[
-            { value: 'owed', label: t`Owed` },
-            { value: 'paid', label: t`Paid out` },
-          ]}
-          value={tab}
-          onChange={setTab}
-        />
-      }
-    >
-      {tab === 'owed' ? <OwedSenders /> : <PastPayouts />}
-    </Screen>
+    <AgentOnly>
+      <Screen
+        title={t`COD payouts`}
+        isScrollable={false}
+        toolbar={
+          <ChoiceGroup
+            label={t`COD payouts`}
+            layout="chips"
+            choices={[
+              { value: 'owed', label: t`Owed` },
+              { value: 'paid', label: t`Paid out` },
+            ]}
+            value={tab}
+            onChange={setTab}
+          />
+        }
+      >
+        {tab === 'owed' ? <OwedSenders /> : <PastPayouts />}
+      </Screen>
+    </AgentOnly>
   );
 }

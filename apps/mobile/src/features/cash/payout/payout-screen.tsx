@@ -18,6 +18,7 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { ValueRow } from '../../../ui/value-row';
 import { usePrint } from '../../printing/print-provider';
+import { AgentOnly } from '../agent-only';
 import { AmountRow } from '../amount-row';
 import { METHOD_LABELS } from '../method-field';
 import { MissingRecordScreen } from '../missing-record-screen';
@@ -78,9 +79,13 @@ export function PayoutScreen(): ReactNode {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
   const payout = useLiveQuery(queryRecord('payout', id));
-  return payout ? (
-    <LoadedPayoutScreen payout={payout} />
-  ) : (
-    <MissingRecordScreen title={t`COD paid out`} isLoading={payout === undefined} />
+  return (
+    <AgentOnly>
+      {payout ? (
+        <LoadedPayoutScreen payout={payout} />
+      ) : (
+        <MissingRecordScreen title={t`COD paid out`} isLoading={payout === undefined} />
+      )}
+    </AgentOnly>
   );
 }

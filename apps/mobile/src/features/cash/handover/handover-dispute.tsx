@@ -1,0 +1,66 @@
+import { queryHandoverCounts } from '@courier/client/cash/cash-overview';
+import { settlementFieldsSchema } from '@courier/domain/cash/settle-handover';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { useLiveQuery } from '../../../client/use-live-query';
+import { useFormatters } from '../../../i18n/formatters-context';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { ChoiceField } from '../../../ui/form/choice-field';
+import { TextField } from '../../../ui/form/text-field';
+import { ValueRow } from '../../../ui/value-row';
+import { useManagesBranch } from '../../users/supervisor-only';
+import { CommandDialog } from '../command-dialog';
+import { useCashHolders } from '../use-cash-holders';
+
+/** Shows who claims a disputed handover, and lets a supervisor keep one of the counts. */
+export function HandoverDispute({ handoverId }: { handoverId: string }): ReactNode {
+  const { t } = useLingui();
+  const { formatMoney } = useFormatters();
+  const { getName } = useCashHolders();
+  const managesBranch = useManagesBranch();
+  const [isSettling, setIsSettling] = useState(false);
+  const counts = useLiveQuery(queryHandoverCounts(handoverId));
+  if (!counts) return null;
+  const claimantIds = counts.map(({ userId }) => userId);
+  const choices = counts.map(({ userId, amount }) => ({
+    value: userId,
+    label: getName(userId),
+    detail: formatMoney(amount),
+  }));
+  return (
+    <Banner
+      tone="problem"
+      title={t`Counted twice`}
+      message={t`The cash is booked on each of these people until a supervisor says who has it.`}
+    >
+      {choices.map(({ value, label, detail }) => (
+        <ValueRow key={value} label={label} value={detail} />
+      ))}
+      {managesBranch && (
+        <Button label={t`Settle`} size="compact" onPress={() => setIsSettling(true)} />
+      )}
+      {isSettling && (
+        <CommandDialog
+          title={t`Who has the cash?`}
+          schema={settlementFieldsSchema}
+          initialValues={{ receiverId: null, reason: '' }}
+          buildRequest={(fields) => ({
+            name: 'cash.settleHandover',
+            input: { ...fields, handoverId, claimantIds },
+          })}
+          onClose={() => setIsSettling(false)}
+        >
+          <ChoiceField
+            name="receiverId"
+            label={t`Who has the cash?`}
+            hidesLabel
+            layout="list"
+            choices={choices}
+          />
+          <TextField name="reason" label={t`Reason`} kind="paragraph" />
+        </CommandDialog>
+      )}
+    </Banner>
+  );
+}
