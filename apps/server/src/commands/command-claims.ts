@@ -2,6 +2,7 @@ import type { SkippedParcel } from '@courier/domain/commands/command';
 import type { Verdict } from '@courier/domain/sync/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { prepareStatement } from '../database/prepared-statements';
 
 export function createAppliedVerdict(skipped: SkippedParcel[] | null): Verdict {
   return skipped?.length ? { outcome: 'applied', skipped } : { outcome: 'applied' };
@@ -17,10 +18,10 @@ export async function claimCommands(
   commandIds: string[],
   receivedAt: string,
 ): Promise<Map<string, Verdict>> {
-  const { rows: claimedRows } = await sql<{ id: string }>`
+  const { rows: claimedRows } = await prepareStatement(sql<{ id: string }>`
     insert into "appliedCommands" (id, "userId", "receivedAt")
     select id, ${userId}, ${receivedAt} from unnest(${commandIds}::uuid[]) id order by id
-    on conflict do nothing returning id`.execute(transaction);
+    on conflict do nothing returning id`).execute(transaction);
   const claimedIds = new Set(claimedRows.map(({ id }) => id));
   const appliedIds = commandIds.filter((id) => !claimedIds.has(id));
   if (appliedIds.length === 0) return new Map();

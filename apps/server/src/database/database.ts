@@ -2,6 +2,7 @@ import { userInfo } from 'node:os';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
+import { enablePreparedStatements } from './prepared-statements';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -10,8 +11,10 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const LOCK_TIMEOUT_MS = 5000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
+/** Converts PostgreSQL's `2026-01-02 03:04:05.6+00`, or its JSON form, to `2026-01-02T03:04:05.600Z`. */
 export function normalizeTimestamp(text: string): string {
-  return new Date(text).toISOString();
+  const milliseconds = text.slice(20, text.indexOf('+')).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 
 /** Makes columns read as record fields: amounts as numbers, times and dates as ISO text. */
@@ -31,7 +34,8 @@ export function getConnectionConfig(databaseUrl: string): pg.ClientConfig {
     ...config,
     // The driver's own default is $USER, which can be unset.
     user: config.user || process.env.PGUSER || userInfo().username,
-    options: `${config.options ?? ''} -c TimeZone=UTC`,
+    // JIT compilation takes longer than any of the server's statements.
+    options: `${config.options ?? ''} -c TimeZone=UTC -c DateStyle=ISO -c jit=off`,
     keepAlive: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
@@ -52,5 +56,7 @@ export function openDatabase(databaseUrl: string, poolSize: number): Database {
   const pool = new pg.Pool({ ...getConnectionConfig(databaseUrl), max: poolSize });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+  });
 }

@@ -1,6 +1,10 @@
 import type { SkippedParcel } from '@courier/domain/commands/command';
 import type { Remark } from '@courier/domain/receipts/remark';
-import type { RecordMap, RecordType } from '@courier/domain/records/record-types';
+import {
+  RECORD_SCHEMAS,
+  type RecordMap,
+  type RecordType,
+} from '@courier/domain/records/record-types';
 import type { StatusEvent } from '@courier/domain/status/status-event';
 import type { ColumnType } from 'kysely';
 
@@ -20,6 +24,21 @@ export const RECORD_TABLES = {
   ledgerEntry: 'ledgerEntries',
   closing: 'closings',
 } as const satisfies Record<RecordType, string>;
+
+/** The fields of a receipt that have a table of their own. */
+export const TIMELINE_TABLES = { events: 'statusEvents', remarks: 'remarks' } as const;
+
+const COLUMNS_BY_TYPE = Object.fromEntries(
+  Object.entries(RECORD_SCHEMAS).map(([type, { shape }]) => [
+    type,
+    Object.keys(shape).flatMap((field) => (field in TIMELINE_TABLES ? [] : [`"${field}"`])),
+  ]),
+) as Record<RecordType, string[]>;
+
+/** Lists the quoted column names of the table of `type`. */
+export function listColumns(type: RecordType): readonly string[] {
+  return COLUMNS_BY_TYPE[type];
+}
 
 type RecordTables = {
   [Type in RecordType as (typeof RECORD_TABLES)[Type]]: Omit<RecordMap[Type], 'events' | 'remarks'>;

@@ -3,9 +3,14 @@ import { refusalSchema } from '@courier/domain/refusals/refusal';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
-import type { Caller } from '../auth/authenticate';
+import type { Authenticator, Caller } from '../auth/authenticate';
 
 declare module 'fastify' {
+  interface FastifyInstance {
+    /** Set in the scope of the routes that require sign-in. */
+    authenticate: Authenticator;
+  }
+
   interface FastifyRequest {
     /** Set on every route that requires sign-in. */
     caller: Caller;

@@ -3,12 +3,8 @@ import { LIMITS } from '@courier/domain/validation/limits';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
-import type { ZodType } from 'zod';
+import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 import type { ServerContext } from '../server-context';
 import type { Api } from './api';
 import { handleError } from './error-handler';
@@ -26,6 +22,12 @@ export interface ServerOptions {
   rateLimits?: Partial<RateLimits>;
 }
 
+/** The serializer validates a reply and drops the fields that `schema` does not declare. */
+function createSerializer(schema: z.ZodType): (reply: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (reply) => JSON.stringify(compiledSchema.parse(reply));
+}
+
 /** Builds the HTTP server without listening. The caller owns `context.database`. */
 export async function buildServer(
   context: ServerContext,
@@ -38,16 +40,16 @@ export async function buildServer(
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  api.setValidatorCompiler<ZodType>(({ schema }) => (input) => ({
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
     value: parseInput(schema, input),
   }));
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler<z.ZodType>(({ schema }) => createSerializer(schema));
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(() => {
     throw new RefusalError(refuse('not_found'));
   });
 
-  await addResponseHeaders(api, context);
+  addResponseHeaders(api, context);
   await addRateLimits(api, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits });
   await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await api.register(swagger, {

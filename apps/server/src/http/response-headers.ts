@@ -1,5 +1,5 @@
 import { SERVER_TIME_HEADER } from '@courier/domain/sync/protocol';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { ServerContext } from '../server-context';
 import type { Api } from './api';
 
@@ -10,11 +10,15 @@ export const DENY_ALL_DIRECTIVES = {
   frameAncestors: ["'none'"],
 };
 
-export async function addResponseHeaders(api: Api, { getTime }: ServerContext): Promise<void> {
-  await api.register(helmet, {
+export function addResponseHeaders(api: Api, { getTime }: ServerContext): void {
+  // The Fastify plugin for Helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: DENY_ALL_DIRECTIVES },
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
+  });
+  api.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
   let isClosing = false;

@@ -1,5 +1,5 @@
 import { addAuthRoutes } from '../auth/auth-routes';
-import { authenticate } from '../auth/authenticate';
+import { createAuthenticator } from '../auth/authenticate';
 import { addPayoutRoute } from '../cash/payout-route';
 import { addManifestRoutes } from '../manifests/manifest-routes';
 import { addNumberRoutes } from '../numbers/number-routes';
@@ -41,9 +41,10 @@ export async function addRoutes(api: Api, context: ServerContext): Promise<void>
   for (const addPublicRoutes of PUBLIC_ROUTES) addPublicRoutes(api, context);
 
   await api.register((signedInApi: Api, _options, done) => {
+    signedInApi.decorate('authenticate', createAuthenticator(context));
     signedInApi.decorateRequest('caller');
     signedInApi.addHook('onRequest', async (request) => {
-      request.caller = await authenticate(context, request.headers.authorization);
+      request.caller = await signedInApi.authenticate(request.headers.authorization);
     });
     for (const addSignedInRoutes of SIGNED_IN_ROUTES) addSignedInRoutes(signedInApi, context);
     done();

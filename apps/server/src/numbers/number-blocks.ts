@@ -3,7 +3,9 @@ import type { NumberBlock, ReserveBlockRequest } from '@courier/domain/numbers/n
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Actor } from '@courier/domain/users/user';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { prepareStatement } from '../database/prepared-statements';
 import type { ServerContext } from '../server-context';
 
 export async function readLastReservedSequence(
@@ -11,13 +13,11 @@ export async function readLastReservedSequence(
   branchId: string,
   { lock = false } = {},
 ): Promise<number> {
-  const { lastReserved } = await database
-    .selectFrom('numberSequences')
-    .select('lastReserved')
-    .where('branchId', '=', branchId)
-    .$if(lock, (query) => query.forUpdate())
-    .executeTakeFirstOrThrow();
-  return lastReserved;
+  const { rows } = await prepareStatement(sql<{ lastReserved: number }>`
+    select "lastReserved" from "numberSequences" where "branchId" = ${branchId}
+    ${sql.raw(lock ? 'for update' : '')}`).execute(database);
+  if (!rows[0]) throw new Error(`Branch ${branchId} has no number sequence.`);
+  return rows[0].lastReserved;
 }
 
 /** Reserves the branch's next block. A repeated `request.id` returns the same block. */

@@ -1,10 +1,12 @@
+import type { Branch } from '@courier/domain/branches/branch';
 import { parseDocumentNumber } from '@courier/domain/numbers/document-number';
 import type { Receipt } from '@courier/domain/receipts/receipt';
+import { queryByIds } from '@courier/domain/records/record-query';
 import { isVisibleTo } from '@courier/domain/records/visibility';
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
 import type { Actor } from '@courier/domain/users/user';
 import type { Database } from '../database/database';
-import { findRecord } from '../records/read-records';
+import { findRecord, readRecords } from '../records/read-records';
 
 export async function readVisibleReceipt(
   database: Database,
@@ -27,4 +29,13 @@ export async function readReceiptByNumber(
   const receipt = await findRecord(database, 'receipt', 'number', number.text);
   if (!receipt) throw new RefusalError(refuse('receipt_not_found'));
   return receipt;
+}
+
+/** Reads the origin of `receipt` and the branches in which its events happened. */
+export async function readTimelineBranches(
+  database: Database,
+  receipt: Receipt,
+): Promise<Branch[]> {
+  const branchIds = [receipt.originBranchId, ...receipt.events.map(({ branchId }) => branchId)];
+  return (await readRecords(database, queryByIds('branch', branchIds))).branch ?? [];
 }

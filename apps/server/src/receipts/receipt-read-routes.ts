@@ -9,10 +9,9 @@ import { cursorQuerySchema } from '@courier/domain/sync/protocol';
 import { idField } from '@courier/domain/validation/fields';
 import * as z from 'zod';
 import { describeResponses, type Api } from '../http/api';
-import { selectRecords } from '../records/read-records';
 import type { ServerContext } from '../server-context';
 import { listReceipts, receiptPageSchema } from './list-receipts';
-import { readReceiptByNumber } from './read-receipt';
+import { readReceiptByNumber, readTimelineBranches } from './read-receipt';
 
 export function addReceiptReadRoutes(api: Api, { database }: ServerContext): void {
   api.get(
@@ -46,7 +45,7 @@ export function addReceiptReadRoutes(api: Api, { database }: ServerContext): voi
     async ({ caller, params }) => {
       const receipt = await readReceiptByNumber(database, params.number);
       if (isVisibleTo(caller.actor, 'receipt', receipt)) return receipt;
-      return createReceiptSummary(receipt, await selectRecords(database, 'branch'));
+      return createReceiptSummary(receipt, await readTimelineBranches(database, receipt));
     },
   );
 }

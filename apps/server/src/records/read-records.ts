@@ -13,38 +13,64 @@ import { isVisibleTo } from '@courier/domain/records/visibility';
 import type { Actor } from '@courier/domain/users/user';
 import { sql, type RawBuilder } from 'kysely';
 import { normalizeTimestamp, type Database } from '../database/database';
-import { RECORD_TABLES } from '../database/tables';
+import { prepareStatement } from '../database/prepared-statements';
+import { listColumns, RECORD_TABLES } from '../database/tables';
 
 type Condition = RawBuilder<unknown>;
 
-function selectTimelineEntries(table: 'statusEvents' | 'remarks'): RawBuilder<unknown> {
-  return sql`(
+interface Lookup {
+  condition: Condition;
+  isPrepared: boolean;
+}
+
+function formatTimelineColumn(table: 'statusEvents' | 'remarks'): string {
+  return `(
     select coalesce(json_agg(entry order by entry.at, entry.id), '[]')
-    from ${sql.table(table)} entry where entry."receiptId" = receipts.id
+    from "${table}" entry where entry."receiptId" = receipts.id
   )`;
 }
 
 /** One statement reads a receipt with its timeline, so both come from the same snapshot. */
-async function selectReceipts(database: Database, condition: Condition): Promise<Receipt[]> {
-  const { rows } = await sql<Receipt>`
-    select *, ${selectTimelineEntries('statusEvents')} as events, ${selectTimelineEntries('remarks')} as remarks
-    from receipts where ${condition}`.execute(database);
-  for (const { events, remarks } of rows) {
-    for (const entry of [...events, ...remarks]) entry.at = normalizeTimestamp(entry.at);
-    for (const event of events) event.receivedAt &&= normalizeTimestamp(event.receivedAt);
-  }
-  return rows;
+const TIMELINE_COLUMNS = `${formatTimelineColumn('statusEvents')} as events, ${formatTimelineColumn('remarks')} as remarks`;
+
+function normalizeTimeline({ events, remarks }: Receipt): void {
+  for (const entry of [...events, ...remarks]) entry.at = normalizeTimestamp(entry.at);
+  for (const event of events) event.receivedAt &&= normalizeTimestamp(event.receivedAt);
 }
 
 export async function selectRecords<Type extends RecordType>(
   database: Database,
   type: Type,
   condition: Condition = sql`true`,
+  { isPrepared } = { isPrepared: false },
 ): Promise<RecordMap[Type][]> {
-  if (type === 'receipt') return (await selectReceipts(database, condition)) as RecordMap[Type][];
-  const table = sql.table(RECORD_TABLES[type]);
-  return (await sql<RecordMap[Type]>`select * from ${table} where ${condition}`.execute(database))
-    .rows;
+  const columns = [...listColumns(type), ...(type === 'receipt' ? [TIMELINE_COLUMNS] : [])];
+  const statement = sql<RecordMap[Type]>`
+    select ${sql.raw(columns.join())} from ${sql.table(RECORD_TABLES[type])} where ${condition}`;
+  const { rows } = await (isPrepared ? prepareStatement(statement) : statement).execute(database);
+  if (type === 'receipt') (rows as Receipt[]).forEach(normalizeTimeline);
+  return rows;
+}
+
+/** Matches any of the values. A list is not prepared, because its best plan depends on its length. */
+function createLookup(valuesByField: [field: string, values: string[]][]): Lookup {
+  const conditions = valuesByField.map(([field, values]) =>
+    values.length === 1
+      ? sql`${sql.ref(field)} = ${values[0]}`
+      : sql`${sql.ref(field)} = any(${values})`,
+  );
+  return {
+    condition: sql.join(conditions, sql` or `),
+    isPrepared: valuesByField.every(([, values]) => values.length === 1),
+  };
+}
+
+function selectUnlockedRecords<Type extends RecordType>(
+  database: Database,
+  type: Type,
+  { condition, isPrepared }: Lookup,
+): Promise<RecordMap[Type][]> {
+  return selectRecords(database, type, condition, { isPrepared });
 }
 
 export async function findRecord<Type extends RecordType>(
@@ -53,41 +79,42 @@ export async function findRecord<Type extends RecordType>(
   field: keyof RecordMap[Type] & string,
   value: string,
 ): Promise<RecordMap[Type] | undefined> {
-  const [record] = await selectRecords(database, type, sql`${sql.ref(field)} = ${value}`);
+  const [record] = await selectUnlockedRecords(database, type, createLookup([[field, [value]]]));
   return record;
 }
 
 /**
- * Locks in one statement and reads in the next: a statement that waited for a lock would read the
- * timeline from before the wait. Reference data is not locked, because every command reads it; its
- * rare writes rely on the revision check.
+ * Reference data is not locked, because every command reads it; its rare writes rely on the revision
+ * check.
  */
 export async function selectLockedRecords<Type extends RecordType>(
   transaction: Database,
   type: Type,
-  condition: Condition,
+  lookup: Lookup,
 ): Promise<RecordMap[Type][]> {
-  if (REFERENCE_TYPES.includes(type)) return selectRecords(transaction, type, condition);
-  const { rows } = await sql<{ id: string }>`
-    select id from ${sql.table(RECORD_TABLES[type])} where ${condition}
-    order by id for no key update`.execute(transaction);
-  const ids = rows.map(({ id }) => id);
-  return ids.length === 0 ? [] : selectRecords(transaction, type, sql`id = any(${ids})`);
+  if (REFERENCE_TYPES.includes(type)) return selectUnlockedRecords(transaction, type, lookup);
+  const { isPrepared } = lookup;
+  const condition = sql`${lookup.condition} order by id for no key update`;
+  if (type !== 'receipt') return selectRecords(transaction, type, condition, { isPrepared });
+
+  // A statement that waited for a lock would read the timeline from before the wait.
+  const lock = sql<{ id: string }>`select id from receipts where ${condition}`;
+  const { rows } = await (isPrepared ? prepareStatement(lock) : lock).execute(transaction);
+  if (rows.length === 0) return [];
+  return selectUnlockedRecords(transaction, type, createLookup([['id', rows.map(({ id }) => id)]]));
 }
 
 /** Answers `queries` with one call of `select` per record type, in the order of `RECORD_TYPES`. */
 export async function readRecords(
   database: Database,
   queries: readonly RecordQuery[],
-  select: typeof selectLockedRecords = selectRecords,
+  select = selectUnlockedRecords,
 ): Promise<RecordBatch> {
   const batch: RecordBatch = {};
   for (const type of RECORD_TYPES) {
-    const conditions = [...groupQueryValues(queries, type)].map(
-      ([field, values]) => sql`${sql.ref(field)} = any(${values})`,
-    );
-    if (conditions.length === 0) continue;
-    appendToBatch(batch, type, await select(database, type, sql.join(conditions, sql` or `)));
+    const valuesByField = [...groupQueryValues(queries, type)];
+    if (valuesByField.length === 0) continue;
+    appendToBatch(batch, type, await select(database, type, createLookup(valuesByField)));
   }
   return batch;
 }

@@ -1,12 +1,12 @@
 import {
-  RECORD_SCHEMAS,
   RECORD_TYPES,
   type RecordMap,
   type RecordType,
 } from '@courier/domain/records/record-types';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database';
-import { RECORD_TABLES } from '../database/tables';
+import { prepareStatement } from '../database/prepared-statements';
+import { listColumns, RECORD_TABLES, TIMELINE_TABLES } from '../database/tables';
 
 export interface RecordChange<Type extends RecordType = RecordType> {
   type: Type;
@@ -17,8 +17,6 @@ export interface RecordChange<Type extends RecordType = RecordType> {
 
 /** Another transaction wrote or created a record after this one read it. */
 export class RevisionConflictError extends Error {}
-
-const TIMELINE_TABLES = { events: 'statusEvents', remarks: 'remarks' } as const;
 
 function buildInsert(table: string, rows: object[]): RawBuilder<unknown> {
   return sql`
@@ -31,14 +29,14 @@ async function upsertRows(
   type: RecordType,
   changes: RecordChange[],
 ): Promise<void> {
-  const assignments = Object.keys(RECORD_SCHEMAS[type].shape)
-    .filter((field) => field !== 'id' && !(field in TIMELINE_TABLES))
-    .map((field) => sql`${sql.ref(field)} = excluded.${sql.ref(field)}`);
+  const assignments = listColumns(type)
+    .filter((column) => column !== '"id"')
+    .map((column) => `${column} = excluded.${column}`);
   const rows = changes.map(({ next }) => ({ ...next, events: undefined, remarks: undefined }));
-  const { numAffectedRows } = await sql`
+  const { numAffectedRows } = await prepareStatement(sql`
     ${buildInsert(RECORD_TABLES[type], rows)} order by id
-    on conflict (id) do update set ${sql.join(assignments)}
-    where stored.revision = excluded.revision - 1`.execute(transaction);
+    on conflict (id) do update set ${sql.raw(assignments.join())}
+    where stored.revision = excluded.revision - 1`).execute(transaction);
   if (Number(numAffectedRows) !== rows.length) {
     throw new RevisionConflictError(`Wrote ${numAffectedRows} of ${rows.length} ${type} rows.`);
   }
@@ -53,7 +51,8 @@ async function appendTimelineEntries(
       const storedIds = new Set(previous?.[field].map(({ id }) => id));
       return next[field].filter(({ id }) => !storedIds.has(id));
     });
-    if (entries.length > 0) await buildInsert(TIMELINE_TABLES[field], entries).execute(transaction);
+    if (entries.length === 0) continue;
+    await prepareStatement(buildInsert(TIMELINE_TABLES[field], entries)).execute(transaction);
   }
 }
 

@@ -12,7 +12,8 @@ import {
 import type { TimeZone } from '@courier/domain/time/branch-time';
 import { hashSecret } from '../auth/hash-secret';
 import type { Database } from '../database/database';
-import { findRecord, readRecords, selectRecords } from '../records/read-records';
+import { readTimelineBranches } from '../receipts/read-receipt';
+import { findRecord, readRecords } from '../records/read-records';
 
 export interface TrackingEvent {
   status: ReceiptStatus;
@@ -75,7 +76,7 @@ export async function readTracking(
   const receipt = await findRecord(database, 'receipt', 'number', number);
   if (!receipt) return undefined;
   const { destinationCity } = receipt;
-  const branches = await selectRecords(database, 'branch');
+  const branches = await readTimelineBranches(database, receipt);
 
   function toTrackingEvent({ status, at, branchId }: StatusEvent): TrackingEvent {
     const { city, timeZone } = getBranch(branches, branchId);

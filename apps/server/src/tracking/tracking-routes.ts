@@ -2,7 +2,8 @@ import { hash } from 'node:crypto';
 import { parseDocumentNumber } from '@courier/domain/numbers/document-number';
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
 import { LANGUAGES, type Language } from '@courier/domain/users/user';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { contentSecurityPolicy } from 'helmet';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { DENY_ALL_DIRECTIVES } from '../http/response-headers';
@@ -77,9 +78,10 @@ function handlePageError(error: FastifyError, request: FastifyRequest, reply: Fa
 
 export function addTrackingRoutes(api: Api, { database, photoStore }: ServerContext): void {
   const countKeylessLookup = api.createRateLimit({ max: api.rateLimits.tracking });
-  const pageOptions = {
+  const setPagePolicy = contentSecurityPolicy({ useDefaults: false, directives: PAGE_DIRECTIVES });
+  const pageOptions: RouteShorthandOptions = {
     schema: { hide: true },
-    helmet: { contentSecurityPolicy: { useDefaults: false, directives: PAGE_DIRECTIVES } },
+    onRequest: (request, reply, done) => setPagePolicy(request.raw, reply.raw, () => done()),
     errorHandler: handlePageError,
   };
 
