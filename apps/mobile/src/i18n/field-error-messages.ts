@@ -24,6 +24,7 @@ export const FIELD_ERROR_MESSAGES: Record<FieldErrorCode, MessageDescriptor> = {
   amount_range: msg`Use Rp 0 to Rp 10 billion`,
   exceeds_cash_in_hand: msg`That is more than the cash in hand`,
   exceeds_amount_owed: msg`That is more than is owed`,
+  date_range: msg`Choose a day within a year after the first day`,
   price_range: msg`Use Rp 1 to Rp 10 billion`,
   rate_too_low: msg`Enter the full price, such as 9,000`,
   eta_range: msg`Enter a whole number of days, up to 90`,

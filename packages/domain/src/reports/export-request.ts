@@ -22,7 +22,7 @@ export const exportRequestSchema = z
       from <= to && Date.parse(to) - Date.parse(from) < MAX_EXPORT_DAY_COUNT * DAY_MS,
     {
       path: ['to'],
-      ...withCode('invalid'),
+      ...withCode('date_range'),
     },
   );
 

@@ -21,6 +21,7 @@ const FIELD_ERROR_CODES = [
   'amount_format',
   'amount_range',
   'price_range',
+  'date_range',
   'exceeds_cash_in_hand',
   'exceeds_amount_owed',
   'rate_too_low',
