@@ -6,6 +6,7 @@ import { createIdGenerator } from '@courier/mobile/src/platform/id-generator';
 import { createLinks } from '@courier/mobile/src/platform/links';
 import { createSecretStore } from '@courier/mobile/src/platform/secret-store';
 import { createDatabaseOpener } from '@courier/mobile/src/platform/sqlite';
+import { SYSTEM_CLOCK } from '@courier/mobile/src/platform/system-clock';
 import { describe, expect, test, vi } from 'vitest';
 
 describe('connectivity', () => {
@@ -127,4 +128,14 @@ test('opening a link that no app handles rejects', async () => {
   const links = createLinks({ openURL: () => Promise.reject(new Error('No activity found')) });
 
   await expect(links.openUrl('tel:+6281234567890')).rejects.toThrow('No activity found');
+});
+
+test('a cancelled timer does not fire', async () => {
+  const callback = vi.fn();
+  const cancelTimer = SYSTEM_CLOCK.setTimer(callback, 0);
+
+  cancelTimer();
+  await new Promise((resolve) => SYSTEM_CLOCK.setTimer(resolve, 0));
+
+  expect(callback).not.toHaveBeenCalled();
 });

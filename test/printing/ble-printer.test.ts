@@ -72,6 +72,21 @@ test.each([
   expect((await scanDevices(setup)).problem).toBe(expected);
 });
 
+test.each([
+  ['bluetooth_off', 'android.settings.BLUETOOTH_SETTINGS'],
+  ['location_off', 'android.settings.LOCATION_SOURCE_SETTINGS'],
+])('%s opens %s on Android', async (problem, expected) => {
+  const { service, linking } = createPrinterSetup();
+  await service.openSettings(problem);
+  expect(linking.sendIntent).toHaveBeenCalledWith(expected);
+});
+
+test("bluetooth_off opens the app's settings on iOS", async () => {
+  const { service, linking } = createPrinterSetup({}, { OS: 'ios', Version: '18.1' });
+  await service.openSettings('bluetooth_off');
+  expect(linking.openSettings).toHaveBeenCalledOnce();
+});
+
 test('a printer that is switched off is unreachable', async () => {
   const { printer, sendDocument } = createPrinterSetup();
   printer.setPower(false);
@@ -146,6 +161,32 @@ test('the link closes after 20 idle seconds', async () => {
   expect(printer.isConnected).toBe(true);
   await vi.advanceTimersByTimeAsync(1000);
   expect(printer.isConnected).toBe(false);
+});
+
+test('an idle link closes when the app enters the background', async () => {
+  const { printer, isForeground, sendDocument } = createPrinterSetup();
+  await runUntilSettled(sendDocument(createLabel()));
+  isForeground.set(false);
+  await vi.advanceTimersByTimeAsync(0);
+  expect(printer.isConnected).toBe(false);
+});
+
+test('entering the background during a job keeps its link open', async () => {
+  const { printer, isForeground, sendDocument } = createPrinterSetup({ acknowledgesWrites: false });
+  await runUntilSettled(sendDocument(createLabel(1)));
+  const job = sendDocument(createLabel(2));
+  await vi.advanceTimersByTimeAsync(100);
+  isForeground.set(false);
+  expect(await runUntilSettled(job)).toEqual({ ok: true });
+  expect(printer.isConnected).toBe(true);
+});
+
+test('the screen stays on until the link closes', async () => {
+  const { keepAwakeTags, sendDocument } = createPrinterSetup();
+  await runUntilSettled(sendDocument(createLabel()));
+  expect(keepAwakeTags.size).toBe(1);
+  await vi.advanceTimersByTimeAsync(20_000);
+  expect(keepAwakeTags.size).toBe(0);
 });
 
 test('a printer that restarted between jobs is connected again', async () => {

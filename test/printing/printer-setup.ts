@@ -1,5 +1,6 @@
 import { renderEscPos } from '@courier/printing/render/escpos';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
+import { createWritableFlag } from '@courier/mobile/src/platform/observable-flag';
 import { createBlePrinter } from '@courier/mobile/src/platform/printer/ble-printer';
 import { drawSheetPixels } from '../../dev/printer/paper-roll';
 import { createVirtualBluetooth } from '../../dev/printer/virtual-bluetooth';
@@ -16,14 +17,33 @@ export function createPrinterSetup(model = {}, platform = { OS: 'android', Versi
     permissions.requested.push(...names);
     return Object.fromEntries(names.map((name) => [name, permissions.status]));
   };
+  const isForeground = createWritableFlag(true);
+  const keepAwakeTags = new Set();
+  const linking = { sendIntent: vi.fn(), openSettings: vi.fn() };
   const service = createBlePrinter({
     platform,
     permissionsAndroid: { requestMultiple },
     createCentral: () => central,
+    linking,
+    keepAwake: {
+      activateKeepAwakeAsync: async (tag) => keepAwakeTags.add(tag),
+      deactivateKeepAwake: async (tag) => keepAwakeTags.delete(tag),
+    },
+    isForeground,
   });
   const sendDocument = (document) =>
     service.sendDocument(printer.model.deviceId, renderEscPos(document, printer.model.paperMm));
-  return { printer, radio, central, permissions, service, sendDocument };
+  return {
+    printer,
+    radio,
+    central,
+    permissions,
+    linking,
+    keepAwakeTags,
+    isForeground,
+    service,
+    sendDocument,
+  };
 }
 
 /** Sends `document` through the BLE adapter and returns its sheet, which must have no fault. */

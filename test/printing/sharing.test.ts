@@ -22,3 +22,16 @@ test('a second share waits until the first share sheet has closed', async () => 
   await Promise.all([sharing.shareFile('a', 'csv', BYTES), sharing.shareFile('b', 'csv', BYTES)]);
   expect(events).toEqual(['open', 'close', 'open', 'close']);
 });
+
+test('a PDF is rendered at its page size, whatever the system font size', async () => {
+  const { libraries } = createSharingStandIn();
+  const printToFileAsync = vi.fn(libraries.printToFileAsync);
+  const sharing = createSharing({ ...libraries, printToFileAsync, shareAsync: vi.fn() });
+  await sharing.sharePdf('Label', { html: '<p>BDO</p>', widthPt: 164, heightPt: 400 });
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<p>BDO</p>',
+    width: 164,
+    height: 400,
+    textZoom: 100,
+  });
+});

@@ -79,7 +79,7 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
       links: createLinks(links.linking),
       scanFeedback: scanFeedback.service,
       pickDocument: createDocumentPicker({ getDocumentAsync }, BROWSER_CACHE_FILES),
-      printer: createBlePrinter(printer.dependencies),
+      printer: createBlePrinter({ ...printer.dependencies, isForeground: appState.isForeground }),
       sharing: createSharing(sharing.libraries),
     },
     controls: {

@@ -11,6 +11,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Manipulator from 'expo-image-manipulator';
 import * as Haptics from 'expo-haptics';
+import * as KeepAwake from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
 import * as Location from 'expo-location';
 import { printToFileAsync } from 'expo-print';
@@ -98,6 +99,8 @@ export function createDeviceServices(): Services {
       platform: Platform,
       permissionsAndroid: PermissionsAndroid,
       linking: Linking,
+      keepAwake: KeepAwake,
+      isForeground,
     }),
     sharing: createSharing({ File, Paths, printToFileAsync, shareAsync }),
   };

@@ -12,7 +12,7 @@ export interface PrinterControls {
 }
 
 interface PrinterStandIn {
-  dependencies: BlePrinterDependencies;
+  dependencies: Omit<BlePrinterDependencies, 'isForeground'>;
   controls: PrinterControls;
 }
 
@@ -36,6 +36,10 @@ export function createPrinterStandIn(openUrl: (url: string) => Promise<void>): P
         },
       },
       linking: { sendIntent: openUrl, openSettings: () => openUrl('app-settings:') },
+      keepAwake: {
+        activateKeepAwakeAsync: () => Promise.resolve(),
+        deactivateKeepAwake: () => Promise.resolve(),
+      },
     },
     controls: { device, bluetooth },
   };

@@ -1,5 +1,7 @@
 import { TaskQueue } from '@courier/client/database/task-queue';
+import type { ObservableFlag } from '@courier/client/ports';
 import { createRecoveryBytes } from '@courier/printing/render/escpos';
+import type * as KeepAwake from 'expo-keep-awake';
 import pTimeout from 'p-timeout';
 import type { Subscription } from 'react-native-ble-plx';
 import { classifyBleError, waitForRadio, type BleCentral } from './ble-central';
@@ -24,14 +26,19 @@ import { openSystemSettings, type SettingsSystem } from './system-settings';
  */
 const IDLE_TIMEOUT_MS = 20_000;
 const DISCONNECT_TIMEOUT = { milliseconds: 2000 };
+const KEEP_AWAKE_TAG = 'printer';
 
 export interface BlePrinterDependencies extends PermissionSystem {
   /** Called on first use, because creating a `BleManager` shows the iOS permission prompt. */
   createCentral: () => BleCentral;
   linking: SettingsSystem['linking'];
+  /** Keeps the screen on while a link is open, because a screen timeout would suspend a long job. */
+  keepAwake: Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deactivateKeepAwake'>;
+  isForeground: ObservableFlag;
 }
 
 export function createBlePrinter(dependencies: BlePrinterDependencies): PrinterService {
+  const { keepAwake, isForeground } = dependencies;
   const jobQueue = new TaskQueue();
   const scanQueue = new TaskQueue();
   /** The printers whose last document was interrupted. */
@@ -47,9 +54,19 @@ export function createBlePrinter(dependencies: BlePrinterDependencies): PrinterS
     return isPermitted ? waitForRadio(getCentral()) : createFailure('permission_missing');
   }
 
+  function setKeepAwake(isActive: boolean): void {
+    // Android rejects both calls once the activity is destroyed, when there is no screen to keep on.
+    void Promise.allSettled([
+      isActive
+        ? keepAwake.activateKeepAwakeAsync(KEEP_AWAKE_TAG)
+        : keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG),
+    ]);
+  }
+
   function clearConnection(): void {
     connection?.subscription.remove();
     connection = null;
+    setKeepAwake(false);
   }
 
   async function disconnectDevice(deviceId: string): Promise<void> {
@@ -82,6 +99,7 @@ export function createBlePrinter(dependencies: BlePrinterDependencies): PrinterS
         link,
         subscription: getCentral().onDeviceDisconnected(deviceId, clearConnection),
       };
+      setKeepAwake(true);
       return { ok: true, link };
     } catch (error) {
       await disconnectDevice(deviceId);
@@ -107,14 +125,29 @@ export function createBlePrinter(dependencies: BlePrinterDependencies): PrinterS
     }
   }
 
+  function cancelIdleTimer(): void {
+    clearTimeout(idleTimer);
+    idleTimer = undefined;
+  }
+
+  function closeIdleLink(): void {
+    cancelIdleTimer();
+    void jobQueue.run(closeLink);
+  }
+
   function runJob(job: () => Promise<PrinterResult>): Promise<PrinterResult> {
     return jobQueue.run(async () => {
-      clearTimeout(idleTimer);
+      cancelIdleTimer();
       const result = await job();
-      if (connection) idleTimer = setTimeout(() => void jobQueue.run(closeLink), IDLE_TIMEOUT_MS);
+      if (connection) idleTimer = setTimeout(closeIdleLink, IDLE_TIMEOUT_MS);
       return result;
     });
   }
+
+  // Timers do not fire in the background, so `idleTimer` would leave the link open there.
+  isForeground.subscribe((isVisible) => {
+    if (!isVisible && idleTimer !== undefined) closeIdleLink();
+  });
 
   return {
     scanDevices: (onDevices, signal) =>
