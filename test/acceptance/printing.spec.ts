@@ -54,6 +54,20 @@ receiptTest(
   },
 );
 
+receiptTest('a print after a cancelled PDF is not a copy', async ({ openReceipt }) => {
+  const { phone } = await openReceipt();
+  await phone.getButton('Print label').click();
+  await phone.getDialogButton('Save PDF').click();
+  await takeSharedFile(phone);
+  await phone.getDialogButton('Not yet').click();
+  await phone.getDialogButton('Close').click();
+
+  await pairPrinter(phone);
+  await phone.getButton('Print label').click();
+
+  expect(getFirstLines(await readPrintedSheets(phone))).toEqual(['BDO 1/1']);
+});
+
 receiptTest('a retry after a failed print is not a copy', async ({ openReceipt }) => {
   const { phone } = await openReceipt();
   await pairPrinter(phone);
@@ -126,7 +140,7 @@ receiptTest(
       await expect(phone.getHeading('No printer is paired')).toBeVisible();
       await phone.getDialogButton('Save PDF').click();
       const { bytes } = await takeSharedFile(phone);
-      await phone.getDialogButton('Close').click();
+      await phone.getDialogButton('Yes, done').click();
       return String(bytes).match(/COPY|RECEIPT/g);
     }
 

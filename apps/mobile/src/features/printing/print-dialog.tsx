@@ -87,13 +87,30 @@ function FailureActions({
   );
 }
 
-/** One dialog shows both progress and failure, because iOS cannot swap two modals at once. */
+/** One dialog shows each stage of the run, because iOS cannot swap two modals at once. */
 export function PrintDialog({ run, controls }: PrintDialogProps): ReactNode {
   const { t } = useLingui();
   const settings = usePrinterSettings();
   // The job waits, hidden, while the user is on the printer screen.
   const isHidden = usePathname() === SETTINGS_PATH;
   if (isHidden || !settings) return null;
+
+  if (run.isConfirmingPdf) {
+    const discardPdf = (): void => controls.discardPdf(run);
+    return (
+      <Dialog
+        title={t`Did you save or send the PDF?`}
+        message={t`If you did, later prints are marked COPY.`}
+        onDismiss={discardPdf}
+        actions={
+          <>
+            <Button label={t`Yes, done`} onPress={() => controls.confirmPdf(run)} />
+            <Button label={t`Not yet`} variant="text" onPress={discardPdf} />
+          </>
+        }
+      />
+    );
+  }
 
   const { problem } = run;
   const { pairedPrinter } = settings;

@@ -17,6 +17,8 @@ export interface PrintRun {
   sentCount: number;
   /** Null while sending. */
   problem: PrintProblem | null;
+  /** The share sheet does not report a cancellation, so the user is asked once it closes. */
+  isConfirmingPdf?: boolean;
 }
 
 export interface PrintRunControls {
@@ -24,8 +26,16 @@ export interface PrintRunControls {
   startJob: (job: PrintJob, firstIndex?: number) => void;
   /** Ends the run. An item that is being sent is finished first. */
   stopJob: () => Promise<void>;
-  /** Shares the items that were not sent. The run stays, because the user may cancel the share. */
+  /** Shares the items that were not sent as a PDF. */
   savePdf: (run: PrintRun) => Promise<void>;
+  /** Records the PDF's items as printed and ends the run. */
+  confirmPdf: (run: PrintRun) => Promise<void>;
+  /** Returns to the run's failure and records nothing. */
+  discardPdf: (run: PrintRun) => void;
+}
+
+function listUnsentItems({ job, sentCount }: PrintRun): PrintItem[] {
+  return job.items.slice(sentCount);
 }
 
 export function usePrintRun(): { run: PrintRun | null; controls: PrintRunControls } {
@@ -90,13 +100,21 @@ export function usePrintRun(): { run: PrintRun | null; controls: PrintRunControl
     setRun(null);
   }
 
-  async function savePdf({ job, sentCount }: PrintRun): Promise<void> {
+  async function savePdf(failedRun: PrintRun): Promise<void> {
     const { paperMm } = await database.read(PRINTER_SETTINGS_QUERY);
-    const items = job.items.slice(sentCount);
-    const documents = items.map((item) => item.document);
-    await sharing.sharePdf(job.fileName, renderHtml(documents, paperMm));
-    await recordPrints(items);
+    const documents = listUnsentItems(failedRun).map((item) => item.document);
+    await sharing.sharePdf(failedRun.job.fileName, renderHtml(documents, paperMm));
+    setRun({ ...failedRun, isConfirmingPdf: true });
   }
 
-  return { run, controls: { startJob, stopJob, savePdf } };
+  async function confirmPdf(failedRun: PrintRun): Promise<void> {
+    await recordPrints(listUnsentItems(failedRun));
+    setRun(null);
+  }
+
+  function discardPdf(failedRun: PrintRun): void {
+    setRun({ ...failedRun, isConfirmingPdf: false });
+  }
+
+  return { run, controls: { startJob, stopJob, savePdf, confirmPdf, discardPdf } };
 }
