@@ -81,7 +81,7 @@ body{margin:0}
 section{padding:${paddingRem}rem;-webkit-box-decoration-break:clone;box-decoration-break:clone}
 section+section{page-break-before:always}
 p{margin:0;white-space:pre-line;word-break:break-word}
-hr{margin:${RULE_MARGIN_REM}rem 0;border:0;border-top:0.5pt solid}
+hr{margin:${RULE_MARGIN_REM}rem 0;border:0;border-top:0.5pt solid #000}
 svg{display:block;margin:0 auto;page-break-inside:avoid}
 .images{display:flex;justify-content:center;column-gap:0.5rem;page-break-inside:avoid}
 img{min-width:0;height:100%;object-fit:contain;object-position:top}
