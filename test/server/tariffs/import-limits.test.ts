@@ -158,3 +158,17 @@ test('a workbook with a damaged byte is read or refused, and never throws', asyn
     { seed: 1, numRuns: 20 },
   );
 });
+
+test('matching unknown names yields to the event loop', async () => {
+  const rows = Array.from({ length: 1000 }, (_, index) => [`Desa ${index}`, 9000]);
+  let iterationCount = 0;
+  let immediate = setImmediate(function countIteration() {
+    iterationCount += 1;
+    immediate = setImmediate(countIteration);
+  });
+
+  await parseBytes(createCsv(HEADER, ...rows));
+  clearImmediate(immediate);
+
+  expect(iterationCount).toBeGreaterThanOrEqual(10);
+});

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { matchCities } from '@courier/domain/cities/city-matching';
 import { findProvince } from '@courier/domain/cities/provinces';
 import {
@@ -10,6 +11,9 @@ import type { Table } from './find-table';
 import { createRowLayout, parseRow } from './parse-row';
 import { getCellText, type SheetRow } from './sheet';
 import { suggestDestination } from './suggest-destination';
+
+/** Suggesting cities for 20,000 unknown names takes seconds, so other requests run between batches. */
+const BATCH_ROW_COUNT = 50;
 
 function getDestinationText(row: SheetRow, mapping: ColumnMapping): string {
   const name = getCellText(row, mapping.city);
@@ -28,17 +32,18 @@ function matchDestination(
 }
 
 /** Groups the prices of `table` by origin and destination, in the order of the file. */
-export function listDestinations(
+export async function listDestinations(
   table: Table,
   mapping: ColumnMapping,
-): { destinations: ListedDestination[]; problems: RowProblem[] } {
+): Promise<{ destinations: ListedDestination[]; problems: RowProblem[] }> {
   const layout = createRowLayout(table, mapping);
   const destinationsByKey = new Map<string, ListedDestination>();
   const problems: RowProblem[] = [];
   let origin = '';
   let provinceText = '';
 
-  for (const row of table.rows) {
+  for (const [rowIndex, row] of table.rows.entries()) {
+    if (rowIndex % BATCH_ROW_COUNT === 0) await setImmediate();
     // A merged origin or province cell has text only in its first row.
     origin = getCellText(row, mapping.origin) || origin;
     provinceText = getCellText(row, mapping.province) || provinceText;

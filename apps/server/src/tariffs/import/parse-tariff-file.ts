@@ -74,7 +74,7 @@ export async function parseTariffFile(
 
   const mapping = options.mapping ?? detectColumns(table.columns);
   const { destinations, problems } = hasRequiredColumns(mapping)
-    ? listDestinations(table, mapping)
+    ? await listDestinations(table, mapping)
     : { destinations: [], problems: [] };
   const origins = new Set(destinations.flatMap(({ origin }) => origin ?? []));
 
