@@ -12,6 +12,8 @@ interface OverlayProps extends PropsWithChildren {
   /** Called on the system's back action, and on a press outside the content. */
   onDismiss: () => void;
   ignoresBackdropPress?: boolean;
+  /** The height of the content's header, which a snackbar stays below. */
+  headerHeight?: number;
 }
 
 // iOS cannot present a modal while another is animating out, as when a menu opens a dialog.
@@ -23,6 +25,7 @@ export function Overlay({
   placement,
   onDismiss,
   ignoresBackdropPress,
+  headerHeight = 0,
   children,
 }: OverlayProps): ReactNode {
   const colors = useColors();
@@ -55,7 +58,7 @@ export function Overlay({
       >
         {children}
       </KeyboardAvoidingView>
-      <View style={[styles.snackbar, { top: insets.top + SPACING.md }]}>
+      <View style={[styles.snackbar, { top: insets.top + headerHeight + SPACING.md }]}>
         <SnackbarOutlet />
       </View>
     </Modal>

@@ -8,6 +8,8 @@ import { Text } from '../../ui/text';
 import { MAX_HEADER_FONT_SCALE, SPACING, useColors } from '../../ui/theme';
 import { useBottomInset } from '../../ui/use-bottom-inset';
 
+const HEADER_HEIGHT = 60;
+
 interface FullScreenModalProps extends PropsWithChildren {
   title: string;
   footer?: ReactNode;
@@ -25,7 +27,13 @@ export function FullScreenModal({
   const colors = useColors();
   const bottomInset = useBottomInset();
   return (
-    <Overlay label={title} placement="top" onDismiss={onDismiss} ignoresBackdropPress>
+    <Overlay
+      label={title}
+      placement="top"
+      headerHeight={HEADER_HEIGHT}
+      onDismiss={onDismiss}
+      ignoresBackdropPress
+    >
       <Fill style={{ backgroundColor: colors.background, paddingBottom: bottomInset }}>
         <Row style={styles.header}>
           <IconButton label={t`Close`} icon="close" onPress={onDismiss} />
@@ -43,6 +51,6 @@ export function FullScreenModal({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 0, minHeight: 60, paddingHorizontal: SPACING.xs },
+  header: { gap: 0, minHeight: HEADER_HEIGHT, paddingHorizontal: SPACING.xs },
   footer: { padding: SPACING.md },
 });
