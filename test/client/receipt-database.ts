@@ -22,6 +22,7 @@ export async function openReceiptDatabase(overrides) {
     holderId: null,
     closedAt: null,
     createdAt: '2027-01-06T03:00:00.000Z',
+    updatedAt: '2027-01-06T03:00:00.000Z',
     events: [],
     remarks: [],
     ...override,

@@ -21,6 +21,15 @@ create table feed (
 create index on feed ("branchId", position);
 create index on feed ("branchId", "closedAt", position);
 
+-- The packed JSON of each record's latest revision, which many phones read for each write.
+-- Compressing a row costs more than writing it, so rows stay uncompressed up to the page size.
+create table "recordSnapshots" (
+  "recordId" text collate "C" not null,
+  type text collate "C" not null,
+  data text not null,
+  primary key ("recordId", type)
+) with (toast_tuple_target = 8160);
+
 create table "appliedCommands" (
   id uuid not null,
   "userId" uuid not null,

@@ -1,5 +1,6 @@
 // The checks that run on every reply of the server, while the faults are still active.
 import assert from 'node:assert/strict';
+import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { checkStatus } from './check-invariants';
 import { isVisible } from './check-replicas';
 import { checkRefusal } from './refusal-reasons';
@@ -67,5 +68,5 @@ export async function checkExchange(context, request, { status, body }) {
     for (const [index, { id }] of JSON.parse(request.body).commands.entries())
       await checkVerdict(context, commandsById.get(id), body.verdicts[index]);
   }
-  if (body.records) checkRecords(context, request, body.records);
+  if (body.records) checkRecords(context, request, decodeBatch(body.records));
 }

@@ -1,5 +1,6 @@
 // A replica is one user's database on one phone.
 import assert from 'node:assert/strict';
+import { parseRecord } from '@courier/domain/records/record-codec';
 import { checkColumns } from './check-writes';
 import { RECORD_TABLES } from './server-state';
 
@@ -37,10 +38,14 @@ export function isVisible({ id, role, branchId }, table, row) {
 /** The replica equals the server's view for its user and holds nothing else. */
 export function checkReplica(state, { phoneName, user, sqlite }) {
   const owner = `${user.authSubject} on ${phoneName}`;
-  for (const table of Object.values(RECORD_TABLES)) {
+  for (const [type, table] of Object.entries(RECORD_TABLES)) {
     const dataById = new Map(sqlite.prepare(`select id, data from ${table}`).raw().all());
     for (const row of state[table].filter((stored) => isVisible(user, table, stored))) {
-      checkColumns(`${table}/${row.id} of ${owner}`, JSON.parse(dataById.get(row.id) ?? null), row);
+      checkColumns(
+        `${table}/${row.id} of ${owner}`,
+        dataById.has(row.id) && parseRecord(type, dataById.get(row.id)),
+        row,
+      );
       dataById.delete(row.id);
     }
     assert(

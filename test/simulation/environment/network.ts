@@ -1,4 +1,5 @@
 import { SERVER_TIME_HEADER } from '@courier/domain/sync/protocol';
+import { decodeBatch, encodeBatch } from '@courier/domain/sync/record-columns';
 import { LongPolls } from './long-polls';
 import { MINUTE_MS, SECOND_MS } from './scheduler';
 
@@ -34,13 +35,16 @@ function isWrite({ path }) {
 }
 
 /** PostgreSQL returns unsorted rows in an order that a seed does not determine. */
-function sortRecords({ records = {} }) {
-  for (const list of Object.values(records))
+function sortRecords(body) {
+  if (!body.records) return;
+  const batch = decodeBatch(body.records);
+  for (const list of Object.values(batch))
     list.sort((left, right) => (left.id < right.id ? -1 : 1));
+  body.records = encodeBatch(batch);
 }
 
 function formatReplyBody({ records = {}, ...otherFields }) {
-  const versions = Object.values(records).flatMap((list) =>
+  const versions = Object.values(decodeBatch(records)).flatMap((list) =>
     list.map(({ id, revision }) => `${id}@${revision}`),
   );
   return `${JSON.stringify(otherFields)} ${versions.join(' ')}`;

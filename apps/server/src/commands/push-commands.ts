@@ -6,6 +6,7 @@ import {
 } from '@courier/domain/commands/execution';
 import { WorkingSet } from '@courier/domain/records/working-set';
 import { createRefusedVerdict, type PushReply, type Verdict } from '@courier/domain/sync/protocol';
+import { encodeBatch } from '@courier/domain/sync/record-columns';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Actor } from '@courier/domain/users/user';
 import { changeRecords } from '../records/change-records';
@@ -72,6 +73,6 @@ export async function pushCommands(
         ? (verdictsById.get(result.envelope.id) ?? { outcome: 'try_again' })
         : createRefusedVerdict(result.refusal),
     ),
-    records: filterVisibleRecords(actor, replyRecords.toBatch()),
+    records: encodeBatch(filterVisibleRecords(actor, replyRecords.toBatch())),
   };
 }

@@ -1,6 +1,7 @@
 import { REFERENCE_TYPES } from '@courier/domain/records/record-types';
 import { HISTORY_DAYS } from '@courier/domain/records/retention';
 import type { BackfillReply, PullReply } from '@courier/domain/sync/protocol';
+import { encodeBatch } from '@courier/domain/sync/record-columns';
 import { DAY_MS, toTimestamp } from '@courier/domain/time/branch-time';
 import { timestampField } from '@courier/domain/validation/fields';
 import { sql } from 'kysely';
@@ -12,7 +13,7 @@ import { selectRecords } from '../records/read-records';
 import type { ServerContext } from '../server-context';
 import { formatCursor, formatFeedCursor, parseCursor, positionField } from './cursors';
 import { STILL_OPEN } from './publish-changes';
-import { FEED_PAGE_SIZE, readFeedHead, readFeedRecords } from './read-feed';
+import { encodeVisibleRecords, FEED_PAGE_SIZE, readFeedHead, selectFeedEntries } from './read-feed';
 
 /** The feed's head at the reset, then the `closedAt` and position of the last row sent. */
 const backfillCursorSchema = z.tuple([
@@ -26,7 +27,7 @@ export async function startFirstSync(database: Database, caller: Caller): Promis
   const { branchId } = caller.actor;
   const head = await readFeedHead(database, branchId);
   return {
-    records: {
+    records: encodeBatch({
       branch: await selectRecords(database, 'branch'),
       coverage: await selectRecords(database, 'coverage'),
       user: await selectRecords(database, 'user', sql`"branchId" = ${branchId}`),
@@ -35,7 +36,7 @@ export async function startFirstSync(database: Database, caller: Caller): Promis
         'tariff',
         sql`"originBranchId" = ${branchId} and "retiredAt" is null`,
       ),
-    },
+    }),
     removals: [],
     cursor: formatFeedCursor(caller, head),
     hasMore: false,
@@ -53,22 +54,19 @@ export async function readBackfillPage(
   cursor: string,
 ): Promise<BackfillReply> {
   const [head, closedAt, position] = parseCursor(backfillCursorSchema, cursor);
-  const rows = await database
-    .selectFrom('feed')
-    .selectAll()
-    .where('branchId', '=', actor.branchId)
+  const entries = await selectFeedEntries(database, actor.branchId)
+    .select('closedAt')
     .where(sql<boolean>`("closedAt", position) < (${closedAt}, ${position})`)
     .where('closedAt', '>=', toTimestamp(getTime() - HISTORY_DAYS * DAY_MS))
     .where('position', '<=', head)
     .where((row) => row('type', 'not in', REFERENCE_TYPES).or('closedAt', '<', STILL_OPEN))
     .orderBy('closedAt', 'desc')
     .orderBy('position', 'desc')
-    .limit(FEED_PAGE_SIZE)
     .execute();
-  const lastRow = rows[FEED_PAGE_SIZE - 1];
+  const lastEntry = entries[FEED_PAGE_SIZE - 1];
   return {
-    records: await readFeedRecords(database, actor, rows),
-    nextCursor: lastRow ? formatCursor(head, lastRow.closedAt, lastRow.position) : null,
-    isOpenWorkComplete: lastRow?.closedAt !== STILL_OPEN,
+    records: encodeVisibleRecords(actor, entries),
+    nextCursor: lastEntry ? formatCursor(head, lastEntry.closedAt, lastEntry.position) : null,
+    isOpenWorkComplete: lastEntry?.closedAt !== STILL_OPEN,
   };
 }

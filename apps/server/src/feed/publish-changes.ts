@@ -1,3 +1,4 @@
+import { serializeRecord } from '@courier/domain/records/record-codec';
 import { getClosedAt } from '@courier/domain/records/retention';
 import { getAudience } from '@courier/domain/records/visibility';
 import { sql } from 'kysely';
@@ -32,6 +33,17 @@ function listFeedRows(
   }));
 }
 
+async function writeSnapshots(transaction: Database, changes: RecordChange[]): Promise<void> {
+  const ids = changes.map(({ next }) => next.id);
+  const types = changes.map(({ type }) => type);
+  // Unlike the elements of an array parameter, lines of JSON need no escaping.
+  const lines = changes.map(({ type, next }) => serializeRecord(type, next)).join('\n');
+  await sql`
+    insert into "recordSnapshots"
+    select * from unnest(${ids}::text[], ${types}::text[], string_to_array(${lines}, chr(10)))
+    on conflict ("recordId", type) do update set data = excluded.data`.execute(transaction);
+}
+
 /**
  * Appends `changes` to the feed of each branch that sees them. It must be the transaction's last
  * statement: a branch's counter stays locked until the commit, so positions become visible in order
@@ -51,6 +63,7 @@ export async function publishChanges(
   const rows = changes.flatMap((change) => listFeedRows(change, allBranchIds));
   if (rows.length === 0) return;
 
+  await writeSnapshots(transaction, changes);
   await sql`
     with entries as (
       select * from json_populate_recordset(null::feed, ${JSON.stringify(rows)}) with ordinality

@@ -1,13 +1,27 @@
-import { queryById } from '@courier/domain/records/record-query';
-import type { RecordBatch } from '@courier/domain/records/record-types';
+import type { PackedRecord } from '@courier/domain/records/record-codec';
+import { isVisibleTo } from '@courier/domain/records/visibility';
 import type { PullReply } from '@courier/domain/sync/protocol';
+import {
+  encodePackedBatch,
+  type PackedBatch,
+  type RecordColumns,
+} from '@courier/domain/sync/record-columns';
 import type { Actor } from '@courier/domain/users/user';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
-import type { FeedRow } from '../database/tables';
-import { filterVisibleRecords, readRecords } from '../records/read-records';
+import type { FeedRow, Tables } from '../database/tables';
 import { formatFeedCursor, type FeedView } from './cursors';
 
 export const FEED_PAGE_SIZE = 500;
+
+const SNAPSHOT_DATA = sql<string | null>`(
+  select data from "recordSnapshots" where ("recordId", type) = (feed."recordId", feed.type)
+)`;
+
+interface FeedEntry extends Pick<FeedRow, 'type' | 'recordId' | 'position' | 'isRemoval'> {
+  /** The record's snapshot. */
+  data: string | null;
+}
 
 export async function readFeedHead(database: Database, branchId: string): Promise<number> {
   const { position } = await database
@@ -18,19 +32,28 @@ export async function readFeedHead(database: Database, branchId: string): Promis
   return position;
 }
 
-/** Reads the records behind `rows`. Visibility is checked on each record, which may be newer than its row. */
-export async function readFeedRecords(
+/** Starts the query for one page of a branch's feed. The caller adds its range and order. */
+export function selectFeedEntries(
   database: Database,
-  actor: Actor,
-  rows: FeedRow[],
-): Promise<RecordBatch> {
-  const queries = rows
-    .filter(
-      ({ isRemoval, userId }) =>
-        !isRemoval && (actor.role !== 'courier' || (userId ?? actor.id) === actor.id),
-    )
-    .map(({ type, recordId }) => queryById(type, recordId));
-  return filterVisibleRecords(actor, await readRecords(database, queries));
+  branchId: string,
+): SelectQueryBuilder<Tables, 'feed', FeedEntry> {
+  return database
+    .selectFrom('feed')
+    .select(['type', 'recordId', 'position', 'isRemoval'])
+    .select(SNAPSHOT_DATA.as('data'))
+    .where('branchId', '=', branchId)
+    .limit(FEED_PAGE_SIZE);
+}
+
+export function encodeVisibleRecords(actor: Actor, entries: FeedEntry[]): RecordColumns {
+  const batch: PackedBatch = {};
+  for (const { type, recordId, isRemoval, data } of entries) {
+    if (isRemoval) continue;
+    if (data === null) throw new Error(`The snapshot of ${type} ${recordId} is missing.`);
+    const record = JSON.parse(data) as PackedRecord;
+    if (isVisibleTo(actor, type, record)) (batch[type] ??= []).push(record);
+  }
+  return encodePackedBatch(batch);
 }
 
 export async function readFeedPage(
@@ -38,20 +61,16 @@ export async function readFeedPage(
   view: FeedView,
   position: number,
 ): Promise<PullReply> {
-  const rows = await database
-    .selectFrom('feed')
-    .selectAll()
-    .where('branchId', '=', view.actor.branchId)
+  const entries = await selectFeedEntries(database, view.actor.branchId)
     .where('position', '>', position)
     .orderBy('position')
-    .limit(FEED_PAGE_SIZE)
     .execute();
   return {
-    records: await readFeedRecords(database, view.actor, rows),
-    removals: rows
-      .filter((row) => row.isRemoval)
+    records: encodeVisibleRecords(view.actor, entries),
+    removals: entries
+      .filter(({ isRemoval }) => isRemoval)
       .map(({ type, recordId }) => ({ type, id: recordId })),
-    cursor: formatFeedCursor(view, rows.at(-1)?.position ?? position),
-    hasMore: rows.length === FEED_PAGE_SIZE,
+    cursor: formatFeedCursor(view, entries.at(-1)?.position ?? position),
+    hasMore: entries.length === FEED_PAGE_SIZE,
   };
 }

@@ -5,6 +5,7 @@ import {
   type AttentionScope,
 } from '@courier/domain/attention/attention-reasons';
 import type { Receipt } from '@courier/domain/receipts/receipt';
+import { parseRecord } from '@courier/domain/records/record-codec';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { LiveQuery, SqlReader } from '../database/database';
 import { JSON_LIST } from '../database/statements';
@@ -53,7 +54,7 @@ async function readEntries(
     JSON.stringify(rows.map(({ id }) => id)),
   ]);
   return rows.flatMap(({ sortKey, id, data }) => {
-    const receipt = JSON.parse(data) as Receipt;
+    const receipt = parseRecord('receipt', data);
     const items = allItems.filter(({ receiptId }) => receiptId === id);
     const [reason] = listAttentionReasons(receipt, items, scope);
     if (!reason) return [];

@@ -18,6 +18,8 @@ export interface LiveQuery<Result> {
 
 type CommitListener = (changedTables: ReadonlySet<string>) => void;
 
+type SynchronousMode = 'full' | 'normal';
+
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert (?:or \w+ )?into|update|delete from)\s+(\w+)/i;
 
 /** Serializes all access to one connection, so that no statement lands in another caller's transaction. */
@@ -25,6 +27,7 @@ export class Database {
   private readonly queue = new TaskQueue();
   private readonly commitListeners = new Set<CommitListener>();
   private readonly reader: SqlReader;
+  private synchronousMode: SynchronousMode | undefined;
 
   constructor(private readonly connection: SqlConnection) {
     this.reader = {
@@ -39,21 +42,15 @@ export class Database {
 
   /** Runs `work` in a transaction. Calling `read` or `write` from inside `work` deadlocks. */
   write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    return this.queue.run(async () => {
-      const changedTables = new Set<string>();
-      const result = await this.runTransaction(() =>
-        work({
-          ...this.reader,
-          execute: async (sql, parameters = []) => {
-            const table = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
-            if (table) changedTables.add(table);
-            await this.connection.execute(sql, parameters);
-          },
-        }),
-      );
-      for (const listener of this.commitListeners) listener(changedTables);
-      return result;
-    });
+    return this.queue.run(() => this.commitAndNotify(work, 'full'));
+  }
+
+  /**
+   * Like `write`, without waiting for the disk. A power cut before the next `write` may roll the
+   * whole transaction back, so it suits only what the server can send again.
+   */
+  writeWithoutFsync(work: (transaction: Transaction) => Promise<void>): Promise<void> {
+    return this.queue.run(() => this.commitAndNotify(work, 'normal'));
   }
 
   /** Delivers the result of `query` now and after each commit that changes one of its tables. */
@@ -82,6 +79,29 @@ export class Database {
   close(): Promise<void> {
     this.commitListeners.clear();
     return this.queue.run(() => this.connection.close());
+  }
+
+  private async commitAndNotify<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+    synchronousMode: SynchronousMode,
+  ): Promise<Result> {
+    if (synchronousMode !== this.synchronousMode) {
+      await this.connection.execute(`pragma synchronous = ${synchronousMode}`, []);
+      this.synchronousMode = synchronousMode;
+    }
+    const changedTables = new Set<string>();
+    const result = await this.runTransaction(() =>
+      work({
+        ...this.reader,
+        execute: async (sql, parameters = []) => {
+          const table = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+          if (table) changedTables.add(table);
+          await this.connection.execute(sql, parameters);
+        },
+      }),
+    );
+    for (const listener of this.commitListeners) listener(changedTables);
+    return result;
   }
 
   private async runTransaction<Result>(work: () => Promise<Result>): Promise<Result> {

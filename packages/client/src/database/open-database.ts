@@ -4,6 +4,17 @@ import { Database } from './database';
 /** The statements of each schema version, oldest first. A released migration never changes. */
 export type Migrations = readonly (readonly string[])[];
 
+const PRAGMAS = [
+  // A page of the default size holds only one receipt.
+  'page_size = 8192',
+  'journal_mode = wal',
+  // Successive pulled pages change the same index pages, which a rarer checkpoint copies once.
+  'wal_autocheckpoint = 4000',
+  // In KiB.
+  'cache_size = -16000',
+  'temp_store = memory',
+];
+
 export async function openDatabase(
   ports: ClientPorts,
   name: string,
@@ -12,8 +23,7 @@ export async function openDatabase(
   const connection = await ports.openDatabase(name);
   const database = new Database(connection);
   try {
-    await connection.execute('pragma journal_mode = wal', []);
-    await connection.execute('pragma synchronous = full', []);
+    for (const pragma of PRAGMAS) await connection.execute(`pragma ${pragma}`, []);
     await migrate(database, migrations);
   } catch (error) {
     await database.close();

@@ -1,4 +1,5 @@
-import { getItemState, type ItemState } from '@courier/domain/manifests/item-state';
+import { getItemState, getRunOutcome, type ItemState } from '@courier/domain/manifests/item-state';
+import type { Manifest } from '@courier/domain/manifests/manifest';
 import type { ManifestItem } from '@courier/domain/manifests/manifest-item';
 import { getLatestPieceCount, type PieceCount } from '@courier/domain/manifests/piece-count';
 import type { Receipt } from '@courier/domain/receipts/receipt';
@@ -9,6 +10,7 @@ import { JSON_LIST, selectCount } from '../database/statements';
 import { selectRecords } from '../records/read-records';
 
 export interface ManifestParcel {
+  manifest: Manifest;
   item: ManifestItem;
   receipt: Receipt;
   state: ItemState;
@@ -17,17 +19,13 @@ export interface ManifestParcel {
 
 const TABLES = ['manifests', 'manifestItems', 'receipts'];
 
+const UNDELIVERED_STATES: ItemState[] = ['failed', 'brought_back'];
+
 const ARRIVED_STATUSES = RECEIPT_STATUSES.filter(hasReachedDestination).map(
   (status) => `'${status}'`,
 );
 const HAS_ARRIVED = `exists (select 1 from receipts
   where receipts.id = receiptId and status in (${ARRIVED_STATUSES.join()}))`;
-/** True for a parcel that was delivered, or taken over by another courier, before its run ended. */
-const HAS_LEFT_COURIER = `exists (select 1 from manifests, receipts, json_each(receipts.data, '$.events') event
-  where manifests.id = manifestId and receipts.id = receiptId
-    and event.value ->> 'at' between addedAt and coalesce(manifests.closedAt, '9999')
-    and ((event.value ->> 'status' = 'delivered' and receipts.status = 'delivered')
-      or event.value ->> 'holderId' <> manifests.data ->> 'courierId'))`;
 
 const IS_SHORT_LOADED = "json_array_length(data, '$.loadedPieces') < data ->> 'pieceCount'";
 /** A superset of the short counts. It has a partial index, so that counting them reads no other item. */
@@ -42,7 +40,7 @@ const FILTER_CONDITIONS = {
   unscanned: 'exit is null',
   scanned: `exit is not null and ${HAS_ARRIVED}`,
   missing: `exit = 'manifest_arrived' and not ${HAS_ARRIVED}`,
-  undelivered: `not ${HAS_LEFT_COURIER}`,
+  undelivered: `id in ${JSON_LIST}`,
   short: `${MAY_BE_SHORT} and (${IS_SHORT_LOADED} or (data ->> 'destinationBranchId' is not null and ${HAS_ARRIVED}))`,
 };
 
@@ -68,8 +66,24 @@ async function joinReceipts(
     const receipt = receiptsById.get(item.receiptId);
     if (!manifest || !receipt) return [];
     const state = getItemState(manifest, item, receipt);
-    return [{ item, receipt, state, pieceCount: getLatestPieceCount(item, state) }];
+    return [{ manifest, item, receipt, state, pieceCount: getLatestPieceCount(item, state) }];
   });
+}
+
+/** Lists the parameters of `buildWhereClause`. SQL cannot read a timeline, so `undelivered` takes its item ids. */
+async function listFilterParameters(
+  reader: SqlReader,
+  manifestId: string,
+  filter: ParcelFilter,
+): Promise<string[]> {
+  if (filter !== 'undelivered') return [manifestId];
+  const items = await selectRecords(reader, 'manifestItem', buildWhereClause('all'), [manifestId]);
+  const itemIds = (await joinReceipts(reader, manifestId, items))
+    .filter(({ manifest, item, receipt }) =>
+      UNDELIVERED_STATES.includes(getRunOutcome(manifest, item, receipt)),
+    )
+    .map(({ item }) => item.id);
+  return [manifestId, JSON.stringify(itemIds)];
 }
 
 /** Selects the parcels that have not left the manifest. */
@@ -97,7 +111,7 @@ export function queryParcelPage(
     tables: TABLES,
     async run(reader) {
       const items = await selectRecords(reader, 'manifestItem', clauses, [
-        manifestId,
+        ...(await listFilterParameters(reader, manifestId, filter)),
         ...cursor,
         limit,
       ]);
@@ -116,7 +130,8 @@ export function queryParcelCounts(
       const counts: ParcelCounts = {};
       for (const filter of filters) {
         const sql = `select count(*) as count from manifestItems ${buildWhereClause(filter)}`;
-        counts[filter] = await selectCount(reader, sql, [manifestId]);
+        const parameters = await listFilterParameters(reader, manifestId, filter);
+        counts[filter] = await selectCount(reader, sql, parameters);
       }
       return counts;
     },

@@ -1,4 +1,4 @@
-import type { LiveQuery } from '../database/database';
+import type { LiveQuery, SqlReader } from '../database/database';
 import { selectCount } from '../database/statements';
 
 export interface OutboxCounts {
@@ -18,3 +18,7 @@ export const OUTBOX_COUNTS: LiveQuery<OutboxCounts> = {
     return { pendingCount: totalCount - failedCount, failedCount };
   },
 };
+
+export async function hasOutboxItems(reader: SqlReader): Promise<boolean> {
+  return (await selectCount(reader, 'select exists (select 1 from outbox) as count')) > 0;
+}

@@ -1,3 +1,4 @@
+import { parseRecord } from '@courier/domain/records/record-codec';
 import { groupQueryValues, type RecordQuery } from '@courier/domain/records/record-query';
 import {
   appendToBatch,
@@ -28,7 +29,7 @@ export async function selectRecords<Type extends RecordType>(
     `select ${table}.data from ${table} ${clauses}`,
     parameters,
   );
-  return rows.map(({ data }) => JSON.parse(data) as RecordMap[Type]);
+  return rows.map(({ data }) => parseRecord(type, data));
 }
 
 export async function selectRecordsWithSyncState<Type extends RecordType>(
@@ -47,7 +48,7 @@ export async function selectRecordsWithSyncState<Type extends RecordType>(
     parameters,
   );
   return rows.map(({ data, syncState }) => ({
-    ...(JSON.parse(data) as RecordMap[Type]),
+    ...parseRecord(type, data),
     syncState,
   }));
 }

@@ -2,7 +2,7 @@
 // newest first in rowid order without sorting.
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { Transaction } from '../database/database';
-import { insertRows, JSON_LIST } from '../database/statements';
+import { JSON_LIST } from '../database/statements';
 
 const KEYS_PER_MILLISECOND = 1000;
 /** Keeps the key of a receipt dated centuries ahead within the safe integer range. */
@@ -49,6 +49,15 @@ async function resolveKeyCollisions(
   }
 }
 
+/** FTS5 flushes a segment after each statement, and whenever a rowid is lower than the previous one. */
+function insertSearchEntries(transaction: Transaction, entries: IndexEntry[]): Promise<void> {
+  return transaction.execute(
+    `insert into receiptSearch (rowid, searchText)
+      select value ->> 'sortKey', value ->> 'searchText' from json_each(?) order by 1`,
+    [JSON.stringify(entries)],
+  );
+}
+
 /** Updates the search index for `receipts` and returns each one's index columns, in order. */
 export async function indexReceipts(
   transaction: Transaction,
@@ -73,13 +82,7 @@ export async function indexReceipts(
   });
 
   await resolveKeyCollisions(transaction, newEntries);
-  // FTS5 flushes a segment whenever a rowid is lower than the previous one.
-  newEntries.sort((left, right) => left.sortKey - right.sortKey);
-  await insertRows(
-    transaction,
-    'receiptSearch',
-    newEntries.map(({ sortKey, searchText }) => ({ rowid: sortKey, searchText })),
-  );
+  if (newEntries.length > 0) await insertSearchEntries(transaction, newEntries);
   for (const { sortKey, searchText } of editedEntries) {
     // op-sqlite binds a 64-bit integer as a float, for which FTS5 scans the whole table.
     await transaction.execute(

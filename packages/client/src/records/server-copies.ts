@@ -1,8 +1,8 @@
+import { parseRecord, serializeRecord } from '@courier/domain/records/record-codec';
 import {
   appendToBatch,
   type RecordBatch,
   type RecordKey,
-  type RecordMap,
   type RecordType,
 } from '@courier/domain/records/record-types';
 import type { RecordReader } from '@courier/domain/records/working-set';
@@ -18,8 +18,7 @@ export async function readServerCopies(reader: SqlReader): Promise<RecordBatch> 
     'select type, data from serverCopies where data is not null',
   );
   const batch: RecordBatch = {};
-  for (const { type, data } of rows)
-    appendToBatch(batch, type, [JSON.parse(data) as RecordMap[RecordType]]);
+  for (const { type, data } of rows) appendToBatch(batch, type, [parseRecord(type, data)]);
   return batch;
 }
 
@@ -31,7 +30,7 @@ export function keepServerCopies(
 ): Promise<void> {
   const rows = keys.map(({ type, id }) => {
     const record = serverRecords.find(type, id);
-    return { type, id, data: record ? JSON.stringify(record) : null };
+    return { type, id, data: record ? serializeRecord(type, record) : null };
   });
   return insertRows(transaction, 'serverCopies', rows, 'on conflict do nothing');
 }

@@ -1,4 +1,5 @@
 import type { Receipt } from '@courier/domain/receipts/receipt';
+import { serializeRecord } from '@courier/domain/records/record-codec';
 import {
   appendToBatch,
   RECORD_TYPES,
@@ -26,7 +27,7 @@ function toRow<Type extends RecordType>(
     revision: record.revision,
     closedAt: getClosedAt(type, record),
     isPending: Number(isPending),
-    data: JSON.stringify(record),
+    data: serializeRecord(type, record),
   };
   for (const column of RECORD_TABLES[type].columns) row[column] = record[column] as SqlValue;
   const derivedColumns = RECORD_TABLES[type].deriveColumns?.(record) ?? {};

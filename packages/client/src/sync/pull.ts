@@ -1,7 +1,9 @@
 import type { BackfillReply, PullReply } from '@courier/domain/sync/protocol';
+import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Transaction } from '../database/database';
 import { requeueAcknowledgedCommands } from '../outbox/acknowledged-commands';
+import { hasOutboxItems } from '../outbox/outbox-counts';
 import { rebase, storeServerChanges } from '../outbox/rebase';
 import { requeueUploadedPhotos } from '../photos/upload-queue';
 import { deleteAllRecords } from '../records/write-records';
@@ -19,10 +21,11 @@ async function storeFeedPage(
   page: PullReply,
 ): Promise<void> {
   const progress = { cursor: page.cursor, lastSyncedAt: toTimestamp(serverClock.getTime()) };
+  const changes = { records: decodeBatch(page.records), removals: page.removals };
   if (page.reset) {
     const { epoch, backfillCursor } = page.reset;
     await deleteAllRecords(transaction);
-    await rebase(transaction, actor, page);
+    await rebase(transaction, actor, changes);
     await SYNC_POSITION.write(transaction, {
       epoch,
       backfillCursor,
@@ -31,7 +34,7 @@ async function storeFeedPage(
     });
     return;
   }
-  await storeServerChanges(transaction, actor, page);
+  await storeServerChanges(transaction, actor, changes);
   const position = await SYNC_POSITION.run(transaction);
   await SYNC_POSITION.write(transaction, position && { ...position, ...progress });
 }
@@ -66,38 +69,63 @@ export async function pullChanges(context: AccountContext): Promise<PullOutcome>
       return 'failed';
     }
     const isNewEpoch = reset && position && reset.epoch !== position.epoch;
-    await database.write((transaction) =>
-      isNewEpoch
-        ? enterNewEpoch(transaction, position, reset.epoch)
-        : storeFeedPage(context, transaction, result.body),
-    );
+    if (isNewEpoch) {
+      await database.write((transaction) => enterNewEpoch(transaction, position, reset.epoch));
+    } else {
+      await database.writeWithoutFsync((transaction) =>
+        storeFeedPage(context, transaction, result.body),
+      );
+    }
     if (reset) return 'reset';
     if (!hasMore) return 'complete';
   }
 }
 
-/** Reads the next page of open work or history. Returns whether it stored one. */
-export async function pullBackfillPage({ database, api, actor }: AccountContext): Promise<boolean> {
-  const position = await database.read(SYNC_POSITION);
-  if (!position?.backfillCursor) return false;
-  const path = withCursor('/sync/backfill', position.backfillCursor);
+async function fetchBackfillPage(
+  { api }: AccountContext,
+  cursor: string | null | undefined,
+): Promise<BackfillReply | undefined> {
+  if (!cursor) return undefined;
+  const path = withCursor('/sync/backfill', cursor);
   const result = await api.request<BackfillReply>({
     method: 'GET',
     path,
     timeoutMs: PAGE_TIMEOUT_MS,
   });
-  if (!result.ok) return false;
+  return result.ok ? result.body : undefined;
+}
 
-  const { records, nextCursor, isOpenWorkComplete } = result.body;
-  await database.write(async (transaction) => {
+function storeBackfillPage(
+  { database, actor }: AccountContext,
+  { records, nextCursor, isOpenWorkComplete }: BackfillReply,
+): Promise<void> {
+  return database.writeWithoutFsync(async (transaction) => {
+    const position = await SYNC_POSITION.run(transaction);
     // After a reset, unsent commands apply again as the open work that they are about arrives.
-    const store = position.isOpenWorkComplete ? storeServerChanges : rebase;
-    await store(transaction, actor, { records });
-    await SYNC_POSITION.write(transaction, {
-      ...position,
-      backfillCursor: nextCursor,
-      isOpenWorkComplete,
-    });
+    const needsReplay = !position?.isOpenWorkComplete && (await hasOutboxItems(transaction));
+    const store = needsReplay ? rebase : storeServerChanges;
+    await store(transaction, actor, { records: decodeBatch(records) });
+    await SYNC_POSITION.write(
+      transaction,
+      position && { ...position, backfillCursor: nextCursor, isOpenWorkComplete },
+    );
   });
-  return true;
+}
+
+/**
+ * Reads pages of open work and history, at least one, until `shouldPause` returns true. Each page
+ * downloads while the previous one is stored.
+ */
+export async function pullBackfill(
+  context: AccountContext,
+  shouldPause: () => boolean,
+): Promise<void> {
+  const position = await context.database.read(SYNC_POSITION);
+  let page = await fetchBackfillPage(context, position?.backfillCursor);
+  while (page) {
+    [page] = await Promise.all([
+      fetchBackfillPage(context, shouldPause() ? null : page.nextCursor),
+      storeBackfillPage(context, page),
+    ]);
+  }
 }

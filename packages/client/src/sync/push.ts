@@ -1,10 +1,12 @@
+import { WorkingSet } from '@courier/domain/records/working-set';
 import {
   createRefusedVerdict,
   type PushReply,
   type PushRequest,
 } from '@courier/domain/sync/protocol';
+import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { selectCount } from '../database/statements';
-import { getRefusalCode, type RequestFailure } from '../http/http-client';
+import type { RequestFailure } from '../http/http-client';
 import { keepAcknowledgedCommands } from '../outbox/acknowledged-commands';
 import { selectOutboxItems, type OutboxItem } from '../outbox/outbox-item';
 import { rebase } from '../outbox/rebase';
@@ -13,19 +15,35 @@ import { recordFailedAttempt, recordVerdicts } from '../outbox/update-items';
 import type { AccountContext } from '../session/account-context';
 import { SYNC_POSITION } from './sync-position';
 
+/** Storing a reply replays the rest of the outbox, so replies that arrive within this long are stored together. */
+const REPLY_GROUPING_MS = 2000;
+
+interface AnsweredBatch {
+  batch: OutboxItem[];
+  reply: PushReply;
+}
+
+interface SentBatches {
+  answeredBatches: AnsweredBatch[];
+  failedBatch?: { batch: OutboxItem[]; failure: RequestFailure };
+}
+
 /** Retires the commands and stores their records in one transaction. */
-function storeReply(
+function storeReplies(
   { database, actor, ports, serverClock }: AccountContext,
-  batch: OutboxItem[],
-  { verdicts, records }: PushReply,
+  answeredBatches: AnsweredBatch[],
 ): Promise<void> {
   return database.write(async (transaction) => {
-    const appliedIds = batch
-      .filter((_item, index) => verdicts[index]?.outcome === 'applied')
-      .map(({ id }) => id);
-    await keepAcknowledgedCommands(transaction, appliedIds, serverClock.getTime());
-    await recordVerdicts(transaction, batch, verdicts, ports.clock.getTime());
-    await rebase(transaction, actor, { records });
+    const records = new WorkingSet();
+    for (const { batch, reply } of answeredBatches) {
+      const appliedIds = batch
+        .filter((_item, index) => reply.verdicts[index]?.outcome === 'applied')
+        .map(({ id }) => id);
+      await keepAcknowledgedCommands(transaction, appliedIds, serverClock.getTime());
+      await recordVerdicts(transaction, batch, reply.verdicts, ports.clock.getTime());
+      records.applyChanges(decodeBatch(reply.records));
+    }
+    await rebase(transaction, actor, { records: records.toBatch() });
   });
 }
 
@@ -38,7 +56,8 @@ async function storeFailure(
   if (api.isClosed || api.state.getState().accessProblem) return;
   if (failure.kind === 'refused' && failure.refusal.code !== 'rate_limited') {
     const verdict = createRefusedVerdict(failure.refusal);
-    return storeReply(context, batch, { verdicts: batch.map(() => verdict), records: {} });
+    const reply = { verdicts: batch.map(() => verdict), records: {} };
+    return storeReplies(context, [{ batch, reply }]);
   }
   // Time offline spends no attempts.
   if (!ports.isConnected.get()) return;
@@ -65,31 +84,45 @@ function countUnansweredItems(
   });
 }
 
-/**
- * Pushes every due item, and returns whether a pull may follow. It may not while a command has no
- * answer, because the pull could bring the result over which that command would then be replayed.
- */
-export async function pushOutbox(context: AccountContext): Promise<boolean> {
-  const { database, api, ports } = context;
-  for (;;) {
-    const batch = selectBatch(
-      await database.read({ run: selectOutboxItems }),
-      ports.clock.getTime(),
-    );
-    if (batch.length === 0)
-      return (await countUnansweredItems(context, { hasPushFailed: false })) === 0;
-
-    const position = await database.read(SYNC_POSITION);
+/** Sends due batches until one is not wholly applied, since its verdicts decide what may follow it. */
+async function sendBatches({ database, api, ports }: AccountContext): Promise<SentBatches> {
+  const startTimeMs = ports.clock.getTime();
+  const position = await database.read(SYNC_POSITION);
+  const unsentItems = new Set(await database.read({ run: selectOutboxItems }));
+  const answeredBatches: AnsweredBatch[] = [];
+  do {
+    const batch = selectBatch([...unsentItems], ports.clock.getTime());
+    if (batch.length === 0) break;
     const body: PushRequest = {
       epoch: position?.epoch,
       commands: batch.map(({ payload }) => payload),
     };
     const result = await api.request<PushReply>({ method: 'POST', path: '/sync/push', body });
-    if (getRefusalCode(result) === 'epoch_changed') return true;
-    if (!result.ok) {
-      await storeFailure(context, batch, result.failure);
+    if (!result.ok) return { answeredBatches, failedBatch: { batch, failure: result.failure } };
+
+    answeredBatches.push({ batch, reply: result.body });
+    if (result.body.verdicts.some((verdict) => verdict.outcome !== 'applied' || verdict.skipped))
+      break;
+    for (const item of batch) unsentItems.delete(item);
+  } while (ports.clock.getTime() - startTimeMs < REPLY_GROUPING_MS);
+  return { answeredBatches };
+}
+
+/**
+ * Pushes every due item, and returns whether a pull may follow. It may not while a command has no
+ * answer, because the pull could bring the result over which that command would then be replayed.
+ */
+export async function pushOutbox(context: AccountContext): Promise<boolean> {
+  for (;;) {
+    const { answeredBatches, failedBatch } = await sendBatches(context);
+    if (answeredBatches.length > 0) await storeReplies(context, answeredBatches);
+    if (failedBatch) {
+      const { batch, failure } = failedBatch;
+      if (failure.kind === 'refused' && failure.refusal.code === 'epoch_changed') return true;
+      await storeFailure(context, batch, failure);
       return (await countUnansweredItems(context, { hasPushFailed: true })) === 0;
     }
-    await storeReply(context, batch, result.body);
+    if (answeredBatches.length === 0)
+      return (await countUnansweredItems(context, { hasPushFailed: false })) === 0;
   }
 }

@@ -9,7 +9,7 @@ import type { PhotoUploader } from '../photos/photo-uploader';
 import { restartUploadRetries } from '../photos/upload-queue';
 import { pruneRecords } from '../records/prune-records';
 import type { AccountContext } from '../session/account-context';
-import { pullBackfillPage, pullChanges } from './pull';
+import { pullBackfill, pullChanges } from './pull';
 import { pushOutbox } from './push';
 import { SYNC_POSITION } from './sync-position';
 
@@ -120,9 +120,8 @@ export class SyncLoop {
 
     await this.refillNumbers();
     // Each cycle stores at least one page, so frequent changes cannot starve the backfill.
-    while (await pullBackfillPage(context)) {
-      if (this.isCycleRequested) return;
-    }
+    await pullBackfill(context, () => this.isCycleRequested);
+    if (this.isCycleRequested) return;
     await database.write((transaction) => pruneRecords(transaction, serverTimeMs));
     await this.photoFiles.deleteExpiredFiles(serverTimeMs);
   }

@@ -22,7 +22,7 @@ export type PackedRecord<Type extends RecordType = RecordType> = Type extends 'r
   ? ReceiptFields & { events: PackedEvent[] }
   : RecordMap[Type];
 
-/** Stored records depend on these predictions, so a released one never changes. */
+/** Stored records depend on these values: a new field may be added, and a released one never changes. */
 function predictEvent(
   receipt: ReceiptFields,
   previous: StatusEvent | undefined,
@@ -41,6 +41,7 @@ function predictEvent(
     attempts: previous?.attempts ?? 0,
     note: '',
     cause: null,
+    collectorId: null,
     recipientReceivedBy: null,
     relation: null,
     failReason: null,
@@ -50,10 +51,14 @@ function predictEvent(
   };
 }
 
-function findDifferences(event: StatusEvent, prediction: StatusEvent): Partial<StatusEvent> | undefined {
+function findDifferences(
+  event: StatusEvent,
+  prediction: StatusEvent,
+): Partial<StatusEvent> | undefined {
   let differences: Record<string, unknown> | undefined;
   for (const field of Object.keys(prediction) as (keyof StatusEvent)[]) {
-    const isPredicted = field === 'photoIds' ? event.photoIds.length === 0 : event[field] === prediction[field];
+    const isPredicted =
+      field === 'photoIds' ? event.photoIds.length === 0 : event[field] === prediction[field];
     if (!isPredicted) (differences ??= {})[field] = event[field];
   }
   return differences;
@@ -66,7 +71,10 @@ function packEvents(receipt: Receipt): PackedEvent[] {
     timeMs += elapsedMs;
     const receiveDelayMs = event.receivedAt === null ? null : Date.parse(event.receivedAt) - timeMs;
     const packedEvent: PackedEvent = [event.id, event.status, elapsedMs, receiveDelayMs];
-    const differences = findDifferences(event, predictEvent(receipt, receipt.events[index - 1], event));
+    const differences = findDifferences(
+      event,
+      predictEvent(receipt, receipt.events[index - 1], event),
+    );
     if (differences) packedEvent.push(differences);
     return packedEvent;
   });
@@ -91,7 +99,10 @@ export function packRecord(type: RecordType, record: RecordMap[RecordType]): Pac
   return { ...receipt, events: packEvents(receipt) };
 }
 
-export function unpackRecord<Type extends RecordType>(type: Type, record: PackedRecord): RecordMap[Type] {
+export function unpackRecord<Type extends RecordType>(
+  type: Type,
+  record: PackedRecord,
+): RecordMap[Type] {
   if (type !== 'receipt') return record as RecordMap[Type];
   const receipt = record as PackedRecord<'receipt'>;
   return { ...receipt, events: unpackEvents(receipt) } as RecordMap[Type];

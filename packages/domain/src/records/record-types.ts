@@ -40,12 +40,8 @@ export const RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
 /** The types that a phone needs before it can write a receipt. */
 export const REFERENCE_TYPES: readonly RecordType[] = ['branch', 'user', 'coverage', 'tariff'];
 
-/** Records grouped by type: the form of a command's changes and of every sync reply. */
+/** Records grouped by type: the form of a command's changes and of a decoded sync reply. */
 export type RecordBatch = { [Type in RecordType]?: RecordMap[Type][] };
-
-export const recordBatchSchema = z.object(
-  Object.fromEntries(RECORD_TYPES.map((type) => [type, z.array(RECORD_SCHEMAS[type]).optional()])),
-) as z.ZodType<RecordBatch, RecordBatch>;
 
 export const recordKeySchema = z.object({ type: z.enum(RECORD_TYPES), id: z.string() });
 export type RecordKey = z.infer<typeof recordKeySchema>;

@@ -7,6 +7,9 @@ export interface Audience {
   userId: string | null;
 }
 
+/** What a record has in common with its packed form. */
+type RecordFields<Type extends RecordType> = Omit<RecordMap[Type], 'events'>;
+
 /** A `userId` that no user has. */
 const NO_COURIER = '00000000-0000-0000-0000-000000000000';
 
@@ -23,7 +26,7 @@ function getRouteAudience(record: {
   return createAudience([record.originBranchId, record.destinationBranchId]);
 }
 
-const AUDIENCE_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => Audience } = {
+const AUDIENCE_RULES: { [Type in RecordType]: (record: RecordFields<Type>) => Audience } = {
   branch: () => EVERYONE,
   user: (user) => createAudience([user.branchId]),
   coverage: () => EVERYONE,
@@ -42,7 +45,7 @@ const AUDIENCE_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => Audie
 
 export function getAudience<Type extends RecordType>(
   type: Type,
-  record: RecordMap[Type],
+  record: RecordFields<Type>,
 ): Audience {
   return AUDIENCE_RULES[type](record);
 }
@@ -50,7 +53,7 @@ export function getAudience<Type extends RecordType>(
 export function isVisibleTo<Type extends RecordType>(
   actor: Actor,
   type: Type,
-  record: RecordMap[Type],
+  record: RecordFields<Type>,
 ): boolean {
   const { branchIds, userId } = getAudience(type, record);
   return (

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { profileSchema } from '../auth/sign-in';
-import { recordBatchSchema, recordKeySchema } from '../records/record-types';
+import { recordKeySchema } from '../records/record-types';
 import { getHttpStatus, refusalSchema, type Refusal } from '../refusals/refusal';
+import { recordColumnsSchema } from './record-columns';
 
 /**
  * Every reply carries the server's time in epoch milliseconds under this header. A phone derives
@@ -32,14 +33,14 @@ export const pushReplySchema = z.object({
   /** One per command, in request order. */
   verdicts: z.array(verdictSchema),
   /** The visible records that the commands changed, now or when they were first applied. */
-  records: recordBatchSchema,
+  records: recordColumnsSchema,
 });
 
 /** The query string of `GET /sync/pull`, `/sync/backfill` and `/sync/wait`. Cursors are opaque. */
 export const cursorQuerySchema = z.object({ cursor: z.string().max(300).optional() });
 
 export const pullReplySchema = z.object({
-  records: recordBatchSchema,
+  records: recordColumnsSchema,
   /** Records that left the user's view. */
   removals: z.array(recordKeySchema),
   cursor: z.string(),
@@ -56,7 +57,7 @@ export const pullReplySchema = z.object({
 
 /** A page of the records unchanged since a reset: open work, then history from newest to oldest. */
 export const backfillReplySchema = z.object({
-  records: recordBatchSchema,
+  records: recordColumnsSchema,
   nextCursor: z.string().nullable(),
   isOpenWorkComplete: z.boolean(),
 });

@@ -2,7 +2,13 @@
 // adjacent, which makes the compressed reply a fifth smaller.
 import * as z from 'zod';
 import { packRecord, unpackRecord, type PackedRecord } from '../records/record-codec';
-import { appendToBatch, RECORD_SCHEMAS, RECORD_TYPES, type RecordBatch, type RecordType } from '../records/record-types';
+import {
+  appendToBatch,
+  RECORD_SCHEMAS,
+  RECORD_TYPES,
+  type RecordBatch,
+  type RecordType,
+} from '../records/record-types';
 
 export const recordColumnsSchema = z
   .partialRecord(z.enum(RECORD_TYPES), z.record(z.string(), z.array(z.unknown())))
@@ -18,14 +24,17 @@ export function encodePackedBatch(batch: PackedBatch): RecordColumns {
     const records: Record<string, unknown>[] = batch[type] ?? [];
     if (records.length === 0) continue;
     const fields = Object.keys(RECORD_SCHEMAS[type].shape);
-    columnsByType[type] = Object.fromEntries(fields.map((field) => [field, records.map((record) => record[field])]));
+    columnsByType[type] = Object.fromEntries(
+      fields.map((field) => [field, records.map((record) => record[field])]),
+    );
   }
   return columnsByType;
 }
 
 export function encodeBatch(batch: RecordBatch): RecordColumns {
   const packedBatch: PackedBatch = {};
-  for (const type of RECORD_TYPES) packedBatch[type] = batch[type]?.map((record) => packRecord(type, record));
+  for (const type of RECORD_TYPES)
+    packedBatch[type] = batch[type]?.map((record) => packRecord(type, record));
   return encodePackedBatch(packedBatch);
 }
 
