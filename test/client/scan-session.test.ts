@@ -126,8 +126,35 @@ describe('piece counts', () => {
     const { number } = await createReceipt(phone, { pieces: 3 });
     await session.submitText(number);
     expect(await listParcels(phone, manifest, 'short')).toHaveLength(1);
-    await session.countPieces(number, [1, 2, 3]);
+    await session.countPieces(number, { pieces: [1, 2, 3] });
     expect(await listParcels(phone, manifest, 'short')).toEqual([]);
+  });
+
+  test('a count by hand lowers a wrong loading count', async ({ loading }) => {
+    const { phone, manifest, session } = loading;
+    const { number } = await createReceipt(phone, { pieces: 3 });
+    await session.countPieces(number, { pieces: [1, 2, 3] });
+    await session.countPieces(number, { pieces: [1, 3], removedPieces: [2] });
+    expect(await listParcels(phone, manifest, 'short')).toMatchObject([
+      { item: { loadedPieces: [1, 3] } },
+    ]);
+  });
+
+  test('a count by hand lowers a wrong arrival count on the server', async ({
+    server,
+    openPhone,
+  }) => {
+    const destination = await openPhone(server.bdo.agent);
+    const receipt = await createArrivedReceipt(await openPhone(server.jkt.agent), destination, {
+      pieces: 3,
+    });
+    const { session, getState } = openScanner(destination, { kind: 'arrival' });
+    await session.countPieces(receipt.number, { pieces: [1, 3], removedPieces: [2] });
+    await destination.sync();
+    const itemId = getState().lastOutcome.item.id;
+    expect(await server.findRecord('manifestItem', itemId)).toMatchObject({
+      arrivedPieces: [1, 3],
+    });
   });
 
   test('a short count at arrival is listed at the origin', async ({ server, openPhone }) => {
@@ -177,6 +204,29 @@ describe('other targets', () => {
     const { session, getState } = openScanner(phone, { kind: 'receive' });
     await session.readBarcode(receipt.number);
     expect(getState()).toMatchObject({ lastOutcome: { kind: 'repeat' }, acceptedReceipts: [] });
+  });
+
+  test("receiving another branch's parcel records its arrival", async ({ server, openPhone }) => {
+    const origin = await openPhone(server.jkt.agent);
+    const receipt = await createReceipt(origin);
+    await createDepartedManifest(origin, { destinationBranchId: server.bdo.id }, [receipt]);
+    const destination = await openPhone(server.bdo.agent);
+    await openScanner(destination, { kind: 'receive' }).session.readBarcode(receipt.number);
+    expect((await destination.findRecord('receipt', receipt.id)).status).toBe('at_destination');
+  });
+
+  test('taking out a parcel for another branch is refused with its city', async ({
+    server,
+    openPhone,
+  }) => {
+    const courier = await openPhone(server.jkt.courier);
+    const { number } = await createReceipt(courier);
+    const { session, getState } = openScanner(courier, { kind: 'takeOut' });
+    await session.readBarcode(number);
+    expect(getState().lastOutcome.refusal).toMatchObject({
+      code: 'wrong_destination',
+      details: { destinationCity: 'Kota Bandung' },
+    });
   });
 
   test('a courier who scans a parcel of their own writes no event', async ({

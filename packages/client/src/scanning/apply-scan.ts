@@ -9,7 +9,12 @@ import type { CommandBuilder } from '../outbox/submit-commands';
 import { selectRecords } from '../records/read-records';
 import type { AccountContext } from '../session/account-context';
 import { mergeScans, type RecordedScan, type Scan, type ScanOutcome } from './scan';
-import { buildScanCommands, keepsWaitingScans, type ScanTarget } from './scan-target';
+import {
+  buildScanCommands,
+  keepsWaitingScans,
+  resolveTarget,
+  type ScanTarget,
+} from './scan-target';
 import { findWaitingScan, removeWaitingScan, saveWaitingScan } from './waiting-scans';
 
 export interface ScanContext extends AccountContext {
@@ -51,16 +56,18 @@ export async function applyScan(
     if (waitingScan) await removeWaitingScan(transaction, target, number);
     const { pieces } = mergeScans(waitingScan, scan);
     const step = createStep(receipt, createId(), scan.scannedAt);
-    return buildScanCommands(target, { actor, receipt, scan: { ...scan, pieces }, step });
+    const parcel = { actor, receipt, scan: { ...scan, pieces }, step };
+    return buildScanCommands(resolveTarget(target, actor, receipt), parcel);
   });
 
   if (!result.ok) return { kind: 'refused', number, refusal: result.refusal };
   if (!receipt) return { kind: keepsWaitingScans(target) ? 'waiting' : 'not_on_phone', number };
   const receiptId = receipt.id;
+  const appliedTarget = resolveTarget(target, actor, receipt);
   return {
     kind: listRecordKeys(result.changes).length > 0 ? 'accepted' : 'repeat',
     number,
     receipt,
-    ...(await database.read({ run: (reader) => readPieceCount(reader, target, receiptId) })),
+    ...(await database.read({ run: (reader) => readPieceCount(reader, appliedTarget, receiptId) })),
   };
 }

@@ -8,7 +8,7 @@ import type { Unsubscribe } from '../ports';
 import type { Account } from '../session/account';
 import { applyScan } from './apply-scan';
 import { ReadFilter, type CodeRead } from './read-filter';
-import { isRecordedScan, mergeScans, type Scan, type ScanOutcome } from './scan';
+import { isRecordedScan, mergeScans, type HandCount, type Scan, type ScanOutcome } from './scan';
 import { SCAN_SIGNALS, type ScanSignal } from './scan-signal';
 import { serializeTarget, type ScanTarget } from './scan-target';
 
@@ -83,8 +83,10 @@ export class ScanSession {
   }
 
   /** Records pieces that the user counted by hand. */
-  async countPieces(number: string, pieces: number[]): Promise<void> {
-    this.announceOutcome(await this.saveScan(this.createScan(number, pieces)));
+  async countPieces(number: string, { pieces, removedPieces }: HandCount): Promise<void> {
+    this.announceOutcome(
+      await this.saveScan({ ...this.createScan(number, pieces), removedPieces }),
+    );
   }
 
   async acceptUnlisted(scan: Scan): Promise<void> {

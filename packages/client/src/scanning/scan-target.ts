@@ -1,6 +1,7 @@
 import type { CommandRequest } from '@courier/domain/commands/registry';
 import type { FieldWork } from '@courier/domain/pickups/pickup-lookup';
 import type { Receipt } from '@courier/domain/receipts/receipt';
+import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
 import type { Step } from '@courier/domain/status/step';
 import type { Actor } from '@courier/domain/users/user';
 import type { Scan } from './scan';
@@ -23,6 +24,12 @@ export function keepsWaitingScans(target: ScanTarget): boolean {
   return target.kind !== 'takeOut';
 }
 
+/** Returns the target that applies to `receipt`: receiving a parcel from another branch is its arrival. */
+export function resolveTarget(target: ScanTarget, actor: Actor, receipt: Receipt): ScanTarget {
+  const isIncoming = receipt.originBranchId !== actor.branchId;
+  return target.kind === 'receive' && isIncoming ? { kind: 'arrival' } : target;
+}
+
 interface ScannedParcel {
   actor: Actor;
   receipt: Receipt;
@@ -38,10 +45,14 @@ export function buildScanCommands(
 ): CommandRequest[] {
   const pieces =
     receipt.pieces === 1 ? [1] : scan.pieces.filter((piece) => piece <= receipt.pieces);
+  const { removedPieces, acceptUnlisted } = scan;
   switch (target.kind) {
     case 'load':
       return [
-        { name: 'manifest.addReceipt', input: { ...step, manifestId: target.manifestId, pieces } },
+        {
+          name: 'manifest.addReceipt',
+          input: { ...step, manifestId: target.manifestId, pieces, removedPieces },
+        },
       ];
     case 'pickup':
       return [{ name: 'pickup.attachReceipt', input: { ...step, ...target } }];
@@ -49,7 +60,7 @@ export function buildScanCommands(
       return [
         {
           name: 'manifest.scanArrival',
-          input: { ...step, pieces, acceptUnlisted: scan.acceptUnlisted },
+          input: { ...step, pieces, removedPieces, acceptUnlisted },
         },
       ];
     case 'receive': {
@@ -59,6 +70,10 @@ export function buildScanCommands(
         : [{ name: 'receipt.receive', input: step }];
     }
     case 'takeOut': {
+      const { destinationBranchId, destinationCity } = receipt;
+      // The command would answer `not_permitted`, which does not tell the courier what is wrong.
+      if (destinationBranchId !== actor.branchId)
+        throw new RefusalError(refuse('wrong_destination', { destinationCity }));
       const isHeld = receipt.status === 'out_for_delivery' && receipt.holderId === actor.id;
       return isHeld ? [] : [{ name: 'delivery.start', input: step }];
     }

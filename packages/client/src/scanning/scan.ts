@@ -7,10 +7,14 @@ export interface Scan {
   number: string;
   /** The 1-based piece numbers that were seen. Empty for a Code128 or a typed number. */
   pieces: number[];
+  /** The piece numbers that a count by hand withdraws. */
+  removedPieces?: number[];
   scannedAt: string;
   /** The user's confirmation for an arrival that is on no departed manifest. */
   acceptUnlisted?: boolean;
 }
+
+export type HandCount = Pick<Scan, 'pieces' | 'removedPieces'>;
 
 export interface RecordedScan {
   /** A `repeat` changed nothing. */

@@ -17,7 +17,7 @@ import {
   adjustTotals,
   findReceiptLiveItem,
   mergePieces,
-  pieceListField,
+  pieceReportSchema,
   queryReceiptManifests,
 } from './membership';
 
@@ -41,7 +41,7 @@ function appendOutboundEvents(context: CommandContext, step: ResolvedStep): Rece
 export const addReceipt = defineCommand({
   version: 1,
   operation: 'update',
-  schema: stepSchema.extend({ ...manifestReferenceSchema.shape, pieces: pieceListField }),
+  schema: stepSchema.extend({ ...manifestReferenceSchema.shape, ...pieceReportSchema.shape }),
   listSubjects: listManifestSubjects,
   listReads: ({ records }, { receiptId }) => queryReceiptManifests(records, receiptId),
   run(context, input) {
@@ -55,8 +55,8 @@ export const addReceipt = defineCommand({
 
     const liveItem = findReceiptLiveItem(context.records, receipt.id);
     if (liveItem?.manifestId === manifest.id) {
-      const loadedPieces = mergePieces(receipt, liveItem.loadedPieces, input.pieces);
-      const isRepeat = loadedPieces.length === liveItem.loadedPieces.length;
+      const loadedPieces = mergePieces(receipt, liveItem.loadedPieces, input);
+      const isRepeat = loadedPieces.join() === liveItem.loadedPieces.join();
       return applyChanges(isRepeat ? {} : { manifestItem: [{ ...liveItem, loadedPieces }] });
     }
     if (!acceptsScans(context, manifest)) return refuse('manifest_not_open');
@@ -78,7 +78,7 @@ export const addReceipt = defineCommand({
       exit: null,
       exitedAt: null,
       pieceCount: receipt.pieces,
-      loadedPieces: mergePieces(receipt, [], input.pieces),
+      loadedPieces: mergePieces(receipt, [], input),
       arrivedPieces: [],
     };
     // An item that left by an outcome or an arrival scan is still in the totals.

@@ -16,6 +16,12 @@ export const pieceListField = z
   .max(LIMITS.piecesPerReceipt)
   .optional();
 
+export const pieceReportSchema = z.object({
+  pieces: pieceListField,
+  /** The piece numbers that were counted earlier by mistake. Absent means none. */
+  removedPieces: pieceListField,
+});
+
 export function queryReceiptItems(receiptId: string): RecordQuery {
   return queryByField('manifestItem', 'receiptId', receiptId);
 }
@@ -66,10 +72,10 @@ export function adjustTotals(manifest: Manifest, receipt: Receipt, sign: 1 | -1)
 
 export function mergePieces(
   receipt: Receipt,
-  counted: number[],
-  scanned: number[] | undefined,
+  countedPieces: number[],
+  { pieces, removedPieces = [] }: z.output<typeof pieceReportSchema>,
 ): number[] {
-  return listPieceNumbers(receipt.pieces).filter(
-    (piece) => !scanned || scanned.includes(piece) || counted.includes(piece),
-  );
+  return listPieceNumbers(receipt.pieces)
+    .filter((piece) => !pieces || pieces.includes(piece) || countedPieces.includes(piece))
+    .filter((piece) => !removedPieces.includes(piece));
 }

@@ -9,7 +9,7 @@ import { refuseStepFrom } from '../status/transitions';
 import { optionalTextField } from '../validation/fields';
 import { hasDeparted } from './manifest';
 import { findOutboundItem } from './manifest-item';
-import { exitItem, mergePieces, pieceListField, queryReceiptManifests } from './membership';
+import { exitItem, mergePieces, pieceReportSchema, queryReceiptManifests } from './membership';
 
 /**
  * Records that a parcel, or some of its pieces, reached the destination branch. It names no
@@ -19,7 +19,7 @@ export const scanArrival = defineCommand({
   version: 1,
   operation: 'update',
   schema: stepSchema.extend({
-    pieces: pieceListField,
+    ...pieceReportSchema.shape,
     /** The user's confirmation for a parcel that is on no departed manifest. */
     acceptUnlisted: z.boolean().default(false),
     note: optionalTextField,
@@ -38,10 +38,10 @@ export const scanArrival = defineCommand({
     if (step.preceding.status === 'cancelled') return refuse('receipt_cancelled');
 
     const item = findOutboundItem(context.records.list('manifestItem', 'receiptId', receipt.id));
-    const arrivedPieces = mergePieces(receipt, item?.arrivedPieces ?? [], input.pieces);
+    const arrivedPieces = mergePieces(receipt, item?.arrivedPieces ?? [], input);
     if (hasReachedDestination(receipt.status)) {
-      const hasNewPieces = item && arrivedPieces.length > item.arrivedPieces.length;
-      if (hasNewPieces) return applyChanges({ manifestItem: [{ ...item, arrivedPieces }] });
+      const isCountChanged = item && arrivedPieces.join() !== item.arrivedPieces.join();
+      if (isCountChanged) return applyChanges({ manifestItem: [{ ...item, arrivedPieces }] });
       const { status } = step.preceding;
       const isRepeat = status === 'at_destination' || !hasReachedDestination(status);
       return isRepeat ? applyChanges({}) : refuseStepFrom(status);

@@ -3,6 +3,7 @@ import {
   type ManifestParcel,
   type ParcelFilter,
 } from '@courier/client/manifests/manifest-parcels';
+import type { HandCount } from '@courier/client/scanning/scan';
 import { hasDeparted } from '@courier/domain/manifests/manifest';
 import { listManifestActions } from '@courier/domain/manifests/manifest-actions';
 import { isPermitted } from '@courier/domain/permissions/permissions';
@@ -62,12 +63,15 @@ export function ParcelList({
 
   async function countPieces(
     { receipt, pieceCount }: ManifestParcel,
-    pieces: number[],
+    handCount: HandCount,
   ): Promise<void> {
     await submit(({ createStep }) =>
       pieceCount.stage === 'loading'
-        ? { name: 'manifest.addReceipt', input: { ...createStep(receipt), manifestId, pieces } }
-        : { name: 'manifest.scanArrival', input: { ...createStep(receipt), pieces } },
+        ? {
+            name: 'manifest.addReceipt',
+            input: { ...createStep(receipt), manifestId, ...handCount },
+          }
+        : { name: 'manifest.scanArrival', input: { ...createStep(receipt), ...handCount } },
     );
     setParcelToCount(null);
   }
@@ -93,7 +97,7 @@ export function ParcelList({
         <PieceCountSheet
           receipt={parcelToCount.receipt}
           identifiedPieces={parcelToCount.pieceCount.identifiedPieces}
-          onConfirm={(pieces) => countPieces(parcelToCount, pieces)}
+          onConfirm={(handCount) => countPieces(parcelToCount, handCount)}
           onDismiss={() => setParcelToCount(null)}
         />
       )}

@@ -37,7 +37,7 @@ function ParcelStateBadge({ parcel }: { parcel: ManifestParcel }): ReactNode {
 interface ParcelRowProps {
   parcel: ManifestParcel;
   onRemove?: (parcel: ManifestParcel) => unknown;
-  /** Offered while the parcel's pieces are not all counted. */
+  /** Offered for a parcel of several pieces. */
   onCountPieces?: (parcel: ManifestParcel) => void;
 }
 
@@ -60,7 +60,7 @@ export function ParcelRow({ parcel, onRemove, onCountPieces }: ParcelRowProps): 
       onPress={() => router.navigate(`/receipts/${id}`)}
       actions={
         <>
-          {isShort && onCountPieces && (
+          {expectedCount > 1 && onCountPieces && (
             <IconButton
               label={t`Count the pieces of ${number}`}
               icon="checkbox-multiple-marked-outline"

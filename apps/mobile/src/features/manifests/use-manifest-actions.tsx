@@ -1,4 +1,5 @@
 import { queryOpenManifests, type NamedManifest } from '@courier/client/manifests/manifest-queries';
+import type { HandCount } from '@courier/client/scanning/scan';
 import type { ManifestType } from '@courier/domain/manifests/manifest';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
@@ -86,7 +87,7 @@ export function useManifestActions(receipt: Receipt): DetailActionGroup {
   const [manifestType, setManifestType] = useState<ManifestType | null>(null);
   const [isCounting, setIsCounting] = useState(false);
 
-  async function recordArrival(pieces: number[]): Promise<void> {
+  async function recordArrival({ pieces }: HandCount): Promise<void> {
     await submit(({ createStep }) => ({
       name: 'manifest.scanArrival',
       input: { ...createStep(receipt), pieces },
@@ -108,7 +109,7 @@ export function useManifestActions(receipt: Receipt): DetailActionGroup {
         placement: 'footer',
         label: t`Record arrival`,
         icon: 'truck-check-outline',
-        onPress: () => (receipt.pieces > 1 ? setIsCounting(true) : recordArrival([1])),
+        onPress: () => (receipt.pieces > 1 ? setIsCounting(true) : recordArrival({ pieces: [1] })),
       },
       {
         requires: 'addToDeliveryRun',

@@ -49,7 +49,7 @@ export function PickupFilterChips({ tab, scope, assignment }: PickupFilter): Rea
       )}
       {assignment && (
         <Chip
-          label={assignment === 'assigned' ? t`With a courier` : t`No courier yet`}
+          label={assignment === 'assigned' ? t`Has a courier` : t`No courier yet`}
           isSelected
           onPress={() => setPickupFilter({ assignment: undefined })}
         />

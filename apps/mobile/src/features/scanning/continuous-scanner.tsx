@@ -48,8 +48,8 @@ function SessionScanner({
     <PieceCountSheet
       receipt={scanToCount.receipt}
       identifiedPieces={scanToCount.pieceCount?.identifiedPieces}
-      onConfirm={(pieces) =>
-        session.countPieces(scanToCount.number, pieces).finally(() => setScanToCount(null))
+      onConfirm={(handCount) =>
+        session.countPieces(scanToCount.number, handCount).finally(() => setScanToCount(null))
       }
       onDismiss={() => setScanToCount(null)}
     />

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { useAccount } from '../../client/use-account';
 import { Button } from '../../ui/button';
 import { navigateBack } from '../../ui/screen';
 import { ContinuousScanner } from './continuous-scanner';
@@ -11,11 +12,14 @@ export function DoneButton(): ReactNode {
 
 export function ReceiveScannerScreen(): ReactNode {
   const { t } = useLingui();
+  const { branch } = useAccount();
   return (
     <ContinuousScanner
       title={t`Receive parcels`}
       target={{ kind: 'receive' }}
-      describeAccepted={() => t`Received`}
+      describeAccepted={({ receipt }) =>
+        receipt.originBranchId === branch.id ? t`Received` : t`Arrived`
+      }
       footer={<DoneButton />}
     />
   );

@@ -1,3 +1,4 @@
+import type { HandCount } from '@courier/client/scanning/scan';
 import { listPieceNumbers } from '@courier/domain/manifests/piece-count';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
@@ -9,13 +10,13 @@ import { Text } from '../../ui/text';
 
 interface PieceCountSheetProps {
   receipt: Receipt;
-  /** The pieces that are already counted, and so cannot be deselected. */
+  /** The pieces that are already counted. */
   identifiedPieces?: number[];
-  onConfirm: (pieces: number[]) => Promise<void>;
+  onConfirm: (handCount: HandCount) => Promise<void>;
   onDismiss: () => void;
 }
 
-/** Counts the pieces of a receipt by hand, where their QR codes cannot be scanned. */
+/** Counts the pieces of a receipt by hand, where their QR codes cannot be scanned or the count is wrong. */
 export function PieceCountSheet({
   receipt,
   identifiedPieces = [],
@@ -27,6 +28,7 @@ export function PieceCountSheet({
   const expectedCount = receipt.pieces;
   const allPieces = listPieceNumbers(expectedCount);
   const presentPieces = allPieces.filter((piece) => !absentPieces.includes(piece));
+  const removedPieces = identifiedPieces.filter((piece) => absentPieces.includes(piece));
   const countedCount = presentPieces.length;
   const formatPiece = (piece: number): string => `${piece}/${expectedCount}`;
   const pieceList = identifiedPieces.map(formatPiece).join(', ');
@@ -47,22 +49,20 @@ export function PieceCountSheet({
       )}
       <Text variant="detail">{t`Each label shows its piece number. Untick the pieces that are not here.`}</Text>
       <ChipRow>
-        {allPieces
-          .filter((piece) => !identifiedPieces.includes(piece))
-          .map((piece) => (
-            <Chip
-              key={piece}
-              label={formatPiece(piece)}
-              isSelected={presentPieces.includes(piece)}
-              onPress={() => togglePiece(piece)}
-            />
-          ))}
+        {allPieces.map((piece) => (
+          <Chip
+            key={piece}
+            label={formatPiece(piece)}
+            isSelected={presentPieces.includes(piece)}
+            onPress={() => togglePiece(piece)}
+          />
+        ))}
       </ChipRow>
       <Button
         label={t`Count ${countedCount} of ${expectedCount} pieces`}
         icon="check"
         isDisabled={countedCount === 0}
-        onPress={() => onConfirm(presentPieces)}
+        onPress={() => onConfirm({ pieces: presentPieces, removedPieces })}
       />
     </Sheet>
   );

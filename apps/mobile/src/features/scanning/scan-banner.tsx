@@ -1,6 +1,5 @@
 import { isRecordedScan, type RecordedScan, type ScanOutcome } from '@courier/client/scanning/scan';
 import { SCAN_SIGNALS, type ScanSignal } from '@courier/client/scanning/scan-signal';
-import { isShortCount } from '@courier/domain/manifests/piece-count';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -20,7 +19,7 @@ const SIGNAL_APPEARANCES: Record<ScanSignal, { tone: Tone; icon: IconName }> = {
 interface ScanBannerProps {
   outcome: ScanOutcome;
   describeAccepted?: (scan: RecordedScan) => string;
-  /** Offered while the parcel's pieces are not all counted. */
+  /** Offered for a parcel of several pieces. */
   onCountPieces?: (scan: RecordedScan) => void;
 }
 
@@ -79,7 +78,7 @@ export function ScanBanner(props: ScanBannerProps): ReactNode {
           </Text>
         ))}
       </Fill>
-      {isRecordedScan(outcome) && outcome.pieceCount && isShortCount(outcome.pieceCount) && (
+      {isRecordedScan(outcome) && outcome.pieceCount && outcome.pieceCount.expectedCount > 1 && (
         <Button
           label={t`Count`}
           accessibilityLabel={t`Count pieces`}
