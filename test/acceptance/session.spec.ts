@@ -1,4 +1,5 @@
 import { revokeUserSessions } from '@courier/server/auth/sessions';
+import { updateUser } from '@courier/server/users/update-user';
 import { PASSWORD } from '../support/test-company';
 import { expect, test } from './fixtures';
 
@@ -70,6 +71,24 @@ test('an ended session prompts for the password, then sends the unsent work', as
   await phone.getButton('Sign in').click();
 
   await expect(phone.getButton(/^0 pending/)).toBeVisible();
+  await expectChangeOnServer(server);
+});
+
+test('a deactivated user is signed out, and their unsent work syncs after reactivation', async ({
+  server,
+  openPhone,
+}) => {
+  const { agent } = server.jkt;
+  const phone = await openPhone(agent);
+  await makeUnsentChange(phone);
+  await updateUser(server.context, agent, { active: false });
+  await phone.goOnline();
+  await expect(phone.getText(/^1 unsent change is waiting on this phone/)).toBeVisible();
+  await expect(phone.getText('This account is deactivated. Ask your supervisor.')).toBeVisible();
+
+  await updateUser(server.context, agent, { active: true });
+  await phone.signIn(agent);
+
   await expectChangeOnServer(server);
 });
 

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { AccountContext } from '../../client/use-account';
 import { LoadingState } from '../../ui/empty-state';
 import { ScreenFrame } from '../../ui/screen-frame';
+import { ActiveAccountGate } from './active-account-gate';
 import { FirstSyncGate } from './first-sync-gate';
 import { NoBranchScreen } from './no-branch-screen';
 import { SignInScreen } from './sign-in-screen';
@@ -26,7 +27,9 @@ export function SessionGate({
     case 'signed_in':
       return (
         <AccountContext key={session.account.actor.id} value={session.account}>
-          <FirstSyncGate>{children}</FirstSyncGate>
+          <ActiveAccountGate>
+            <FirstSyncGate>{children}</FirstSyncGate>
+          </ActiveAccountGate>
         </AccountContext>
       );
   }
