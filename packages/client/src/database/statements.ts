@@ -17,9 +17,11 @@ export async function insertRows(
   const placeholders = `(${columns.map(() => '?').join()})`;
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
+    const parameters: SqlValue[] = [];
+    for (const row of chunk) parameters.push(...Object.values(row));
     await transaction.execute(
       `insert into ${table} (${columns.join()}) values ${chunk.map(() => placeholders).join()} ${conflictClause}`,
-      chunk.flatMap((row) => Object.values(row)),
+      parameters,
     );
   }
 }

@@ -48,10 +48,7 @@ export async function writeRecords(
     if (records.length === 0) continue;
     const indexEntries =
       type === 'receipt' ? await indexReceipts(transaction, records as Receipt[]) : [];
-    const rows = records.map((record, index): Row => ({
-      ...toRow(type, record, isPending),
-      ...indexEntries[index],
-    }));
+    const rows = records.map((record, index) => Object.assign(toRow(type, record, isPending), indexEntries[index]));
     const assignments = Object.keys(rows[0] ?? {})
       .filter((column) => column !== 'id' && column !== 'sortKey')
       .map((column) => `${column} = excluded.${column}`);
