@@ -23,7 +23,7 @@ test('five screens side by side', async ({ openPhone }) => {
   await captureScreen(agent, 'Timeline');
   await agent.navigate('/manifests');
   await agent.getRow('MFBDO').first().click();
-  await captureScreen(agent, 'Vehicle');
+  await captureScreen(agent, 'Opened at');
   await agent.navigate('/cash/day');
   await agent.getButton('Previous day').click();
   await captureScreen(agent, 'Handed over');
@@ -45,7 +45,7 @@ test('the workbench', async ({ page, workbenchUrl }) => {
   await page.goto(workbenchUrl);
   for (const name of ['A', 'B']) {
     const screen = page.getByTitle(`Screen of phone ${name}`).contentFrame();
-    await expect(screen.getByText('0 pending')).toBeVisible({ timeout: 60_000 });
+    await expect(screen.getByText('0 pending · synced')).toBeVisible({ timeout: 60_000 });
   }
   await sharp(await takeStableScreenshot(page))
     .png({ palette: true })

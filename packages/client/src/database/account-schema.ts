@@ -51,7 +51,9 @@ const SYNC_TABLES = [
   `create table outbox (
     sequence integer primary key, id text not null, entity text not null, entityId text not null,
     operation text not null, state text not null, attempts integer not null,
-    nextAttemptAt integer not null, lastError text, payload text not null)`,
+    submissionId text not null, nextAttemptAt integer not null, lastError text,
+    payload text not null)`,
+  "create index pendingSubmissions on outbox (submissionId) where state = 'pending'",
   "create index failedItemsByEntity on outbox (entityId) where state <> 'pending'",
   WAITING_SCANS_TABLE,
   'create table numberBlocks (branchId text not null, next integer not null, last integer not null)',

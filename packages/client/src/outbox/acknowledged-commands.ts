@@ -41,8 +41,8 @@ export async function requeueAcknowledgedCommands(transaction: Transaction): Pro
     'select coalesce((select min(sequence) from outbox), 0) - max(sequence) - 1 as count from acknowledgedCommands',
   );
   await transaction.execute(
-    `insert into outbox (sequence, ${COMMAND_COLUMNS}, payload, state, attempts, nextAttemptAt)
-      select sequence + ?, ${COMMAND_COLUMNS}, json_set(payload, '$.recovery', 'acknowledged'), 'pending', 0, 0
+    `insert into outbox (sequence, submissionId, ${COMMAND_COLUMNS}, payload, state, attempts, nextAttemptAt)
+      select sequence + ?, id, ${COMMAND_COLUMNS}, json_set(payload, '$.recovery', 'acknowledged'), 'pending', 0, 0
       from acknowledgedCommands`,
     [sequenceOffset],
   );

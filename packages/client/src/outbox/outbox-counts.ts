@@ -2,6 +2,7 @@ import type { LiveQuery, SqlReader } from '../database/database';
 import { selectCount } from '../database/statements';
 
 export interface OutboxCounts {
+  /** Commands that were saved together, such as a receipt and its payment, count once. */
   pendingCount: number;
   /** The items that need the user: exhausted, refused or partial. */
   failedCount: number;
@@ -10,12 +11,15 @@ export interface OutboxCounts {
 export const OUTBOX_COUNTS: LiveQuery<OutboxCounts> = {
   tables: ['outbox'],
   async run(reader) {
-    const totalCount = await selectCount(reader, 'select count(*) as count from outbox');
+    const pendingCount = await selectCount(
+      reader,
+      "select count(distinct submissionId) as count from outbox where state = 'pending'",
+    );
     const failedCount = await selectCount(
       reader,
       "select count(*) as count from outbox where state <> 'pending'",
     );
-    return { pendingCount: totalCount - failedCount, failedCount };
+    return { pendingCount, failedCount };
   },
 };
 

@@ -32,6 +32,8 @@ export interface OutboxItem {
   sequence: number;
   /** The command's id. */
   id: string;
+  /** The id of the first of the commands that were saved together. */
+  submissionId: string;
   entity: RecordType;
   entityId: string;
   operation: 'create' | 'update';
@@ -68,11 +70,13 @@ export async function selectOutboxItems(
 export function createOutboxRow(
   { envelope, definition }: ParsedCommand,
   sequence: number | null = null,
+  submissionId = envelope.id,
 ): Record<keyof OutboxRow, SqlValue> {
   const [subject] = definition.listSubjects(envelope.input);
   return {
     sequence,
     id: envelope.id,
+    submissionId,
     entity: subject.type,
     entityId: subject.id,
     operation: definition.operation,

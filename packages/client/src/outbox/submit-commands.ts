@@ -93,7 +93,7 @@ export function submitCommands(
     await insertRows(
       transaction,
       'outbox',
-      effectiveCommands.map((command) => createOutboxRow(command)),
+      effectiveCommands.map((command) => createOutboxRow(command, null, commands[0]?.envelope.id)),
     );
     return { ok: true, changes, skipped: appliedResults.flatMap(({ skipped }) => skipped) };
   });
