@@ -2,7 +2,7 @@ import { updateUser } from '@courier/server/users/update-user';
 import { listFailedItems, resolveItem } from './actions/sync-log-actions';
 import { UserSession } from './actions/user-session';
 import { MAX_FAULT_DURATION_MS } from './environment/faults';
-import { MINUTE_MS } from './environment/scheduler';
+import { DAY_MS, MINUTE_MS } from './environment/scheduler';
 
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 const MAX_ROUND_COUNT = 10;
@@ -15,11 +15,11 @@ function hasVerdict({ state }) {
 }
 
 function needsFormerRole({ lastError, operation, payload }) {
-  const isRequired = operation === 'create' || payload.name === 'cash.countHandover';
+  const isRequired = operation === 'create' || payload.name.startsWith('cash.');
   return isRequired && lastError?.refusal?.code === 'not_permitted';
 }
 
-async function endFaults({ network, phones, scheduler }) {
+async function endFaults({ network, phones, scheduler }, skippedDurationMs) {
   network.faultProbability = 0;
   for (const phone of phones) {
     phone.persistentFault = null;
@@ -27,7 +27,7 @@ async function endFaults({ network, phones, scheduler }) {
     phone.app.isForeground.set(false);
   }
   // Delivers the delayed requests, and reverts the changes to users.
-  scheduler.skipTime(MAX_FAULT_DURATION_MS);
+  scheduler.skipTime(skippedDurationMs);
   await scheduler.waitFor(0);
   for (const phone of phones) phone.setConnected(true);
   await scheduler.waitFor(MINUTE_MS);
@@ -61,10 +61,8 @@ async function retryWithFormerRole(world, phone, item) {
   const { history, scheduler, server, changedUsers } = world;
   const { user, roleOnPhone } = history.commandsById.get(item.id);
   if (ROLES.indexOf(roleOnPhone) > ROLES.indexOf(world.getCurrentUser(user.id).role)) {
-    scheduler.scheduleTask(0, async () =>
-      changedUsers.set(user, await updateUser(server.context, user, { role: roleOnPhone })),
-    );
-    await scheduler.waitFor(0);
+    const updateRole = () => updateUser(server.context, user, { role: roleOnPhone });
+    changedUsers.set(user, await scheduler.runTask(updateRole));
   }
   const account = await openSyncedAccount(world, phone);
   await resolveItem({ account, world }, item, { action: 'retry' });
@@ -92,9 +90,24 @@ async function drainPhone(world, phone) {
   }
 }
 
+/** Lets a restored server stop waiting: for missing events after a day, and for anything after seven. */
+async function completeRecovery(world) {
+  const { history, phones, scheduler } = world;
+  for (const dayCount of [1, 6]) {
+    let appliedCount;
+    do {
+      appliedCount = history.appliedCommands.size;
+      await Promise.all(phones.map((phone) => drainPhone(world, phone)));
+    } while (history.appliedCommands.size > appliedCount);
+    for (const phone of phones) phone.setConnected(false);
+    await endFaults(world, dayCount * DAY_MS);
+  }
+}
+
 /** Ends every fault and syncs all phones until a whole round writes nothing to the server. */
 export async function healWorld(world) {
-  await endFaults(world);
+  await endFaults(world, MAX_FAULT_DURATION_MS);
+  if (world.includesRestore) await completeRecovery(world);
   for (let round = 1; round <= MAX_ROUND_COUNT; round++) {
     const { writeCount } = world.network;
     await Promise.all(world.phones.map((phone) => drainPhone(world, phone)));

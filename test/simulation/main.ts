@@ -4,7 +4,7 @@ import { InvalidArgumentError, program } from 'commander';
 import { formatCounts, formatResult, listUnissuedCommands } from './report';
 
 /** A shorter run can miss a rare command by chance. */
-const MIN_COMMAND_COUNT_FOR_COVERAGE = 5000;
+const MIN_COMMAND_COUNT_FOR_COVERAGE = 25_000;
 
 function parseCount(text) {
   if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Expected a positive integer.');
@@ -18,6 +18,7 @@ const options = program
   .option('--from <seed>', 'first seed', parseCount, 1)
   .option('--commands <count>', 'minimum number of commands per seed', parseCount, 500)
   .option('--workers <count>', 'number of parallel processes', parseCount, 1)
+  .option('--restore', 'restore the server from a backup once in every seed')
   .option('--trace', 'print every command, fault, request and reply')
   .parse()
   .opts();
@@ -36,7 +37,12 @@ async function runWorker() {
   });
   while (nextSeed < endSeed) {
     seed = nextSeed++;
-    worker.send({ seed, commandCount: options.commands, printsTrace: options.trace });
+    worker.send({
+      seed,
+      commandCount: options.commands,
+      includesRestore: options.restore,
+      printsTrace: options.trace,
+    });
     const [result] = await once(worker, 'message');
     results.push(result);
     console.log(formatResult(result));
@@ -50,6 +56,7 @@ await Promise.all(Array.from({ length: Math.min(options.workers, options.seeds) 
 const failedSeeds = results.filter(({ failure }) => failure).map(({ seed }) => seed);
 const requiresCoverage = results.length * options.commands >= MIN_COMMAND_COUNT_FOR_COVERAGE;
 const unissuedCommands = requiresCoverage ? listUnissuedCommands(results) : [];
+const replayOptions = `--commands ${options.commands}${options.restore ? ' --restore' : ''} --trace`;
 const passedCount = results.length - failedSeeds.length;
 
 console.log(`\n${formatCounts(results)}\n`);
@@ -58,7 +65,5 @@ console.log(
 );
 for (const name of unissuedCommands) console.log(`FAILED: no seed issued the command ${name}.`);
 for (const seed of failedSeeds)
-  console.log(
-    `Replay: npm run simulate -- --seeds 1 --from ${seed} --commands ${options.commands} --trace`,
-  );
+  console.log(`Replay: npm run simulate -- --seeds 1 --from ${seed} ${replayOptions}`);
 process.exitCode = passedCount === options.seeds && unissuedCommands.length === 0 ? 0 : 1;

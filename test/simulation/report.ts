@@ -5,6 +5,7 @@ const HEADINGS = {
   faults: 'Faults',
   refusals: 'Refusals by the server',
   resolutions: 'Sync log actions',
+  recoveries: 'Commands that a restore removed',
 };
 
 function sumCounts(results, category) {

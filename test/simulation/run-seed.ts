@@ -1,4 +1,5 @@
 import { AssertionError } from 'node:assert';
+import { parseRecord } from '@courier/domain/records/record-codec';
 import { checkInvariants, checkWallets } from './checker/check-invariants';
 import { checkReplica } from './checker/check-replicas';
 import { checkWrites } from './checker/check-writes';
@@ -16,14 +17,23 @@ async function checkFinalState({ server, phones, history, model, wallets, trace,
   const replicas = phones.flatMap((phone) => phone.listReplicas());
   checkWrites(state, { history, model, replicas, storedImages: server.images });
   checkInvariants(state, history);
-  checkWallets(state, history, wallets);
+  checkWallets(state, model, wallets);
   for (const replica of replicas)
-    checkReplica(state, { ...replica, user: getCurrentUser(replica.user.id) });
+    checkReplica(state, { ...replica, user: getCurrentUser(replica.user.id) }, parseRecord);
+}
+
+function countRecoveredCommands({ history, trace }) {
+  for (const command of history.commandsLostInRestore) {
+    const result = history.appliedCommands.has(command)
+      ? 'applied again'
+      : `not applied again: ${command.name}`;
+    trace.addCountedEntry('recoveries', result, command.label);
+  }
 }
 
 /** Runs one seed on `server`. The result has `failure` when a check fails or anything throws. */
-export async function runSeed(server, seed, { commandCount, printLine }) {
-  const world = new World(server, seed, printLine);
+export async function runSeed(server, seed, { commandCount, ...options }) {
+  const world = new World(server, seed, options);
   const { scheduler, random, trace, history } = world;
   const maxTaskCount = MAX_TASKS_PER_COMMAND * (commandCount + world.phones.length);
   let failure;
@@ -31,6 +41,7 @@ export async function runSeed(server, seed, { commandCount, printLine }) {
     await server.startSeed(scheduler, random);
     await scheduler.runUntilSettled(runWorkload(world, commandCount), maxTaskCount);
     await scheduler.runUntilSettled(healWorld(world), maxTaskCount);
+    countRecoveredCommands(world);
     world.checkNoErrors();
     await checkFinalState(world);
   } catch (error) {

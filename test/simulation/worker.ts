@@ -10,9 +10,9 @@ const messages = on(process, 'message', { close: ['disconnect'] });
 const server = new SimulatedServer();
 await server.start();
 try {
-  for await (const [{ seed, commandCount, printsTrace }] of messages) {
+  for await (const [{ seed, printsTrace, ...options }] of messages) {
     const printLine = printsTrace ? console.log : undefined;
-    const result = await runSeed(server, seed, { commandCount, printLine });
+    const result = await runSeed(server, seed, { ...options, printLine });
     if (process.connected) process.send(result);
   }
 } finally {

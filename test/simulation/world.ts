@@ -24,8 +24,9 @@ export class World {
   clientErrors = [];
   skippedDayCount = 0;
 
-  constructor(server, seed, printLine) {
+  constructor(server, seed, { includesRestore, printLine }) {
     this.server = server;
+    this.includesRestore = includesRestore;
     this.random = new Random(seed);
     this.trace = new Trace(this.scheduler, printLine);
     this.history = new History(this.trace);

@@ -1,7 +1,8 @@
 import { queryCashDay } from '@courier/client/cash/cash-day';
+import { queryHandoverCounts } from '@courier/client/cash/cash-overview';
 import { queryOwedReceipts, queryOwedSenders } from '@courier/client/cash/payout-queries';
 import { sendOnlineWrite } from '@courier/client/http/online-write';
-import { listReceiptAccounts } from '@courier/domain/cash/settlement';
+import { awaitsRecovery, listReceiptAccounts } from '@courier/domain/cash/settlement';
 import { getLocalDate } from '@courier/domain/time/branch-time';
 
 const AGENTS = ['agent', 'supervisor'];
@@ -113,7 +114,38 @@ async function payOut(session, { senderPhone }) {
   }
 }
 
+async function settleHandover(session, { id: handoverId }) {
+  const counts = await session.readQuery(queryHandoverCounts(handoverId));
+  const claimantIds = counts.map(({ userId }) => userId);
+  const receiverId = session.random.drawItem(claimantIds);
+  const input = { handoverId, receiverId, claimantIds, reason: session.drawText() };
+  if (receiverId) await session.submitCommand('cash.settleHandover', input);
+}
+
+function recoverPayout(session, { id: receiptId, payoutId }) {
+  const method = session.random.drawItem(['cash', 'transfer', 'waived']);
+  const input = { receiptId, payoutId, method, reason: session.drawText() };
+  return session.submitCommand('cash.recoverPayout', input);
+}
+
 export const CASH_ACTIONS = [
+  {
+    weight: 10,
+    roles: SUPERVISORS,
+    listTargets: (session) =>
+      session.listRecords('handover', ({ status }) => status === 'disputed'),
+    perform: settleHandover,
+  },
+  {
+    weight: 10,
+    roles: SUPERVISORS,
+    listTargets: (session) =>
+      session.listRecords(
+        'receipt',
+        (receipt) => receipt.originBranchId === session.actor.branchId && awaitsRecovery(receipt),
+      ),
+    perform: recoverPayout,
+  },
   {
     weight: 0.8,
     listTargets: selectBalances(

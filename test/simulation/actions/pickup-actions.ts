@@ -42,7 +42,8 @@ async function attachReceipt(session, pickup) {
 }
 
 async function detachReceipt(session, pickup) {
-  const receiptId = session.random.drawItem(pickup.receiptIds);
+  const receipts = await session.listRecords('receipt', ({ pickupId }) => pickupId === pickup.id);
+  const receiptId = session.random.drawItem(receipts)?.id;
   if (receiptId)
     await session.submitCommand('pickup.detachReceipt', { ...createFieldWork(pickup), receiptId });
 }

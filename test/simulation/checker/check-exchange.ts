@@ -1,6 +1,5 @@
 // The checks that run on every reply of the server, while the faults are still active.
 import assert from 'node:assert/strict';
-import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { checkStatus } from './check-invariants';
 import { isVisible } from './check-replicas';
 import { checkRefusal } from './refusal-reasons';
@@ -53,7 +52,7 @@ function checkEndedSession({ history }, request) {
   );
 }
 
-export async function checkExchange(context, request, { status, body }) {
+export async function checkExchange(context, request, { status, body, records }) {
   const { commandsById, userIdsByToken } = context.history;
   if (request.path === '/auth/refresh' && status === 401) checkEndedSession(context, request);
   if (request.path === '/payouts' && status === 409)
@@ -68,5 +67,5 @@ export async function checkExchange(context, request, { status, body }) {
     for (const [index, { id }] of JSON.parse(request.body).commands.entries())
       await checkVerdict(context, commandsById.get(id), body.verdicts[index]);
   }
-  if (body.records) checkRecords(context, request, decodeBatch(body.records));
+  if (body.records) checkRecords(context, request, records);
 }

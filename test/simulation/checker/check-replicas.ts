@@ -1,7 +1,6 @@
 // A replica is one user's database on one phone.
 import assert from 'node:assert/strict';
-import { parseRecord } from '@courier/domain/records/record-codec';
-import { checkColumns } from './check-writes';
+import { checkColumns } from './check-columns';
 import { RECORD_TABLES } from './server-state';
 
 /** Each query counts rows that a fully synchronized replica does not have. */
@@ -35,8 +34,8 @@ export function isVisible({ id, role, branchId }, table, row) {
   }
 }
 
-/** The replica equals the server's view for its user and holds nothing else. */
-export function checkReplica(state, { phoneName, user, sqlite }) {
+/** The replica equals the server's view for its user and holds nothing else. `parseRecord` unpacks a `data` column. */
+export function checkReplica(state, { phoneName, user, sqlite }, parseRecord) {
   const owner = `${user.authSubject} on ${phoneName}`;
   for (const [type, table] of Object.entries(RECORD_TABLES)) {
     const dataById = new Map(sqlite.prepare(`select id, data from ${table}`).raw().all());

@@ -11,6 +11,7 @@ export class History {
   /** The commands that the server reported as applied, in that order. */
   appliedCommands = new Set();
   unsentCommands = new Set();
+  commandsLostInRestore = [];
   /** Each delivery outcome as its user saw it, with the bytes of its photos. */
   outcomes = [];
   /** The users whose sessions the server had a reason to end. */

@@ -7,6 +7,10 @@ export class Model {
   requiredStatuses = new Set();
   /** A lost or handed-back mark may take these out of their manifest. */
   markedReceiptIds = new Set();
+  voidedEventIds = new Set();
+  handoverCounts = [];
+  /** The money that changes hands only once the server has applied its command. */
+  confirmedMovements = [];
 
   findRow(table, id) {
     return this.rowsByTable.get(table)?.get(id);

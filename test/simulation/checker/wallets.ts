@@ -36,17 +36,10 @@ export class Wallets {
     this.handovers.push(handover);
   }
 
-  /**
-   * Two movements wait for the server's answer. A sender is paid once the payout is recorded, and a
-   * recipient is refunded once every delivery that reported their payment is voided.
-   */
-  getBalance(history, userId, method) {
-    const isVoided = (voidedEventId) =>
-      history.listAppliedCommands('remark.voidOutcome', { voidedEventId }).length > 0;
-    const payouts = history
-      .listAppliedCommands('cash.payOut')
-      .map(({ user, input }) => ({ userId: user.id, method: input.method, amount: -input.amount }));
-    return [...this.movements, ...this.doorPayments, ...payouts]
+  /** A recipient is refunded once every delivery that reported their payment is voided. */
+  getBalance({ voidedEventIds, confirmedMovements }, userId, method) {
+    const isVoided = (eventId) => voidedEventIds.has(eventId);
+    return [...this.movements, ...this.doorPayments, ...confirmedMovements]
       .filter((movement) => movement.userId === userId && movement.method === method)
       .filter(({ eventIds }) => !eventIds?.every(isVoided))
       .reduce((sum, { amount }) => sum + amount, 0);

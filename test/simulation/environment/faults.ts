@@ -53,6 +53,8 @@ function expireTokens({ random, scheduler, trace }) {
 
 /** `phone` stays offline from before the skipped days until after them. */
 function skipDays(world, phone) {
+  // Recovery from a restore is guaranteed only for phones that return within seven days.
+  if (world.includesRestore) return;
   const dayCount = world.random.drawInteger(1, 9);
   if (world.skippedDayCount + dayCount > MAX_SKIPPED_DAY_COUNT) return;
   world.skippedDayCount += dayCount;

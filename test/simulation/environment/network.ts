@@ -35,19 +35,19 @@ function isWrite({ path }) {
 }
 
 /** PostgreSQL returns unsorted rows in an order that a seed does not determine. */
-function sortRecords(body) {
-  if (!body.records) return;
-  const batch = decodeBatch(body.records);
-  for (const list of Object.values(batch))
+function withSortedRecords(reply) {
+  const records = decodeBatch(reply.body.records ?? {});
+  for (const list of Object.values(records))
     list.sort((left, right) => (left.id < right.id ? -1 : 1));
-  body.records = encodeBatch(batch);
+  const body = reply.body.records ? { ...reply.body, records: encodeBatch(records) } : reply.body;
+  return { ...reply, body, records };
 }
 
-function formatReplyBody({ records = {}, ...otherFields }) {
-  const versions = Object.values(decodeBatch(records)).flatMap((list) =>
+function formatReply({ status, body, records }) {
+  const versions = Object.values(records).flatMap((list) =>
     list.map(({ id, revision }) => `${id}@${revision}`),
   );
-  return `${JSON.stringify(otherFields)} ${versions.join(' ')}`;
+  return `${status} ${JSON.stringify({ ...body, records: undefined })} ${versions.join(' ')}`;
 }
 
 /** Carries each request and reply as a task of the scheduler, and injects the transport faults. */
@@ -174,10 +174,9 @@ export class Network {
 
   async callServer(request, failingQueryNumber) {
     const { phone, method, path, body } = request;
-    const reply = await this.server.handleRequest(request, failingQueryNumber);
-    sortRecords(reply.body);
+    const reply = withSortedRecords(await this.server.handleRequest(request, failingQueryNumber));
     const requestText = `${phone.name} ${method} ${path} ${typeof body === 'string' ? body : ''}`;
-    this.trace.addEntry(`${requestText} -> ${reply.status} ${formatReplyBody(reply.body)}`);
+    this.trace.addEntry(`${requestText} -> ${formatReply(reply)}`);
     await this.onExchange(request, reply);
     if (isWrite(request)) await this.longPolls.releaseChangedPolls();
     return reply;

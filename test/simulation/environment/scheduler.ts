@@ -25,6 +25,11 @@ export class Scheduler {
     return () => (this.tasks = this.tasks.filter((other) => other !== task));
   }
 
+  /** Runs `callback`, which may do real I/O, as the next task and resolves to its result. */
+  runTask(callback) {
+    return new Promise((resolve) => this.scheduleTask(0, async () => resolve(await callback())));
+  }
+
   waitFor(durationMs) {
     return new Promise((resolve) => this.scheduleTask(durationMs, resolve));
   }

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 /** The digest of everything that happens in one seed, and the counts for the report. */
 export class Trace {
   hash = createHash('sha256');
-  counts = { faults: {}, refusals: {}, commands: {}, resolutions: {} };
+  counts = { faults: {}, refusals: {}, commands: {}, resolutions: {}, recoveries: {} };
 
   /** `printLine`, when given, receives every entry. */
   constructor(scheduler, printLine) {
