@@ -92,7 +92,8 @@ const REASONS = {
   // The receipt changed first.
   edit_conflict: hasEditConflict,
   receipt_cancelled: ({ hasEvent }) => hasEvent('cancelled'),
-  illegal_step: (facts, { status }) => facts.hasEvent(status) && hasParcelMoved(facts),
+  illegal_step: (facts, { status }) =>
+    facts.hasEvent(status) && (['delivered', 'returned'].includes(status) || hasParcelMoved(facts)),
   parcel_moved: hasParcelMoved,
   parcel_handed_back: ({ hasMark }) => hasMark('handed_back'),
   attempts_exhausted: ({ events }) => events.some(({ attempts }) => attempts >= 3),
