@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 import { Icon } from './icon';
 import { IconButton, type IconButtonProps } from './icon-button';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.sm,
-    fontFamily: MD3LightTheme.fonts.default.fontFamily,
+    fontFamily: DefaultTheme.fonts.default.fontFamily,
     fontSize: 16,
     outlineStyle: 'solid',
     outlineWidth: 0,

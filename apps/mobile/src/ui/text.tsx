@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 import { useColors, type Tone } from './theme';
 
-const { fontFamily } = MD3LightTheme.fonts.default;
+const { fontFamily } = DefaultTheme.fonts.default;
 
 const variants = StyleSheet.create({
   figure: { fontFamily, fontSize: 26, lineHeight: 32, fontWeight: '700' },

@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
-import { DARK_COLORS, LIGHT_COLORS, RADIUS, type Colors } from './theme';
+import { DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { DARK_COLORS, LIGHT_COLORS, RADIUS, useColors, type Colors } from './theme';
 
-function createPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
+function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     roundness: RADIUS.field,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.brand,
       onPrimary: colors.onBrand,
       primaryContainer: colors.tones.brand.background,
@@ -21,19 +21,21 @@ function createPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
       onSurface: colors.text,
       surfaceVariant: colors.border,
       onSurfaceVariant: colors.secondaryText,
+      surfaceDisabled: colors.border,
+      onSurfaceDisabled: colors.outline,
       outline: colors.outline,
       outlineVariant: colors.border,
       error: colors.tones.problem.text,
       backdrop: colors.backdrop,
-      elevation: { ...base.colors.elevation, level2: colors.card, level3: colors.card },
+      elevation: { ...DefaultTheme.colors.elevation, level2: colors.card, level3: colors.card },
     },
   };
 }
 
-const LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS);
-const DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS);
+const LIGHT_THEME = createPaperTheme(LIGHT_COLORS, false);
+const DARK_THEME = createPaperTheme(DARK_COLORS, true);
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const theme = useColors() === DARK_COLORS ? DARK_THEME : LIGHT_THEME;
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { field: 8, button: 14, card: 16, sheet: 24, round: 999 } as const;
@@ -70,6 +70,9 @@ export const DARK_COLORS: Colors = {
   },
 };
 
+/** A context, because `useColorScheme` adds one `Appearance` listener for each calling component. */
+export const ColorsContext = createContext(LIGHT_COLORS);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(ColorsContext);
 }

@@ -6,7 +6,6 @@ import { useLiveQuery } from '../../client/use-live-query';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { FailedItemBanner } from '../sync/failed-item-banner';
-import { useOffScreenPause } from './use-off-screen-pause';
 
 export interface ManifestProps {
   manifest: NamedManifest;
@@ -16,8 +15,7 @@ export interface ManifestProps {
 export function ManifestGate({ Content }: { Content: ComponentType<ManifestProps> }): ReactNode {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const pauseOffScreen = useOffScreenPause();
-  const manifest = useLiveQuery(pauseOffScreen(queryManifest(id)));
+  const manifest = useLiveQuery(queryManifest(id));
   if (manifest) return <Content key={manifest.id} manifest={manifest} />;
   return (
     <Screen title={t`Manifest`}>

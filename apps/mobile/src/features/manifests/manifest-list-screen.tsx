@@ -17,7 +17,6 @@ import { Row } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { TabScreen } from '../../ui/tab-screen';
 import { ManifestRow } from './manifest-row';
-import { useOffScreenPause } from './use-off-screen-pause';
 
 function ProblemBadges({
   manifest: { missingCount = 0, shortCount = 0 },
@@ -41,11 +40,10 @@ function ProblemBadges({
 export function ManifestListScreen(): ReactNode {
   const { t } = useLingui();
   const { actor } = useAccount();
-  const pauseOffScreen = useOffScreenPause();
   const [view, setView] = useState<ManifestView>('active');
   const { items, loadNextPage } = usePagedQuery(
     (lastManifest: ListedManifest | undefined, limit) =>
-      pauseOffScreen(queryManifestPage(view, lastManifest, limit)),
+      queryManifestPage(view, lastManifest, limit),
     view,
   );
   const canCreate = isPermitted(actor, 'buildManifest', { originBranchId: actor.branchId });

@@ -17,7 +17,6 @@ import { ManifestNotices } from './manifest-notices';
 import { ManifestSummary } from './manifest-summary';
 import { ParcelFilterChips } from './parcel-filter-chips';
 import { ParcelList } from './parcel-list';
-import { useOffScreenPause } from './use-off-screen-pause';
 
 /** Lists the filters that apply to `manifest`. The first one that has parcels is the default. */
 function listParcelFilters(manifest: Manifest): ParcelFilter[] {
@@ -32,12 +31,11 @@ function ManifestDetail({ manifest }: ManifestProps): ReactNode {
   const { t } = useLingui();
   const { actor } = useAccount();
   const submit = useSubmit();
-  const pauseOffScreen = useOffScreenPause();
   const [chosenFilter, setChosenFilter] = useState<ParcelFilter>();
   const [isDeleting, setIsDeleting] = useState(false);
   const manifestId = manifest.id;
   const actions = listManifestActions(actor, manifest);
-  const countsQuery = pauseOffScreen(queryParcelCounts(manifestId, listParcelFilters(manifest)));
+  const countsQuery = queryParcelCounts(manifestId, listParcelFilters(manifest));
   const counts = useLiveQuery(countsQuery) ?? {};
   const filters = listParcelFilters(manifest).filter((candidate) => counts[candidate]);
   const filter = filters.find((candidate) => candidate === chosenFilter) ?? filters[0] ?? 'all';

@@ -17,7 +17,6 @@ import { useSnackbar } from '../../ui/snackbar';
 import { PieceCountSheet } from '../scanning/piece-count-sheet';
 import type { ManifestProps } from './manifest-gate';
 import { ParcelRow } from './parcel-row';
-import { useOffScreenPause } from './use-off-screen-pause';
 
 interface ParcelListProps extends ManifestProps {
   filter: ParcelFilter;
@@ -38,12 +37,11 @@ export function ParcelList({
   const { actor } = useAccount();
   const submit = useSubmit();
   const showSnackbar = useSnackbar();
-  const pauseOffScreen = useOffScreenPause();
   const [parcelToCount, setParcelToCount] = useState<ManifestParcel | null>(null);
   const manifestId = manifest.id;
   const { items, loadNextPage } = usePagedQuery(
     (lastParcel: ManifestParcel | undefined, limit) =>
-      pauseOffScreen(queryParcelPage(manifestId, filter, lastParcel, maxCount ?? limit)),
+      queryParcelPage(manifestId, filter, lastParcel, maxCount ?? limit),
     filter,
   );
   const actions = listManifestActions(actor, manifest);
