@@ -9,7 +9,9 @@ export function Root({ services }: { services: Services }): ReactNode {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
   return (
     <ServicesContext value={services}>
-      <ColorsContext value={colors}><ExpoRoot context={routeFiles} /></ColorsContext>
+      <ColorsContext value={colors}>
+        <ExpoRoot context={routeFiles} />
+      </ColorsContext>
     </ServicesContext>
   );
 }

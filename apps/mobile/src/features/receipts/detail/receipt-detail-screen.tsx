@@ -5,6 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useLiveQuery } from '../../../client/use-live-query';
 import { ListCard } from '../../../ui/card';
+import { DeferredContent } from '../../../ui/deferred-content';
 import { LinkRow } from '../../../ui/link-row';
 import { Screen } from '../../../ui/screen';
 import { ExceptionCards } from '../../exceptions/exception-cards';
@@ -47,9 +48,11 @@ function LoadedReceiptScreen({ detail }: { detail: ReceiptDetail }): ReactNode {
         )}
         <ReceiptTimeline receipt={receipt} branches={branches} users={users} />
         <SenderCard receipt={receipt} branches={branches} />
-        <PackageCard receipt={receipt} />
-        <CostCard receipt={receipt} />
-        <ReceiptMoneyCard receipt={receipt} />
+        <DeferredContent>
+          <PackageCard receipt={receipt} />
+          <CostCard receipt={receipt} />
+          <ReceiptMoneyCard receipt={receipt} />
+        </DeferredContent>
       </Screen>
       {actions.overlays.map((overlay, groupIndex) => (
         <Fragment key={groupIndex}>{overlay}</Fragment>

@@ -11,6 +11,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useLiveQuery } from '../../../client/use-live-query';
+import { DeferredContent } from '../../../ui/deferred-content';
 import { LoadingState } from '../../../ui/empty-state';
 import { Form } from '../../../ui/form/form';
 import { useForm } from '../../../ui/form/use-form';
@@ -83,10 +84,12 @@ export function ReceiptForm({
           {children}
           <PartySection party="sender" />
           <PartySection party="recipient" />
-          <PackageSection />
-          <ServiceSection />
-          <CostSection />
-          <PaymentSection />
+          <DeferredContent>
+            <PackageSection />
+            <ServiceSection />
+            <CostSection />
+            <PaymentSection />
+          </DeferredContent>
         </Screen>
       </FormPricingContext>
     </Form>
