@@ -44,8 +44,9 @@ async function selectCancellations(
   userId: string | null,
   { start, end }: TimeRange,
 ): Promise<ReceiptLine[]> {
-  const clauses = "where status = 'cancelled' and originBranchId = ? and data ->> 'updatedAt' >= ?";
-  const receipts = await selectRecords(reader, 'receipt', clauses, [branchId, start]);
+  const clauses = `where status = 'cancelled' and originBranchId = ?
+    and data ->> 'updatedAt' >= ? and +sortKey < ?`;
+  const receipts = await selectRecords(reader, 'receipt', clauses, [branchId, start, getFirstSortKey(end)]);
   return receipts
     .filter((receipt) => {
       const { at, byUserId } = getCurrentEvent(receipt);

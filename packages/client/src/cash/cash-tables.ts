@@ -23,4 +23,7 @@ export const CASH_TABLES = [
   'create index receiptsDifferingAtOrigin on receipts (originBranchId) where differsAtOrigin',
   'create index receiptsDifferingAtDoor on receipts (destinationBranchId) where differsAtDoor',
   'create index receiptsAwaitingPayout on receipts (originBranchId) where awaitsPayout',
+  "create index overriddenReceipts on receipts (originBranchId) where data ->> 'costOverridden'",
+  `create index cancelledReceipts on receipts (originBranchId, data ->> 'updatedAt')
+    where status = 'cancelled'`,
 ];

@@ -47,7 +47,7 @@ function getAssignedCondition({ id, role }: Actor): Condition {
 }
 
 function queryCounts<Name extends string>(
-  definitions: Record<Name, [table: 'pickups' | 'receipts', ...Condition]>,
+  definitions: Record<Name, [table: string, ...Condition]>,
 ): LiveQuery<Record<Name, number>> {
   return {
     tables: ['pickups', 'receipts'],
@@ -76,11 +76,12 @@ export function queryTodayCounts(actor: Actor, day: TimeRange): LiveQuery<TodayC
 }
 
 export function queryCounterCounts(branchId: string): LiveQuery<CounterCounts> {
+  const branchWork = 'receipts indexed by receiptsInBranchWork';
   const hasOriginStatus = `${IS_BRANCH_WORK} and status = ? and originBranchId = ?`;
   return queryCounts({
     unassignedPickupCount: ['pickups', 'closedAt is null and assignedCourierId is null', []],
-    pickedUpCount: ['receipts', hasOriginStatus, ['picked_up', branchId]],
-    atOriginCount: ['receipts', hasOriginStatus, ['at_origin', branchId]],
+    pickedUpCount: [branchWork, hasOriginStatus, ['picked_up', branchId]],
+    atOriginCount: [branchWork, hasOriginStatus, ['at_origin', branchId]],
   });
 }
 
