@@ -46,7 +46,11 @@ async function selectCancellations(
 ): Promise<ReceiptLine[]> {
   const clauses = `where status = 'cancelled' and originBranchId = ?
     and data ->> 'updatedAt' >= ? and +sortKey < ?`;
-  const receipts = await selectRecords(reader, 'receipt', clauses, [branchId, start, getFirstSortKey(end)]);
+  const receipts = await selectRecords(reader, 'receipt', clauses, [
+    branchId,
+    start,
+    getFirstSortKey(end),
+  ]);
   return receipts
     .filter((receipt) => {
       const { at, byUserId } = getCurrentEvent(receipt);

@@ -48,9 +48,12 @@ export async function writeRecords(
     if (records.length === 0) continue;
     const indexEntries =
       type === 'receipt' ? await indexReceipts(transaction, records as Receipt[]) : [];
-    const rows = records.map((record, index) => Object.assign(toRow(type, record, isPending), indexEntries[index]));
+    const rows = records.map((record, index) =>
+      Object.assign(toRow(type, record, isPending), indexEntries[index]),
+    );
     // In ascending rowid order, SQLite splits fewer pages.
-    if (type === 'receipt') rows.sort((left, right) => Number(left.sortKey) - Number(right.sortKey));
+    if (type === 'receipt')
+      rows.sort((left, right) => Number(left.sortKey) - Number(right.sortKey));
     const assignments = Object.keys(rows[0] ?? {})
       .filter((column) => column !== 'id' && column !== 'sortKey')
       .map((column) => `${column} = excluded.${column}`);

@@ -1,0 +1,53 @@
+import { expect } from 'vitest';
+import { createManualClock } from '../support/clocks';
+import { createManifest } from '../support/parcel-actions';
+import { fillManifest } from '../support/scanner';
+import { test } from '../support/server-fixtures';
+
+/** Two commands and two records each, which takes two pushes and two backfill pages. */
+const PARCEL_COUNT = 300;
+
+async function queueBacklog(phone, destination) {
+  const { id } = await createManifest(phone, { destinationBranchId: destination.id });
+  phone.goOffline();
+  await fillManifest(phone, id, PARCEL_COUNT);
+}
+
+function createFetchThatFailsOnce(path, failingRequestNumber) {
+  let requestCount = 0;
+  return (url, init) =>
+    url.includes(path) && ++requestCount === failingRequestNumber
+      ? Promise.reject(new Error('The request was lost.'))
+      : fetch(url, init);
+}
+
+test('a first sync continues after a lost page and misses no record', async ({
+  server,
+  openPhone,
+}) => {
+  const writer = await openPhone(server.sub.agent);
+  await queueBacklog(writer, server.bdo);
+  await writer.goOnline();
+
+  const reader = await openPhone(server.sub.courier, {
+    fetch: createFetchThatFailsOnce('/sync/backfill', 2),
+  });
+  expect(reader.syncStatus.loadingPhase).toBe('open_work');
+  await reader.sync();
+
+  expect(await reader.listRecords('receipt')).toHaveLength(300);
+  expect(await reader.listRecords('manifestItem')).toHaveLength(300);
+});
+
+test('when the second push of a backlog fails, the first is still retired', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server.jkt.agent, { clock: createManualClock() });
+  await queueBacklog(phone, server.bdo);
+
+  phone.ports.fetch = createFetchThatFailsOnce('/sync/push', 2);
+  await phone.sync();
+
+  expect(await phone.listOutboxItems()).toHaveLength(100);
+});
