@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { buildServer } from '@courier/server/http/build-server';
 import { sql } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
@@ -67,4 +69,29 @@ test("Fastify's warning about a second reply omits the URL", async ({ server }) 
   const lines = await captureLog(server, (_request, reply) => void reply.send({}).send({}));
   expect(lines.map(({ msg }) => msg)).toContain('Reply was already sent');
   expect(JSON.stringify(lines)).not.toContain('Siti');
+});
+
+test('a client that disconnects before its compressed reply is not logged as an error', async ({
+  server,
+}) => {
+  const lines = [];
+  const stream = { write: (line) => lines.push(JSON.parse(line)) };
+  const api = await buildServer(server.context, { logger: { level: 'info', stream } });
+  onTestFinished(() => api.close());
+  const controller = new AbortController();
+  api.get('/probe', async (request, reply) => {
+    // Fastify handles the disconnection by itself only while the request is unread.
+    await once(request.raw.resume(), 'end');
+    controller.abort();
+    await once(reply.raw, 'close');
+    return { text: 'a'.repeat(10_000) };
+  });
+  const url = await api.listen({ host: '127.0.0.1', port: 0 });
+
+  const headers = { 'accept-encoding': 'gzip' };
+  await once(get(`${url}/probe`, { headers, signal: controller.signal }), 'error');
+
+  await expect
+    .poll(() => lines.filter(({ reqId }) => reqId), { timeout: 10_000 })
+    .toMatchObject([{ level: 'info', msg: 'Client disconnected' }]);
 });

@@ -1,17 +1,14 @@
 import {
   getHttpStatus,
   RefusalError,
-  refuse,
+  refuseLimit,
   type Refusal,
 } from '@courier/domain/refusals/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 /** Builds the refusal for a request past a limit, such as `500 commands`. */
 export function createLimitError(limit: string): RefusalError {
-  const { refusal } = refuse('limit_exceeded', { limit });
-  return new RefusalError({
-    refusal: { ...refusal, message: `The request exceeds the limit of ${limit}.` },
-  });
+  return new RefusalError(refuseLimit(limit));
 }
 
 function toRefusal(
@@ -36,6 +33,10 @@ export function handleError(
     reply.status(getHttpStatus(refusal.code)).send(refusal);
     return;
   }
-  request.log.error({ err: error }, 'Request failed');
+  // Fastify destroys the stream of a compressed reply when the client has gone, as on a weak signal.
+  const isDisconnection =
+    'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE' && reply.raw.destroyed;
+  if (isDisconnection) request.log.info('Client disconnected');
+  else request.log.error({ err: error }, 'Request failed');
   reply.status(500).send({ code: 'server_error', message: 'The server failed. Try again.' });
 }

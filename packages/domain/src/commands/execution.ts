@@ -1,5 +1,6 @@
 // The phone and the server run a command through the same three steps: parse, load, run.
 import * as z from 'zod';
+import { checkTotalLimit } from '../cash/total-limit';
 import { queryById, type RecordQuery } from '../records/record-query';
 import type { RecordBatch } from '../records/record-types';
 import type { WorkingSet } from '../records/working-set';
@@ -78,5 +79,6 @@ export async function executeCommand(
 ): Promise<CommandResult> {
   await loadCommandRecords([command], environment.actor, records, loadRecords);
   const { id: commandId, at, input } = command.envelope;
-  return command.definition.run({ ...environment, commandId, at, records }, input);
+  const result = command.definition.run({ ...environment, commandId, at, records }, input);
+  return result.ok ? (checkTotalLimit(result.changes) ?? result) : result;
 }

@@ -28,6 +28,12 @@ export function refuse(code: RefusalCode, details?: Record<string, string>): Ref
   return { ok: false, refusal: details ? { code, message, details } : { code, message } };
 }
 
+/** `limit` is the exceeded limit with its unit, such as `500 commands`. */
+export function refuseLimit(limit: string): Refused {
+  const message = `The request exceeds the limit of ${limit}.`;
+  return { ok: false, refusal: { code: 'limit_exceeded', message, details: { limit } } };
+}
+
 const MAX_REPORTED_FIELD_ERRORS = 50;
 
 export function refuseFields(fieldErrors: FieldErrors): Refused {

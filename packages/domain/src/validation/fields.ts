@@ -47,10 +47,15 @@ export function withFallback<Output, Input, Fallback>(
 // PostgreSQL returns UUIDs in lower case, so record ids are compared in that form.
 export const idField = z.guid().toLowerCase();
 
-/** Normalizes to UTC with milliseconds, so that timestamps compare correctly as strings. */
+const MAX_TIME_MS = Date.parse('2999-12-31T23:59:59.999Z');
+
+/**
+ * Normalizes to UTC with milliseconds, so that timestamps compare correctly as strings. A time past
+ * `MAX_TIME_MS` is clamped, because a step is stamped after the latest event and must stay valid.
+ */
 export const timestampField = z.iso
   .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString())
+  .transform((text) => new Date(Math.min(Date.parse(text), MAX_TIME_MS)).toISOString())
   .pipe(z.string().regex(/^[12]\d{3}-/));
 
 export const dateField = z.iso.date(withCode('required')).regex(/^[12]/);
