@@ -51,6 +51,8 @@ export interface CommandDefinition<Schema extends z.ZodType = z.ZodType> {
   isKeptWithoutSubjects?: boolean;
   /** True when it is not sent before the previous such command on its subject has a verdict. */
   waitsForPreviousVerdict?: boolean;
+  /** True when, after a restore, changing nothing means that another phone's command is missing. */
+  waitsWhileIneffective?: boolean;
   schema: Schema;
   /** The records that the command is about, the main one first. They order the outbox. */
   listSubjects(input: z.output<Schema>): [RecordKey, ...RecordKey[]];

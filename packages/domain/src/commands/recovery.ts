@@ -1,6 +1,9 @@
 // After the server is restored from a backup, phones resend their commands in any order. A command
 // waits while work that it built on has not come back from another phone.
+import { OUTCOME_STATUSES } from '../delivery/outcome';
+import { listRecordKeys } from '../records/record-types';
 import type { RecordReader } from '../records/working-set';
+import { listEffectiveEvents } from '../status/status-rule';
 import type { Step } from '../status/step';
 import { DAY_MS } from '../time/branch-time';
 import type { CommandResult } from './command';
@@ -18,6 +21,18 @@ function followsMissingEvent({ envelope }: ParsedCommand, records: RecordReader)
     ({ receiptId = '', afterEventId }) =>
       afterEventId !== undefined &&
       !records.find('receipt', receiptId)?.events.some(({ id }) => id === afterEventId),
+  );
+}
+
+/** A step starts from the same event as an earlier outcome when that outcome was voided in between. */
+function followsMissingVoid({ envelope }: ParsedCommand, records: RecordReader): boolean {
+  const { receiptId = '', afterEventId, at = envelope.at } = envelope.input as Partial<Step>;
+  const receipt = records.find('receipt', receiptId);
+  return (receipt ? listEffectiveEvents(receipt) : []).some(
+    (event) =>
+      event.afterEventId === afterEventId &&
+      event.at < at &&
+      OUTCOME_STATUSES.some((status) => status === event.status),
   );
 }
 
@@ -46,6 +61,9 @@ export function mustWaitForRecovery(
 
   const isIncomplete =
     followsMissingEvent(command, records) ||
+    followsMissingVoid(command, records) ||
+    (command.definition.waitsWhileIneffective === true &&
+      listRecordKeys(result.changes).length === 0) ||
     (wasApplied && result.skipped.length > 0) ||
     (command.definition.isKeptWithoutSubjects === true && hasMissingSubject(command, records));
   return isIncomplete && timeSinceRestoreMs < COMPLETE_HISTORY_TIMEOUT_MS;

@@ -12,6 +12,8 @@ export const cancelPickup = defineCommand({
   run(context, { pickupId, cancelReason }) {
     const found = findActivePickup(context, pickupId, 'workPickup');
     if (!found.ok) return found;
+    // After a restore, the completion that overrode this cancellation may have come back first.
+    if (found.pickup.closedAt) return applyChanges({});
     const cancelled: Pickup = {
       ...found.pickup,
       status: 'cancelled',

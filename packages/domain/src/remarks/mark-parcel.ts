@@ -52,12 +52,16 @@ export const markParcel = defineCommand({
     const { kind, text } = input;
     const found = findPermittedReceipt(context, input.receiptId, 'markParcel');
     if (!found.ok) return found;
-    if (!isMarkable(found.receipt, kind)) return refuseStepFrom(found.receipt.status);
+    // After a restore, another phone's later steps may have come back before this remark.
+    const wasApplied = context.recovery === 'acknowledged';
+    if (!wasApplied && !isMarkable(found.receipt, kind))
+      return refuseStepFrom(found.receipt.status);
     const receipt = appendRemark(context, found.receipt, input, { kind, text });
     if (kind === 'damaged') return applyChanges({ receipt: [receipt] });
 
     // The mark does not hold when the parcel has moved since `afterEventId`.
-    if (!findClosingMark(receipt)) return refuse('parcel_moved');
+    if (!findClosingMark(receipt))
+      return wasApplied ? applyChanges({ receipt: [receipt] }) : refuse('parcel_moved');
     return applyChanges({
       receipt: [releaseFromHolder(receipt)],
       ...releaseFromManifest(context, receipt),

@@ -8,9 +8,13 @@ import { getCurrentEvent, type Timeline } from './status-rule';
  */
 export function findClosingMark(timeline: Timeline): Remark | undefined {
   if (timeline.remarks.length === 0) return undefined;
-  const currentEventId = getCurrentEvent(timeline).id;
+  return findMarkAfterEvent(timeline, getCurrentEvent(timeline).id);
+}
+
+/** Returns the mark that names `eventId` and was not lifted, whether or not the parcel has moved on. */
+export function findMarkAfterEvent(timeline: Timeline, eventId: string): Remark | undefined {
   const latestRemark = timeline.remarks
-    .filter(({ afterEventId }) => afterEventId === currentEventId)
+    .filter(({ afterEventId }) => afterEventId === eventId)
     .filter(({ kind }) => kind === 'lost' || kind === 'handed_back' || kind === 'reinstated')
     .at(-1);
   return latestRemark?.kind === 'reinstated' ? undefined : latestRemark;

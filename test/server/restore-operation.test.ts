@@ -1,0 +1,108 @@
+import { readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { DAY_MS, HOUR_MS } from '@courier/domain/time/branch-time';
+import sharp from 'sharp';
+import { expect } from 'vitest';
+import { deliverWithPhoto, openDeliveryPhones, uploadPhotos } from '../support/delivery-actions';
+import { createArrivedReceipt, createReceipt, submitStep } from '../support/parcel-actions';
+import { runAdmin } from '../support/server-process';
+import { recoverPhones, takeBackup, test } from './restore-fixtures';
+
+test('after-restore ends the sign-ins, says what to redo and lets the work come back', async ({
+  server,
+  openPhone,
+}) => {
+  const loadBackup = takeBackup(server);
+  const phone = await openPhone(server.jkt.agent);
+  const { id, number } = await createReceipt(phone);
+  loadBackup();
+
+  const { exitCode, stdout } = await runAdmin(server.context.databaseUrl, ['after-restore']);
+
+  expect(exitCode).toBe(0);
+  expect(stdout).toMatch(
+    /number sequence by 500000.*within 7 days.*accounts added.*tariff imports.*COD payouts/s,
+  );
+  await phone.sync();
+  expect(phone.syncStatus.accessProblem).toBe('unauthenticated');
+  await recoverPhones([phone]);
+  expect(await server.findRecord('receipt', id)).toMatchObject({ number });
+});
+
+test('a photo that the backup lacks comes back from the phone that took it', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const { origin, agent, courier } = await openDeliveryPhones(server, openPhone);
+  const photoId = await deliverWithPhoto(courier, await createArrivedReceipt(origin, agent));
+
+  await restoreBackup();
+  for (const name of readdirSync(server.photoDirectory))
+    rmSync(join(server.photoDirectory, name), { recursive: true });
+  await recoverPhones([courier, agent, origin]);
+  await uploadPhotos(courier);
+
+  await origin.sync();
+  const jpeg = await origin.account.photoFiles.loadBytes(photoId);
+  expect(await sharp(jpeg).metadata()).toMatchObject({ width: 64, height: 48 });
+});
+
+test.for([
+  ['just under 7 days', 7 * DAY_MS - HOUR_MS, true],
+  ['just over 7 days', 7 * DAY_MS + HOUR_MS, false],
+])(
+  'a phone keeps an acknowledged command for 7 days: %s',
+  async ([, ageMs, isResent], { server, openPhone, restoreBackup }) => {
+    const phone = await openPhone(server.jkt.agent);
+    const { id } = await createReceipt(phone);
+    server.advanceTime(ageMs);
+    await createReceipt(phone);
+
+    await restoreBackup();
+    await recoverPhones([phone]);
+
+    expect((await server.findRecord('receipt', id)) !== undefined).toBe(isResent);
+  },
+);
+
+test.for([
+  ['waits on the seventh day', 7 * DAY_MS - HOUR_MS, { kind: 'waiting' }],
+  [
+    'is refused in the sync log after 7 days',
+    7 * DAY_MS,
+    { refusal: { code: 'receipt_not_found' } },
+  ],
+])(
+  'a step whose receipt has not come back %s',
+  async ([, elapsedMs, lastError], { server, openPhone, restoreBackup }) => {
+    const phone = await openPhone(server.jkt.agent);
+    await submitStep(
+      phone,
+      'receipt.receive',
+      await createReceipt(await openPhone(server.jkt.courier)),
+    );
+    await restoreBackup();
+    await recoverPhones([phone]);
+
+    server.advanceTime(elapsedMs);
+    await phone.account.syncNow();
+
+    expect(await phone.listOutboxItems()).toMatchObject([{ lastError }]);
+  },
+);
+
+test('a phone that returns after more than 7 days still resends its receipts', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const phone = await openPhone(server.jkt.agent);
+  const { id, number } = await createReceipt(phone);
+  await restoreBackup();
+
+  server.advanceTime(10 * DAY_MS);
+  await recoverPhones([phone]);
+
+  expect(await server.findRecord('receipt', id)).toMatchObject({ number });
+});
