@@ -27,8 +27,7 @@ export function createObservableFlag(initialValue) {
   };
 }
 
-export function createSecretStore() {
-  const values = new Map();
+export function createSecretStore(values = new Map()) {
   return {
     get: async (key) => values.get(key) ?? null,
     set: async (key, value) => void values.set(key, value),
