@@ -11,7 +11,15 @@ import { ALL_STAFF, getStaffUser } from './user-groups';
 /** Sessions and the sign-in throttle are left out, because a refused request may change them. */
 const DATA_TABLES = [
   ...Object.values(RECORD_TABLES),
-  ...['statusEvents', 'remarks', 'feed', 'appliedCommands', 'numberSequences', 'accounts'],
+  ...[
+    'statusEvents',
+    'remarks',
+    'feed',
+    'recordSnapshots',
+    'appliedCommands',
+    'numberSequences',
+    'accounts',
+  ],
 ];
 
 /** Returns a value that every committed insert, update and delete changes. */

@@ -1,5 +1,7 @@
 // States who may hold a record without using the product's visibility rules.
 
+import { decodeBatch } from '@courier/domain/sync/record-columns';
+
 const CASH_OWNER_FIELDS = {
   handover: 'fromUserId',
   cashBalance: 'userId',
@@ -17,8 +19,8 @@ export function mayHoldRecord(user, type, record) {
   return !(type in CASH_OWNER_FIELDS) || record[CASH_OWNER_FIELDS[type]] === user.id;
 }
 
-export function listLeakedRecords(user, batch) {
-  return Object.entries(batch).flatMap(([type, records]) =>
+export function listLeakedRecords(user, replyRecords) {
+  return Object.entries(decodeBatch(replyRecords)).flatMap(([type, records]) =>
     records.filter((record) => !mayHoldRecord(user, type, record)),
   );
 }

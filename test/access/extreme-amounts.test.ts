@@ -1,3 +1,4 @@
+import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { expect } from 'vitest';
 import { createCommand } from '../server/api-requests';
 import { test } from './access-fixtures';
@@ -57,7 +58,7 @@ test.for([
 
     const { verdicts, records } = await push(userKey, commands);
 
-    expect(records.cashBalance).toMatchObject([{ cashInHand: expected }]);
+    expect(decodeBatch(records).cashBalance).toMatchObject([{ cashInHand: expected }]);
     expect(verdicts[2].refusal.message).toContain('limit of Rp 100 trillion');
   },
 );
@@ -70,5 +71,5 @@ test("a receipt's paid total stops at Rp 100 trillion", async ({ factory, push }
 
   const { records } = await push('origin.agent', commands);
 
-  expect(records.receipt).toMatchObject([{ paidAtOrigin: 100_000_000_000_000 }]);
+  expect(decodeBatch(records).receipt).toMatchObject([{ paidAtOrigin: 100_000_000_000_000 }]);
 });

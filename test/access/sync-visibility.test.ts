@@ -1,4 +1,5 @@
 import { RECORD_TYPES } from '@courier/domain/records/record-types';
+import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { selectRecords } from '@courier/server/records/read-records';
 import { describe, expect } from 'vitest';
 import { createCommand } from '../server/api-requests';
@@ -54,7 +55,7 @@ describe.for([
     const page = (
       await callRoute(userKey, route, { query: { cursor: getCursor(firstReply) } })
     ).json();
-    return listRecordKeys([firstReply.records, page.records]);
+    return listRecordKeys([firstReply.records, page.records].map(decodeBatch));
   }
 
   test.for(ALL_STAFF)('sends %s exactly their records', async (userKey, { server, callRoute }) => {

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { createSession } from '@courier/server/auth/sessions';
 import { createCommand } from '../server/api-requests';
 
@@ -85,7 +86,7 @@ export class FeedReader {
     do {
       isLastRead = this.isStopping;
       page = await this.connection.send(`/sync/pull?cursor=${page.cursor}`);
-      for (const { id, revision } of page.records.receipt ?? [])
+      for (const { id, revision } of decodeBatch(page.records).receipt ?? [])
         this.revisionsByReceiptId[id] = revision;
     } while (!isLastRead || page.hasMore);
   }

@@ -1,3 +1,4 @@
+import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { publishChanges } from '@courier/server/feed/publish-changes';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
@@ -44,35 +45,31 @@ test('a cursor never passes a change that commits later', async ({
   await fastPush;
   const secondPage = await pullPage({ cursor: firstPage.cursor });
 
-  const receipts = [firstPage, secondPage].flatMap(({ records }) => records.receipt ?? []);
+  const receipts = [firstPage, secondPage].flatMap(
+    ({ records }) => decodeBatch(records).receipt ?? [],
+  );
   expect(receipts.map(({ number }) => number).sort()).toEqual([
     slowReceipt.number,
     fastReceipt.number,
   ]);
 });
 
-test('a request that PostgreSQL aborts for a deadlock is run again', async ({
+test('a request whose transaction is aborted as a deadlock is run again', async ({
   server,
   factory,
-  callRoute,
+  push,
 }) => {
-  const receipts = [
-    await factory.createReceipt('delivered'),
-    await factory.createReceipt('delivered'),
-  ];
-  const receiptIds = receipts.map(({ id }) => id).sort();
-  const body = { payoutId: factory.createId(), receiptIds, method: 'transfer' };
-  let response;
+  const receipt = await factory.createReceipt();
+  // In a real deadlock, timing decides which transaction is aborted. A sequence survives the rollback.
+  await sql`
+    create sequence attempt_number;
+    create function abort_first_attempt() returns trigger language plpgsql as $$
+      begin if nextval('attempt_number') = 1 then raise deadlock_detected; end if; return null; end $$;
+    create trigger abort_first_attempt after insert on remarks execute function abort_first_attempt()`.execute(
+    server.context.database,
+  );
 
-  // The request locks in ascending order and waits first, so its deadlock check runs first and aborts it.
-  await server.context.database.transaction().execute(async (transaction) => {
-    const lockReceipt = (id) =>
-      sql`select from receipts where id = ${id} for update`.execute(transaction);
-    await lockReceipt(receiptIds[1]);
-    response = callRoute('origin.agent', 'POST /payouts', { body });
-    await vi.waitUntil(() => hasLockWaiter(server), POLLING);
-    await lockReceipt(receiptIds[0]);
-  });
+  const { verdicts } = await push('origin.agent', [createNote(receipt)]);
 
-  expect((await response).json()).toMatchObject({ amount: 370_000 });
+  expect(verdicts).toEqual([{ outcome: 'applied' }]);
 });

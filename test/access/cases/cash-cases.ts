@@ -61,6 +61,34 @@ export const CASH_CASES = {
       countedAmount: 45_000,
     }),
   },
+  'cash.settleHandover': {
+    permitted: ['origin.supervisor'],
+    async prepareInput(factory) {
+      const { agent, courier, supervisor } = factory.origin;
+      const handoverId = await factory.createHandover();
+      const count = { handoverId, fromUserId: courier.id, countedAmount: 50_000 };
+      await factory.submit(agent, ['cash.countHandover', count]);
+      await factory.submit(supervisor, ['cash.countHandover', count]);
+      return {
+        handoverId,
+        receiverId: agent.id,
+        claimantIds: [agent.id, supervisor.id],
+        reason: 'Ada di laci',
+      };
+    },
+  },
+  'cash.recoverPayout': {
+    permitted: ['origin.supervisor'],
+    async prepareInput(factory) {
+      const { receiptId, afterEventId: voidedEventId } =
+        await factory.createReceiptStep('delivered');
+      const payout = { payoutId: factory.createId(), receiptIds: [receiptId], method: 'cash' };
+      const voidInput = { receiptId, voidedEventId, text: 'Salah paket' };
+      await factory.submit(factory.origin.agent, ['cash.payOut', payout]);
+      await factory.submit(factory.destination.supervisor, ['remark.voidOutcome', voidInput]);
+      return { receiptId, payoutId: payout.payoutId, method: 'cash', reason: 'Dikembalikan' };
+    },
+  },
   'cash.recordDeposit': {
     permitted: ['origin.supervisor'],
     prepareInput: (factory) => ({ ...createCourierEntry(factory), note: 'Setor bank' }),
