@@ -29,7 +29,8 @@ test('a cursor never passes a change that commits later', async ({
   const fastReceipt = await factory.createReceipt();
   const pullPage = async (query) =>
     (await callRoute('origin.agent', 'GET /sync/pull', { query })).json();
-  const { cursor } = await pullPage({});
+  const resetPage = await pullPage({});
+  const { cursor } = await pullPage({ cursor: resetPage.cursor });
   const slowTransaction = await server.context.database.startTransaction().execute();
   await publishChanges(slowTransaction, [
     { type: 'receipt', previous: slowReceipt, next: slowReceipt },
