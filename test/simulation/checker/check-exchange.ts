@@ -67,5 +67,5 @@ export async function checkExchange(context, request, { status, body, records })
     for (const [index, { id }] of JSON.parse(request.body).commands.entries())
       await checkVerdict(context, commandsById.get(id), body.verdicts[index]);
   }
-  if (body.records) checkRecords(context, request, records);
+  if (body.records || body.page) checkRecords(context, request, records);
 }

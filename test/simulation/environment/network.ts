@@ -36,6 +36,10 @@ function isWrite({ path }) {
 
 /** PostgreSQL returns unsorted rows in an order that a seed does not determine. */
 function withSortedRecords(reply) {
+  if (reply.body.page) {
+    const { body: page, records } = withSortedRecords({ body: reply.body.page });
+    return { ...reply, body: { ...reply.body, page }, records };
+  }
   const records = decodeBatch(reply.body.records ?? {});
   for (const list of Object.values(records))
     list.sort((left, right) => (left.id < right.id ? -1 : 1));
@@ -47,7 +51,8 @@ function formatReply({ status, body, records }) {
   const versions = Object.values(records).flatMap((list) =>
     list.map(({ id, revision }) => `${id}@${revision}`),
   );
-  return `${status} ${JSON.stringify({ ...body, records: undefined })} ${versions.join(' ')}`;
+  const otherFields = { ...(body.page ?? body), records: undefined };
+  return `${status} ${JSON.stringify(otherFields)} ${versions.join(' ')}`;
 }
 
 /** Carries each request and reply as a task of the scheduler, and injects the transport faults. */

@@ -31,6 +31,7 @@ export async function routeReceipts(unit: UnitOfWork): Promise<void> {
     .select('id')
     .where('destinationBranchId', 'is', null)
     .where(sql<boolean>`"destinationCity" = any(${stagedCoverage.map(({ id }) => id)})`)
+    .orderBy('id')
     .execute();
   await unit.loadRecords(storedReceipts.map(({ id }) => queryById('receipt', id)));
 

@@ -4,9 +4,13 @@ import { FEED_CHANNEL } from './publish-changes';
 
 const RECONNECT_DELAY_MS = 1000;
 
+/** `hasChanged` is false when the listener is closing. */
+type Subscriber = (hasChanged: boolean) => void;
+
 /** Tells long polls in this process that any process has committed a change for their branch. */
 export class FeedListener {
-  private readonly subscribersByBranch = new Map<string, Set<() => void>>();
+  private readonly subscribersByBranch = new Map<string, Set<Subscriber>>();
+  private readonly changedBranchIds = new Set<string>();
   private client: pg.Client | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
   private isClosed = false;
@@ -20,7 +24,7 @@ export class FeedListener {
     const client = new pg.Client(getConnectionConfig(this.databaseUrl));
     this.client = client;
     client.on('error', ignoreConnectionError);
-    client.on('notification', ({ payload: branchId = '' }) => this.notifyBranch(branchId));
+    client.on('notification', ({ payload: branchId = '' }) => this.enqueueBranch(branchId));
     client.once('end', () => {
       if (!this.isClosed)
         this.reconnectTimer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
@@ -37,11 +41,11 @@ export class FeedListener {
   }
 
   /** Returns the function that unsubscribes. */
-  subscribe(branchId: string, onChange: () => void): () => void {
+  subscribe(branchId: string, subscriber: Subscriber): () => void {
     const subscribers = this.subscribersByBranch.get(branchId) ?? new Set();
-    this.subscribersByBranch.set(branchId, subscribers.add(onChange));
-    if (this.isClosed) onChange();
-    return () => subscribers.delete(onChange);
+    this.subscribersByBranch.set(branchId, subscribers.add(subscriber));
+    if (this.isClosed) subscriber(false);
+    return () => subscribers.delete(subscriber);
   }
 
   /** Releases every long poll, so that none delays a shutdown. */
@@ -52,8 +56,25 @@ export class FeedListener {
     await this.client?.end();
   }
 
+  private enqueueBranch(branchId: string): void {
+    if (this.changedBranchIds.size === 0) setImmediate(() => this.notifyNextBranch());
+    this.changedBranchIds.add(branchId);
+  }
+
+  /**
+   * Notifies one branch per event loop iteration. A transaction needs an iteration per statement, so
+   * under overload it keeps its pace, while the changes of a queued branch merge into one reply.
+   */
+  private notifyNextBranch(): void {
+    const [branchId = ''] = this.changedBranchIds;
+    this.changedBranchIds.delete(branchId);
+    this.notifyBranch(branchId);
+    if (this.changedBranchIds.size > 0) setImmediate(() => this.notifyNextBranch());
+  }
+
   private notifyBranch(branchId: string): void {
-    for (const onChange of this.subscribersByBranch.get(branchId) ?? []) onChange();
+    for (const subscriber of this.subscribersByBranch.get(branchId) ?? [])
+      subscriber(!this.isClosed);
   }
 
   private notifyAll(): void {

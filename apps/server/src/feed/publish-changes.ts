@@ -3,6 +3,7 @@ import { getClosedAt } from '@courier/domain/records/retention';
 import { getAudience } from '@courier/domain/records/visibility';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { prepareStatement } from '../database/prepared-statements';
 import type { FeedRow } from '../database/tables';
 import type { RecordChange } from '../records/write-records';
 
@@ -38,10 +39,10 @@ async function writeSnapshots(transaction: Database, changes: RecordChange[]): P
   const types = changes.map(({ type }) => type);
   // Unlike the elements of an array parameter, lines of JSON need no escaping.
   const lines = changes.map(({ type, next }) => serializeRecord(type, next)).join('\n');
-  await sql`
+  await prepareStatement(sql`
     insert into "recordSnapshots"
     select * from unnest(${ids}::text[], ${types}::text[], string_to_array(${lines}, chr(10)))
-    on conflict ("recordId", type) do update set data = excluded.data`.execute(transaction);
+    on conflict ("recordId", type) do update set data = excluded.data`).execute(transaction);
 }
 
 /**
@@ -64,7 +65,7 @@ export async function publishChanges(
   if (rows.length === 0) return;
 
   await writeSnapshots(transaction, changes);
-  await sql`
+  await prepareStatement(sql`
     with entries as (
       select * from json_populate_recordset(null::feed, ${JSON.stringify(rows)}) with ordinality
     ), totals as (
@@ -86,5 +87,5 @@ export async function publishChanges(
         position = excluded.position, "userId" = excluded."userId",
         "closedAt" = excluded."closedAt", "isRemoval" = excluded."isRemoval"
     )
-    select pg_notify(${FEED_CHANNEL}, "branchId"::text) from advanced`.execute(transaction);
+    select pg_notify(${FEED_CHANNEL}, "branchId"::text) from advanced`).execute(transaction);
 }

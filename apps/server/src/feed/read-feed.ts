@@ -8,11 +8,14 @@ import {
 } from '@courier/domain/sync/record-columns';
 import type { Actor } from '@courier/domain/users/user';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { createBatchedQuery } from '../database/batched-query';
 import type { Database } from '../database/database';
 import type { FeedRow, Tables } from '../database/tables';
 import { formatFeedCursor, type FeedView } from './cursors';
 
 export const FEED_PAGE_SIZE = 500;
+/** Bounds the memory of one change that wakes thousands of long polls. */
+const SHORT_PAGE_SIZE = 20;
 
 const SNAPSHOT_DATA = sql<string | null>`(
   select data from "recordSnapshots" where ("recordId", type) = (feed."recordId", feed.type)
@@ -56,6 +59,22 @@ export function encodeVisibleRecords(actor: Actor, entries: FeedEntry[]): Record
   return encodePackedBatch(batch);
 }
 
+function createFeedPage(
+  view: FeedView,
+  position: number,
+  entries: FeedEntry[],
+  pageSize: number,
+): PullReply {
+  return {
+    records: encodeVisibleRecords(view.actor, entries),
+    removals: entries
+      .filter(({ isRemoval }) => isRemoval)
+      .map(({ type, recordId }) => ({ type, id: recordId })),
+    cursor: formatFeedCursor(view, entries.at(-1)?.position ?? position),
+    hasMore: entries.length === pageSize,
+  };
+}
+
 export async function readFeedPage(
   database: Database,
   view: FeedView,
@@ -65,12 +84,28 @@ export async function readFeedPage(
     .where('position', '>', position)
     .orderBy('position')
     .execute();
-  return {
-    records: encodeVisibleRecords(view.actor, entries),
-    removals: entries
-      .filter(({ isRemoval }) => isRemoval)
-      .map(({ type, recordId }) => ({ type, id: recordId })),
-    cursor: formatFeedCursor(view, entries.at(-1)?.position ?? position),
-    hasMore: entries.length === FEED_PAGE_SIZE,
+  return createFeedPage(view, position, entries, FEED_PAGE_SIZE);
+}
+
+/**
+ * Returns a reader for long polls, whose concurrent calls share one statement. It resolves to
+ * undefined when the feed has nothing after `position`.
+ */
+export function createShortPageReader(
+  database: Database,
+): (view: FeedView, position: number) => Promise<PullReply | undefined> {
+  const readEntries = createBatchedQuery(
+    database,
+    sql<FeedEntry[] | null>`(
+      select json_agg(entry order by position) from (
+        select type, "recordId", position, "isRemoval", ${SNAPSHOT_DATA} as data from feed
+        where "branchId" = (key ->> 'branchId')::uuid and position > (key ->> 'position')::bigint
+        order by position limit ${sql.lit(SHORT_PAGE_SIZE)}
+      ) entry
+    )`,
+  );
+  return async (view, position) => {
+    const entries = await readEntries({ branchId: view.actor.branchId, position });
+    return entries ? createFeedPage(view, position, entries, SHORT_PAGE_SIZE) : undefined;
   };
 }

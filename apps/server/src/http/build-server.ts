@@ -4,7 +4,7 @@ import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import * as z from 'zod';
+import type { ZodType } from 'zod';
 import type { ServerContext } from '../server-context';
 import type { Api } from './api';
 import { handleError } from './error-handler';
@@ -13,6 +13,10 @@ import { parseInput } from './parse-input';
 import { addRateLimits, DEFAULT_RATE_LIMITS, type RateLimits } from './rate-limits';
 import { addResponseHeaders } from './response-headers';
 import { addRoutes } from './routes';
+import { createSerializer } from './serializers';
+
+/** Up to this size, compressing on the main thread costs less than setting up a stream. */
+const MAX_SYNCHRONOUS_COMPRESSION_BYTES = 32 * 1024;
 
 export interface ServerOptions {
   /** Without it, nothing is logged. */
@@ -20,12 +24,6 @@ export interface ServerOptions {
   /** The address ranges whose `X-Forwarded-For` header gives the client address. */
   trustedProxies?: string[];
   rateLimits?: Partial<RateLimits>;
-}
-
-/** The serializer validates a reply and drops the fields that `schema` does not declare. */
-function createSerializer(schema: z.ZodType): (reply: unknown) => string {
-  const compiledSchema = z.compile(schema);
-  return (reply) => JSON.stringify(compiledSchema.parse(reply));
 }
 
 /** Builds the HTTP server without listening. The caller owns `context.database`. */
@@ -40,10 +38,10 @@ export async function buildServer(
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
+  api.setValidatorCompiler<ZodType>(({ schema }) => (input) => ({
     value: parseInput(schema, input),
   }));
-  api.setSerializerCompiler<z.ZodType>(({ schema }) => createSerializer(schema));
+  api.setSerializerCompiler<ZodType>(({ schema }) => createSerializer(schema));
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(() => {
     throw new RefusalError(refuse('not_found'));
@@ -51,7 +49,11 @@ export async function buildServer(
 
   addResponseHeaders(api, context);
   await addRateLimits(api, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits });
-  await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNCHRONOUS_COMPRESSION_BYTES,
+  });
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { PassThrough, type Readable } from 'node:stream';
 import type { Branch } from '@courier/domain/branches/branch';
 import type { RecordMap } from '@courier/domain/records/record-types';
@@ -77,7 +78,11 @@ async function writeWorkbook<Type extends ExportType>(
   // ExcelJS caches a style by its identity, and otherwise serializes a new one for every cell.
   const timeStyle = { numFmt: 'yyyy-mm-dd hh:mm' };
   const plainStyle = {};
+  const closing = new AbortController();
+  stream.once('close', () => closing.abort());
   for await (const record of rows) {
+    // ExcelJS ignores backpressure, and would buffer the whole sheet for a slow download.
+    while (stream.writableNeedDrain) await once(stream, 'drain', { signal: closing.signal });
     if (stream.destroyed) return;
     const row = worksheet.addRow(columns.map(([, , getCell]) => getCell(record, context)));
     row.eachCell({ includeEmpty: true }, (cell) => {

@@ -6,39 +6,22 @@ import {
   pushReplySchema,
   pushRequestSchema,
 } from '@courier/domain/sync/protocol';
-import { toTimestamp } from '@courier/domain/time/branch-time';
 import { LIMITS } from '@courier/domain/validation/limits';
-import type { Caller } from '../auth/authenticate';
 import { pushCommands } from '../commands/push-commands';
 import { parseFeedCursor } from '../feed/cursors';
 import { readBackfillPage, startFirstSync } from '../feed/first-sync';
 import { readFeedPage } from '../feed/read-feed';
 import { describeResponses, type Api } from '../http/api';
 import { createLimitError } from '../http/error-handler';
+import { createUncheckedSerializer } from '../http/serializers';
 import type { ServerContext } from '../server-context';
-
-const SYNC_TIME_RESOLUTION_MS = 60_000;
-
-/** Sync replies hold whole records, so validating them on the way out would filter nothing. */
-const serializerCompiler = (): ((reply: unknown) => string) => (reply) => JSON.stringify(reply);
-
-async function recordSyncTime(
-  { database, getTime }: ServerContext,
-  { user, lastSyncedAt }: Caller,
-): Promise<void> {
-  if (lastSyncedAt && getTime() - Date.parse(lastSyncedAt) < SYNC_TIME_RESOLUTION_MS) return;
-  await database
-    .updateTable('accounts')
-    .set({ lastSyncedAt: toTimestamp(getTime()) })
-    .where('userId', '=', user.id)
-    .execute();
-}
+import { recordSyncTime } from './sync-time';
 
 export function addSyncRoutes(api: Api, context: ServerContext): void {
   api.post(
     '/sync/push',
     {
-      serializerCompiler,
+      serializerCompiler: createUncheckedSerializer,
       schema: {
         summary: 'Execute a batch of commands',
         body: pushRequestSchema,
@@ -59,7 +42,7 @@ export function addSyncRoutes(api: Api, context: ServerContext): void {
   api.get(
     '/sync/pull',
     {
-      serializerCompiler,
+      serializerCompiler: createUncheckedSerializer,
       schema: {
         summary: 'Read the change feed',
         querystring: cursorQuerySchema,
@@ -78,7 +61,7 @@ export function addSyncRoutes(api: Api, context: ServerContext): void {
   api.get(
     '/sync/backfill',
     {
-      serializerCompiler,
+      serializerCompiler: createUncheckedSerializer,
       schema: {
         summary: 'Read open work and history after a reset',
         querystring: cursorQuerySchema.required(),

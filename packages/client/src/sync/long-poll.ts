@@ -39,7 +39,8 @@ export function startLongPoll(
     loop.reportReachability(result.ok);
     if (!result.ok || !result.body.hasChanges) return result.ok;
 
-    await loop.run();
+    const { page } = result.body;
+    await loop.run(page && cursor ? { requestCursor: cursor, page } : undefined);
     return !signal.aborted && (await readCursor()) !== cursor;
   }
 

@@ -50,20 +50,32 @@ async function enterNewEpoch(
   await SYNC_POSITION.write(transaction, { ...position, epoch });
 }
 
-/** Reads the change feed up to its head. */
-export async function pullChanges(context: AccountContext): Promise<PullOutcome> {
-  const { database, api, actor } = context;
+/** A page that a long poll brought for `requestCursor`. */
+export interface PolledPage {
+  requestCursor: string;
+  page: PullReply;
+}
+
+async function fetchPage<Page>({ api }: AccountContext, path: string): Promise<Page | undefined> {
+  const result = await api.request<Page>({ method: 'GET', path, timeoutMs: PAGE_TIMEOUT_MS });
+  return result.ok ? result.body : undefined;
+}
+
+/** Reads the change feed up to its head. `polledPage` replaces the request for its cursor. */
+export async function pullChanges(
+  context: AccountContext,
+  polledPage?: PolledPage,
+): Promise<PullOutcome> {
+  const { database, actor } = context;
   for (;;) {
     const position = await database.read(SYNC_POSITION);
-    const path = withCursor('/sync/pull', position?.cursor);
-    const result = await api.request<PullReply>({
-      method: 'GET',
-      path,
-      timeoutMs: PAGE_TIMEOUT_MS,
-    });
-    if (!result.ok) return 'failed';
+    const page =
+      polledPage && polledPage.requestCursor === position?.cursor
+        ? polledPage.page
+        : await fetchPage<PullReply>(context, withCursor('/sync/pull', position?.cursor));
+    if (!page) return 'failed';
 
-    const { reset, hasMore } = result.body;
+    const { reset, hasMore } = page;
     if (reset && (reset.profile.role !== actor.role || reset.profile.branchId !== actor.branchId)) {
       context.onProfileChange(reset.profile);
       return 'failed';
@@ -72,9 +84,7 @@ export async function pullChanges(context: AccountContext): Promise<PullOutcome>
     if (isNewEpoch) {
       await database.write((transaction) => enterNewEpoch(transaction, position, reset.epoch));
     } else {
-      await database.writeWithoutFsync((transaction) =>
-        storeFeedPage(context, transaction, result.body),
-      );
+      await database.writeWithoutFsync((transaction) => storeFeedPage(context, transaction, page));
     }
     if (reset) return 'reset';
     if (!hasMore) return 'complete';
@@ -82,17 +92,10 @@ export async function pullChanges(context: AccountContext): Promise<PullOutcome>
 }
 
 async function fetchBackfillPage(
-  { api }: AccountContext,
+  context: AccountContext,
   cursor: string | null | undefined,
 ): Promise<BackfillReply | undefined> {
-  if (!cursor) return undefined;
-  const path = withCursor('/sync/backfill', cursor);
-  const result = await api.request<BackfillReply>({
-    method: 'GET',
-    path,
-    timeoutMs: PAGE_TIMEOUT_MS,
-  });
-  return result.ok ? result.body : undefined;
+  return cursor ? fetchPage(context, withCursor('/sync/backfill', cursor)) : undefined;
 }
 
 function storeBackfillPage(

@@ -9,7 +9,7 @@ import type { PhotoUploader } from '../photos/photo-uploader';
 import { restartUploadRetries } from '../photos/upload-queue';
 import { pruneRecords } from '../records/prune-records';
 import type { AccountContext } from '../session/account-context';
-import { pullBackfill, pullChanges } from './pull';
+import { pullBackfill, pullChanges, type PolledPage } from './pull';
 import { pushOutbox } from './push';
 import { SYNC_POSITION } from './sync-position';
 
@@ -23,6 +23,7 @@ export class SyncLoop {
   readonly state = createStore(() => ({ isSyncing: false }));
   private running: Promise<void> | undefined;
   private isCycleRequested = false;
+  private polledPage: PolledPage | undefined;
   private isRestartRequested = false;
   private wasUnreachable = false;
   private cancelTimer: (() => void) | undefined;
@@ -34,8 +35,12 @@ export class SyncLoop {
     private readonly photoFiles: PhotoFiles,
   ) {}
 
-  /** Runs a cycle now, or after the current one. Resolves when the loop is idle, and never rejects. */
-  run(): Promise<void> {
+  /**
+   * Runs a cycle now, or after the current one. Resolves when the loop is idle, and never rejects.
+   * `polledPage` is ignored when another caller shares the cycle and so expects the feed's current head.
+   */
+  run(polledPage?: PolledPage): Promise<void> {
+    this.polledPage = this.isCycleRequested ? undefined : polledPage;
     this.isCycleRequested = true;
     this.running ??= this.runRequestedCycles();
     return this.running;
@@ -99,8 +104,9 @@ export class SyncLoop {
   }
 
   private async runCycle(): Promise<void> {
-    const { context } = this;
+    const { context, polledPage } = this;
     const { database, api, serverClock } = context;
+    this.polledPage = undefined;
     if (this.isRestartRequested) {
       await database.write(restartRetries);
       await database.write(restartUploadRetries);
@@ -111,7 +117,7 @@ export class SyncLoop {
     // The cycle does not wait for the uploads, so a slow photo delays no status.
     void this.photoUploader.run();
     if (!canPull) return;
-    const outcome = await pullChanges(context);
+    const outcome = await pullChanges(context, polledPage);
     this.reportReachability(outcome !== 'failed');
     if (outcome === 'failed') return;
     const serverTimeMs = serverClock.getTime();

@@ -65,7 +65,11 @@ export const backfillReplySchema = z.object({
 /** `GET /sync/wait` replies when a pull would return something, or after this long. */
 export const LONG_POLL_TIMEOUT_MS = 50_000;
 
-export const waitReplySchema = z.object({ hasChanges: z.boolean() });
+export const waitReplySchema = z.object({
+  hasChanges: z.boolean(),
+  /** The first changes after the cursor. Absent when a pull would reset the phone. */
+  page: pullReplySchema.optional(),
+});
 
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type Verdict = z.infer<typeof verdictSchema>;

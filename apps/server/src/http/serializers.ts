@@ -1,0 +1,14 @@
+import * as z from 'zod';
+
+type Serializer = (reply: unknown) => string;
+
+/** The serializer validates a reply and drops the fields that `schema` does not declare. */
+export function createSerializer(schema: z.ZodType): Serializer {
+  const compiledSchema = z.compile(schema);
+  return (reply) => JSON.stringify(compiledSchema.parse(reply));
+}
+
+/** Sync replies hold whole records, so validating them on the way out would filter nothing. */
+export function createUncheckedSerializer(): Serializer {
+  return (reply) => JSON.stringify(reply);
+}
