@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { openDatabase, type Database } from './database/database';
 import type { PhotoStore } from './photos/photo-store';
 
-/** What the server is handed. No other module reads the clock or draws random values. */
+/** The server's injected dependencies. No other module reads the clock or draws random values. */
 export interface ServerContext {
   databaseUrl: string;
   database: Database;

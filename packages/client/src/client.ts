@@ -17,7 +17,7 @@ import {
 import { TokenStore } from './session/token-store';
 import { UNSENT_COUNTS } from './sync/unsent-counts';
 
-/** A phone without a screen. */
+/** The app's headless core. It owns the device database and the current session. */
 export class Client {
   readonly session = createStore<SessionState>(() => ({ status: 'switching' }));
   private readonly sessionQueue = new TaskQueue();

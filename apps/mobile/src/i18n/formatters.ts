@@ -5,10 +5,8 @@ import {
   IANA_TIME_ZONES,
   type TimeZone,
 } from '@courier/domain/time/branch-time';
-import type { Language } from '@courier/domain/users/user';
+import { LOCALES, type Language } from '@courier/domain/users/user';
 
-// British English puts the day first and uses the 24-hour clock, as Indonesia does.
-const LOCALES: Record<Language, string> = { id: 'id-ID', en: 'en-GB' };
 const NO_BREAK_SPACE = '\u00a0';
 
 /** A `date` is a calendar date (`YYYY-MM-DD`). A `timestamp` is shown in the branch's time zone. */

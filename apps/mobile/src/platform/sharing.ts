@@ -1,4 +1,5 @@
 import { TaskQueue } from '@courier/client/database/task-queue';
+import { XLSX_MIME_TYPE } from '@courier/domain/reports/xlsx-mime-type';
 import type { HtmlPages } from '@courier/printing/render/html';
 import type { File } from 'expo-file-system';
 import type { printToFileAsync } from 'expo-print';
@@ -9,7 +10,7 @@ const FILE_FORMATS = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   xlsx: {
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    mimeType: XLSX_MIME_TYPE,
     UTI: 'org.openxmlformats.spreadsheetml.sheet',
   },
 };

@@ -1,5 +1,6 @@
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
 import { exportRequestSchema } from '@courier/domain/reports/export-request';
+import { XLSX_MIME_TYPE } from '@courier/domain/reports/xlsx-mime-type';
 import { requireSupervisor } from '../auth/require-supervisor';
 import type { Api } from '../http/api';
 import { findRecord } from '../records/read-records';
@@ -25,7 +26,7 @@ export function addExportRoute(api: Api, { database }: ServerContext): void {
         ? createExportStream(database, branch, RECEIPT_SHEET, query)
         : createExportStream(database, branch, LEDGER_SHEET, query));
       return reply
-        .type('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet')
+        .type(XLSX_MIME_TYPE)
         .header(
           'content-disposition',
           `attachment; filename="${query.name}-${query.from}-${query.to}.xlsx"`,

@@ -1,3 +1,4 @@
+import { XLSX_MIME_TYPE } from '@courier/domain/reports/xlsx-mime-type';
 import { parsedTariffFileSchema } from '@courier/domain/tariffs/parsed-tariff-file';
 import {
   exportQuerySchema,
@@ -15,7 +16,7 @@ import { importTariffs, previewTariffFile } from './import-tariffs';
 
 const CONTENT_TYPES = {
   csv: 'text/csv; charset=utf-8',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  xlsx: XLSX_MIME_TYPE,
 };
 
 /** The route has its own scope because it takes the body as bytes whatever its content type. */

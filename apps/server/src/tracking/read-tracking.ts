@@ -1,4 +1,4 @@
-import type { Branch } from '@courier/domain/branches/branch';
+import { getBranch } from '@courier/domain/branches/branch';
 import type { Photo } from '@courier/domain/photos/photo';
 import { getExpectedDate } from '@courier/domain/receipts/expected-date';
 import type { Receipt } from '@courier/domain/receipts/receipt';
@@ -47,12 +47,6 @@ const DOORSTEP_STATUSES: ReceiptStatus[] = ['delivered', 'failed_attempt'];
 /** Compares hashes, so that the duration reveals nothing about the stored key. */
 function matchesTrackingKey({ trackingKey }: Receipt, key: string): boolean {
   return trackingKey !== null && hashSecret(key.toLowerCase()) === hashSecret(trackingKey);
-}
-
-function getBranch(branches: Branch[], branchId: string): Branch {
-  const branch = branches.find(({ id }) => id === branchId);
-  if (!branch) throw new Error(`Branch ${branchId} does not exist.`);
-  return branch;
 }
 
 async function readDeliveryProof(

@@ -3,15 +3,15 @@ export const TRACKING_STYLE = `
   color-scheme: light dark;
   --background: #f3f5f8; --card: #fff; --border: #dfe4ea; --header: #12439b;
   --text: #14202b; --secondary-text: #4d5b69;
-  --brand: #12439b; --brand-ground: #e2ebfd; --waiting: #6b4700; --waiting-ground: #ffefcc;
-  --success: #146c37; --success-ground: #dcf3e3; --problem: #a8231b; --problem-ground: #fde4e1;
+  --brand: #12439b; --brand-background: #e2ebfd; --waiting: #6b4700; --waiting-background: #ffefcc;
+  --success: #146c37; --success-background: #dcf3e3; --problem: #a8231b; --problem-background: #fde4e1;
 }
 @media (prefers-color-scheme: dark) {
   :root {
     --background: #0f151c; --card: #19222c; --border: #2b3744; --header: #1d3563;
     --text: #e7edf4; --secondary-text: #a7b4c2;
-    --brand: #aec6ff; --brand-ground: #1d3563; --waiting: #ffd98a; --waiting-ground: #43320b;
-    --success: #93dfae; --success-ground: #143d24; --problem: #ffb4ab; --problem-ground: #521c18;
+    --brand: #aec6ff; --brand-background: #1d3563; --waiting: #ffd98a; --waiting-background: #43320b;
+    --success: #93dfae; --success-background: #143d24; --problem: #ffb4ab; --problem-background: #521c18;
   }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -48,10 +48,10 @@ li:not(:last-child)::before {
   content: ''; position: absolute; top: 36px; bottom: 0; left: 17px; border-left: 2px solid var(--border);
 }
 .neutral { color: var(--secondary-text); background: var(--border); }
-.brand { color: var(--brand); background: var(--brand-ground); }
-.waiting { color: var(--waiting); background: var(--waiting-ground); }
-.success { color: var(--success); background: var(--success-ground); }
-.problem { color: var(--problem); background: var(--problem-ground); }
+.brand { color: var(--brand); background: var(--brand-background); }
+.waiting { color: var(--waiting); background: var(--waiting-background); }
+.success { color: var(--success); background: var(--success-background); }
+.problem { color: var(--problem); background: var(--problem-background); }
 .banner { padding: 12px; border-radius: 8px; }
 .banner b { display: block; }
 img { display: block; width: 100%; max-height: 28rem; object-fit: contain; border-radius: 8px; background: var(--background); }

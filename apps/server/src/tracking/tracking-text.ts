@@ -1,8 +1,8 @@
 import type { ReceiptStatus } from '@courier/domain/status/status-event';
-import type { Language } from '@courier/domain/users/user';
+import { LOCALES, type Language } from '@courier/domain/users/user';
 
 const ENGLISH = {
-  locale: 'en-GB',
+  locale: LOCALES.en,
   languageName: 'English',
   title: 'Track a parcel',
   searchTitle: 'Where is my parcel?',
@@ -45,7 +45,7 @@ export type TrackingText = typeof ENGLISH;
 export type TrackingProblem = keyof TrackingText['problems'];
 
 const INDONESIAN: TrackingText = {
-  locale: 'id-ID',
+  locale: LOCALES.id,
   languageName: 'Indonesia',
   title: 'Cek resi',
   searchTitle: 'Di mana paket saya?',

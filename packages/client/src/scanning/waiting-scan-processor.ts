@@ -11,7 +11,7 @@ import { selectWaitingScans, updateWaitingScan, type WaitingScan } from './waiti
 
 const LOOKUP_INTERVAL_MS = 5 * 60_000;
 
-// A receipt can sync ahead of its manifest's departure, which then lifts an `unlisted_arrival`.
+// A receipt can sync ahead of its manifest's departure, which then clears an `unlisted_arrival`.
 const IS_APPLICABLE = `exists (select 1 from receipts where receipts.number = waitingScans.number
   and (refusal is null or (refusal ->> 'code' = 'unlisted_arrival' and status = 'in_transit')))`;
 const IS_LOOKUP_DUE = 'refusal is null and (lookedUpAt is null or lookedUpAt < ?)';

@@ -10,7 +10,7 @@ import { DAY_MS, getLocalDate, toTimestamp, type TimeZone } from '../time/branch
 import type { Actor } from '../users/user';
 
 /** In descending order of priority. */
-export const ATTENTION_REASONS = [
+const ATTENTION_REASONS = [
   'missing',
   'short',
   'moved_after_cancel',
@@ -31,7 +31,7 @@ export const FOLLOW_UP_REASONS: readonly AttentionReason[] = [
 ];
 
 /** A parcel is unmoved after this long, and a follow-up suppresses a delay for as long. */
-const IDLE_LIMIT_MS = 2 * DAY_MS;
+const IDLE_TIMEOUT_MS = 2 * DAY_MS;
 
 /** The branch whose list is computed, and the time at which it is. */
 export interface AttentionScope {
@@ -85,7 +85,7 @@ export function listAttentionReasons(
   if (findClosingMark(receipt)) return [];
   const isOpen = receipt.closedAt === null;
   const isDestination = receipt.destinationBranchId === branchId;
-  const idleCutoff = toTimestamp(Date.parse(now) - IDLE_LIMIT_MS);
+  const idleCutoff = toTimestamp(Date.parse(now) - IDLE_TIMEOUT_MS);
   const isDelayReported = isOpen && !hasFollowUpAfter(receipt, idleCutoff);
   const expectedDate = getExpectedDate(receipt, timeZone);
 
@@ -112,7 +112,7 @@ export function getEarliestAttentionTime(receipt: Receipt): string | null {
   if (isMovedAfterCancel(receipt) || isReturnUnsent(receipt)) return toTimestamp(0);
   if (receipt.closedAt !== null) return null;
   if (isAwaitingReturn(receipt) || receipt.destinationBranchId === null) return toTimestamp(0);
-  const unmovedTimeMs = Date.parse(updatedAt) + IDLE_LIMIT_MS;
+  const unmovedTimeMs = Date.parse(updatedAt) + IDLE_TIMEOUT_MS;
   const expectedTimeMs = etaDays ? Date.parse(createdAt) + etaDays * DAY_MS : Infinity;
   return toTimestamp(Math.min(unmovedTimeMs, expectedTimeMs));
 }

@@ -12,3 +12,9 @@ export const branchSchema = z.object({
 });
 
 export type Branch = z.infer<typeof branchSchema>;
+
+export function getBranch(branches: readonly Branch[], branchId: string): Branch {
+  const branch = branches.find(({ id }) => id === branchId);
+  if (!branch) throw new Error(`Branch ${branchId} is not among the loaded branches.`);
+  return branch;
+}

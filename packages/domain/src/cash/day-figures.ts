@@ -2,22 +2,22 @@ import { sumAmounts, type EntryKind, type EntryMethod, type LedgerEntry } from '
 
 type EntryFilter = (entry: LedgerEntry) => boolean;
 
-const filterShipping =
+const createShippingFilter =
   (method: EntryMethod): EntryFilter =>
   (entry) =>
     entry.purpose !== null && entry.purpose !== 'cod' && entry.method === method;
 
-const filterCod =
+const createCodFilter =
   (method: EntryMethod): EntryFilter =>
   (entry) =>
     entry.purpose === 'cod' && entry.method === method;
 
-const filterCash =
+const createCashFilter =
   (kind: EntryKind): EntryFilter =>
   (entry) =>
     entry.purpose === null && entry.kind === kind && entry.method === 'cash';
 
-const filterCashless =
+const createCashlessFilter =
   (kind: EntryKind): EntryFilter =>
   (entry) =>
     entry.purpose === null &&
@@ -27,22 +27,22 @@ const filterCashless =
 
 /** Every entry belongs to exactly one figure. Takings are net of refunds, reversals and corrections. */
 const FIGURE_FILTERS = {
-  shippingCash: filterShipping('cash'),
-  shippingTransfer: filterShipping('transfer'),
-  shippingQris: filterShipping('qris'),
-  codCash: filterCod('cash'),
-  codTransfer: filterCod('transfer'),
-  codQris: filterCod('qris'),
-  handedOver: filterCash('handover_out'),
-  received: filterCash('handover_in'),
-  shortages: filterCash('shortage'),
-  repaidCash: filterCash('repayment'),
-  repaidCashless: filterCashless('repayment'),
-  deposited: filterCash('deposit'),
-  paidOutCash: filterCash('payout'),
-  paidOutCashless: filterCashless('payout'),
-  correctedCash: filterCash('correction'),
-  correctedCashless: filterCashless('correction'),
+  shippingCash: createShippingFilter('cash'),
+  shippingTransfer: createShippingFilter('transfer'),
+  shippingQris: createShippingFilter('qris'),
+  codCash: createCodFilter('cash'),
+  codTransfer: createCodFilter('transfer'),
+  codQris: createCodFilter('qris'),
+  handedOver: createCashFilter('handover_out'),
+  received: createCashFilter('handover_in'),
+  shortages: createCashFilter('shortage'),
+  repaidCash: createCashFilter('repayment'),
+  repaidCashless: createCashlessFilter('repayment'),
+  deposited: createCashFilter('deposit'),
+  paidOutCash: createCashFilter('payout'),
+  paidOutCashless: createCashlessFilter('payout'),
+  correctedCash: createCashFilter('correction'),
+  correctedCashless: createCashlessFilter('correction'),
   waived: (entry): boolean => entry.method === 'waived',
 } satisfies Record<string, EntryFilter>;
 

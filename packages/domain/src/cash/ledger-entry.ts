@@ -8,7 +8,7 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export const ENTRY_METHODS = [...PAYMENT_METHODS, 'waived'] as const;
 export type EntryMethod = (typeof ENTRY_METHODS)[number];
 
-export const ENTRY_KINDS = [
+const ENTRY_KINDS = [
   'payment',
   'refund',
   'correction',
@@ -22,7 +22,7 @@ export const ENTRY_KINDS = [
 ] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
-/** One movement of money into or out of one person's hands. It never changes once written. */
+/** One movement of money to or from one person. It never changes once written. */
 export const ledgerEntrySchema = z.object({
   id: z.string(),
   revision: revisionField,

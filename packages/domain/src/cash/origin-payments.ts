@@ -22,7 +22,7 @@ function getMethod({ shippingPayment }: Pick<Receipt, 'shippingPayment'>): Payme
 }
 
 /**
- * Lists the money that changes hands at the origin when a receipt is created, edited or cancelled:
+ * Lists the payments and refunds at the origin when a receipt is created, edited or cancelled:
  * the difference or, after a change of method, a refund by the old one and a payment by the new.
  */
 export function listOriginPayments(

@@ -43,12 +43,12 @@ export const recordRepayment = defineCommand({
     if (context.records.find('ledgerEntry', id)) return refuse('id_in_use');
 
     const amount = input.isRefund ? -input.amount : input.amount;
-    const changesHands = method === 'cash' && userId !== actor.id;
+    const needsTransfer = method === 'cash' && userId !== actor.id;
     const transfer = { id: deriveId(id, 'in'), fromUserId: userId, toUserId: actor.id, amount };
     return applyChanges(
       postEntries(context, [
         { id, userId, kind: 'repayment', method, amount, reason: note },
-        ...(changesHands ? createTransferEntries(transfer) : []),
+        ...(needsTransfer ? createTransferEntries(transfer) : []),
       ]),
     );
   },

@@ -9,7 +9,7 @@ export function getDueAtOrigin(
     : receipt.totalCost;
 }
 
-export function getDueAtDoor(receipt: Receipt): number {
+function getDueAtDoor(receipt: Receipt): number {
   return receipt.status === 'delivered' ? getAmountToCollect(receipt) : 0;
 }
 

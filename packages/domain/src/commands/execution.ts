@@ -12,7 +12,7 @@ import type { CommandDefinition, CommandEnvironment, CommandResult } from './com
 import { findCommandDefinition, COMMANDS, type CommandInput, type CommandName } from './registry';
 
 /** A command as it is stored in the outbox and sent to the server. */
-export const commandEnvelopeSchema = z.object({
+const commandEnvelopeSchema = z.object({
   id: idField,
   name: z.string(),
   version: z.int(),

@@ -8,5 +8,3 @@ export const coverageSchema = z.object({
   /** The delivering branch. Null after that branch removed the city. */
   branchId: z.string().nullable(),
 });
-
-export type Coverage = z.infer<typeof coverageSchema>;

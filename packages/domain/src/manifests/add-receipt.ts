@@ -48,7 +48,7 @@ export const addReceipt = defineCommand({
     const found = findPermittedManifest(context, input.manifestId, 'buildManifest');
     if (!found.ok) return found;
     const { manifest } = found;
-    // Membership is exclusive, so the first add to reach the server stands by the current status.
+    // Membership is exclusive, so an add is checked against the current status, not `afterEventId`.
     const step = resolveStep(context, { ...input, afterEventId: undefined });
     if (!step.ok) return step;
     const { receipt } = step;

@@ -1,3 +1,4 @@
+import { listAvailableActions } from '../permissions/available-actions';
 import { isPermitted } from '../permissions/permissions';
 import type { Actor } from '../users/user';
 import { getArrivalPermission } from './arrive-manifest';
@@ -14,7 +15,7 @@ export function listManifestActions(actor: Actor, manifest: Manifest): ManifestA
   const canLoad = canBuild && status === 'open';
   const isSameCity = isSameCityManifest(manifest);
 
-  const availability: Record<ManifestAction, boolean> = {
+  return listAvailableActions<ManifestAction>({
     load: canLoad,
     close: canLoad && receiptCount > 0 && !isSameCity,
     reopen: canBuild && status === 'closed',
@@ -23,6 +24,5 @@ export function listManifestActions(actor: Actor, manifest: Manifest): ManifestA
     completeSameCity: canBuild && isSameCity && receiptCount > 0 && !hasDeparted(manifest),
     scanArrival: hasDeparted(manifest) && isPermitted(actor, 'recordArrival', manifest),
     arrive: status === 'departed' && isPermitted(actor, getArrivalPermission(manifest), manifest),
-  };
-  return (Object.keys(availability) as ManifestAction[]).filter((action) => availability[action]);
+  });
 }

@@ -4,7 +4,7 @@ import { revisionField, storedTimestamp } from '../records/record-fields';
 export const MANIFEST_TYPES = ['outbound', 'delivery_run'] as const;
 export type ManifestType = (typeof MANIFEST_TYPES)[number];
 
-export const MANIFEST_STATUSES = ['open', 'closed', 'departed', 'arrived'] as const;
+const MANIFEST_STATUSES = ['open', 'closed', 'departed', 'arrived'] as const;
 export type ManifestStatus = (typeof MANIFEST_STATUSES)[number];
 
 export const manifestSchema = z.object({

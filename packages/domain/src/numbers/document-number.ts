@@ -23,7 +23,7 @@ export interface DocumentNumber {
 export type ParsedNumber = DocumentNumber | { kind: 'mistyped' } | { kind: 'unrecognized' };
 
 /** Returns (Luhn check digit of `digits` + 7) mod 10. */
-export function computeCheckDigit(digits: string): number {
+function computeCheckDigit(digits: string): number {
   let sum = 0;
   for (let index = 0; index < digits.length; index++) {
     const isDoubled = (digits.length - index) % 2 === 1;

@@ -24,7 +24,7 @@ export const cancelReceipt = defineCommand({
     queryByIds('receipt', [records.find('receipt', receiptId)?.returnOfReceiptId]),
   run(context, input) {
     // A cancellation is checked from the current status, so it never undoes physical handling.
-    // One that the server had applied before a restore keeps its place in the timeline.
+    // One that the server had applied before a restore keeps its `afterEventId`.
     const afterEventId = context.recovery === 'acknowledged' ? input.afterEventId : undefined;
     const result = runOriginStep(context, { ...input, afterEventId }, 'cancelled');
     if (result.ok)

@@ -19,12 +19,12 @@ export function computeVolumetricKg({ lengthCm, widthCm, heightCm }: Dimensions)
   return (lengthCm * widthCm * heightCm) / CUBIC_CM_PER_KG;
 }
 
-export function computeChargeableKg(size: PackageSize): number {
+function computeChargeableKg(size: PackageSize): number {
   const weightGrams = Math.round(size.weightKg * 1000);
   return Math.max(1, Math.ceil(weightGrams / 1000), Math.ceil(computeVolumetricKg(size)));
 }
 
-export function computeInsuranceCost({ insured, declaredValue }: Insurance): number {
+function computeInsuranceCost({ insured, declaredValue }: Insurance): number {
   return insured ? Math.max(MIN_INSURANCE_COST, Math.ceil(declaredValue / INSURANCE_DIVISOR)) : 0;
 }
 

@@ -1,5 +1,6 @@
 import { checkOutcome } from '../delivery/outcome';
 import { isLoadable } from '../manifests/loading-rules';
+import { listAvailableActions } from '../permissions/available-actions';
 import { isPermitted } from '../permissions/permissions';
 import { findClosingMark } from '../status/closing-mark';
 import { getCurrentEvent, MAX_ATTEMPTS } from '../status/status-rule';
@@ -43,7 +44,7 @@ export function listReceiptActions(
   const canNameHolder = isPermitted(actor, 'nameHolder', receipt);
   const isHeld = receipt.status === 'out_for_delivery' && receipt.holderId !== null;
 
-  const availability: Record<ReceiptAction, boolean> = {
+  return listAvailableActions<ReceiptAction>({
     edit: canChange && receipt.returnOfReceiptId === null,
     cancel: canChange,
     pickUp: !checkOriginStep(actor, receipt, current, 'picked_up'),
@@ -61,6 +62,5 @@ export function listReceiptActions(
     deliver: isHeld && !checkOutcome(actor, receipt, current, 'delivered'),
     fail: isHeld && !checkOutcome(actor, receipt, current, 'failed_attempt'),
     return: !checkOutcome(actor, receipt, current, 'returned'),
-  };
-  return (Object.keys(availability) as ReceiptAction[]).filter((action) => availability[action]);
+  });
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { storedTimestamp } from '../records/record-fields';
 
-export const REMARK_KINDS = [
+const REMARK_KINDS = [
   'note',
   'damaged',
   'lost',

@@ -16,15 +16,15 @@ type PackedEvent = [
   differences?: Partial<StatusEvent>,
 ];
 
-type ReceiptFields = Omit<Receipt, 'events'>;
+type ReceiptWithoutEvents = Omit<Receipt, 'events'>;
 
 export type PackedRecord<Type extends RecordType = RecordType> = Type extends 'receipt'
-  ? ReceiptFields & { events: PackedEvent[] }
+  ? ReceiptWithoutEvents & { events: PackedEvent[] }
   : RecordMap[Type];
 
 /** Stored records depend on these values: a new field may be added, and a released one never changes. */
 function predictEvent(
-  receipt: ReceiptFields,
+  receipt: ReceiptWithoutEvents,
   previous: StatusEvent | undefined,
   { id, status, at, receivedAt }: Pick<StatusEvent, 'id' | 'status' | 'at' | 'receivedAt'>,
 ): StatusEvent {

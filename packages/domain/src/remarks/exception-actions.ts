@@ -1,3 +1,4 @@
+import { listAvailableActions } from '../permissions/available-actions';
 import { isPermitted } from '../permissions/permissions';
 import { checkReturnable } from '../receipts/create-return-receipt';
 import type { Receipt } from '../receipts/receipt';
@@ -23,7 +24,7 @@ export function listExceptionActions(actor: Actor, receipt: Receipt): ExceptionA
   // Once a return receipt exists, the parcel is tracked on that receipt.
   const canClose = canMark && receipt.returnReceiptId === null;
 
-  const availability: Record<ExceptionAction, boolean> = {
+  return listAvailableActions<ExceptionAction>({
     addNote: isPermitted(actor, 'addNote', receipt),
     markDamaged: canMark && isMarkable(receipt, 'damaged'),
     markLost: canClose && isMarkable(receipt, 'lost'),
@@ -34,6 +35,5 @@ export function listExceptionActions(actor: Actor, receipt: Receipt): ExceptionA
       isPermitted(actor, 'voidOutcome', receipt) &&
       listVoidableOutcomes(receipt).length > 0,
     createReturn: !checkReturnable(actor, receipt),
-  };
-  return (Object.keys(availability) as ExceptionAction[]).filter((action) => availability[action]);
+  });
 }

@@ -18,7 +18,7 @@ import { refuseStepFrom } from '../status/transitions';
 import { requiredTextField } from '../validation/fields';
 import { appendRemark, findPermittedReceipt, remarkTargetSchema } from './append-remark';
 
-export const MARK_KINDS = ['damaged', 'lost', 'handed_back'] as const;
+const MARK_KINDS = ['damaged', 'lost', 'handed_back'] as const;
 export type MarkKind = (typeof MARK_KINDS)[number];
 
 /** Damage is often reported after the delivery. */

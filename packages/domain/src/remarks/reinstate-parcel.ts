@@ -11,7 +11,7 @@ export function getReinstatePermission(mark: Remark | undefined): Permission {
   return mark?.kind === 'handed_back' ? 'markParcel' : 'reviewParcel';
 }
 
-/** Lifts a `lost` or `handed_back` mark, so that the parcel continues from its status. */
+/** Clears a `lost` or `handed_back` mark, so that the parcel continues from its status. */
 export const reinstateParcel = defineCommand({
   version: 1,
   operation: 'update',

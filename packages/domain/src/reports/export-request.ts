@@ -4,7 +4,7 @@ import { LANGUAGES } from '../users/user';
 import { withCode } from '../validation/field-errors';
 import { dateField } from '../validation/fields';
 
-export const MAX_EXPORT_DAY_COUNT = 366;
+const MAX_EXPORT_DAY_COUNT = 366;
 
 export const EXPORT_NAMES = ['receipts', 'ledger'] as const;
 export type ExportName = (typeof EXPORT_NAMES)[number];

@@ -72,8 +72,8 @@ export function resolveReceiptStep(
 ): ResolvedStep | Refused {
   const { eventId, afterEventId, baseAttempts } = step;
   if (receipt.events.some(({ id }) => id === eventId)) return refuse('id_in_use');
-  // The named event is absent when the server refused it or took it for a repeat. The step then
-  // stands or falls by the current status.
+  // The named event is absent when the server refused it or took it for a repeat. The step is
+  // then checked against the current status.
   const preceding =
     receipt.events.find(({ id }) => id === afterEventId) ?? getCurrentEvent(receipt);
   const followsAbsentEvent = afterEventId !== undefined && afterEventId !== preceding.id;

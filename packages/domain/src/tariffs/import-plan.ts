@@ -97,7 +97,7 @@ function planTariff(route: ListedRoute, price: ListedPrice, current?: Tariff): P
   return { status: hasSameTerms(fields, current) ? 'unchanged' : 'changed', fields, current };
 }
 
-/** Works out what importing `file` with `answers` would change, and which questions remain open. */
+/** Computes what importing `file` with `answers` would change, and which questions remain open. */
 export function planTariffImport(file: ParsedTariffFile, answers: ImportAnswers): ImportPlan {
   const origins = selectOrigins(file, answers);
   const isOriginOpen = file.origins.length > 0 && origins.length === 0;

@@ -20,7 +20,7 @@ export const COLUMN_ROLES = [
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
 /** The zero-based column index of each role that the file has. */
-export const columnMappingSchema = z.partialRecord(z.enum(COLUMN_ROLES), z.int().min(0));
+const columnMappingSchema = z.partialRecord(z.enum(COLUMN_ROLES), z.int().min(0));
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
 /** Returns `mapping` with `role` at `columnIndex`, or without `role` when that is undefined. */

@@ -7,6 +7,9 @@ export type Role = (typeof ROLES)[number];
 export const LANGUAGES = ['id', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** British English puts the day first and uses the 24-hour clock, as Indonesia does. */
+export const LOCALES: Record<Language, string> = { id: 'id-ID', en: 'en-GB' };
+
 export const userSchema = z.object({
   id: z.string(),
   revision: revisionField,

@@ -27,7 +27,7 @@ export interface HandoverParcel {
   loadedPieceCount: number;
 }
 
-export interface Handover {
+export interface ManifestHandover {
   manifest: Manifest;
   originBranch: Branch;
   /** The destination branch of an outbound manifest, or the courier of a delivery run. */
@@ -107,7 +107,7 @@ function layOutParcel(
   ];
 }
 
-function layOutTotals({ manifest, parcels }: Handover, language: Language): Block[] {
+function layOutTotals({ manifest, parcels }: ManifestHandover, language: Language): Block[] {
   const text = TEXT[language];
   const sumParcels = (getValue: (parcel: HandoverParcel) => number): number =>
     parcels.reduce((sum, parcel) => sum + getValue(parcel), 0);
@@ -124,7 +124,10 @@ function layOutTotals({ manifest, parcels }: Handover, language: Language): Bloc
   ];
 }
 
-function layOutSignatures({ manifest, receiverName }: Handover, language: Language): Block[] {
+function layOutSignatures(
+  { manifest, receiverName }: ManifestHandover,
+  language: Language,
+): Block[] {
   const text = TEXT[language];
   return [
     ...layOutSignatureLine(text.handedOverBy),
@@ -135,7 +138,7 @@ function layOutSignatures({ manifest, receiverName }: Handover, language: Langua
 }
 
 export function layOutHandoverSheet(
-  handover: Handover,
+  handover: ManifestHandover,
   { language, isCopy }: DocumentOptions,
 ): PrintDocument {
   const { manifest, originBranch, receiverName, parcels } = handover;

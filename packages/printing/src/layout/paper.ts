@@ -1,5 +1,4 @@
-export const PAPER_WIDTHS_MM = [58, 80] as const;
-export type PaperWidthMm = (typeof PAPER_WIDTHS_MM)[number];
+export type PaperWidthMm = 58 | 80;
 
 /** Sizes in printer dots, at 8 dots per millimeter. */
 export interface PaperMetrics {

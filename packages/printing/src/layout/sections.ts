@@ -1,8 +1,7 @@
 import { IANA_TIME_ZONES, type TimeZone } from '@courier/domain/time/branch-time';
-import type { Language } from '@courier/domain/users/user';
+import { LOCALES, type Language } from '@courier/domain/users/user';
 import { createBanner, createSpace, createText, type Block } from './blocks';
 
-const DATE_LOCALES: Record<Language, string> = { id: 'id-ID', en: 'en-GB' };
 const SIGNATURE_LINE = '_'.repeat(28);
 
 export interface DocumentOptions {
@@ -17,7 +16,7 @@ export function formatPrintedTime(
   timeZone: TimeZone,
   language: Language,
 ): string {
-  const localTime = new Date(timestamp).toLocaleString(DATE_LOCALES[language], {
+  const localTime = new Date(timestamp).toLocaleString(LOCALES[language], {
     timeZone: IANA_TIME_ZONES[timeZone],
     day: 'numeric',
     month: 'short',

@@ -3,7 +3,7 @@ import { queryParcelPage } from '@courier/client/manifests/manifest-parcels';
 import type { NamedManifest } from '@courier/client/manifests/manifest-queries';
 import { queryPrintableReceipts } from '@courier/client/receipts/printable-receipts';
 import { queryRecords } from '@courier/client/records/record-queries';
-import type { Branch } from '@courier/domain/branches/branch';
+import { getBranch } from '@courier/domain/branches/branch';
 import type { CommandRequest } from '@courier/domain/commands/registry';
 import { getPieceCount, listPieceNumbers } from '@courier/domain/manifests/piece-count';
 import type { Language } from '@courier/domain/users/user';
@@ -24,12 +24,6 @@ export interface PrintJob {
   /** The name of the job's PDF, without the extension. */
   fileName: string;
   items: PrintItem[];
-}
-
-function getBranch(branches: readonly Branch[], branchId: string): Branch {
-  const branch = branches.find(({ id }) => id === branchId);
-  if (!branch) throw new Error(`Branch ${branchId} is not in the local database.`);
-  return branch;
 }
 
 /** Leaves out cancelled receipts. */

@@ -1,4 +1,4 @@
-// Tells names from addresses in text that has no labels.
+// Distinguishes names from addresses in text that has no labels.
 import { findProvince } from '../../cities/provinces';
 import { nameField } from '../../validation/fields';
 import { findAddressCity, LANDMARK_WORD } from './address-city';

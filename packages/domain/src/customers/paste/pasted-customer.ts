@@ -51,7 +51,7 @@ function removeRegionSuffix(address: string, city: string, postal: string): stri
   return addressField.safeParse(shortened).success ? shortened : address;
 }
 
-/** Reads the details of `party` from a chat message. A value that it cannot tell is `''`. */
+/** Reads the details of `party` from a chat message. A value that it cannot identify is `''`. */
 export function parsePastedCustomer(message: string, party: Party = 'recipient'): PastedCustomer {
   const segments = joinLabelsWithValues(listPartySegments(splitChatLines(message), party));
   const fields = collectFields(segments);
