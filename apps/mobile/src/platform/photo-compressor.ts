@@ -1,11 +1,5 @@
 import type * as Manipulator from 'expo-image-manipulator';
-
-/** A full-size picture that the camera left in the cache. */
-export interface CachedPicture {
-  uri: string;
-  width: number;
-  height: number;
-}
+import type { Picture } from './camera';
 
 /** The files that the camera and the image manipulator write to the cache. */
 export interface CacheFiles {
@@ -14,7 +8,7 @@ export interface CacheFiles {
 }
 
 /** Resolves to a JPEG of about 200 KB or less, and deletes the full-size picture. */
-export type PhotoCompressor = (picture: CachedPicture) => Promise<Uint8Array>;
+export type PhotoCompressor = (picture: Picture) => Promise<Uint8Array>;
 
 interface Encoding {
   maxEdgePixels: number;
@@ -33,7 +27,7 @@ export function createPhotoCompressor(
   { ImageManipulator, SaveFormat }: Pick<typeof Manipulator, 'ImageManipulator' | 'SaveFormat'>,
   cacheFiles: CacheFiles,
 ): PhotoCompressor {
-  async function encodeJpeg(picture: CachedPicture, encoding: Encoding): Promise<Uint8Array> {
+  async function encodeJpeg(picture: Picture, encoding: Encoding): Promise<Uint8Array> {
     const scale = Math.min(1, encoding.maxEdgePixels / Math.max(picture.width, picture.height));
     const context = ImageManipulator.manipulate(picture.uri);
     let image: Manipulator.ImageRef | undefined;

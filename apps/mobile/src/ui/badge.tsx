@@ -1,3 +1,4 @@
+import type { MessageDescriptor } from '@lingui/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
@@ -9,6 +10,9 @@ export interface BadgeProps {
   icon: IconName;
   tone: Tone;
 }
+
+/** A badge whose label is not translated yet. */
+export type BadgeDescriptor = Omit<BadgeProps, 'label'> & { label: MessageDescriptor };
 
 export function Badge({ label, icon, tone }: BadgeProps): ReactNode {
   const { tones } = useColors();

@@ -15,7 +15,12 @@ interface ChipProps {
   icon?: IconName;
 }
 
-const ROLES = { toggle: 'checkbox', radio: 'radio', dropdown: 'button', action: 'button' } as const;
+const ACCESSIBILITY_ROLES = {
+  toggle: 'checkbox',
+  radio: 'radio',
+  dropdown: 'button',
+  action: 'button',
+} as const;
 
 export function Chip({
   label,
@@ -26,7 +31,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   const colors = useColors();
   const { brand } = colors.tones;
-  const isCheckable = ROLES[kind] !== 'button';
+  const isCheckable = ACCESSIBILITY_ROLES[kind] !== 'button';
   const contentColor = isSelected ? brand.text : colors.text;
   const leadingIcon = isCheckable && isSelected ? 'check' : icon;
   const stateStyle = isSelected
@@ -34,7 +39,7 @@ export function Chip({
     : { borderColor: colors.outline };
   return (
     <Touchable
-      role={ROLES[kind]}
+      role={ACCESSIBILITY_ROLES[kind]}
       aria-label={label}
       aria-checked={isCheckable ? isSelected : undefined}
       android_ripple={null}

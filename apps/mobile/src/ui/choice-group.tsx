@@ -51,7 +51,7 @@ function TileOption({ choice, isSelected, onPress }: OptionProps): ReactNode {
   );
 }
 
-export function ListOption({ choice, isSelected, onPress }: OptionProps): ReactNode {
+function ListOption({ choice, isSelected, onPress }: OptionProps): ReactNode {
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.listOption}>
       <Icon

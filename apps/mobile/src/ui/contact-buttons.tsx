@@ -1,25 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { useServices } from '../services';
 import { Button } from './button';
 import { buildCallUrl, buildMapUrl, buildWhatsAppUrl } from './contact-urls';
 import type { IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
-import { useSnackbar } from './snackbar';
 import { StyleSheet } from 'react-native';
 import { SPACING } from './theme';
-
-/** Returns a function that opens `url` in another app, and tells the user when none can. */
-export function useOpenUrl(): (url: string) => Promise<void> {
-  const { t } = useLingui();
-  const { links } = useServices();
-  const showSnackbar = useSnackbar();
-  return (url) =>
-    links.openUrl(url).catch(() => {
-      showSnackbar(t`No app on this phone can open that.`, { tone: 'problem' });
-    });
-}
+import { useOpenUrl } from './use-open-url';
 
 type Channel = 'call' | 'whatsApp' | 'map';
 

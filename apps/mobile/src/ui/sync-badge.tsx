@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSyncStatus } from '../client/use-account';
 import { useFormatters } from '../i18n/formatters-context';
+import { joinDetails } from '../i18n/join-details';
 import { Badge, type BadgeProps } from './badge';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -42,14 +43,12 @@ export function SyncBadge({ variant }: { variant: 'compact' | 'full' }): ReactNo
   const isFull = variant === 'full';
   const syncTime = lastSyncedAt && formatRecentTime(lastSyncedAt);
   const isLoading = isOnline && isSyncing && loadingPhase !== 'complete';
-  const summary = [
+  const summary = joinDetails(
     !isOnline && t`Offline`,
     (isFull || pendingCount > 0) && t`${pendingCount} pending`,
     isLoading && t`loading records…`,
     isFull && !isLoading && syncTime && t`synced ${syncTime}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   if (!summary && failedCount === 0) return null;
 
   const Part = isFull ? WideBadge : Badge;

@@ -1,1 +1,1 @@
-export { CorrectionScreen as default } from '../../features/cash/entries/entry-screens';
+export { CorrectionScreen as default } from '../../features/cash/entries/correction-screen';

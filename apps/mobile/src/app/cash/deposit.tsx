@@ -1,1 +1,1 @@
-export { DepositScreen as default } from '../../features/cash/entries/entry-screens';
+export { DepositScreen as default } from '../../features/cash/entries/deposit-screen';

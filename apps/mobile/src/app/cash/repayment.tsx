@@ -1,1 +1,1 @@
-export { RepaymentScreen as default } from '../../features/cash/entries/entry-screens';
+export { RepaymentScreen as default } from '../../features/cash/entries/repayment-screen';

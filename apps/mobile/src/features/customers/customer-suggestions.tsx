@@ -3,6 +3,7 @@ import type { Customer } from '@courier/domain/customers/customer';
 import { useLingui } from '@lingui/react/macro';
 import { use, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinDetails } from '../../i18n/join-details';
 import { ListCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Fill } from '../../ui/layout';
@@ -39,7 +40,7 @@ export function CustomerSuggestions({ customers, onSelect }: CustomerSuggestions
               <Fill>
                 <Text variant="rowTitle">{`${customer.name} · ${customer.phone}`}</Text>
                 <Text variant="detail" numberOfLines={1}>
-                  {[getShortCityName(customer.city), customer.address].filter(Boolean).join(' · ')}
+                  {joinDetails(getShortCityName(customer.city), customer.address)}
                 </Text>
               </Fill>
             </ListItem>

@@ -4,9 +4,9 @@ import { createTrackingLink } from '@courier/domain/receipts/tracking-link';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useAccount } from '../../client/use-account';
-import { useOpenUrl } from '../../ui/contact-buttons';
 import { buildWhatsAppUrl } from '../../ui/contact-urls';
 import { PickerSheet } from '../../ui/picker-sheet';
+import { useOpenUrl } from '../../ui/use-open-url';
 import type { DetailActionGroup } from '../receipts/detail/detail-action';
 import { PARTY_LABELS } from './party-labels';
 

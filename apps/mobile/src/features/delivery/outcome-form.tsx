@@ -67,7 +67,7 @@ export function OutcomeForm({
     },
   });
   const dueAmount = getDueAmount(form.values.receiptIds);
-  const isHandover = kind === 'delivered' || kind === 'counter';
+  const isDelivery = kind === 'delivered' || kind === 'counter';
   const canAddPhoto = form.values.photos.length < LIMITS.photosPerOutcome;
 
   return (
@@ -82,16 +82,16 @@ export function OutcomeForm({
         }
       >
         <ParcelsCard firstReceipt={firstReceipt} candidates={candidates} />
-        {isHandover && dueAmount > 0 && (
+        {isDelivery && dueAmount > 0 && (
           <CollectionCard dueAmount={dueAmount} holderId={holderId} />
         )}
-        {isHandover && <ReceiverCard recipientName={firstReceipt.recipientName} />}
+        {isDelivery && <ReceiverCard recipientName={firstReceipt.recipientName} />}
         {kind === 'failed' && <FailureCard />}
         {kind === 'returned' && <ReturnCard />}
         <Card title={t`Proof (optional)`} icon="shield-check-outline">
           <Row wraps>
             <PhotoField name="photos" />
-            {isHandover && <SignatureField name="signature" />}
+            {isDelivery && <SignatureField name="signature" />}
           </Row>
           <TimeAndPositionLine position={position} />
         </Card>

@@ -18,6 +18,7 @@ import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { RecoveryBanner } from '../cash/payout/recovery-banner';
 import { NoBranchBanner } from '../receipts/no-branch-banner';
+import { useManagesBranch } from '../users/supervisor-only';
 import { ParcelBadge } from './parcel-badge';
 import { RemarkDialog } from './remark-dialog';
 import { REMARK_ICONS, REMARK_LABELS } from './remark-labels';
@@ -69,12 +70,12 @@ function AttentionBanner({ entry }: { entry: AttentionEntry }): ReactNode {
 /** Unlike the other reasons, a city without a branch is shown to couriers too. */
 function NoBranchCards({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useLingui();
-  const { actor } = useAccount();
+  const managesBranch = useManagesBranch();
   if (receipt.destinationBranchId !== null || receipt.closedAt !== null) return null;
   return (
     <>
       <NoBranchBanner city={receipt.destinationCity} />
-      {isPermitted(actor, 'manageBranch', actor) && (
+      {managesBranch && (
         <Button
           label={t`Open coverage`}
           size="compact"

@@ -2,34 +2,18 @@ import { createRemarkTarget } from '@courier/domain/remarks/append-remark';
 import { listVoidableOutcomes, voidSchema } from '@courier/domain/remarks/void-outcome';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
-import { useSubmit } from '../../client/use-submit';
 import { useFormatters } from '../../i18n/formatters-context';
 import { STATUS_LABELS } from '../../i18n/labels';
 import { Banner } from '../../ui/banner';
-import { ConfirmDialog } from '../../ui/dialog';
+import { CommandDialog } from '../../ui/command-dialog';
 import { ChoiceField } from '../../ui/form/choice-field';
-import { Form } from '../../ui/form/form';
 import { TextField } from '../../ui/form/text-field';
-import { useForm } from '../../ui/form/use-form';
 import type { ReceiptDialogProps } from './remark-dialog';
 
 export function VoidDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode {
   const { t } = useLingui();
   const { formatDateTime, formatMoney } = useFormatters();
-  const submit = useSubmit();
   const [outcomes] = useState(() => listVoidableOutcomes(receipt).reverse());
-  const form = useForm({
-    schema: voidSchema,
-    initialValues: { voidedEventId: outcomes[0]?.id, text: '' },
-    onSubmit: async (fields) => {
-      const result = await submit(({ now }) => ({
-        name: 'remark.voidOutcome',
-        input: { ...createRemarkTarget(receipt, now), ...fields },
-      }));
-      if (result) onClose();
-      return result !== null;
-    },
-  });
   const choices = outcomes.map(({ id, status, at }) => ({
     value: id,
     label: t(STATUS_LABELS[status]),
@@ -38,31 +22,34 @@ export function VoidDialog({ receipt, onClose }: ReceiptDialogProps): ReactNode 
   const amount = formatMoney(receipt.codAmount);
 
   return (
-    <Form form={form}>
-      <ConfirmDialog
-        title={t`Void a mistaken outcome`}
-        message={t`It stays on the timeline but no longer counts, and any money collected with it is reversed.`}
-        confirmLabel={t`Void outcome`}
-        isDestructive
-        onConfirm={form.submitForm}
-        onDismiss={onClose}
-      >
-        {receipt.status === 'delivered' && receipt.payoutId !== null && (
-          <Banner
-            tone="problem"
-            title={t`The sender has already been paid ${amount}`}
-            message={t`Unless the parcel is delivered again, the origin branch must take that money back.`}
-          />
-        )}
-        <ChoiceField
-          name="voidedEventId"
-          label={t`Outcome`}
-          hidesLabel
-          layout="list"
-          choices={choices}
+    <CommandDialog
+      title={t`Void a mistaken outcome`}
+      message={t`It stays on the timeline but no longer counts, and any money collected with it is reversed.`}
+      confirmLabel={t`Void outcome`}
+      isDestructive
+      schema={voidSchema}
+      initialValues={{ voidedEventId: outcomes[0]?.id, text: '' }}
+      buildRequest={(fields, { now }) => ({
+        name: 'remark.voidOutcome',
+        input: { ...createRemarkTarget(receipt, now), ...fields },
+      })}
+      onClose={onClose}
+    >
+      {receipt.status === 'delivered' && receipt.payoutId !== null && (
+        <Banner
+          tone="problem"
+          title={t`The sender has already been paid ${amount}`}
+          message={t`Unless the parcel is delivered again, the origin branch must take that money back.`}
         />
-        <TextField name="text" label={t`Reason`} kind="paragraph" />
-      </ConfirmDialog>
-    </Form>
+      )}
+      <ChoiceField
+        name="voidedEventId"
+        label={t`Outcome`}
+        hidesLabel
+        layout="list"
+        choices={choices}
+      />
+      <TextField name="text" label={t`Reason`} kind="paragraph" />
+    </CommandDialog>
   );
 }

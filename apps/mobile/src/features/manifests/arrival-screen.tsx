@@ -10,7 +10,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { navigateBack } from '../../ui/screen';
 import { NoScansMessage, RunningCount } from '../scanning/accepted-list';
 import { ContinuousScanner } from '../scanning/continuous-scanner';
-import { DoneButton } from '../scanning/parcel-scanner-screens';
+import { DoneButton } from '../scanning/done-button';
 import { ArriveButton } from './arrive-button';
 import { ManifestGate, type ManifestProps } from './manifest-gate';
 import { ParcelFilterChips } from './parcel-filter-chips';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from '../../ui/text';
 import { NoScansMessage, RunningCount } from '../scanning/accepted-list';
 import { ContinuousScanner } from '../scanning/continuous-scanner';
-import { DoneButton } from '../scanning/parcel-scanner-screens';
+import { DoneButton } from '../scanning/done-button';
 import { useDescribeLoad } from '../scanning/use-describe-load';
 import { FailedItemBanner } from '../sync/failed-item-banner';
 import { ManifestGate, type ManifestProps } from './manifest-gate';

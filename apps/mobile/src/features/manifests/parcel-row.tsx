@@ -2,22 +2,19 @@ import type { ManifestParcel } from '@courier/client/manifests/manifest-parcels'
 import type { ItemState } from '@courier/domain/manifests/item-state';
 import { isShortCount } from '@courier/domain/manifests/piece-count';
 import { findClosingMark } from '@courier/domain/status/closing-mark';
-import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { STATUS_LABELS } from '../../i18n/labels';
-import { Badge, type BadgeProps } from '../../ui/badge';
+import { Badge, type BadgeDescriptor } from '../../ui/badge';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { STATUS_APPEARANCES } from '../../ui/status-badge';
 import { ParcelBadge } from '../exceptions/parcel-badge';
 import { useDescribeLoad } from '../scanning/use-describe-load';
 
-type StateBadge = Omit<BadgeProps, 'label'> & { label: MessageDescriptor };
-
-const STATE_BADGES: Partial<Record<ItemState, StateBadge>> = {
+const STATE_BADGES: Partial<Record<ItemState, BadgeDescriptor>> = {
   arrived: { label: msg`Arrived`, icon: 'check-circle', tone: 'success' },
   missing: { label: msg`Missing`, icon: 'alert-circle-outline', tone: 'problem' },
   found: { label: msg`Found later`, icon: 'check-circle-outline', tone: 'success' },

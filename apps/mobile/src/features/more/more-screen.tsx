@@ -1,7 +1,5 @@
-import { isPermitted } from '@courier/domain/permissions/permissions';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { useAccount } from '../../client/use-account';
 import { ListCard } from '../../ui/card';
 import { LinkRow } from '../../ui/link-row';
 import { TabScreen } from '../../ui/tab-screen';
@@ -9,13 +7,13 @@ import { LanguageRow } from '../language/language-picker';
 import { PrinterRow } from '../printing/printer-row';
 import { SignOutRow } from '../session/sign-out-row';
 import { NumbersLeftRow } from '../sync/numbers-left-row';
+import { useManagesBranch } from '../users/supervisor-only';
 import { ProfileCard } from './profile-card';
 import { SyncNowRow } from './sync-now-row';
 
 export function MoreScreen(): ReactNode {
   const { t } = useLingui();
-  const { actor } = useAccount();
-  const managesBranch = isPermitted(actor, 'manageBranch', actor);
+  const managesBranch = useManagesBranch();
   return (
     <TabScreen title={t`More`}>
       <ProfileCard />

@@ -9,13 +9,15 @@ import { Column, Row } from '../../ui/layout';
 import { SyncMark } from '../../ui/sync-mark';
 import { Text } from '../../ui/text';
 import { ValueRow } from '../../ui/value-row';
+import { useDescribeLoad } from '../scanning/use-describe-load';
 import { PickupStatusBadge } from './pickup-status-badge';
-import { PickupTime, useEstimateText } from './pickup-summary';
+import { PickupTime } from './pickup-time';
 
 export function PickupCards({ pickup }: { pickup: PickupView }): ReactNode {
   const { t } = useLingui();
   const { formatDateTime } = useFormatters();
-  const estimate = useEstimateText(pickup);
+  const describeLoad = useDescribeLoad();
+  const estimate = describeLoad(pickup.estPieces, pickup.estWeightKg);
   const { senderName, senderPhone, senderAddress, notes, cancelReason, courierName } = pickup;
   return (
     <>

@@ -18,13 +18,15 @@ import { PagedList } from '../../ui/paged-list';
 import { SyncMark } from '../../ui/sync-mark';
 import { TabScreen } from '../../ui/tab-screen';
 import { Text } from '../../ui/text';
+import { useDescribeLoad } from '../scanning/use-describe-load';
 import { PickupFilterChips, usePickupFilter, type PickupFilter } from './pickup-filter';
 import { PickupStatusBadge } from './pickup-status-badge';
-import { PickupTime, useEstimateText } from './pickup-summary';
+import { PickupTime } from './pickup-time';
 
 function PickupRow({ pickup }: { pickup: PickupView }): ReactNode {
   const { actor } = useAccount();
-  const estimate = useEstimateText(pickup);
+  const describeLoad = useDescribeLoad();
+  const estimate = describeLoad(pickup.estPieces, pickup.estWeightKg);
   const otherCourierName = pickup.assignedCourierId === actor.id ? null : pickup.courierName;
   return (
     <ListRow

@@ -1,13 +1,10 @@
 import type { PickupStatus } from '@courier/domain/pickups/pickup';
-import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { Badge, type BadgeProps } from '../../ui/badge';
+import { Badge, type BadgeDescriptor } from '../../ui/badge';
 
-type Appearance = Omit<BadgeProps, 'label'> & { label: MessageDescriptor };
-
-const APPEARANCES: Record<PickupStatus, Appearance> = {
+const APPEARANCES: Record<PickupStatus, BadgeDescriptor> = {
   requested: { label: msg`Requested`, icon: 'account-clock-outline', tone: 'neutral' },
   assigned: { label: msg`Assigned`, icon: 'account-check', tone: 'brand' },
   on_the_way: { label: msg`On the way`, icon: 'moped', tone: 'waiting' },

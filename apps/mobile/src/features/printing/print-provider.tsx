@@ -6,7 +6,7 @@ import { usePrintRun } from './use-print-run';
 
 const PrintContext = createContext<((job: PrintJob) => void) | null>(null);
 
-/** Sits above the navigator, so that a job outlives the screen that started it. */
+/** Is mounted above the navigator, so that a job outlives the screen that started it. */
 export function PrintProvider({ children }: PropsWithChildren): ReactNode {
   const { run, controls } = usePrintRun();
   return (

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters-context';
 import { Button } from '../../ui/button';
-import { useOpenUrl } from '../../ui/contact-buttons';
 import { buildMapUrl } from '../../ui/contact-urls';
 import { Row } from '../../ui/layout';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
+import { useOpenUrl } from '../../ui/use-open-url';
 import { EventPhoto } from '../photos/event-photo';
 import { SignatureThumbnail } from './signature-image';
 

@@ -1,14 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
-import { Button } from '../../ui/button';
-import { navigateBack } from '../../ui/screen';
 import { ContinuousScanner } from './continuous-scanner';
-
-export function DoneButton(): ReactNode {
-  const { t } = useLingui();
-  return <Button label={t`Done`} icon="check" onPress={navigateBack} />;
-}
+import { DoneButton } from './done-button';
 
 export function ReceiveScannerScreen(): ReactNode {
   const { t } = useLingui();

@@ -54,7 +54,7 @@ function useOutcomeLines({ outcome, describeAccepted }: ScanBannerProps): string
   }
 }
 
-/** The result of the latest scan, in a colour that reads from the corner of the eye. */
+/** The result of the latest scan, on the solid colour of its signal. */
 export function ScanBanner(props: ScanBannerProps): ReactNode {
   const { outcome, onCountPieces } = props;
   const { t } = useLingui();
@@ -91,7 +91,7 @@ export function ScanBanner(props: ScanBannerProps): ReactNode {
   );
 }
 
-/** Takes the place of the banner while there is no result. */
+/** Replaces `ScanBanner` while there is no result. */
 export function ScanHint({ message }: { message: string }): ReactNode {
   const { tones } = useColors();
   return (

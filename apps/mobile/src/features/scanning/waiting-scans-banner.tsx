@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../client/use-live-query';
+import { joinDetails } from '../../i18n/join-details';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Fill, Row } from '../../ui/layout';
@@ -47,7 +48,7 @@ export function WaitingScansBanner({ target, hasMargin }: WaitingScansBannerProp
         />
         <Fill>
           <Text variant="label" tone={tone}>
-            {countTexts.filter(Boolean).join(' · ')}
+            {joinDetails(...countTexts)}
           </Text>
         </Fill>
         <Icon name="chevron-right" size={20} tone={tone} />

@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ScreenFrame } from '../../ui/screen-frame';
 
-/** Holds `children` back until the phone has the branch's tariffs and a block of numbers. */
+/** Renders `children` only once the phone has the branch's tariffs and a block of numbers. */
 export function FirstSyncGate({ children }: PropsWithChildren): ReactNode {
   const { loadingPhase, isSyncing } = useSyncStatus();
   const { branch } = useAccount();

@@ -1,7 +1,7 @@
 import { findCorrection } from '@courier/client/outbox/corrections';
 import { queryFailedItem } from '@courier/client/outbox/sync-log';
 import { queryRecord } from '@courier/client/records/record-queries';
-import { isPermitted } from '@courier/domain/permissions/permissions';
+import { canOverridePrice } from '@courier/domain/receipts/form-pricing';
 import type { QuotedReceipt } from '@courier/domain/receipts/quote';
 import { toFormValues } from '@courier/domain/receipts/receipt-form-values';
 import { useLingui } from '@lingui/react/macro';
@@ -30,8 +30,7 @@ export function CorrectReceiptScreen(): ReactNode {
     return <ResolvedItemScreen isLoading={item === undefined} />;
   }
   const { refusedInput, buildRequest } = correction;
-  const canOverride = isPermitted(actor, 'overridePrice', { originBranchId: actor.branchId });
-  const override = canOverride ? refusedInput.quote.override : undefined;
+  const override = canOverridePrice(actor) ? refusedInput.quote.override : undefined;
 
   async function saveCorrection(corrected: QuotedReceipt): Promise<boolean> {
     const isSaved = await resolveItem({ action: 'correct', build: () => buildRequest(corrected) });

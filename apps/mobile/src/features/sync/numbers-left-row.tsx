@@ -4,8 +4,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
+import { useRequestFailureHandler } from '../../client/use-request-failure-handler';
 import { useFormatters } from '../../i18n/formatters-context';
-import { useDescribeRequestFailure } from '../../i18n/use-describe-request-failure';
 import { ListRow } from '../../ui/list-row';
 import { useSnackbar } from '../../ui/snackbar';
 
@@ -13,7 +13,7 @@ export function NumbersLeftRow(): ReactNode {
   const { t } = useLingui();
   const account = useAccount();
   const { formatNumber } = useFormatters();
-  const describeFailure = useDescribeRequestFailure();
+  const handleRequestFailure = useRequestFailureHandler();
   const showSnackbar = useSnackbar();
   const numberCount = useLiveQuery(queryNumbersLeft(account.branch.id));
   if (numberCount === undefined) return null;
@@ -23,7 +23,7 @@ export function NumbersLeftRow(): ReactNode {
     const result = await reserveNumberBlock(account);
     if (result.ok)
       showSnackbar(t`More numbers are ready for use without signal`, { tone: 'success' });
-    else showSnackbar(describeFailure(result.failure), { tone: 'problem' });
+    else handleRequestFailure(result.failure);
   }
 
   return (

@@ -1,20 +1,17 @@
 import type { OutboxState } from '@courier/client/outbox/outbox-item';
 import type { SyncLogEntry } from '@courier/client/outbox/sync-log';
-import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters-context';
 import { useDescribeRefusal } from '../../i18n/use-describe-refusal';
-import { Badge, type BadgeProps } from '../../ui/badge';
+import { Badge, type BadgeDescriptor } from '../../ui/badge';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { describeCommand } from './command-descriptions';
 import { useDescribeOutboxError } from './use-describe-outbox-error';
 
-type Appearance = Omit<BadgeProps, 'label'> & { label: MessageDescriptor };
-
-export const STATE_APPEARANCES: Record<OutboxState | 'held', Appearance> = {
+export const STATE_APPEARANCES: Record<OutboxState | 'held', BadgeDescriptor> = {
   pending: { label: msg`Pending`, icon: 'cloud-upload-outline', tone: 'waiting' },
   held: { label: msg`On hold`, icon: 'pause-circle-outline', tone: 'neutral' },
   exhausted: { label: msg`Failed`, icon: 'cloud-alert', tone: 'problem' },

@@ -10,6 +10,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLiveQuery } from '../../client/use-live-query';
 import { useSubmit } from '../../client/use-submit';
+import { joinDetails } from '../../i18n/join-details';
 import { SERVICE_LABELS } from '../../i18n/labels';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
@@ -23,7 +24,7 @@ import { navigateBack, Screen } from '../../ui/screen';
 import { useSnackbar } from '../../ui/snackbar';
 import { Text } from '../../ui/text';
 import { SupervisorOnly } from '../users/supervisor-only';
-import { joinDetails, useTariffText } from './use-tariff-text';
+import { useTariffText } from './use-tariff-text';
 
 interface RouteValues {
   destinationCity: string;

@@ -13,6 +13,7 @@ import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
 import { useRequestFailureHandler } from '../../client/use-request-failure-handler';
 import { useFormatters } from '../../i18n/formatters-context';
+import { joinDetails } from '../../i18n/join-details';
 import { SERVICE_LABELS } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/language-provider';
 import { useServices } from '../../services';
@@ -28,7 +29,7 @@ import { SearchBar } from '../../ui/search-bar';
 import { SyncMark } from '../../ui/sync-mark';
 import { Text } from '../../ui/text';
 import { useManagesBranch } from '../users/supervisor-only';
-import { joinDetails, useTariffText } from './use-tariff-text';
+import { useTariffText } from './use-tariff-text';
 
 const openImport = (): void => router.navigate('/tariffs/import');
 const openNewTariff = (): void => router.navigate('/tariffs/edit');

@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useFormatters } from '../../i18n/formatters-context';
+import { joinDetails } from '../../i18n/join-details';
 
 interface Terms {
   pricePerKg: number;
@@ -12,10 +13,6 @@ interface TariffText {
   formatRate: (terms: Terms) => string;
   /** The minimum charge and the delivery time, each only when the tariff has one. */
   formatConditions: (terms: Terms) => string;
-}
-
-export function joinDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function useTariffText(): TariffText {

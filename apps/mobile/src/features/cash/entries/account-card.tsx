@@ -11,13 +11,13 @@ import { useAccount } from '../../../client/use-account';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { CommandDialog } from '../../../ui/command-dialog';
 import { Text } from '../../../ui/text';
 import { ValueRow } from '../../../ui/value-row';
 import { useManagesBranch } from '../../users/supervisor-only';
-import { CommandDialog } from '../command-dialog';
 import { MethodField } from '../method-field';
 import { useCashHolders } from '../use-cash-holders';
-import type { CorrectionParams } from './entry-screens';
+import type { CorrectionParams } from './correction-screen';
 import { ACCOUNT_LABELS, AccountBadge } from './receipt-money-rows';
 
 interface AccountProps {
@@ -100,6 +100,7 @@ function SenderPaymentButton({ receipt, account }: Omit<AccountProps, 'entries'>
       {isOpen && (
         <CommandDialog
           title={label}
+          confirmLabel={t`Save`}
           schema={collectionFieldsSchema.pick({ method: true })}
           initialValues={{ method: 'cash' }}
           buildRequest={({ method }, { createId }) => ({

@@ -5,6 +5,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../../i18n/formatters-context';
+import { joinDetails } from '../../../i18n/join-details';
 import { Text } from '../../../ui/text';
 import { AmountRow } from '../amount-row';
 import { METHOD_LABELS } from '../method-field';
@@ -54,7 +55,7 @@ export function EntryRow({ entry, isWithinReceipt }: EntryRowProps): ReactNode {
       title={number ?? kind}
       amount={entry.amount}
       subtitle={getName(entry.userId)}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={joinDetails(...facts)}
       onPress={path ? (): void => router.navigate(path) : undefined}
     >
       {entry.reason ? <Text variant="detail">{entry.reason}</Text> : null}

@@ -6,11 +6,11 @@ import { useLiveQuery } from '../../../client/use-live-query';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { CommandDialog } from '../../../ui/command-dialog';
 import { ChoiceField } from '../../../ui/form/choice-field';
 import { TextField } from '../../../ui/form/text-field';
 import { ValueRow } from '../../../ui/value-row';
 import { useManagesBranch } from '../../users/supervisor-only';
-import { CommandDialog } from '../command-dialog';
 import { useCashHolders } from '../use-cash-holders';
 
 /** Shows who claims a disputed handover, and lets a supervisor keep one of the counts. */
@@ -43,6 +43,7 @@ export function HandoverDispute({ handoverId }: { handoverId: string }): ReactNo
       {isSettling && (
         <CommandDialog
           title={t`Who has the cash?`}
+          confirmLabel={t`Save`}
           schema={settlementFieldsSchema}
           initialValues={{ receiverId: null, reason: '' }}
           buildRequest={(fields) => ({

@@ -8,9 +8,9 @@ import { useAccount } from '../../../client/use-account';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { CommandDialog } from '../../../ui/command-dialog';
 import { TextField } from '../../../ui/form/text-field';
 import { useManagesBranch } from '../../users/supervisor-only';
-import { CommandDialog } from '../command-dialog';
 import { MethodField } from '../method-field';
 
 /** Tells the origin that it paid out the COD of a delivery that was then voided. */
@@ -34,6 +34,7 @@ export function RecoveryBanner({ receipt }: { receipt: Receipt }): ReactNode {
       {isSettling && (
         <CommandDialog
           title={t`The sender owes ${amount}`}
+          confirmLabel={t`Save`}
           schema={recoveryFieldsSchema}
           initialValues={{ method: null, reason: '' }}
           buildRequest={(fields) => ({

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/formatters-context';
+import { joinDetails } from '../../../i18n/join-details';
 import { Card } from '../../../ui/card';
 import { Fill } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -32,9 +33,7 @@ function TimelineRow({ entry, isLast }: { entry: TimelineEntry; isLast: boolean 
       </View>
       <Fill style={!isLast && styles.aboveNextRow}>
         <Text variant="rowTitle">{entry.title}</Text>
-        <Text variant="detail">
-          {[formatDateTime(entry.at), ...entry.names].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="detail">{joinDetails(formatDateTime(entry.at), ...entry.names)}</Text>
         {entry.details}
       </Fill>
     </View>

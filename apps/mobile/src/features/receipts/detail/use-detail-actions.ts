@@ -20,7 +20,7 @@ interface DetailActions extends Record<Placement, DetailAction[]> {
   overlays: ReactNode[];
 }
 
-/** Collects every feature's actions and returns the open ones by their place on the screen. */
+/** Collects every feature's actions and groups the available ones by `placement`. */
 export function useDetailActions({ receipt, manifest }: ReceiptDetail): DetailActions {
   const { actor } = useAccount();
   // In order of importance.

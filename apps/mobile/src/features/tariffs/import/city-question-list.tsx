@@ -4,13 +4,13 @@ import { CITIES } from '@courier/domain/cities/cities';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinDetails } from '../../../i18n/join-details';
 import { Chip, ChipRow } from '../../../ui/chip';
 import { searchCityChoices } from '../../../ui/city-choices';
 import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
 import { PagedList } from '../../../ui/paged-list';
 import { PickerSheet } from '../../../ui/picker-sheet';
-import { joinDetails } from '../use-tariff-text';
 import { useImport, type DraftProps } from './import-draft';
 
 interface CityQuestionRowProps extends CityQuestion {

@@ -9,12 +9,12 @@ import { useLingui } from '@lingui/react/macro';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useRequestFailureHandler } from '../../../client/use-request-failure-handler';
+import { joinDetails } from '../../../i18n/join-details';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { PickerSheet } from '../../../ui/picker-sheet';
 import { navigateBack, Screen } from '../../../ui/screen';
 import { SelectInput } from '../../../ui/select-input';
-import { joinDetails } from '../use-tariff-text';
 import { useImport, type DraftProps } from './import-draft';
 import { COLUMN_LABELS } from './import-labels';
 

@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRequestFailureHandler } from '../../../client/use-request-failure-handler';
+import { joinDetails } from '../../../i18n/join-details';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -11,7 +12,6 @@ import { ChoiceGroup } from '../../../ui/choice-group';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { ValueRow } from '../../../ui/value-row';
-import { joinDetails } from '../use-tariff-text';
 import { useImport, type DraftProps } from './import-draft';
 import { COLUMN_LABELS } from './import-labels';
 

@@ -2,13 +2,14 @@ import type { PriceQuestion } from '@courier/domain/tariffs/import-questions';
 import type { ListedPrice } from '@courier/domain/tariffs/parsed-tariff-file';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
+import { joinDetails } from '../../../i18n/join-details';
 import { SERVICE_LABELS } from '../../../i18n/labels';
 import { Badge } from '../../../ui/badge';
 import type { Choice } from '../../../ui/choice-group';
 import { ListRow } from '../../../ui/list-row';
 import { PagedList } from '../../../ui/paged-list';
 import { PickerSheet } from '../../../ui/picker-sheet';
-import { joinDetails, useTariffText } from '../use-tariff-text';
+import { useTariffText } from '../use-tariff-text';
 import { useImport, type DraftProps } from './import-draft';
 
 const SKIP = 'skip';

@@ -2,9 +2,9 @@ import type { RowProblem } from '@courier/domain/tariffs/parsed-tariff-file';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { joinDetails } from '../../../i18n/join-details';
 import { Banner } from '../../../ui/banner';
 import { ListRow } from '../../../ui/list-row';
-import { joinDetails } from '../use-tariff-text';
 import { PROBLEM_MESSAGES } from './import-labels';
 import { openReview } from './open-review';
 

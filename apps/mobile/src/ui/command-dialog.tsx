@@ -1,17 +1,14 @@
 import type { CommandScope } from '@courier/client/outbox/submit-commands';
 import type { CommandRequest } from '@courier/domain/commands/registry';
-import { useLingui } from '@lingui/react/macro';
 import type { FormikValues } from 'formik';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type * as z from 'zod';
-import { useSubmit } from '../../client/use-submit';
-import { ConfirmDialog } from '../../ui/dialog';
-import { Form } from '../../ui/form/form';
-import { useForm } from '../../ui/form/use-form';
+import { useSubmit } from '../client/use-submit';
+import { ConfirmDialog, type ConfirmDialogProps } from './dialog';
+import { Form } from './form/form';
+import { useForm } from './form/use-form';
 
-interface CommandDialogProps<Fields> extends PropsWithChildren {
-  title: string;
-  message?: string;
+interface CommandDialogProps<Fields> extends Omit<ConfirmDialogProps, 'onConfirm' | 'onDismiss'> {
   schema: z.ZodType<Fields>;
   initialValues: FormikValues;
   buildRequest: (fields: Fields, scope: CommandScope) => CommandRequest;
@@ -26,7 +23,6 @@ export function CommandDialog<Fields>({
   onClose,
   ...dialogProps
 }: CommandDialogProps<Fields>): ReactNode {
-  const { t } = useLingui();
   const submit = useSubmit();
   const form = useForm({
     schema,
@@ -39,12 +35,7 @@ export function CommandDialog<Fields>({
   });
   return (
     <Form form={form}>
-      <ConfirmDialog
-        {...dialogProps}
-        confirmLabel={t`Save`}
-        onConfirm={form.submitForm}
-        onDismiss={onClose}
-      />
+      <ConfirmDialog {...dialogProps} onConfirm={form.submitForm} onDismiss={onClose} />
     </Form>
   );
 }

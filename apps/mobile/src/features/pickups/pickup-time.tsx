@@ -1,5 +1,4 @@
 import type { Pickup } from '@courier/domain/pickups/pickup';
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters-context';
@@ -14,10 +13,4 @@ export function PickupTime({ pickup }: { pickup: Pickup }): ReactNode {
   const schedule = `${formatDate(pickup.date)} ${formatWindow(pickup.window)}`;
   if (pickup.date >= today) return <Text variant="label">{schedule}</Text>;
   return <Text variant="label" tone="problem">{t`Late · ${schedule}`}</Text>;
-}
-
-export function useEstimateText({ estPieces, estWeightKg }: Pickup): string {
-  const { t } = useLingui();
-  const weight = useFormatters().formatWeight(estWeightKg);
-  return t`${plural(estPieces, { one: '# piece', other: '# pieces' })} · ${weight}`;
 }

@@ -1,0 +1,37 @@
+import { depositFieldsSchema } from '@courier/domain/cash/record-deposit';
+import { withCode } from '@courier/domain/validation/field-errors';
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useFormatters } from '../../../i18n/formatters-context';
+import { TextField } from '../../../ui/form/text-field';
+import { MissingRecordScreen } from '../missing-record-screen';
+import { useCashHolders } from '../use-cash-holders';
+import { EntryForm } from './entry-form';
+
+/**
+ * The form checks the cash in hand that the phone knows. The command does not, because the server
+ * keeps money that has moved even when another phone changed the balance meanwhile.
+ */
+export function DepositScreen(): ReactNode {
+  const { t } = useLingui();
+  const { formatNumber } = useFormatters();
+  const { isLoaded, getHolder } = useCashHolders();
+  const { userId = '' } = useLocalSearchParams<{ userId?: string }>();
+  if (!isLoaded) return <MissingRecordScreen title={t`Bank deposit`} isLoading />;
+  const { cashInHand } = getHolder(userId);
+  const schema = depositFieldsSchema.refine(
+    (fields) => fields.amount <= getHolder(fields.userId).cashInHand,
+    { path: ['amount'], ...withCode('exceeds_cash_in_hand') },
+  );
+  return (
+    <EntryForm
+      title={t`Bank deposit`}
+      schema={schema}
+      initialValues={{ userId, amount: cashInHand > 0 ? formatNumber(cashInHand) : '', note: '' }}
+      buildRequest={(input) => ({ name: 'cash.recordDeposit', input })}
+    >
+      <TextField name="note" label={t`Bank or reference (optional)`} kind="text" />
+    </EntryForm>
+  );
+}
