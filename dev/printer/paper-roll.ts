@@ -76,7 +76,7 @@ export class PaperRoll {
     if (!this.currentSheet && characters.length === 0) return;
     const heightScale = Math.max(1, ...characters.map((styled) => styled.heightScale));
     const textHeight = heightScale * GLYPH_HEIGHT_DOTS;
-    const textRows = this.feed(Math.max(textHeight, LINE_SPACING_DOTS)).slice(0, textHeight);
+    const textRows = this.feedPaper(Math.max(textHeight, LINE_SPACING_DOTS)).slice(0, textHeight);
     let left = this.getLeftEdge(measureLineDots(characters), alignment);
     for (const styled of characters) {
       drawCharacter(textRows, left, styled);
@@ -91,7 +91,7 @@ export class PaperRoll {
     bytes.forEach((byte, index) => {
       for (let bit = 0; bit < 8; bit++) dots[index * 8 + bit] = (byte >> (7 - bit)) & 1;
     });
-    const [row] = this.feed(1);
+    const [row] = this.feedPaper(1);
     row?.set(dots.slice(0, this.widthDots), this.getLeftEdge(dots.length, alignment));
   }
 
@@ -99,7 +99,7 @@ export class PaperRoll {
     return Math.max(0, Math.floor((this.widthDots - contentDots) * alignment));
   }
 
-  private feed(dotCount: number): Uint8Array[] {
+  private feedPaper(dotCount: number): Uint8Array[] {
     const rows = Array.from({ length: dotCount }, () => new Uint8Array(this.widthDots));
     this.openSheet().rows.push(...rows);
     this.fedDots += dotCount;

@@ -3,7 +3,7 @@ import { updateUser } from '@courier/server/users/update-user';
 import { PASSWORD } from '../support/test-company';
 import { expect, test } from './fixtures';
 
-async function makeUnsentChange(phone) {
+async function createUnsentChange(phone) {
   await phone.goOffline();
   await phone.openTab('More');
   await phone.getRow('Language').click();
@@ -42,7 +42,7 @@ test('signing out with unsent work warns, and sends it at the next sign-in', asy
   openPhone,
 }) => {
   const phone = await openPhone(server.jkt.agent);
-  await makeUnsentChange(phone);
+  await createUnsentChange(phone);
 
   await phone.getButton('Sign out').click();
   await expect(phone.getText(/^1 change has not been sent/)).toBeVisible();
@@ -61,7 +61,7 @@ test('an ended session prompts for the password, then sends the unsent work', as
   openPhone,
 }) => {
   const phone = await openPhone(server.jkt.agent);
-  await makeUnsentChange(phone);
+  await createUnsentChange(phone);
   await revokeUserSessions(server.context.database, server.jkt.agent.id);
   await phone.goOnline();
   await expect(phone.getText('Your session has ended. Sign in again.')).toBeVisible();
@@ -80,7 +80,7 @@ test('a deactivated user is signed out, and their unsent work syncs after reacti
 }) => {
   const { agent } = server.jkt;
   const phone = await openPhone(agent);
-  await makeUnsentChange(phone);
+  await createUnsentChange(phone);
   await updateUser(server.context, agent, { active: false });
   await phone.goOnline();
   await expect(phone.getText(/^1 unsent change is waiting on this phone/)).toBeVisible();
@@ -116,7 +116,7 @@ test('Sync now confirms a complete sync', async ({ server, openPhone }) => {
 
 test('Sync now without a network says that the work is saved', async ({ server, openPhone }) => {
   const phone = await openPhone(server.jkt.agent);
-  await makeUnsentChange(phone);
+  await createUnsentChange(phone);
 
   await phone.getRow('Sync now').click();
 

@@ -71,17 +71,17 @@ test('the network switch takes only its own phone offline', async ({ page }) => 
 
 test('a printed label that is held to the camera opens its receipt', async ({ page }) => {
   const [{ screen }] = await openWorkbench(page);
-  const navigate = (path) => page.evaluate((href) => frames[0].phone.navigate(href), path);
-  await navigate('/printer');
+  const openRoute = (path) => page.evaluate((href) => frames[0].phone.navigate(href), path);
+  await openRoute('/printer');
   await screen.getByRole('button', { name: 'MPT-II' }).click();
   await screen.getByRole('button', { name: 'Test print' }).waitFor();
-  await navigate('/receipts?status=at_origin');
+  await openRoute('/receipts?status=at_origin');
   await screen.getByRole('button', { name: 'WBJKT000001237' }).click();
   await screen.getByRole('button', { name: 'Print label' }).click();
   await screen.getByText('Sent to the printer').waitFor();
   await screen.getByRole('button', { name: 'Back' }).click();
 
-  await navigate('/scan');
+  await openRoute('/scan');
   await page.getByRole('button', { name: 'Hold to the camera of phone A' }).click();
 
   await expect(screen.getByRole('heading', { name: 'WBJKT000001237' })).toBeVisible();

@@ -22,14 +22,14 @@ async function listRegisteredRoutes(context) {
   return routes.filter((route) => !route.startsWith('HEAD '));
 }
 
-/** Sends a valid input as every user. `send` resolves to an HTTP status, and a refusal must write nothing. */
-async function listAcceptedUsers(factory, prepareInput, send) {
+/** Sends a valid input as every user. `sendInput` resolves to an HTTP status, and a refusal must write nothing. */
+async function listAcceptedUsers(factory, prepareInput, sendInput) {
   const acceptedUsers = [];
   let input;
   for (const userKey of EVERYONE) {
     input ??= await prepareInput(factory);
     const checksum = await readDatabaseChecksum(factory.server);
-    const status = await send(userKey, input);
+    const status = await sendInput(userKey, input);
     expect(status, userKey).toBeLessThan(500);
     if (status < 400) {
       acceptedUsers.push(userKey);
@@ -52,16 +52,16 @@ test('every command has a case', () => {
 test.for(Object.entries(ROUTE_CASES))(
   '%s accepts only its permitted users',
   async ([route, { permitted, prepareInput }], { factory, callRoute }) => {
-    const send = async (userKey, input) => (await callRoute(userKey, route, input)).statusCode;
+    const sendInput = async (userKey, input) => (await callRoute(userKey, route, input)).statusCode;
 
-    expect(await listAcceptedUsers(factory, prepareInput, send)).toEqual(permitted.toSorted());
+    expect(await listAcceptedUsers(factory, prepareInput, sendInput)).toEqual(permitted.toSorted());
   },
 );
 
 test.for(Object.entries(COMMAND_CASES))(
   '%s accepts only its permitted users and replies with only their records',
   async ([name, { permitted, prepareInput }], { server, factory, callRoute }) => {
-    async function send(userKey, input) {
+    async function sendInput(userKey, input) {
       const body = { commands: [createCommand(name, input)] };
       const response = await callRoute(userKey, 'POST /sync/push', { body });
       if (response.statusCode !== 200) return response.statusCode;
@@ -70,7 +70,7 @@ test.for(Object.entries(COMMAND_CASES))(
       return { applied: 200, refused: verdicts[0].status, try_again: 500 }[verdicts[0].outcome];
     }
 
-    expect(await listAcceptedUsers(factory, prepareInput, send)).toEqual(permitted.toSorted());
+    expect(await listAcceptedUsers(factory, prepareInput, sendInput)).toEqual(permitted.toSorted());
   },
 );
 

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import {
   createIncompleteArrival,
   createReturnedReceipt,
-  createThriceFailedReceipt,
+  createReceiptAwaitingReturn,
 } from '../support/exception-actions';
 import {
   createArrivedReceipt,
@@ -75,8 +75,8 @@ test('scanning the last piece clears a short parcel', async ({ origin, destinati
 
 test('a follow-up clears a short parcel', async ({ origin, destination }) => {
   const receipt = await createIncompleteArrival(origin, destination, [1]);
-  const followUp = () => submitStep(origin, 'remark.recordFollowUp', receipt, FOLLOW_UP);
-  expect(await findReasonChange(origin, receipt, followUp)).toEqual(['short', undefined]);
+  const recordFollowUp = () => submitStep(origin, 'remark.recordFollowUp', receipt, FOLLOW_UP);
+  expect(await findReasonChange(origin, receipt, recordFollowUp)).toEqual(['short', undefined]);
 });
 
 test('a follow-up clears a parcel that moved after a cancel', async ({
@@ -90,15 +90,15 @@ test('a follow-up clears a parcel that moved after a cancel', async ({
   await submitStep(courier, 'receipt.pickUp', receipt);
   await submitStep(origin, 'receipt.cancel', receipt, { note: 'Duplicate' });
   await courier.goOnline();
-  const followUp = () => submitStep(origin, 'remark.recordFollowUp', receipt, FOLLOW_UP);
-  expect(await findReasonChange(origin, receipt, followUp)).toEqual([
+  const recordFollowUp = () => submitStep(origin, 'remark.recordFollowUp', receipt, FOLLOW_UP);
+  expect(await findReasonChange(origin, receipt, recordFollowUp)).toEqual([
     'moved_after_cancel',
     undefined,
   ]);
 });
 
 test('returning a third failure leaves the return to be sent', async ({ origin, destination }) => {
-  const receipt = await createThriceFailedReceipt(origin, destination);
+  const receipt = await createReceiptAwaitingReturn(origin, destination);
   const returnParcel = () => submitStep(destination, 'delivery.return', receipt);
   expect(await findReasonChange(destination, receipt, returnParcel)).toEqual([
     'third_failure',
@@ -108,7 +108,7 @@ test('returning a third failure leaves the return to be sent', async ({ origin, 
 
 test('a third failure is not listed at the origin', async ({ origin, destination }) => {
   expect(
-    await findReason(origin, await createThriceFailedReceipt(origin, destination)),
+    await findReason(origin, await createReceiptAwaitingReturn(origin, destination)),
   ).toBeUndefined();
 });
 

@@ -37,11 +37,12 @@ test('SIGTERM answers an open long poll and exits with status 0', async ({
 }) => {
   const { url, terminate } = await startProcess();
   const { accessToken } = await createSession(server.context, server.jkt.agent);
-  const get = (path) => fetch(url + path, { headers: { authorization: `Bearer ${accessToken}` } });
-  const { cursor } = await (await get('/sync/pull')).json();
-  const longPoll = get(`/sync/wait?cursor=${cursor}`);
+  const fetchPath = (path) =>
+    fetch(url + path, { headers: { authorization: `Bearer ${accessToken}` } });
+  const { cursor } = await (await fetchPath('/sync/pull')).json();
+  const longPoll = fetchPath(`/sync/wait?cursor=${cursor}`);
   // The reply to a later request shows that the long poll has been received.
-  await get('/receipts');
+  await fetchPath('/receipts');
 
   expect((await terminate()).exitCode).toBe(0);
   const response = await longPoll;

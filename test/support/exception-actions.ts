@@ -7,7 +7,7 @@ import {
   submitStep,
 } from './parcel-actions';
 
-export async function createThriceFailedReceipt(originPhone, destinationPhone, fields = {}) {
+export async function createReceiptAwaitingReturn(originPhone, destinationPhone, fields = {}) {
   const receipt = await createArrivedReceipt(originPhone, destinationPhone, fields);
   await submitStep(destinationPhone, 'delivery.start', receipt);
   await failAttempts(destinationPhone, receipt, 3);
@@ -15,7 +15,7 @@ export async function createThriceFailedReceipt(originPhone, destinationPhone, f
 }
 
 export async function createReturnedReceipt(originPhone, destinationPhone, fields = {}) {
-  const receipt = await createThriceFailedReceipt(originPhone, destinationPhone, fields);
+  const receipt = await createReceiptAwaitingReturn(originPhone, destinationPhone, fields);
   await submitStep(destinationPhone, 'delivery.return', receipt);
   return receipt;
 }

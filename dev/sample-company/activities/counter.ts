@@ -9,8 +9,8 @@ function writeReceipt(session: BranchSession): Promise<string> {
   return createSampleReceipt(session, 'agent', takeNextReceiptFields(session));
 }
 
-async function serveSenders(session: BranchSession, senderCount: number): Promise<void> {
-  for (let index = 0; index < senderCount; index++) {
+async function createReceivedReceipts(session: BranchSession, receiptCount: number): Promise<void> {
+  for (let index = 0; index < receiptCount; index++) {
     const receiptId = await writeReceipt(session);
     await session.submit('agent', 'receipt.receive', session.createStep(receiptId));
   }
@@ -24,21 +24,21 @@ async function cancelReceipt(session: BranchSession, { daysAgo }: SampleDay): Pr
   });
 }
 
-async function serveExampleSender(session: BranchSession, { daysAgo }: SampleDay): Promise<void> {
+async function createExampleReceipt(session: BranchSession, { daysAgo }: SampleDay): Promise<void> {
   if (daysAgo > 0 || session.branch.code !== 'JKT') return;
   const fields = getReceiptFields('JKT', 0);
   const receiptId = await createSampleReceipt(session, 'agent', fields, EXAMPLE_NUMBER);
   await session.submit('agent', 'receipt.receive', session.createStep(receiptId));
 }
 
-async function serveSenderWhoIsStillPacking(session: BranchSession): Promise<void> {
+async function createUnreceivedReceipt(session: BranchSession): Promise<void> {
   await writeReceipt(session);
 }
 
 export const COUNTER_ACTIVITIES: Activity[] = [
-  { startTime: '08:20', run: (session) => serveSenders(session, 3) },
+  { startTime: '08:20', run: (session) => createReceivedReceipts(session, 3) },
   { startTime: '09:10', run: cancelReceipt },
-  { startTime: '10:40', run: (session) => serveSenders(session, 2) },
-  { startTime: '11:00', run: serveExampleSender },
-  { startTime: '11:30', run: serveSenderWhoIsStillPacking },
+  { startTime: '10:40', run: (session) => createReceivedReceipts(session, 2) },
+  { startTime: '11:00', run: createExampleReceipt },
+  { startTime: '11:30', run: createUnreceivedReceipt },
 ];

@@ -78,7 +78,7 @@ async function deliverParcel(
   for (const photoId of photoIds) await uploadSamplePhoto(session, photoId);
 }
 
-async function visitStops(session: BranchSession, maxStopCount: number): Promise<void> {
+async function recordStopOutcomes(session: BranchSession, maxStopCount: number): Promise<void> {
   const receipts = await listInboundReceipts(session, { status: 'out_for_delivery' });
   for (const [stopIndex, receipt] of receipts.slice(0, maxStopCount).entries()) {
     const failure = FAILURES_BY_RECIPIENT[receipt.recipientName];
@@ -103,7 +103,7 @@ async function finishDeliveryRun(session: BranchSession): Promise<void> {
 
 export const DELIVERY_ACTIVITIES: Activity[] = [
   { startTime: '07:45', run: startDeliveryRun },
-  { startTime: '09:30', run: (session) => visitStops(session, 3) },
-  { startTime: '13:15', run: (session) => visitStops(session, Infinity) },
+  { startTime: '09:30', run: (session) => recordStopOutcomes(session, 3) },
+  { startTime: '13:15', run: (session) => recordStopOutcomes(session, Infinity) },
   { startTime: '16:30', run: finishDeliveryRun },
 ];

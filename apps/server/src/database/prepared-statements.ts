@@ -19,12 +19,12 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): unknown => {
+      const runQuery = (text: string, values: unknown[]): unknown => {
         const name = text.startsWith(PREPARED_MARKER) ? hash('sha1', text) : undefined;
         return client.query({ name, text, values });
       };
       return {
-        query: query as PostgresPoolClient['query'],
+        query: runQuery as PostgresPoolClient['query'],
         release: (isBroken) => client.release(isBroken),
       };
     },
