@@ -49,7 +49,7 @@ function AttentionBanner({ entry }: { entry: AttentionEntry }): ReactNode {
         <Button
           label={t`Scan the other pieces`}
           size="compact"
-          onPress={() => router.push('/scan/arrival')}
+          onPress={() => router.navigate('/scan/arrival')}
         />
       )}
       {FOLLOW_UP_REASONS.includes(reason) && (
@@ -77,10 +77,10 @@ function NoBranchCards({ receipt }: { receipt: Receipt }): ReactNode {
       <NoBranchBanner city={receipt.destinationCity} />
       {managesBranch && (
         <Button
-          label={t`Open coverage`}
+          label={t`Open delivery area`}
           size="compact"
           variant="tonal"
-          onPress={() => router.push('/coverage')}
+          onPress={() => router.navigate('/coverage')}
         />
       )}
     </>

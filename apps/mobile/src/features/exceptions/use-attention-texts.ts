@@ -65,7 +65,7 @@ export function useAttentionTexts({
       label: t`No branch`,
       icon: 'map-marker-question-outline',
       tone: 'waiting',
-      advice: t`A supervisor must add ${destinationCity} to a branch's coverage, or hand the parcel back.`,
+      advice: t`A supervisor must add ${destinationCity} to a branch's delivery area, or hand the parcel back.`,
     },
     overdue: {
       label: t`Overdue`,
