@@ -8,12 +8,10 @@ import { MAX_HEADER_FONT_SCALE, SPACING, useColors } from './theme';
 
 interface TabScreenProps extends ScreenContentProps {
   title: string;
-  /** Buttons at the end of the header. */
-  actions?: ReactNode;
 }
 
 /** The root screen of a tab. Its header shows the sync badge while work is unsent. */
-export function TabScreen({ title, actions, ...contentProps }: TabScreenProps): ReactNode {
+export function TabScreen({ title, ...contentProps }: TabScreenProps): ReactNode {
   const header = (
     <Row wraps style={styles.header}>
       <Text
@@ -25,7 +23,6 @@ export function TabScreen({ title, actions, ...contentProps }: TabScreenProps): 
         {title}
       </Text>
       <SyncBadge variant="compact" />
-      {actions}
     </Row>
   );
   return <ScreenFrame header={header} isAboveTabBar {...contentProps} />;

@@ -3,10 +3,7 @@ import type { ReactNode } from 'react';
 import { searchCityChoices } from '../city-choices';
 import { SelectField, type SelectFieldProps } from './select-field';
 
-interface CityFieldProps extends Pick<
-  SelectFieldProps<string>,
-  'name' | 'label' | 'hint' | 'onChange'
-> {
+interface CityFieldProps extends Pick<SelectFieldProps<string>, 'name' | 'label' | 'hint'> {
   /** Full city names to list first, such as those with a tariff. */
   preferredCities?: readonly string[];
 }

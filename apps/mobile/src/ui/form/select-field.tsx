@@ -11,7 +11,6 @@ export interface SelectFieldProps<Value extends string> extends Pick<
   name: string;
   label: string;
   hint?: string;
-  onChange?: (value: Value) => void;
 }
 
 /** A field whose value is chosen in a sheet. Its value is `''` until then. */
@@ -19,7 +18,6 @@ export function SelectField<Value extends string>({
   name,
   label,
   hint,
-  onChange,
   choices,
   ...sheetProps
 }: SelectFieldProps<Value>): ReactNode {
@@ -31,7 +29,6 @@ export function SelectField<Value extends string>({
   function selectValue(selectedValue: Value): void {
     setIsOpen(false);
     setValue(selectedValue);
-    onChange?.(selectedValue);
   }
 
   return (

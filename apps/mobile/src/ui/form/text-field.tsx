@@ -19,7 +19,6 @@ interface TextFieldProps extends Omit<
   /** Leaving the field shows no error, for as long as its text is a search term. */
   defersError?: boolean;
   onFocus?: () => void;
-  onBlur?: () => void;
 }
 
 export function TextField({
@@ -28,7 +27,6 @@ export function TextField({
   defersError,
   onChangeText,
   onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const inputRef = useRef<NativeTextInput>(null);
@@ -60,7 +58,6 @@ export function TextField({
     scrollControl?.setFocusedView(null);
     // An empty field that the user only passed through shows no error before submission.
     if (value !== '' && !defersError) void setFieldTouched(name);
-    onBlur?.();
   }
 
   return (
