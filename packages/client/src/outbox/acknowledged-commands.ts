@@ -28,14 +28,19 @@ export async function keepAcknowledgedCommands(
   );
 }
 
+/** Marks the items that have no `recovery` yet as made on records from before the restore. */
+export function markUnsentCommands(transaction: Transaction): Promise<void> {
+  return transaction.execute(
+    "update outbox set payload = json_insert(payload, '$.recovery', 'unsent')",
+  );
+}
+
 /** Moves the acknowledged commands to the front of the outbox, and marks every item as from before the restore. */
 export async function requeueAcknowledgedCommands(transaction: Transaction): Promise<void> {
   await transaction.execute(
     "delete from outbox where state = 'partial' and id in (select id from acknowledgedCommands)",
   );
-  await transaction.execute(
-    "update outbox set payload = json_insert(payload, '$.recovery', 'unsent')",
-  );
+  await markUnsentCommands(transaction);
   const sequenceOffset = await selectCount(
     transaction,
     'select coalesce((select min(sequence) from outbox), 0) - max(sequence) - 1 as count from acknowledgedCommands',

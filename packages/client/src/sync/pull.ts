@@ -2,7 +2,7 @@ import type { BackfillReply, PullReply } from '@courier/domain/sync/protocol';
 import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Transaction } from '../database/database';
-import { requeueAcknowledgedCommands } from '../outbox/acknowledged-commands';
+import { markUnsentCommands, requeueAcknowledgedCommands } from '../outbox/acknowledged-commands';
 import { hasOutboxItems } from '../outbox/outbox-counts';
 import { rebase, storeServerChanges } from '../outbox/rebase';
 import { requeueUploadedPhotos } from '../photos/upload-queue';
@@ -24,6 +24,7 @@ async function storeFeedPage(
   const changes = { records: decodeBatch(page.records), removals: page.removals };
   if (page.reset) {
     const { epoch, backfillCursor } = page.reset;
+    if ((await SYNC_POSITION.run(transaction))?.isResending) await markUnsentCommands(transaction);
     await deleteAllRecords(transaction);
     await rebase(transaction, actor, changes);
     await SYNC_POSITION.write(transaction, {
@@ -47,7 +48,7 @@ async function enterNewEpoch(
 ): Promise<void> {
   await requeueAcknowledgedCommands(transaction);
   await requeueUploadedPhotos(transaction);
-  await SYNC_POSITION.write(transaction, { ...position, epoch });
+  await SYNC_POSITION.write(transaction, { ...position, epoch, isResending: true });
 }
 
 /** A page that a long poll brought for `requestCursor`. */

@@ -95,7 +95,9 @@ async function sendBatches({ database, api, ports }: AccountContext): Promise<Se
     if (batch.length === 0) break;
     const body: PushRequest = {
       epoch: position?.epoch,
-      commands: batch.map(({ payload }) => payload),
+      commands: batch.map(({ payload }) =>
+        position?.isResending ? { recovery: 'unsent', ...payload } : payload,
+      ),
     };
     const result = await api.request<PushReply>({ method: 'POST', path: '/sync/push', body });
     if (!result.ok) return { answeredBatches, failedBatch: { batch, failure: result.failure } };

@@ -8,6 +8,8 @@ export interface SyncPosition {
   backfillCursor: string | null;
   isOpenWorkComplete: boolean;
   lastSyncedAt: string;
+  /** True from a new epoch until its reset, while the phone still shows records from before the restore. */
+  isResending?: boolean;
 }
 
 export const SYNC_POSITION = defineSetting<SyncPosition>('syncPosition');

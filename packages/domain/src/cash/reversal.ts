@@ -4,6 +4,7 @@ import { deriveId } from '../records/derived-id';
 import type { RecordQuery } from '../records/record-query';
 import type { RecordBatch } from '../records/record-types';
 import type { RecordReader } from '../records/working-set';
+import type { StatusEvent } from '../status/status-event';
 import { isVoided } from '../status/status-rule';
 import type { LedgerEntry } from './ledger-entry';
 import { queryBalance, type EntryFields } from './post-entries';
@@ -29,12 +30,17 @@ export function isReversed(records: RecordReader, entry: LedgerEntry): boolean {
   return records.find('ledgerEntry', createReversal(entry, '').id) !== undefined;
 }
 
-/** True when `userId` collected at a delivery, and every delivery at which they did is voided. */
-export function isCollectionVoided(receipt: Receipt, userId: string): boolean {
-  const deliveries = receipt.events.filter(
+/** Lists the deliveries at which `userId` collected, including the voided ones. */
+export function listCollectedDeliveries({ events }: Receipt, userId: string): StatusEvent[] {
+  return events.filter(
     ({ status, collectorId, holderId }) =>
       status === 'delivered' && (collectorId ?? holderId) === userId,
   );
+}
+
+/** True when `userId` collected at a delivery, and every delivery at which they did is voided. */
+export function isCollectionVoided(receipt: Receipt, userId: string): boolean {
+  const deliveries = listCollectedDeliveries(receipt, userId);
   return deliveries.length > 0 && deliveries.every((event) => isVoided(receipt, event));
 }
 

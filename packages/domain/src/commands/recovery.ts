@@ -1,5 +1,6 @@
 // After the server is restored from a backup, phones resend their commands in any order. A command
 // waits while work that it built on has not come back from another phone.
+import { listCollectedDeliveries } from '../cash/reversal';
 import { OUTCOME_STATUSES } from '../delivery/outcome';
 import { listRecordKeys } from '../records/record-types';
 import type { RecordReader } from '../records/working-set';
@@ -8,6 +9,7 @@ import type { Step } from '../status/step';
 import { DAY_MS } from '../time/branch-time';
 import type { CommandResult } from './command';
 import type { ParsedCommand } from './execution';
+import type { ParsedInput } from './registry';
 
 /** Phones keep acknowledged commands for this long, and the server waits as long for them. */
 export const RECOVERY_PERIOD_MS = 7 * DAY_MS;
@@ -36,6 +38,14 @@ function followsMissingVoid({ envelope }: ParsedCommand, records: RecordReader):
   );
 }
 
+/** The void of an earlier delivery would reverse a collection that came back before its own delivery. */
+function followsMissingDelivery({ envelope }: ParsedCommand, records: RecordReader): boolean {
+  if (envelope.name !== 'cash.recordCollection') return false;
+  const { receiptId, collectorId } = envelope.input as ParsedInput<'cash.recordCollection'>;
+  const receipt = records.find('receipt', receiptId);
+  return !receipt || listCollectedDeliveries(receipt, collectorId).length === 0;
+}
+
 function hasMissingSubject(
   { definition, envelope }: ParsedCommand,
   records: RecordReader,
@@ -62,6 +72,7 @@ export function mustWaitForRecovery(
   const isIncomplete =
     followsMissingEvent(command, records) ||
     followsMissingVoid(command, records) ||
+    followsMissingDelivery(command, records) ||
     (command.definition.waitsWhileIneffective === true &&
       listRecordKeys(result.changes).length === 0) ||
     (wasApplied && result.skipped.length > 0) ||
