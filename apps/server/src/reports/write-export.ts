@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { PassThrough, type Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import type { Branch } from '@courier/domain/branches/branch';
 import type { RecordMap } from '@courier/domain/records/record-types';
 import type { ExportRequest } from '@courier/domain/reports/export-request';
@@ -13,8 +14,9 @@ import type { CellContext, ExportSheet } from './export-sheet';
 
 /** A worksheet holds 1,048,576 rows. */
 const MAX_ROW_COUNT = 1_000_000;
-/** Writing a page blocks the event loop, so pages are small. */
 const PAGE_SIZE = 250;
+/** Other requests and the compression of earlier rows advance only between event loop iterations. */
+const ROWS_PER_ITERATION = 20;
 const COLUMN_WIDTH = 20;
 
 type ExportType = 'receipt' | 'ledgerEntry';
@@ -89,6 +91,7 @@ async function writeWorkbook<Type extends ExportType>(
       cell.style = cell.value instanceof Date ? timeStyle : plainStyle;
     });
     row.commit();
+    if (row.number % ROWS_PER_ITERATION === 0) await setImmediate();
   }
   await workbook.commit();
 }
