@@ -16,6 +16,9 @@ export function addResponseHeaders(api: Api, { getTime }: ServerContext): void {
     contentSecurityPolicy: { useDefaults: false, directives: DENY_ALL_DIRECTIVES },
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
+    // Only Internet Explorer and browser plug-ins read these, and a phone pays for them on every poll.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
   });
   api.addHook('onRequest', (request, reply, done) => {
     setSecurityHeaders(request.raw, reply.raw, () => done());

@@ -77,7 +77,9 @@ export function queryReceiptPage(
     conditions.push([`${key} < cast(? as integer)`, getFirstSortKey(end)]);
   }
 
-  const join = isSearch ? 'join receiptSearch on receiptSearch.rowid = sortKey' : '';
+  // The status index rejects a search match without reading its row.
+  const index = status ? 'indexed by receiptsByStatus' : '';
+  const join = isSearch ? `${index} join receiptSearch on +receiptSearch.rowid = sortKey` : '';
   const predicate = conditions.map(([sql]) => sql).join(' and ') || 'true';
   return queryRecords('receipt', `${join} where ${predicate} order by ${key} desc limit ?`, [
     ...conditions.map(([, parameter]) => parameter),
