@@ -35,7 +35,7 @@ test('the reply to a repeated command carries its record', async ({ sendRequest 
   expect(await pushCommands(sendRequest, commands)).toEqual(firstReply);
 });
 
-test('a refused command is judged anew when it is resent', async ({ sendRequest }) => {
+test('a refused command is evaluated again when it is resent', async ({ sendRequest }) => {
   const body = await prepareUpsertBody(sendRequest);
   const receive = createReceiveCommand(body);
   expect(listOutcomes(await pushCommands(sendRequest, [receive, toCreateCommand(body)]))).toEqual([

@@ -4,7 +4,7 @@ import { checkInvariants, checkWallets } from './checker/check-invariants';
 import { checkReplica } from './checker/check-replicas';
 import { checkWrites } from './checker/check-writes';
 import { readServerState } from './checker/server-state';
-import { healWorld } from './heal';
+import { runConvergencePhase } from './convergence';
 import { runWorkload } from './workload';
 import { World } from './world';
 
@@ -40,7 +40,7 @@ export async function runSeed(server, seed, { commandCount, ...options }) {
   try {
     await server.startSeed(scheduler, random);
     await scheduler.runUntilSettled(runWorkload(world, commandCount), maxTaskCount);
-    await scheduler.runUntilSettled(healWorld(world), maxTaskCount);
+    await scheduler.runUntilSettled(runConvergencePhase(world), maxTaskCount);
     countRecoveredCommands(world);
     world.checkNoErrors();
     await checkFinalState(world);

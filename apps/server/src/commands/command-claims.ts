@@ -35,7 +35,7 @@ export async function claimCommands(
   return new Map(appliedRows.map(({ id, skipped }) => [id, createAppliedVerdict(skipped)]));
 }
 
-/** Releases the claims of refused commands, which are judged anew when resent, and stores skipped parcels. */
+/** Releases the claims of refused commands, which are evaluated again when resent, and stores skipped parcels. */
 export async function settleClaims(
   transaction: Database,
   userId: string,

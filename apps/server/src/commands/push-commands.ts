@@ -19,7 +19,7 @@ type ErrorLogger = (error: unknown) => void;
 /** Commits each command alone. One that fails is left without a verdict, and so are its dependents. */
 async function commitSeparately(
   commands: ParsedCommand[],
-  commit: (commands: ParsedCommand[]) => Promise<void>,
+  commitBatch: (commands: ParsedCommand[]) => Promise<void>,
   logError: ErrorLogger,
 ): Promise<void> {
   const blockedKeys = new Set<string>();
@@ -27,7 +27,7 @@ async function commitSeparately(
     const dependencies = getDependencies(command);
     if (!dependsOnAny(dependencies, blockedKeys)) {
       try {
-        await commit([command]);
+        await commitBatch([command]);
         continue;
       } catch (error) {
         logError(error);
@@ -49,7 +49,7 @@ export async function pushCommands(
   const verdictsById = new Map<string, Verdict>();
   const replyRecords = new WorkingSet();
 
-  async function commit(batch: ParsedCommand[]): Promise<void> {
+  async function commitBatch(batch: ParsedCommand[]): Promise<void> {
     const { result, written } = await changeRecords(database, (unit) =>
       runCommands(unit, actor, batch, toTimestamp(getTime())),
     );
@@ -61,10 +61,10 @@ export async function pushCommands(
   }
 
   try {
-    await commit(commands);
+    await commitBatch(commands);
   } catch (error) {
     logError(error);
-    if (commands.length > 1) await commitSeparately(commands, commit, logError);
+    if (commands.length > 1) await commitSeparately(commands, commitBatch, logError);
   }
 
   return {

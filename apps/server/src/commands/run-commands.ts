@@ -38,7 +38,7 @@ export async function runCommands(
     ? await readTimeSinceRestoreMs(transaction, receivedAt)
     : undefined;
 
-  async function judgeCommand(command: ParsedCommand): Promise<Verdict> {
+  async function evaluateCommand(command: ParsedCommand): Promise<Verdict> {
     const isRecovering =
       timeSinceRestoreMs !== undefined && command.envelope.recovery !== undefined;
     const recovery = isRecovering ? command.envelope.recovery : undefined;
@@ -58,7 +58,7 @@ export async function runCommands(
   const verdicts = new Map<string, Verdict>();
   for (const command of newCommands) {
     const { id } = command.envelope;
-    if (!verdicts.has(id)) verdicts.set(id, await judgeCommand(command));
+    if (!verdicts.has(id)) verdicts.set(id, await evaluateCommand(command));
   }
   await settleClaims(transaction, actor.id, verdicts);
 

@@ -60,7 +60,7 @@ export class Database {
     onError: (error: unknown) => void,
   ): Unsubscribe {
     let isRefreshQueued = false;
-    const refresh = async (): Promise<void> => {
+    const refreshResult = async (): Promise<void> => {
       isRefreshQueued = false;
       if (!this.commitListeners.has(onCommit)) return;
       const result = await query.run(this.reader);
@@ -69,10 +69,10 @@ export class Database {
     const onCommit: CommitListener = (changedTables) => {
       if (isRefreshQueued || !query.tables.some((table) => changedTables.has(table))) return;
       isRefreshQueued = true;
-      this.queue.run(refresh).catch(onError);
+      this.queue.run(refreshResult).catch(onError);
     };
     this.commitListeners.add(onCommit);
-    this.queue.run(refresh).catch(onError);
+    this.queue.run(refreshResult).catch(onError);
     return () => this.commitListeners.delete(onCommit);
   }
 

@@ -24,7 +24,7 @@ export async function openDatabase(
   const database = new Database(connection);
   try {
     for (const pragma of PRAGMAS) await connection.execute(`pragma ${pragma}`, []);
-    await migrate(database, migrations);
+    await applyMigrations(database, migrations);
   } catch (error) {
     await database.close();
     throw error;
@@ -32,7 +32,7 @@ export async function openDatabase(
   return database;
 }
 
-function migrate(database: Database, migrations: Migrations): Promise<void> {
+function applyMigrations(database: Database, migrations: Migrations): Promise<void> {
   return database.write(async (transaction) => {
     const [row] = await transaction.select<{ user_version: number }>('pragma user_version');
     const version = row?.user_version ?? 0;

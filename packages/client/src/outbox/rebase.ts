@@ -29,7 +29,7 @@ function excludeKeys(keys: RecordKey[]): (key: RecordKey) => boolean {
 }
 
 /** Stores `changes`, replays the outbox on top and returns each replayed command's result by id. */
-export async function rebase(
+export async function rebaseOutbox(
   transaction: Transaction,
   actor: Actor,
   { records = {}, removals = [] }: ServerChanges = {},
@@ -73,7 +73,7 @@ export async function storeServerChanges(
   const { records = {}, removals = [] } = changes;
   const isSettled = excludeKeys(await listPendingKeys(transaction));
   if (![...listRecordKeys(records), ...removals].every(isSettled)) {
-    await rebase(transaction, actor, changes);
+    await rebaseOutbox(transaction, actor, changes);
     return;
   }
   await deleteRecords(transaction, removals);

@@ -7,7 +7,7 @@ import type { Transaction } from '../database/database';
 import { insertRows } from '../database/statements';
 import type { AccountContext } from '../session/account-context';
 import { createOutboxRow, getItemCommand, selectOutboxItems, type OutboxItem } from './outbox-item';
-import { rebase } from './rebase';
+import { rebaseOutbox } from './rebase';
 import { buildCommands, writeOrRefuse, type CommandBuilder } from './submit-commands';
 
 export type Resolution =
@@ -40,7 +40,7 @@ async function correctItem(
     createOutboxRow(command, index === 0 ? item.sequence : null),
   );
   await insertRows(transaction, 'outbox', rows);
-  const resultsById = await rebase(transaction, context.actor);
+  const resultsById = await rebaseOutbox(transaction, context.actor);
   const changedRecords = new WorkingSet();
   for (const { envelope } of commands) {
     const result = resultsById.get(envelope.id);
@@ -72,7 +72,7 @@ export function resolveItem(
     }
     if (resolution.action === 'correct')
       return correctItem(context, transaction, item, resolution.build);
-    await rebase(transaction, context.actor);
+    await rebaseOutbox(transaction, context.actor);
     return applyChanges({});
   });
 }

@@ -44,7 +44,7 @@ export function startLongPoll(
     return !signal.aborted && (await readCursor()) !== cursor;
   }
 
-  async function poll(retryDelayMs: number): Promise<void> {
+  async function runPollLoop(retryDelayMs: number): Promise<void> {
     let delayMs = retryDelayMs;
     try {
       while (await pollOnce()) delayMs = MIN_RETRY_DELAY_MS;
@@ -53,12 +53,12 @@ export function startLongPoll(
     }
     if (signal.aborted) return;
     cancelTimer = ports.clock.setTimer(
-      () => void poll(Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)),
+      () => void runPollLoop(Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)),
       delayMs,
     );
   }
 
-  void poll(MIN_RETRY_DELAY_MS);
+  void runPollLoop(MIN_RETRY_DELAY_MS);
   return () => {
     controller.abort();
     cancelTimer?.();

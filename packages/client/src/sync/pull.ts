@@ -4,7 +4,7 @@ import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Transaction } from '../database/database';
 import { markUnsentCommands, requeueAcknowledgedCommands } from '../outbox/acknowledged-commands';
 import { hasOutboxItems } from '../outbox/outbox-counts';
-import { rebase, storeServerChanges } from '../outbox/rebase';
+import { rebaseOutbox, storeServerChanges } from '../outbox/rebase';
 import { requeueUploadedPhotos } from '../photos/upload-queue';
 import { deleteAllRecords } from '../records/write-records';
 import type { AccountContext } from '../session/account-context';
@@ -26,7 +26,7 @@ async function storeFeedPage(
     const { epoch, backfillCursor } = page.reset;
     if ((await SYNC_POSITION.run(transaction))?.isResending) await markUnsentCommands(transaction);
     await deleteAllRecords(transaction);
-    await rebase(transaction, actor, changes);
+    await rebaseOutbox(transaction, actor, changes);
     await SYNC_POSITION.write(transaction, {
       epoch,
       backfillCursor,
@@ -107,7 +107,7 @@ function storeBackfillPage(
     const position = await SYNC_POSITION.run(transaction);
     // After a reset, unsent commands apply again as the open work that they are about arrives.
     const needsReplay = !position?.isOpenWorkComplete && (await hasOutboxItems(transaction));
-    const store = needsReplay ? rebase : storeServerChanges;
+    const store = needsReplay ? rebaseOutbox : storeServerChanges;
     await store(transaction, actor, { records: decodeBatch(records) });
     await SYNC_POSITION.write(
       transaction,

@@ -9,7 +9,7 @@ import { selectCount } from '../database/statements';
 import type { RequestFailure } from '../http/http-client';
 import { keepAcknowledgedCommands } from '../outbox/acknowledged-commands';
 import { selectOutboxItems, type OutboxItem } from '../outbox/outbox-item';
-import { rebase } from '../outbox/rebase';
+import { rebaseOutbox } from '../outbox/rebase';
 import { selectBatch } from '../outbox/select-batch';
 import { recordFailedAttempt, recordVerdicts } from '../outbox/update-items';
 import type { AccountContext } from '../session/account-context';
@@ -43,7 +43,7 @@ function storeReplies(
       await recordVerdicts(transaction, batch, reply.verdicts, ports.clock.getTime());
       records.applyChanges(decodeBatch(reply.records));
     }
-    await rebase(transaction, actor, { records: records.toBatch() });
+    await rebaseOutbox(transaction, actor, { records: records.toBatch() });
   });
 }
 

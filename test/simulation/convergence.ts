@@ -105,7 +105,7 @@ async function completeRecovery(world) {
 }
 
 /** Ends every fault and syncs all phones until a whole round writes nothing to the server. */
-export async function healWorld(world) {
+export async function runConvergencePhase(world) {
   await endFaults(world, MAX_FAULT_DURATION_MS);
   if (world.includesRestore) await completeRecovery(world);
   for (let round = 1; round <= MAX_ROUND_COUNT; round++) {
