@@ -67,7 +67,9 @@ test('two characters offer nobody', async () => {
 
 test('a recipient is offered with their corrected phone and address', async () => {
   const note = { kind: 'note', correctedPhone: '081300000009', correctedAddress: 'Jl. Riau No. 5' };
-  const database = await openReceiptDatabase([{ events: [{ id: 'created' }], remarks: [note] }]);
+  const database = await openReceiptDatabase([
+    { events: [{ id: 'created', photoIds: [] }], remarks: [note] },
+  ]);
 
   expect(await database.read(queryCustomerSuggestions('siti'))).toMatchObject([
     { phone: '081300000009', address: 'Jl. Riau No. 5' },
