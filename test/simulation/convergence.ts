@@ -92,7 +92,7 @@ async function drainPhone(world, phone) {
 
 /** Lets a restored server stop waiting: for missing events after a day, and for anything after seven. */
 async function completeRecovery(world) {
-  const { history, phones, scheduler } = world;
+  const { history, phones } = world;
   for (const dayCount of [1, 6]) {
     let appliedCount;
     do {
