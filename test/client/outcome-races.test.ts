@@ -152,3 +152,43 @@ test("voiding one of two deliveries reverses only its collector's money", async 
     isDisputed: false,
   });
 });
+
+test("a void reverses a former destination's collection", async ({
+  server,
+  openPhone,
+  phones: { origin, agent },
+}) => {
+  const receipt = await createReceipt(origin, { codAmount: 50_000 });
+  await agent.sync();
+  const { cashInHand } = await getBalance(agent);
+  agent.goOffline();
+  await submitStep(agent, 'manifest.scanArrival', receipt, { acceptUnlisted: true });
+  await submitStep(agent, 'delivery.start', receipt);
+  const event = await deliverWithCash(agent, receipt, server.bdo.agent);
+  await editReceipt(origin, receipt, { destinationCity: 'Kota Surabaya' });
+  await agent.goOnline();
+  await voidOutcome(await openPhone(server.sub.supervisor), event);
+  await agent.sync();
+  expect(await getBalance(agent)).toMatchObject({ cashInHand });
+});
+
+test('a return receipt made offline is kept after its return is voided', async ({
+  server,
+  openPhone,
+  phones,
+}) => {
+  const { agent, courier } = phones;
+  const original = await createHeldReceipt(phones);
+  await failAttempts(courier, original, 3);
+  const [event] = await recordOutcome(courier, [original], { fields: { kind: 'returned' } });
+  await agent.sync();
+  agent.goOffline();
+  const receiptId = crypto.randomUUID();
+  await agent.submit(async ({ takeNumber }) => ({
+    name: 'receipt.createReturn',
+    input: { receiptId, originalReceiptId: original.id, number: await takeNumber('receipt') },
+  }));
+  await voidOutcome(await openPhone(server.bdo.supervisor), event);
+  await agent.goOnline();
+  expect(await server.findRecord('receipt', receiptId)).toMatchObject({ status: 'created' });
+});

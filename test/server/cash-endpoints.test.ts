@@ -93,3 +93,19 @@ test('a repeated payout returns the same payout', async ({ sendRequest, delivere
     body: { id: payoutId, amount: 185_000 },
   });
 });
+
+test('a payout of another total than the user saw is refused', async ({
+  sendRequest,
+  deliveredReceipt,
+}) => {
+  const body = {
+    payoutId: randomUUID(),
+    receiptIds: [deliveredReceipt.id],
+    method: 'transfer',
+    amount: 180_000,
+  };
+  expect(await sendRequest('POST', '/payouts', body)).toMatchObject({
+    status: 409,
+    body: { code: 'payout_amount_changed' },
+  });
+});

@@ -1,3 +1,4 @@
+import { queryWaitingScanCounts } from '@courier/client/scanning/waiting-scans';
 import { updateUser } from '@courier/server/users/update-user';
 import { listFailedItems, resolveItem } from './actions/sync-log-actions';
 import { UserSession } from './actions/user-session';
@@ -77,7 +78,9 @@ async function drainOutbox(world, phone) {
     await phone.account.syncNow();
   for (const item of failedItems.filter(needsFormerRole))
     await retryWithFormerRole(world, phone, item);
-  await world.scheduler.waitFor(0);
+  // A waiting scan is applied only after the reply to a lookup that is in flight.
+  const { waitingCount } = await phone.account.database.read(queryWaitingScanCounts());
+  await world.scheduler.waitFor(waitingCount > 0 ? MINUTE_MS : 0);
   await phone.account.photoUploader.run();
 }
 

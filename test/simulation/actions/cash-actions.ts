@@ -103,9 +103,9 @@ async function payOut(session, { senderPhone }) {
     payoutId: random.drawId(),
     receiptIds: receipts.map(({ id }) => id),
     method: random.drawItem(['cash', 'transfer']),
+    amount: receipts.reduce((sum, { codAmount }) => sum + codAmount, 0),
   };
-  const amount = receipts.reduce((sum, { codAmount }) => sum + codAmount, 0);
-  const envelope = { id: body.payoutId, name: 'cash.payOut', input: { ...body, amount } };
+  const envelope = { id: body.payoutId, name: 'cash.payOut', input: body };
   const user = phone.branch.users.find(({ id }) => id === actor.id);
   world.history.recordCommand(envelope, phone, user);
   for (let attempt = 1; attempt <= MAX_PAYOUT_ATTEMPTS; attempt++) {

@@ -4,7 +4,7 @@ import { applyScan } from '@courier/client/scanning/apply-scan';
 
 /** The commands that a phone leaves out of the outbox when they repeat what it already shows. */
 const REPEATABLE_COMMANDS =
-  /^(print\.|pickup\.(assign|edit)|manifest\.scanArrival|cash\.recordCollection)/;
+  /^(print\.|pickup\.(assign|edit)|manifest\.scanArrival|cash\.(recordCollection|countHandover))/;
 
 /** What one signed-in user sees and can do during one action. */
 export class UserSession {

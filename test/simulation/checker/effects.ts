@@ -55,7 +55,7 @@ const RECEIPT_EFFECTS = {
   'receipt.cancel'(model, input, command) {
     expectEvent('cancelled')(model, input, command);
     const { returnOfReceiptId } = model.findRow('receipts', input.receiptId);
-    if (returnOfReceiptId)
+    if (model.findRow('receipts', returnOfReceiptId)?.returnReceiptId === input.receiptId)
       model.updateRow('receipts', returnOfReceiptId, { returnReceiptId: null });
   },
   'receipt.pickUp': expectEvent('picked_up'),

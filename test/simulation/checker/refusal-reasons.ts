@@ -117,7 +117,8 @@ const REASONS = {
   manifest_not_empty: ({ input, model }) => model.listLoadedReceiptIds(input.manifestId).length > 0,
   in_other_manifest: ({ input, items, isLoaded }) =>
     items.some(({ manifestId }) => manifestId !== input.manifestId && isLoaded(manifestId)),
-  not_in_manifest: ({ input, items, isLoaded }) =>
+  not_in_manifest: ({ input, items, isLoaded, model, receipt }) =>
+    model.markedReceiptIds.has(receipt?.id) ||
     !isLoaded(input.manifestId) ||
     items.some(({ manifestId, exit }) => manifestId === input.manifestId && exit !== null),
   unlisted_arrival: ({ input, model }) =>

@@ -20,6 +20,8 @@ export const payoutRequestSchema = z.object({
   receiptIds: z.array(idField).min(1).max(MAX_RECEIPTS_PER_PAYOUT),
   method: z.enum(PAYOUT_METHODS, withCode('required')),
   note: optionalTextField,
+  /** The total that the user saw. Any other total is refused. */
+  amount: z.int().optional(),
 });
 
 /**
@@ -35,7 +37,7 @@ export const payOut = defineCommand({
     ...queryByIds('receipt', receiptIds),
     queryBalance(actor, actor.id),
   ],
-  run(context, { payoutId, receiptIds, method, note }) {
+  run(context, { payoutId, receiptIds, method, note, amount }) {
     const { actor } = context;
     if (context.records.find('payout', payoutId)) return refuse('id_in_use');
     const receipts: Receipt[] = [];
@@ -62,6 +64,8 @@ export const payOut = defineCommand({
       recipientName,
       amount: codAmount,
     }));
+    if (amount !== undefined && amount !== sumAmounts(lines))
+      return refuse('payout_amount_changed');
     const payout: Payout = {
       id: payoutId,
       revision: 0,

@@ -1,14 +1,15 @@
 import type { CommandContext } from '../commands/command';
 import type { Receipt } from '../receipts/receipt';
 import { deriveId } from '../records/derived-id';
-import type { RecordQuery } from '../records/record-query';
+import { queryById, type RecordQuery } from '../records/record-query';
 import type { RecordBatch } from '../records/record-types';
 import type { RecordReader } from '../records/working-set';
 import type { StatusEvent } from '../status/status-event';
 import { isVoided } from '../status/status-rule';
-import type { LedgerEntry } from './ledger-entry';
-import { queryBalance, type EntryFields } from './post-entries';
-import { listDoorEntries, postReceiptEntries, queryReceiptEntries } from './receipt-entries';
+import { getCashBalanceId } from './cash-balance';
+import { isDoorEntry, type LedgerEntry } from './ledger-entry';
+import { postEntries, type EntryFields } from './post-entries';
+import { postReceiptEntries, queryReceiptEntries } from './receipt-entries';
 
 /** The id follows from the reversed entry's, so an entry is reversed at most once. */
 export function createReversal(
@@ -44,12 +45,25 @@ export function isCollectionVoided(receipt: Receipt, userId: string): boolean {
   return deliveries.length > 0 && deliveries.every((event) => isVoided(receipt, event));
 }
 
+/** A former destination may have collected too, from a phone that had not seen the receipt's edit. */
+function listEntriesOfDestinations(records: RecordReader, receipt: Receipt): LedgerEntry[] {
+  const branchIds = [
+    receipt.destinationBranchId,
+    receipt.originBranchId,
+    ...receipt.formerDestinationBranchIds,
+  ];
+  return records
+    .list('ledgerEntry', 'receiptId', receipt.id)
+    .filter((entry) => isDoorEntry(entry) && branchIds.includes(entry.branchId));
+}
+
 export function listReversalReads(
-  context: Pick<CommandContext, 'actor' | 'records'>,
+  { records }: Pick<CommandContext, 'records'>,
   receiptId: string,
 ): RecordQuery[] {
-  const balanceQueries = listDoorEntries(context, receiptId).map(({ userId }) =>
-    queryBalance(context.actor, userId),
+  const receipt = records.find('receipt', receiptId);
+  const balanceQueries = (receipt ? listEntriesOfDestinations(records, receipt) : []).map(
+    ({ branchId, userId }) => queryById('cashBalance', getCashBalanceId(branchId, userId)),
   );
   return [queryReceiptEntries(receiptId), ...balanceQueries];
 }
@@ -63,17 +77,21 @@ export function reverseDoorEntries(
   receipt: Receipt,
   reason: string,
 ): RecordBatch {
-  const entries = listDoorEntries(context, receipt.id).filter(
-    ({ userId }) => receipt.status !== 'delivered' || isCollectionVoided(receipt, userId),
-  );
-  const reversals = entries
+  const reference = { receiptId: receipt.id, receiptNumber: receipt.number };
+  const reversals = listEntriesOfDestinations(context.records, receipt)
     .filter(({ kind }) => kind !== 'reversal')
-    .map((entry) => createReversal(entry, reason));
-  const changes = postReceiptEntries(
+    .filter(({ userId }) => receipt.status !== 'delivered' || isCollectionVoided(receipt, userId))
+    .map((entry) => ({ ...createReversal(entry, reason), ...reference, branchId: entry.branchId }));
+  const ownReversals = reversals.filter(({ branchId }) => branchId === context.actor.branchId);
+  const own = postReceiptEntries(context, reference, ownReversals, receipt);
+  // Another branch's collection is not part of the receipt's paid total.
+  const other = postEntries(
     context,
-    { receiptId: receipt.id, receiptNumber: receipt.number },
-    reversals,
-    receipt,
+    reversals.filter((reversal) => !ownReversals.includes(reversal)),
   );
-  return { ...changes, receipt: [changes.receipt[0] ?? receipt] };
+  return {
+    ledgerEntry: [...own.ledgerEntry, ...other.ledgerEntry],
+    cashBalance: [...own.cashBalance, ...other.cashBalance],
+    receipt: [own.receipt[0] ?? receipt],
+  };
 }

@@ -12,7 +12,9 @@ import { listReceiptSubject } from './receipt-lookup';
 function unlinkOriginal(records: RecordReader, receiptId: string): Receipt[] {
   const originalId = records.find('receipt', receiptId)?.returnOfReceiptId;
   const original = originalId && records.find('receipt', originalId);
-  return original ? [{ ...original, returnReceiptId: null }] : [];
+  return original && original.returnReceiptId === receiptId
+    ? [{ ...original, returnReceiptId: null }]
+    : [];
 }
 
 export const cancelReceipt = defineCommand({

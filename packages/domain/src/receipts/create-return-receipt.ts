@@ -28,6 +28,19 @@ export function checkReturnable(actor: Actor, original: Receipt): Refused | unde
   return isReturnable ? undefined : refuse('not_returnable');
 }
 
+/**
+ * By the time that a return reaches the server, its label may be printed and its parcel moving. It is
+ * therefore kept after a concurrent void, delivery, mark or second return.
+ */
+function checkReceivedReturn(actor: Actor, original: Receipt): Refused | undefined {
+  const wasReturnable =
+    original.returnOfReceiptId === null &&
+    original.events.some(({ status }) => status === 'returned');
+  return wasReturnable
+    ? checkPermission(actor, 'createReturn', original)
+    : checkReturnable(actor, original);
+}
+
 function getReturnFields(original: Receipt, originCity: string, charge: number): ReceiptFields {
   const { description, pieces, weightKg, lengthCm, widthCm, heightCm, declaredValue } = original;
   const contact = getDeliveryContact(original);
@@ -94,8 +107,9 @@ export const createReturnReceipt = defineCommand({
     const found = findVisibleReceipt(context, input.originalReceiptId);
     if (!found.ok) return found;
     const original = found.receipt;
+    const checkOriginal = context.receivedAt === null ? checkReturnable : checkReceivedReturn;
     const refused =
-      checkReturnable(actor, original) ??
+      checkOriginal(actor, original) ??
       (input.charge > 0 ? checkPermission(actor, 'chargeReturn', original) : undefined) ??
       checkNewReceipt(context, input);
     if (refused) return refused;

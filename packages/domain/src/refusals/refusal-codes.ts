@@ -81,6 +81,7 @@ export const REFUSALS = {
   handover_counted: [409, 'The handover has been counted.'],
   day_closed: [409, 'The day is already closed.'],
   payout_not_due: [409, 'A receipt is not delivered, has no COD or is already paid out.'],
+  payout_amount_changed: [409, 'amount differs from the sum of codAmount over the receipts.'],
   payout_senders_differ: [422, 'The receipts of one payout must have the same senderPhone.'],
 } as const satisfies Record<string, readonly [httpStatus: number, message: string]>;
 

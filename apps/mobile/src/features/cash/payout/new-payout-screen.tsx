@@ -68,7 +68,8 @@ function PayoutForm({ owedReceipts, onRefresh }: PayoutFormProps): ReactNode {
       method: null,
       note: '',
     },
-    onSubmit: async (body) => {
+    onSubmit: async (fields) => {
+      const body = { ...fields, amount: sumCod(selectReceipts(receipts, fields.receiptIds)) };
       const result = await sendOnlineWrite(account, { method: 'POST', path: '/payouts', body });
       if (!result.ok) handleFailure(result.failure);
       setIsAccepted(result.ok);
