@@ -84,7 +84,8 @@ test('a client that disconnects before its compressed reply is not logged as an 
     await once(request.raw.resume(), 'end');
     controller.abort();
     await once(reply.raw, 'close');
-    return { text: 'a'.repeat(10_000) };
+    // Only a reply above 32 KB is compressed as a stream.
+    return { text: 'a'.repeat(100_000) };
   });
   const url = await api.listen({ host: '127.0.0.1', port: 0 });
 
