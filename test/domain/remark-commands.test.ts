@@ -128,6 +128,14 @@ describe('marks', () => {
     expect(await getRefusalCode(bdo.supervisor, 'remark.markParcel', mark)).toBe('parcel_moved');
   });
 
+  test('a lost mark made offline is kept when a later reinstatement has lifted it', async () => {
+    const mark = { ...company.prepareStep(receiptId), ...LOST };
+    await markParcel(LOST);
+    await applyStep(bdo.supervisor, 'remark.reinstateParcel', { text: 'Found' });
+    await company.applyCommand(bdo.supervisor, 'remark.markParcel', mark);
+    expect(getReceipt().remarks.map(({ kind }) => kind)).toEqual(['lost', 'lost', 'reinstated']);
+  });
+
   test('a handed-back parcel cannot go out for delivery', async () => {
     await markParcel(HANDED_BACK);
     expect(await getRefusalCode(bdo.courier, 'delivery.start')).toBe('parcel_handed_back');

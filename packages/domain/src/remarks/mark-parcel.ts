@@ -59,9 +59,14 @@ export const markParcel = defineCommand({
     const receipt = appendRemark(context, found.receipt, input, { kind, text });
     if (kind === 'damaged') return applyChanges({ receipt: [receipt] });
 
-    // The mark does not hold when the parcel has moved since `afterEventId`.
-    if (!findClosingMark(receipt))
-      return wasApplied ? applyChanges({ receipt: [receipt] }) : refuse('parcel_moved');
+    // The mark does not hold when the parcel has moved since `afterEventId`, or was reinstated later.
+    if (!findClosingMark(receipt)) {
+      const hasMoved =
+        input.afterEventId !== undefined && input.afterEventId !== getCurrentEvent(receipt).id;
+      return hasMoved && !wasApplied
+        ? refuse('parcel_moved')
+        : applyChanges({ receipt: [receipt] });
+    }
     return applyChanges({
       receipt: [releaseFromHolder(receipt)],
       ...releaseFromManifest(context, receipt),
