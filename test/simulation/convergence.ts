@@ -7,6 +7,8 @@ import { DAY_MS, MINUTE_MS } from './environment/scheduler';
 
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 const MAX_ROUND_COUNT = 10;
+/** A user stops retrying an item that the former role does not help, such as one of another branch. */
+const MAX_ROLE_RETRY_COUNT = 6;
 
 /** From the fewest permissions to the most. */
 const ROLES = ['courier', 'agent', 'supervisor'];
@@ -60,7 +62,10 @@ async function waitForRetries({ scheduler }, account) {
 /** Cash or a creation that a demotion refused is accepted once the user has their former role again. */
 async function retryWithFormerRole(world, phone, item) {
   const { history, scheduler, server, changedUsers } = world;
-  const { user, roleOnPhone } = history.commandsById.get(item.id);
+  const command = history.commandsById.get(item.id);
+  command.roleRetryCount = (command.roleRetryCount ?? 0) + 1;
+  if (command.roleRetryCount > MAX_ROLE_RETRY_COUNT) return;
+  const { user, roleOnPhone } = command;
   if (ROLES.indexOf(roleOnPhone) > ROLES.indexOf(world.getCurrentUser(user.id).role)) {
     const updateRole = () => updateUser(server.context, user, { role: roleOnPhone });
     changedUsers.set(user, await scheduler.runTask(updateRole));
