@@ -65,6 +65,19 @@ test('a cancellation that the parcel overtook is not shown', async ({ server, op
 });
 
 test.for([
+  ['lost', 'Reported lost'],
+  ['handed_back', 'Handed back to the sender'],
+])('a %s mark replaces the status', async ([kind, expectedHeading], { server, openPhone }) => {
+  const supervisor = await openPhone(server.jkt.supervisor);
+  const receipt = await createReceipt(supervisor);
+  await submitStep(supervisor, 'remark.markParcel', receipt, { kind, text: 'Catatan internal' });
+
+  const page = await getEnglishPage(server, receipt.number);
+  expect(page).toContain(`<h2>${expectedHeading}</h2>`);
+  expect(page).not.toContain('Catatan internal');
+});
+
+test.for([
   ['en-US,en;q=0.9,id;q=0.8', 'en'],
   ['id-ID,id;q=0.9,en;q=0.8', 'id'],
   ['ja', 'id'],

@@ -3,6 +3,7 @@ import type { Photo } from '@courier/domain/photos/photo';
 import { getExpectedDate } from '@courier/domain/receipts/expected-date';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { queryByIds } from '@courier/domain/records/record-query';
+import { findClosingMark } from '@courier/domain/status/closing-mark';
 import type { ReceiptStatus, StatusEvent } from '@courier/domain/status/status-event';
 import {
   getCurrentEvent,
@@ -15,8 +16,11 @@ import type { Database } from '../database/database';
 import { readTimelineBranches } from '../receipts/read-receipt';
 import { findRecord, readRecords } from '../records/read-records';
 
+/** A closing mark ends the parcel's journey, so the page shows it like a status. */
+export type TrackingStatus = ReceiptStatus | 'lost' | 'handed_back';
+
 export interface TrackingEvent {
-  status: ReceiptStatus;
+  status: TrackingStatus;
   at: string;
   city: string;
   timeZone: TimeZone;
@@ -42,7 +46,14 @@ export interface Tracking {
   proof: DeliveryProof | null;
 }
 
-const DOORSTEP_STATUSES: ReceiptStatus[] = ['delivered', 'failed_attempt'];
+type TimelineEntry = Pick<StatusEvent, 'at' | 'branchId'> & { status: TrackingStatus };
+
+const DOORSTEP_STATUSES: TrackingStatus[] = ['delivered', 'failed_attempt'];
+
+function findMarkEntry(receipt: Receipt): TimelineEntry | undefined {
+  const mark = findClosingMark(receipt);
+  return mark && { ...mark, status: mark.kind === 'lost' ? 'lost' : 'handed_back' };
+}
 
 /** Compares hashes, so that the duration reveals nothing about the stored key. */
 function matchesTrackingKey({ trackingKey }: Receipt, key: string): boolean {
@@ -72,7 +83,7 @@ export async function readTracking(
   const { destinationCity } = receipt;
   const branches = await readTimelineBranches(database, receipt);
 
-  function toTrackingEvent({ status, at, branchId }: StatusEvent): TrackingEvent {
+  function toTrackingEvent({ status, at, branchId }: TimelineEntry): TrackingEvent {
     const { city, timeZone } = getBranch(branches, branchId);
     return {
       status,
@@ -86,14 +97,15 @@ export async function readTracking(
   const overtakenIds = listOvertakenEventIds(receipt);
   const events = listEffectiveEvents(receipt).filter(({ id }) => !overtakenIds.includes(id));
   const currentEvent = getCurrentEvent(receipt);
+  const markEntry = findMarkEntry(receipt);
   const isKeyValid = matchesTrackingKey(receipt, key);
   return {
     number,
     originCity: origin.city,
     destinationCity,
     expectedDate: receipt.closedAt ? null : getExpectedDate(receipt, origin.timeZone),
-    currentEvent: toTrackingEvent(currentEvent),
-    events: events.map(toTrackingEvent).reverse(),
+    currentEvent: toTrackingEvent(markEntry ?? currentEvent),
+    events: (markEntry ? [...events, markEntry] : events).map(toTrackingEvent).reverse(),
     isKeyValid,
     proof: isKeyValid ? await readDeliveryProof(database, currentEvent) : null,
   };

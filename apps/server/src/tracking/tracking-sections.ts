@@ -1,11 +1,12 @@
-import type { ReceiptStatus } from '@courier/domain/status/status-event';
 import { IANA_TIME_ZONES } from '@courier/domain/time/branch-time';
 import {
+  mdiAccountArrowLeftOutline,
   mdiAlertCircleOutline,
   mdiCancel,
   mdiCheckCircle,
   mdiClipboardListOutline,
   mdiFileOutline,
+  mdiHelpCircleOutline,
   mdiKeyboardReturn,
   mdiMoped,
   mdiPackageUp,
@@ -14,10 +15,10 @@ import {
   mdiTruck,
 } from '@mdi/js';
 import { html, type Html } from './html';
-import type { Tracking, TrackingEvent } from './read-tracking';
+import type { Tracking, TrackingEvent, TrackingStatus } from './read-tracking';
 import type { TrackingText } from './tracking-text';
 
-const STATUS_APPEARANCES: Record<ReceiptStatus, { iconPath: string; tone: string }> = {
+const STATUS_APPEARANCES: Record<TrackingStatus, { iconPath: string; tone: string }> = {
   created: { iconPath: mdiFileOutline, tone: 'neutral' },
   picked_up: { iconPath: mdiPackageUp, tone: 'brand' },
   at_origin: { iconPath: mdiStore, tone: 'brand' },
@@ -29,6 +30,8 @@ const STATUS_APPEARANCES: Record<ReceiptStatus, { iconPath: string; tone: string
   failed_attempt: { iconPath: mdiAlertCircleOutline, tone: 'problem' },
   returned: { iconPath: mdiKeyboardReturn, tone: 'problem' },
   cancelled: { iconPath: mdiCancel, tone: 'neutral' },
+  lost: { iconPath: mdiHelpCircleOutline, tone: 'problem' },
+  handed_back: { iconPath: mdiAccountArrowLeftOutline, tone: 'neutral' },
 };
 
 function formatCity(city: string): string {
@@ -48,7 +51,7 @@ function formatEventTime({ at, timeZone }: TrackingEvent, { locale }: TrackingTe
   return `${localTime} ${timeZone}`;
 }
 
-function renderStatusIcon(status: ReceiptStatus): Html {
+function renderStatusIcon(status: TrackingStatus): Html {
   const { iconPath, tone } = STATUS_APPEARANCES[status];
   return html`<svg class="${tone}" viewBox="0 0 24 24" aria-hidden="true">
     <path d="${iconPath}" />

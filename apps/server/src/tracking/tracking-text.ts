@@ -1,5 +1,5 @@
-import type { ReceiptStatus } from '@courier/domain/status/status-event';
 import { LOCALES, type Language } from '@courier/domain/users/user';
+import type { TrackingStatus } from './read-tracking';
 
 const ENGLISH = {
   locale: LOCALES.en,
@@ -38,7 +38,9 @@ const ENGLISH = {
     failed_attempt: 'Delivery attempt failed',
     returned: 'Returned to sender',
     cancelled: 'Cancelled',
-  } satisfies Record<ReceiptStatus, string>,
+    lost: 'Reported lost',
+    handed_back: 'Handed back to the sender',
+  } satisfies Record<TrackingStatus, string>,
 };
 
 export type TrackingText = typeof ENGLISH;
@@ -81,6 +83,8 @@ const INDONESIAN: TrackingText = {
     failed_attempt: 'Gagal antar',
     returned: 'Retur ke pengirim',
     cancelled: 'Dibatalkan',
+    lost: 'Dilaporkan hilang',
+    handed_back: 'Diserahkan kembali ke pengirim',
   },
 };
 
