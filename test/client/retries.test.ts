@@ -1,3 +1,4 @@
+import { watchSyncFailures } from '@courier/client/sync/failure-reports';
 import { describe, expect, vi } from 'vitest';
 import { createManualClock } from '../support/clocks';
 import {
@@ -45,6 +46,13 @@ describe('an item that failed five times', () => {
     await createExhaustedItem(phone);
     await advanceTime(phone, 3_600_000);
     expect(await phone.listOutboxItems()).toMatchObject([{ state: 'exhausted', attempts: 5 }]);
+  });
+
+  test('is reported with its reason', async ({ phone }) => {
+    const reportedErrors = [];
+    watchSyncFailures(phone.account, (error) => reportedErrors.push(error));
+    await createExhaustedItem(phone);
+    await expect.poll(() => reportedErrors).toMatchObject([{ code: 'sync_server_error' }]);
   });
 
   test('is sent by Sync now', async ({ phone }) => {

@@ -1,3 +1,4 @@
+import { SyncFailureError } from '@courier/client/sync/failure-reports';
 import { createClientLoader } from '@courier/mobile/src/client/client-loader';
 import { createCamera } from '@courier/mobile/src/platform/camera';
 import { createClipboard } from '@courier/mobile/src/platform/clipboard';
@@ -33,11 +34,12 @@ import { createSharingStandIn } from './stand-ins/sharing';
 import { createSqliteStandIn } from './stand-ins/sqlite';
 
 /**
- * Raises a page error, which shows in the console and fails a browser test. A Bluetooth error is
- * only logged, because it is the expected result of switching the printer off.
+ * Raises a page error, which shows in the console and fails a browser test. The errors that
+ * a switched-off printer or a refused command are expected to cause are only logged.
  */
 function reportError(error: unknown): void {
-  if (error instanceof BleError) console.warn('Reported print error:', error.message);
+  if (error instanceof BleError || error instanceof SyncFailureError)
+    console.warn('Reported error:', error.message);
   else window.reportError(error);
 }
 

@@ -37,17 +37,19 @@ function startApp(optionOverrides = {}) {
     getGlobalHandler: () => globalHandler,
     setGlobalHandler: (handler) => (globalHandler = handler),
   };
+  let rejectionTracker;
   const reporter = createCrashReporter({
     raygun,
     storage: AsyncStorage,
     errorUtils: ErrorUtils,
+    hermes: { enablePromiseRejectionTracker: (options) => (rejectionTracker = options) },
     createId: randomUUID,
     apiKey: 'test-key',
     appVersion: '1.2.3',
     endpointUrl: `http://127.0.0.1:${listener.address().port}/entries`,
     ...optionOverrides,
   });
-  return { ...reporter, defaultErrorHandler };
+  return { ...reporter, defaultErrorHandler, rejectionTracker };
 }
 
 async function receiveReport() {
@@ -111,6 +113,14 @@ test('a fatal error is reported without personal data', async () => {
 
   const { body, details } = await receiveReport();
   expect(details.Tags).toContain('fatal');
+  expect(body).not.toMatch(PERSONAL_PATTERN);
+});
+
+test('an unhandled promise rejection is reported without personal data', async () => {
+  startApp().rejectionTracker.onUnhandled(0, new Error(PERSONAL_TEXT));
+
+  const { body, details } = await receiveReport();
+  expect(details.Tags).toContain('unhandled');
   expect(body).not.toMatch(PERSONAL_PATTERN);
 });
 

@@ -23,6 +23,7 @@ globalThis.__OPSQLiteProxy = {
 };
 
 NativeModules.RaygunNativeBridge = { DEVICE_ID: 'hardware-device-id' };
+globalThis.HermesInternal = { enablePromiseRejectionTracker: () => undefined };
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

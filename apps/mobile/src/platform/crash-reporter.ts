@@ -13,10 +13,21 @@ export interface CrashReporter {
   setReportedRole: (role: Role | null) => void;
 }
 
+/** The part of the `HermesInternal` global that React Native's types leave out. */
+export interface HermesRuntime {
+  enablePromiseRejectionTracker: (options: {
+    allRejections: boolean;
+    onUnhandled: (rejectionId: number, error: unknown) => void;
+  }) => void;
+}
+
+type ReportTag = 'handled' | 'unhandled' | 'fatal';
+
 interface CrashReporterOptions {
   raygun: Pick<typeof Raygun, 'init' | 'setUser' | 'setTags' | 'sendError'>;
   storage: Pick<AsyncStorageStatic, 'getItem' | 'setItem'>;
   errorUtils: ErrorUtils;
+  hermes: HermesRuntime;
   createId: () => string;
   /** Reporting is off without it. */
   apiKey: string | undefined;
@@ -42,7 +53,7 @@ async function loadAnonymousId({ storage, createId }: CrashReporterOptions): Pro
 }
 
 export function createCrashReporter(options: CrashReporterOptions): CrashReporter {
-  const { raygun, errorUtils, apiKey, appVersion, endpointUrl } = options;
+  const { raygun, errorUtils, hermes, apiKey, appVersion, endpointUrl } = options;
   if (!apiKey) return DISABLED_REPORTER;
 
   const defaultErrorHandler = errorUtils.getGlobalHandler();
@@ -58,7 +69,7 @@ export function createCrashReporter(options: CrashReporterOptions): CrashReporte
   });
   const anonymousIdPromise = loadAnonymousId(options);
 
-  async function sendReport(error: unknown, tag: 'handled' | 'unhandled' | 'fatal'): Promise<void> {
+  async function sendReport(error: unknown, tag: ReportTag): Promise<void> {
     try {
       // Raygun's default identifier is the device's hardware id.
       raygun.setUser({ identifier: await anonymousIdPromise, isAnonymous: true });
@@ -74,6 +85,12 @@ export function createCrashReporter(options: CrashReporterOptions): CrashReporte
     void Promise.race([sendReport(error, isFatal ? 'fatal' : 'unhandled'), timeout]).then(() =>
       defaultErrorHandler(error, isFatal),
     );
+  });
+
+  // React Native tracks rejections only in a development build.
+  hermes.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_rejectionId, error) => void sendReport(error, 'unhandled'),
   });
 
   return {

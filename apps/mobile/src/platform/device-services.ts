@@ -30,7 +30,7 @@ import { registerBackgroundSync } from './background-sync';
 import { createCamera } from './camera';
 import { createClipboard } from './clipboard';
 import { watchConnectivity } from './connectivity';
-import { createCrashReporter } from './crash-reporter';
+import { createCrashReporter, type HermesRuntime } from './crash-reporter';
 import { getDeviceLanguage } from './device-language';
 import { createDocumentPicker } from './document-picker';
 import { createCacheFiles, createFileStore } from './file-store';
@@ -54,6 +54,7 @@ export function createDeviceServices(): Services {
     raygun: Raygun,
     storage: AsyncStorage,
     errorUtils: ErrorUtils,
+    hermes: HermesInternal as HermesRuntime,
     createId,
     apiKey: process.env.EXPO_PUBLIC_RAYGUN_API_KEY,
     appVersion: Constants.expoConfig?.version,

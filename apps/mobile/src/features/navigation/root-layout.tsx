@@ -1,4 +1,5 @@
 import type { Client } from '@courier/client/client';
+import { watchSyncFailures } from '@courier/client/sync/failure-reports';
 import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -46,6 +47,8 @@ function SessionLayout({ client }: { client: Client }): ReactNode {
   useEffect(() => {
     setReportedRole(role);
   }, [setReportedRole, role]);
+
+  useEffect(() => account && watchSyncFailures(account, reportError), [account, reportError]);
 
   if (!language) return <SplashScreen />;
   return (
