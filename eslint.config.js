@@ -91,7 +91,15 @@ export default defineConfig(
     files: PHONE_FILES,
     rules: {
       'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }],
-      'no-restricted-properties': ['error', ...UNSUPPORTED_HERMES_PROPERTIES],
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_HERMES_PROPERTIES,
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would open the screen twice. Use router.navigate.',
+        },
+      ],
     },
   },
   {

@@ -1,5 +1,9 @@
 import { createDeliveredCodReceipt, getBalance, recordCollection } from '../support/cash-actions';
-import { createIncompleteArrival, createReturnedReceipt } from '../support/exception-actions';
+import {
+  createIncompleteArrival,
+  createReceiptAwaitingReturn,
+  createReturnedReceipt,
+} from '../support/exception-actions';
 import { createArrivedReceipt, submitStep } from '../support/parcel-actions';
 import { expect, test as baseTest } from './fixtures';
 import { getCard, getStatusLine } from './receipt-form-actions';
@@ -125,6 +129,23 @@ test('voiding a delivery keeps both on the timeline and reverses its cash', asyn
   await phone.sync();
   await courier.sync();
   expect(await getBalance(courier)).toMatchObject({ userId: server.bdo.courier.id, cashInHand: 0 });
+});
+
+test('a parcel can go out again after a supervisor voids its third failed attempt', async ({
+  server,
+  openPhone,
+  origin,
+  destination,
+}) => {
+  const { id } = await createReceiptAwaitingReturn(origin, destination);
+  const phone = await openPhone(server.bdo.supervisor, { path: '/attention' });
+  await phone.getButton('Void outcome').click();
+  await phone.getField('Reason').fill('Recorded on the wrong parcel');
+  await phone.getDialogButton('Void outcome').click();
+  await expect(phone.getHeading('Nothing needs attention')).toBeVisible();
+
+  await phone.navigate(`/receipts/${id}`);
+  await expect(phone.getButton('Out for delivery')).toBeVisible();
 });
 
 test('a returned parcel goes home on a linked receipt made offline', async ({

@@ -4,21 +4,37 @@ import {
 } from '@courier/client/attention/attention-queries';
 import { canReviewParcels } from '@courier/domain/attention/attention-reasons';
 import { getShortCityName } from '@courier/domain/cities/cities';
+import { isPermitted } from '@courier/domain/permissions/permissions';
+import type { Receipt } from '@courier/domain/receipts/receipt';
+import { isAwaitingReturn } from '@courier/domain/receipts/receipt-actions';
 import { useLingui } from '@lingui/react/macro';
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { usePagedQuery } from '../../client/use-paged-query';
 import { Badge } from '../../ui/badge';
 import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
 import { LinkRow } from '../../ui/link-row';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
+import { REMARK_ICONS } from './remark-labels';
 import { useAttentionTexts } from './use-attention-texts';
+import { VoidDialog } from './void-dialog';
 
-function AttentionRow({ entry }: { entry: AttentionEntry }): ReactNode {
+interface AttentionRowProps {
+  entry: AttentionEntry;
+  onVoid: (receipt: Receipt) => void;
+}
+
+function AttentionRow({ entry, onVoid }: AttentionRowProps): ReactNode {
+  const { t } = useLingui();
+  const { actor } = useAccount();
   const { advice, ...badge } = useAttentionTexts(entry);
-  const { id, number, recipientName, destinationCity } = entry.receipt;
+  const { receipt } = entry;
+  const { id, number, recipientName, destinationCity } = receipt;
+  // The detail of a receipt that awaits its return offers no other action.
+  const canVoid = isAwaitingReturn(receipt) && isPermitted(actor, 'voidOutcome', receipt);
   return (
     <LinkRow
       title={number}
@@ -27,6 +43,16 @@ function AttentionRow({ entry }: { entry: AttentionEntry }): ReactNode {
       detail={advice}
       hasChevron={false}
       href={`/receipts/${id}`}
+      actions={
+        canVoid && (
+          <IconButton
+            label={t`Void outcome`}
+            icon={REMARK_ICONS.void}
+            tone="brand"
+            onPress={() => onVoid(receipt)}
+          />
+        )
+      }
     />
   );
 }
@@ -37,6 +63,7 @@ export function AttentionScreen(): ReactNode {
   const { items, loadNextPage } = usePagedQuery((lastEntry: AttentionEntry | undefined, limit) =>
     queryAttentionEntries(account, lastEntry, limit),
   );
+  const [receiptToVoid, setReceiptToVoid] = useState<Receipt | null>(null);
   if (!canReviewParcels(account.actor)) return <Redirect href="/" />;
 
   return (
@@ -44,7 +71,7 @@ export function AttentionScreen(): ReactNode {
       <PagedList
         items={items}
         getKey={({ receipt }) => receipt.id}
-        renderItem={(entry) => <AttentionRow entry={entry} />}
+        renderItem={(entry) => <AttentionRow entry={entry} onVoid={setReceiptToVoid} />}
         onEndReached={loadNextPage}
         emptyState={
           <EmptyState
@@ -55,6 +82,9 @@ export function AttentionScreen(): ReactNode {
           />
         }
       />
+      {receiptToVoid && (
+        <VoidDialog receipt={receiptToVoid} onClose={() => setReceiptToVoid(null)} />
+      )}
     </Screen>
   );
 }

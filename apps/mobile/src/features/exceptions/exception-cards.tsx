@@ -15,7 +15,7 @@ import { useLiveQuery } from '../../client/use-live-query';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
+import { LinkRow } from '../../ui/link-row';
 import { RecoveryBanner } from '../cash/payout/recovery-banner';
 import { NoBranchBanner } from '../receipts/no-branch-banner';
 import { useManagesBranch } from '../users/supervisor-only';
@@ -92,12 +92,13 @@ function LinkedReceiptCard({ receiptId, label }: { receiptId: string; label: str
   if (!receipt) return null;
   return (
     <ListCard>
-      <ListRow
+      <LinkRow
         icon="link-variant"
         title={label}
         badge={<ParcelBadge receipt={receipt} />}
         detail={receipt.number}
-        onPress={() => router.push(`/receipts/${receipt.id}`)}
+        hasChevron={false}
+        href={`/receipts/${receipt.id}`}
       />
     </ListCard>
   );

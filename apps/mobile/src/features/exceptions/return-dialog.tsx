@@ -34,7 +34,7 @@ export function ReturnDialog({ receipt, onClose }: ReceiptDialogProps): ReactNod
     }));
     if (!result) return false;
     onClose();
-    router.push(`/receipts/${receiptId}`);
+    router.navigate(`/receipts/${receiptId}`);
     return true;
   }
 

@@ -53,7 +53,7 @@ function FailureActions({
 }: PrintDialogProps & { problem: PrintProblem; needsPrinter: boolean }): ReactNode {
   const { t } = useLingui();
   const { printer } = useServices();
-  const openPrinterScreen = (): void => router.push(SETTINGS_PATH);
+  const openPrinterScreen = (): void => router.navigate(SETTINGS_PATH);
   const needsSettings = isSettingsProblem(problem);
   const needsPreparation = needsPrinter || needsSettings;
   return (
