@@ -5,13 +5,19 @@ import { defineConfig } from '@playwright/test';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-// Chromium otherwise renders its address bar's popups for each window, a second of CPU per phone.
 const CHROMIUM_ARGUMENTS = [
   '--disable-gpu',
+  // Chromium otherwise renders its address bar's popups for each window, a second of CPU per phone.
   '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI,WebUIReloadButton,' +
+    // A navigation then ends the previous document and reuses its frame and process.
+    'BackForwardCache,RenderDocument,SpareRendererForSitePerProcess,' +
     // This switch replaces Playwright's own, whose entries keep Chromium off the network.
     'AimEnabled,DestroyProfileOnBrowserClose,HttpsUpgrades,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PaintHolding,PreconnectToSearch',
 ];
+
+// A page lives for seconds, so V8's optimizing compilers cost more time than they save.
+const SHORT_LIVED_PAGE_ARGUMENT =
+  '--js-flags=--max-opt=1 --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode';
 
 function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
@@ -29,7 +35,6 @@ export default defineConfig({
   fullyParallel: true,
   // Each worker holds up to 5 PostgreSQL connections and keeps one core busy.
   workers: Math.min(availableParallelism(), 3),
-  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -37,4 +42,15 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
+  // The benchmarks launch Chromium with the options above, so V8's flags are set only here.
+  projects: [
+    {
+      use: {
+        launchOptions: {
+          executablePath: findChromium(),
+          args: [...CHROMIUM_ARGUMENTS, SHORT_LIVED_PAGE_ARGUMENT],
+        },
+      },
+    },
+  ],
 });

@@ -1,52 +1,87 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { test as base, expect } from '@playwright/test';
 import { EXPORT_DIRECTORY } from '../../dev/preview/host/export-preview';
 import { buildPreviewServer } from '../../dev/preview/host/preview-server';
 import { openHeadlessPhone } from '../support/headless-phone';
-import { startTestServer } from '../support/test-server';
+import { createCompanyTemplate, startTestServer } from '../support/test-server';
 import { BrowserPhone } from './browser-phone';
+import { BLANK_PATH, PagePool } from './page-pool';
 
 const LOCALES = { en: 'en-US', id: 'id-ID' };
 
 export { expect };
 
-export const test = base.extend({
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
+const workerTest = base.extend({
+  companyTemplate: [
+    async ({}, provide) => {
+      const template = await createCompanyTemplate();
+      await provide(template);
+      await template.drop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** One origin for all tests of a worker, because Chromium caches compiled scripts by URL. */
+  previewListener: [
+    async ({}, provide) => {
+      const httpServer = createServer().listen(0, '127.0.0.1');
+      await once(httpServer, 'listening');
+      await provide({ httpServer, url: `http://127.0.0.1:${httpServer.address().port}` });
+      httpServer.close().closeAllConnections();
+    },
+    { scope: 'worker' },
+  ],
+
+  pagePool: [
+    ({ browser, previewListener }, provide) => provide(new PagePool(browser, previewListener.url)),
+    { scope: 'worker' },
+  ],
+});
+/* eslint-enable no-empty-pattern */
+
+export const test = workerTest.extend({
   /** The real server with the test company, on a database of this test's own. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  server: async ({}, provide) => {
-    const server = await startTestServer();
+  server: async ({ companyTemplate }, provide) => {
+    const server = await startTestServer({}, companyTemplate);
     await provide(server);
     await server.stop();
   },
 
-  previewUrl: async ({ server }, provide) => {
+  previewUrl: async ({ server, previewListener: { httpServer, url } }, provide) => {
     const previewServer = buildPreviewServer({
       exportDirectory: EXPORT_DIRECTORY,
       apiUrl: server.url,
     });
-    await provide(await previewServer.listen({ host: '127.0.0.1', port: 0 }));
+    previewServer.get(BLANK_PATH, (_request, reply) => reply.type('text/html').send(''));
+    previewServer.addHook('onSend', async (request, reply) => {
+      if (!request.url.startsWith('/api/')) reply.header('cache-control', 'max-age=3600');
+    });
+    await previewServer.ready();
+    httpServer.on('request', previewServer.routing);
+    await provide(url);
+    httpServer.off('request', previewServer.routing);
     await previewServer.close();
   },
 
   /**
-   * Opens the app in a browser context of its own, signed in as `user` unless that is null.
-   * `language` is the device's. An error that the app throws or reports fails the test.
+   * Opens the app in a browser context of its own with empty storage, signed in as `user` unless
+   * that is null. `language` is the device's. An error that the app throws or reports fails the test.
    */
-  openPhone: async ({ browser, previewUrl }, provide, testInfo) => {
+  openPhone: async ({ pagePool, previewUrl }, provide, testInfo) => {
     const phones = [];
     await provide(
       async (
         user,
         { language = 'en', colorScheme = 'light', width = 360, height = 740, path = '/' } = {},
       ) => {
-        const context = await browser.newContext({
-          baseURL: previewUrl,
-          locale: LOCALES[language],
-          colorScheme,
-          viewport: { width, height },
-        });
-        const phone = new BrowserPhone(await context.newPage());
+        const page = await pagePool.acquirePage(LOCALES[language]);
+        await page.emulateMedia({ colorScheme });
+        await page.setViewportSize({ width, height });
+        const phone = new BrowserPhone(page);
         phones.push(phone);
-        await phone.page.goto('/');
+        await page.goto(previewUrl);
         if (user) await phone.signIn(user);
         if (path !== '/') await phone.navigate(path);
         return phone;
@@ -56,7 +91,7 @@ export const test = base.extend({
     for (const [index, { page }] of phones.entries()) {
       if (testInfo.status !== 'passed')
         await page.screenshot({ path: testInfo.outputPath(`phone-${index}.png`) });
-      await page.context().close();
+      await pagePool.releasePage(page);
     }
     expect(phones.flatMap((phone) => phone.takeErrors())).toEqual([]);
   },

@@ -23,10 +23,10 @@ async function runOnServer(statement) {
   }
 }
 
-/** Creates an empty throw-away database on the `DATABASE_URL` server. */
-export async function createTestDatabase() {
+/** Creates a throw-away copy of `templateName`, by default empty, on the `DATABASE_URL` server. */
+export async function createTestDatabase(templateName = 'template0') {
   const name = `courier_test_${randomBytes(6).toString('hex')}`;
-  await runOnServer(`create database ${name} template template0 encoding 'UTF8'`);
+  await runOnServer(`create database ${name} template ${templateName} encoding 'UTF8'`);
   return {
     name,
     url: getDatabaseUrl(name),

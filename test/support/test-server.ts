@@ -14,9 +14,26 @@ import { createTestDatabase } from './test-database';
 
 const POOL_SIZE = 4;
 
-/** Starts the real server on a free loopback port, with the test company in a throw-away database. */
-export async function startTestServer(contextOverrides = {}) {
-  const testDatabase = await createTestDatabase();
+async function setUpCompany(context) {
+  await migrateDatabase(context.database);
+  return createTestCompany(context);
+}
+
+/** Creates a database with the test company. Copying it skips the migrations and password hashing. */
+export async function createCompanyTemplate() {
+  const { name, url, drop } = await createTestDatabase();
+  const context = createServerContext(url, null, POOL_SIZE);
+  const company = await setUpCompany(context);
+  await context.database.destroy();
+  return { name, company, drop };
+}
+
+/**
+ * Starts the real server on a free loopback port, with the test company in a throw-away database.
+ * That is a copy of `template`, a result of `createCompanyTemplate`, when one is given.
+ */
+export async function startTestServer(contextOverrides = {}, template = undefined) {
+  const testDatabase = await createTestDatabase(template?.name);
   const photoDirectory = await mkdtemp(join(tmpdir(), 'courier-photos-'));
   let clockOffsetMs = 0;
   const context = {
@@ -24,8 +41,7 @@ export async function startTestServer(contextOverrides = {}) {
     getTime: () => Date.now() + clockOffsetMs,
     ...contextOverrides,
   };
-  await migrateDatabase(context.database);
-  const company = await createTestCompany(context);
+  const company = template ? structuredClone(template.company) : await setUpCompany(context);
 
   const api = await buildServer(context, { logger: { level: process.env.LOG_LEVEL ?? 'error' } });
   // The preview runs on another origin.
