@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { routeFiles } from './routes';
 import { ServicesContext, type Services } from './services';
+import { DoubleTapGuardProvider } from './ui/double-tap-guard';
 import { ColorsContext, DARK_COLORS, LIGHT_COLORS } from './ui/theme';
 
 export function Root({ services }: { services: Services }): ReactNode {
@@ -10,7 +11,9 @@ export function Root({ services }: { services: Services }): ReactNode {
   return (
     <ServicesContext value={services}>
       <ColorsContext value={colors}>
-        <ExpoRoot context={routeFiles} />
+        <DoubleTapGuardProvider>
+          <ExpoRoot context={routeFiles} />
+        </DoubleTapGuardProvider>
       </ColorsContext>
     </ServicesContext>
   );

@@ -1,6 +1,7 @@
 import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapCover } from './double-tap-guard';
 import { useLockFooters } from './footer-lock';
 import { SnackbarOutlet } from './snackbar-outlet';
 import { SPACING, useColors } from './theme';
@@ -61,6 +62,7 @@ export function Overlay({
       <View style={[styles.snackbar, { top: insets.top + headerHeight + SPACING.md }]}>
         <SnackbarOutlet />
       </View>
+      <DoubleTapCover />
     </Modal>
   );
 }

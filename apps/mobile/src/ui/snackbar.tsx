@@ -50,3 +50,11 @@ export function useSnackbar(): (message: string, options?: SnackbarOptions) => v
     AccessibilityInfo.announceForAccessibility(message);
   };
 }
+
+/** Returns a function that hides the current message if it reports a problem. */
+export function useDismissProblem(): () => void {
+  const store = useSnackbarStore();
+  return () => {
+    if (store.getState().current?.tone === 'problem') store.setState({ current: null });
+  };
+}

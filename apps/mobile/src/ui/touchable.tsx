@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useDoubleTapGuard } from './double-tap-guard';
 import { useGuardedPress, type PressHandler } from './use-guarded-press';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -18,12 +19,16 @@ const RIPPLE = { color: '#7f8c9a40', foreground: true };
 /** The base of every control: it shows the press and ignores a double tap on an async handler. */
 export function Touchable({ onPress, disabled, style, ...props }: TouchableProps): ReactNode {
   const { handlePress, isLocked } = useGuardedPress(onPress);
+  const { recordPress } = useDoubleTapGuard();
   return (
     <Pressable
       role="button"
       android_ripple={RIPPLE}
       disabled={disabled || isLocked}
-      onPress={handlePress}
+      onPress={(event) => {
+        recordPress(event);
+        handlePress();
+      }}
       style={({ pressed }) => [
         styles.base,
         style,

@@ -1,4 +1,5 @@
 import { createContext, use, useRef, useState } from 'react';
+import { useDismissProblem } from './snackbar';
 import { useFailureHandler } from './use-failure-handler';
 
 /** A handler that returns a promise locks its control until the promise settles. */
@@ -17,6 +18,7 @@ interface GuardedPress {
 
 export function useGuardedPress(onPress: PressHandler): GuardedPress {
   const handleFailure = useFailureHandler();
+  const dismissProblem = useDismissProblem();
   const notifyPress = use(PressListenerContext);
   const [isLocked, setIsLocked] = useState(false);
   // Covers a second press that arrives before React has rendered `isLocked`.
@@ -25,6 +27,8 @@ export function useGuardedPress(onPress: PressHandler): GuardedPress {
   function handlePress(): void {
     if (isLockedRef.current) return;
     notifyPress?.();
+    // An earlier "Not saved" would be read as the result of this press.
+    dismissProblem();
     const result = onPress();
     if (!(result instanceof Promise)) return;
 

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ClientContext } from '../../client/use-client';
 import { useServices } from '../../services';
+import { DoubleTapCover } from '../../ui/double-tap-guard';
 import { useColors } from '../../ui/theme';
 import { UiProviders } from '../../ui/ui-providers';
 import { useSessionLanguage } from '../language/use-session-language';
@@ -70,6 +71,7 @@ function SessionLayout({ client }: { client: Client }): ReactNode {
             </PrintProvider>
           </SessionGate>
         </ErrorBoundary>
+        <DoubleTapCover />
       </UiProviders>
     </ClientContext>
   );
