@@ -1,5 +1,6 @@
 import { findCorrection } from '@courier/client/outbox/corrections';
 import { queryEditConflict } from '@courier/client/outbox/edit-conflicts';
+import { discardRefusedSteps, retryRefusedItems } from '@courier/client/outbox/resolve-items';
 import { querySyncLog } from '@courier/client/outbox/sync-log';
 import { createFieldWork } from '@courier/domain/pickups/pickup-lookup';
 import { expect } from 'vitest';
@@ -117,4 +118,44 @@ test('applying a pickup edit keeps the fields that only the other user changed',
     estPieces: 5,
     notes: 'Back door',
   });
+});
+
+/** Loads two parcels offline into a manifest that `otherPhone` closes meanwhile. */
+async function queueRefusedScans(server, phone, otherPhone) {
+  const { id: manifestId } = await createManifest(
+    otherPhone,
+    { destinationBranchId: server.bdo.id },
+    [await createReceipt(otherPhone)],
+  );
+  const receipts = [await createReceipt(phone), await createReceipt(phone)];
+  phone.goOffline();
+  for (const receipt of receipts)
+    await submitStep(phone, 'manifest.addReceipt', receipt, { manifestId });
+  await otherPhone.submit(() => ({ name: 'manifest.close', input: { manifestId } }));
+  await phone.goOnline();
+  return manifestId;
+}
+
+test('Retry all loads every refused scan into the reopened manifest', async ({
+  server,
+  phone,
+  otherPhone,
+}) => {
+  const manifestId = await queueRefusedScans(server, phone, otherPhone);
+  await phone.submit(() => ({ name: 'manifest.reopen', input: { manifestId } }));
+  await retryRefusedItems(phone.account);
+  await phone.sync();
+  expect(await server.findRecord('manifest', manifestId)).toMatchObject({ receiptCount: 3 });
+});
+
+test('discarding the refused steps keeps a refused receipt and what it holds', async ({
+  server,
+  phone,
+  otherPhone,
+}) => {
+  await queueRefusedScans(server, phone, otherPhone);
+  await queueRefusedReceipt(phone);
+  await discardRefusedSteps(phone.account);
+  const items = await phone.listOutboxItems();
+  expect(items.map(({ payload }) => payload.name)).toEqual(['receipt.create', 'receipt.receive']);
 });

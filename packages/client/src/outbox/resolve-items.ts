@@ -1,11 +1,13 @@
 // What a user can do with a failed outbox item.
+import { COMMANDS_WITH_ORIGIN_PAYMENT } from '@courier/domain/cash/origin-payments';
 import { applyChanges, type Applied } from '@courier/domain/commands/command';
 import { WorkingSet } from '@courier/domain/records/working-set';
 import { RefusalError, refuse, type Refused } from '@courier/domain/refusals/refusal';
 import { withCorrectedPayments } from '../cash/with-origin-payments';
-import type { Transaction } from '../database/database';
-import { insertRows } from '../database/statements';
+import type { LiveQuery, Transaction } from '../database/database';
+import { insertRows, JSON_LIST } from '../database/statements';
 import type { AccountContext } from '../session/account-context';
+import { findCorrection } from './corrections';
 import { createOutboxRow, getItemCommand, selectOutboxItems, type OutboxItem } from './outbox-item';
 import { rebaseOutbox } from './rebase';
 import { buildCommands, writeOrRefuse, type CommandBuilder } from './submit-commands';
@@ -74,5 +76,42 @@ export function resolveItem(
       return correctItem(context, transaction, item, resolution.build);
     await rebaseOutbox(transaction, context.actor);
     return applyChanges({});
+  });
+}
+
+export function retryRefusedItems({ database, actor }: AccountContext): Promise<void> {
+  return database.write(async (transaction) => {
+    await transaction.execute(
+      `update outbox set state = 'pending', attempts = 0, nextAttemptAt = 0, lastError = null
+        where state = 'refused'`,
+    );
+    await rebaseOutbox(transaction, actor);
+  });
+}
+
+/** A step, such as a scan, creates nothing, moves no money and has no correction. */
+function isPlainStep(item: OutboxItem): boolean {
+  return (
+    item.operation === 'update' &&
+    !getItemCommand(item).definition.isEvidence &&
+    !COMMANDS_WITH_ORIGIN_PAYMENT.includes(item.payload.name) &&
+    !findCorrection(item)
+  );
+}
+
+export const REFUSED_STEP_IDS: LiveQuery<string[]> = {
+  tables: ['outbox'],
+  async run(reader) {
+    const items = await selectOutboxItems(reader, "state = 'refused'");
+    return items.filter(isPlainStep).map(({ id }) => id);
+  },
+};
+
+/** A refused item no longer applies locally, so discarding it changes no record. */
+export function discardRefusedSteps({ database }: AccountContext): Promise<void> {
+  return database.write(async (transaction) => {
+    await transaction.execute(`delete from outbox where id in ${JSON_LIST}`, [
+      JSON.stringify(await REFUSED_STEP_IDS.run(transaction)),
+    ]);
   });
 }

@@ -16,6 +16,7 @@ import { SignInPrompt } from '../session/sign-in-prompt';
 import { FailedItemButtons } from './failed-item-buttons';
 import { CorrectionOverlay, DiscardDialog, type OverlayKind } from './failed-item-overlay';
 import { SyncLogRow } from './sync-log-row';
+import { useSyncLogMenu } from './use-sync-log-menu';
 
 export function SyncLogScreen(): ReactNode {
   const { t } = useLingui();
@@ -23,6 +24,7 @@ export function SyncLogScreen(): ReactNode {
   const { items: entries, loadNextPage } = usePagedQuery(querySyncLog);
   const [overlay, setOverlay] = useState<{ kind: OverlayKind; item: OutboxItem } | null>(null);
   const closeOverlay = (): void => setOverlay(null);
+  const menu = useSyncLogMenu();
 
   const header = (
     <>
@@ -50,7 +52,7 @@ export function SyncLogScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t`Sync log`} isScrollable={false}>
+    <Screen title={t`Sync log`} isScrollable={false} menuItems={menu.items}>
       <PagedList
         items={entries}
         getKey={({ item }) => item.id}
@@ -75,6 +77,7 @@ export function SyncLogScreen(): ReactNode {
       {overlay?.kind === 'discard' && (
         <DiscardDialog item={overlay.item} onResolved={closeOverlay} onDismiss={closeOverlay} />
       )}
+      {menu.dialog}
     </Screen>
   );
 }
