@@ -99,6 +99,5 @@ test('a waiting scan that is refused shows its reason until it is removed', asyn
   await expect(phone.getText('Wrong destination: this parcel goes to Kota Bandung.')).toBeVisible();
 
   await phone.getButton(`Remove the scan of ${number}`).click();
-  await phone.getDialogButton('Remove').click();
   await expect(phone.getHeading('No scans are waiting')).toBeVisible();
 });

@@ -131,7 +131,7 @@ test('voiding a delivery keeps both on the timeline and reverses its cash', asyn
   expect(await getBalance(courier)).toMatchObject({ userId: server.bdo.courier.id, cashInHand: 0 });
 });
 
-test('a parcel can go out again after a supervisor voids its third failed attempt', async ({
+test('a parcel can be delivered after a supervisor voids its third failed attempt', async ({
   server,
   openPhone,
   origin,
@@ -145,7 +145,7 @@ test('a parcel can go out again after a supervisor voids its third failed attemp
   await expect(phone.getHeading('Nothing needs attention')).toBeVisible();
 
   await phone.navigate(`/receipts/${id}`);
-  await expect(phone.getButton('Out for delivery')).toBeVisible();
+  await expect(phone.getButton('Delivered')).toBeVisible();
 });
 
 test('a returned parcel goes home on a linked receipt made offline', async ({

@@ -46,6 +46,8 @@ test('a manifest needs a destination, and is listed with its vehicle note', asyn
   await phone.getRow('Destination branch').click();
   await phone.getOption('Bandung (BDO)').click();
   await phone.getButton('Create manifest').click();
+  await expect(phone.getHeading('Add parcels')).toBeVisible();
+  await phone.getButton('Done').click();
   await expect(phone.getHeading('MFJKT000000015')).toBeVisible();
   await phone.getButton('Back').click();
   await expect(phone.getRow('MFJKT000000015')).toContainText(/To Bandung.*Open.*B 9021 KXT/);

@@ -9,7 +9,6 @@ async function createClosedManifest(phone, number, { type, field, choice }) {
   await phone.getRow(field).click();
   await phone.getOption(choice).click();
   await phone.getButton('Create manifest').click();
-  await phone.getButton('Add parcels').click();
   await scanLabel(phone, number, 'Added');
   await phone.getButton('Done').click();
   await phone.getButton('Close manifest').click();
@@ -43,7 +42,7 @@ test('a parcel goes from counter to doorstep across three users and two branches
     await origin.getButton('Create').click();
     await fillReceiptForm(origin);
     await origin.getButton('Save').click();
-    await origin.getButton('Mark received').click();
+    await origin.getButton('Mark received at agent').click();
     await expect(getStatusLine(origin)).toContainText('At origin');
     await origin.getButton('Back').click();
   });

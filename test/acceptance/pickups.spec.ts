@@ -5,7 +5,7 @@ import {
   submitPickupCommand,
 } from '../support/pickup-actions';
 import { expect, test as baseTest } from './fixtures';
-import { fillReceiptForm, getStatusLine } from './receipt-form-actions';
+import { fillReceiptForm } from './receipt-form-actions';
 import { getScanBanner, holdLabel } from './scanner-actions';
 
 const test = baseTest.extend({
@@ -30,7 +30,7 @@ test('acceptance check 8: a pickup completes only with a receipt, and then appea
   await phone.getButton('Create receipt').click();
   await fillReceiptForm(phone);
   await phone.getButton('Save').click();
-  await phone.getRow(pickup.senderName).click();
+  await phone.getButton('Back to the pickup').click();
   await expect(phone.getHeading('Receipts (1)')).toBeVisible();
   await phone.getButton('Picked up').click();
   await expect(phone.getRow('Siti Rahayu')).toContainText('Picked up');
@@ -81,6 +81,27 @@ test('a double tap on Start does not also press the Picked up that replaces it',
   expect(await server.findRecord('pickup', pickup.id)).toMatchObject({ status: 'on_the_way' });
 });
 
+test('a double tap on Assign courier does not choose the courier who appears under it', async ({
+  server,
+  openPhone,
+  agent,
+}) => {
+  const { id } = await requestPickup(agent);
+  const phone = await openPhone(server.jkt.agent, { path: `/pickups/${id}` });
+  const { clock, mouse } = phone.page;
+  await phone.getButton('Assign courier').waitFor();
+  await clock.pauseAt(Date.now() + 5_000);
+
+  await phone.getButton('Assign courier').click();
+  await phone.getOption('Kurnia Jakarta').waitFor();
+  await mouse.down();
+  await mouse.up();
+
+  await clock.resume();
+  await phone.sync();
+  expect(await server.findRecord('pickup', id)).toMatchObject({ status: 'requested' });
+});
+
 test("a pickup's next receipt keeps the corrected sender and the pickup", async ({
   server,
   openPhone,
@@ -91,8 +112,7 @@ test("a pickup's next receipt keeps the corrected sender and the pickup", async 
   await expect(phone.getField('Sender name')).toHaveValue('Toko Maju Jaya');
   await fillReceiptForm(phone, { 'Sender name': 'Toko Maju Jaya Abadi' });
   await phone.getButton('Save').click();
-  await phone.getButton('Picked up').click();
-  await expect(getStatusLine(phone)).toContainText('Picked up');
+  await phone.getButton('Back to the pickup').waitFor();
   await phone.getButton('Another from this sender').click();
   await expect(phone.getField('Sender name')).toHaveValue('Toko Maju Jaya Abadi');
   await expect(phone.page).toHaveURL((url) => url.searchParams.get('pickupId') === pickup.id);

@@ -21,7 +21,7 @@ test('Mark received shows on a second, untouched phone within 2 seconds', async 
   const secondPhone = await openPhone(server.bdo.agent, { path: `/receipts/${receipt.id}` });
   await expect(getStatusLine(secondPhone)).toContainText('Created');
 
-  await phone.getButton('Mark received').click();
+  await phone.getButton('Mark received at agent').click();
 
   await expect(getStatusLine(secondPhone)).toContainText('At origin', { timeout: 2000 });
   await expect(getTimelineEntry(phone, 'At origin')).toContainText('Ani Jakarta');

@@ -44,7 +44,7 @@ test("a scanned label of the phone's own branch shows its status offline", async
 
   await expect(getStatusLine(phone)).toContainText('Created');
   await expect(phone.getField('Receipt number')).toHaveValue('WBJKT000000015');
-  await expect(phone.getButton('Mark received')).toHaveCount(0);
+  await expect(phone.getButton('Mark received at agent')).toHaveCount(0);
 });
 
 test('a number that is not on an offline phone is looked up on reconnect', async ({

@@ -41,6 +41,22 @@ test('a stop shows its amount and attempt', async ({ server, phones, openPhone }
   await expect(getStop(phone, 'Siti Rahayu')).toContainText('Attempt 2');
 });
 
+test("a failed attempt from a stop covers all the stop's parcels", async ({
+  server,
+  phones,
+  openPhone,
+}) => {
+  await createHeldReceipt(phones);
+  await createHeldReceipt(phones);
+  const phone = await openPhone(server.bdo.courier);
+
+  await phone.getButton('Failed attempt for Siti Rahayu').click();
+  await phone.getOption('Recipient absent').click();
+  await phone.getButton('Save').click();
+
+  await expect(phone.getRow(/^WB.*Failed attempt/)).toHaveCount(2);
+});
+
 test('a stop opens Call, WhatsApp and Map', async ({ server, phones, openPhone }) => {
   const { number } = await createHeldReceipt(phones);
   const phone = await openPhone(server.bdo.courier);

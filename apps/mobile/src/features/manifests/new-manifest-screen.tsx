@@ -86,8 +86,10 @@ export function NewManifestScreen(): ReactNode {
         return requests;
       });
       const manifest = result?.changes.manifest?.[0];
-      if (manifest) router.replace(`/manifests/${manifest.id}`);
-      return manifest !== undefined;
+      if (!manifest) return false;
+      router.replace(`/manifests/${manifest.id}`);
+      if (!receipt) router.navigate(`/manifests/${manifest.id}/load`);
+      return true;
     },
   });
 

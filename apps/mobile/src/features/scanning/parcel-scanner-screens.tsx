@@ -25,7 +25,11 @@ export function TakeOutScannerScreen(): ReactNode {
     <ContinuousScanner
       title={t`Take parcels out`}
       target={{ kind: 'takeOut' }}
-      describeAccepted={({ receipt }) => (receipt.holderId ? t`Taken over` : t`Out for delivery`)}
+      describeAccepted={({ receipt }) =>
+        receipt.status === 'out_for_delivery' && receipt.holderId
+          ? t`Taken over`
+          : t`Out for delivery`
+      }
       footer={<DoneButton />}
     />
   );

@@ -40,7 +40,7 @@ function WaitingScanRow({
   onRemove,
 }: {
   scan: WaitingScan;
-  onRemove: () => void;
+  onRemove: () => unknown;
 }): ReactNode {
   const { t } = useLingui();
   const account = useAccount();
@@ -122,7 +122,12 @@ export function WaitingScansScreen(): ReactNode {
           <Text variant="detail">{t`A scan waits here while its receipt is not on this phone. It is recorded, with the time of the scan, as soon as the receipt syncs.`}</Text>
         }
         emptyState={<EmptyState icon="check" tone="success" title={t`No scans are waiting`} />}
-        renderItem={(scan) => <WaitingScanRow scan={scan} onRemove={() => setScanToRemove(scan)} />}
+        renderItem={(scan) => (
+          <WaitingScanRow
+            scan={scan}
+            onRemove={() => (scan.refusal ? removeScan(scan) : setScanToRemove(scan))}
+          />
+        )}
       />
       {scanToRemove && (
         <ConfirmDialog

@@ -8,6 +8,7 @@ import { useLanguage } from '../../i18n/language-provider';
 import { Button } from '../../ui/button';
 import { ContactButtons } from '../../ui/contact-buttons';
 import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
 import { useFailureHandler } from '../../ui/use-failure-handler';
 import { openOutcomeForm } from '../delivery/open-outcome-form';
 
@@ -32,15 +33,21 @@ export function StopActions({ stop, isNext }: { stop: Stop; isNext: boolean }): 
         address={stop.mapAddress}
         whatsAppMessage={useArrivalMessage(stop)}
       />
-      <Button
-        label={t`Deliver`}
-        accessibilityLabel={t`Deliver to ${name}`}
-        icon="check"
-        variant={isNext ? 'tonal' : 'text'}
-        size="compact"
-        onPress={() => openOutcomeForm('delivered', stop.receipts)}
-        style={styles.deliverButton}
-      />
+      <Row style={styles.outcomeButtons}>
+        <IconButton
+          label={t`Failed attempt for ${name}`}
+          icon="close-circle-outline"
+          tone="problem"
+          onPress={() => openOutcomeForm('failed', stop.receipts)}
+        />
+        <Button
+          label={t`Deliver`}
+          accessibilityLabel={t`Deliver to ${name}`}
+          variant={isNext ? 'tonal' : 'text'}
+          size="compact"
+          onPress={() => openOutcomeForm('delivered', stop.receipts)}
+        />
+      </Row>
     </>
   );
 }
@@ -84,5 +91,5 @@ export function StopOrderControls({
 }
 
 const styles = StyleSheet.create({
-  deliverButton: { marginStart: 'auto' },
+  outcomeButtons: { gap: 0, marginStart: 'auto' },
 });

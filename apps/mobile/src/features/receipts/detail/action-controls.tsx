@@ -32,7 +32,7 @@ export function FooterActions({ actions: [mainAction, secondAction] }: ActionLis
   return (
     <Grid>
       {secondAction && <Button {...secondAction} icon={undefined} variant="outlined" />}
-      {mainAction && <Button {...mainAction} />}
+      {mainAction && <Button {...mainAction} icon={secondAction ? undefined : mainAction.icon} />}
     </Grid>
   );
 }
