@@ -2,11 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { useFormikContext } from 'formik';
 import { use, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View, type TextInput as NativeTextInput } from 'react-native';
+import { useLanguage } from '../../i18n/language-provider';
 import { ScrollControlContext } from '../scroll-area';
 import { TextInput, type TextInputProps } from '../text-input';
 import { useGuardedPress } from '../use-guarded-press';
 import { useRequiredContext } from '../use-required-context';
 import { FieldRegistryContext, listFieldsInReadingOrder } from './field-registry';
+import { formatAmountText, formatDecimalText, unformatAmountText } from './numeric-text';
 import { useFormField } from './use-form-field';
 
 interface TextFieldProps extends Omit<
@@ -29,6 +31,8 @@ export function TextField({
   onFocus,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { kind } = inputProps;
+  const language = useLanguage();
   const inputRef = useRef<NativeTextInput>(null);
   const { value, setValue, error, viewRef } = useFormField<string>(name, inputRef);
   const { setFieldTouched, submitForm } = useFormikContext();
@@ -44,8 +48,13 @@ export function TextField({
     else Keyboard.dismiss();
   }
 
+  function formatValue(): string {
+    if (kind === 'money') return formatAmountText(value, language);
+    return kind === 'decimal' ? formatDecimalText(value, language) : value;
+  }
+
   function handleChangeText(text: string): void {
-    setValue(text);
+    setValue(kind === 'money' ? unformatAmountText(text, value, language) : text);
     onChangeText?.(text);
   }
 
@@ -64,7 +73,7 @@ export function TextField({
     <View ref={viewRef} collapsable={false}>
       <TextInput
         ref={inputRef}
-        value={value}
+        value={formatValue()}
         error={error}
         enterKeyHint={submitsForm ? 'done' : 'next'}
         submitBehavior="submit"

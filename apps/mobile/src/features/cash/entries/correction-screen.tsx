@@ -4,7 +4,6 @@ import type { ReceiptAccount } from '@courier/domain/cash/settlement';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useFormatters } from '../../../i18n/formatters-context';
 import { ChoiceField } from '../../../ui/form/choice-field';
 import { TextField } from '../../../ui/form/text-field';
 import { MethodField } from '../method-field';
@@ -17,7 +16,6 @@ export type CorrectionParams = Partial<
 
 export function CorrectionScreen(): ReactNode {
   const { t } = useLingui();
-  const { formatNumber } = useFormatters();
   const {
     userId = '',
     amount,
@@ -34,7 +32,7 @@ export function CorrectionScreen(): ReactNode {
   const signedAmount = Number(amount);
   const suggestion = signedAmount
     ? {
-        amount: formatNumber(Math.abs(signedAmount)),
+        amount: String(Math.abs(signedAmount)),
         direction: signedAmount > 0 ? 'add' : 'subtract',
       }
     : { amount: '', direction: null };

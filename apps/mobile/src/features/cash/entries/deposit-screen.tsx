@@ -3,7 +3,6 @@ import { withCode } from '@courier/domain/validation/field-errors';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useFormatters } from '../../../i18n/formatters-context';
 import { TextField } from '../../../ui/form/text-field';
 import { MissingRecordScreen } from '../missing-record-screen';
 import { useCashHolders } from '../use-cash-holders';
@@ -15,7 +14,6 @@ import { EntryForm } from './entry-form';
  */
 export function DepositScreen(): ReactNode {
   const { t } = useLingui();
-  const { formatNumber } = useFormatters();
   const { isLoaded, getHolder } = useCashHolders();
   const { userId = '' } = useLocalSearchParams<{ userId?: string }>();
   if (!isLoaded) return <MissingRecordScreen title={t`Bank deposit`} isLoading />;
@@ -28,7 +26,7 @@ export function DepositScreen(): ReactNode {
     <EntryForm
       title={t`Bank deposit`}
       schema={schema}
-      initialValues={{ userId, amount: cashInHand > 0 ? formatNumber(cashInHand) : '', note: '' }}
+      initialValues={{ userId, amount: cashInHand > 0 ? String(cashInHand) : '', note: '' }}
       buildRequest={(input) => ({ name: 'cash.recordDeposit', input })}
     >
       <TextField name="note" label={t`Bank or reference (optional)`} kind="text" />

@@ -4,7 +4,6 @@ import { withCode } from '@courier/domain/validation/field-errors';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useFormatters } from '../../../i18n/formatters-context';
 import { TextField } from '../../../ui/form/text-field';
 import { MethodField } from '../method-field';
 import { MissingRecordScreen } from '../missing-record-screen';
@@ -14,7 +13,6 @@ import { EntryForm } from './entry-form';
 /** With `isRefund`, it gives back what was repaid beyond the shortage. */
 export function RepaymentScreen(): ReactNode {
   const { t } = useLingui();
-  const { formatNumber } = useFormatters();
   const { isLoaded, getHolder } = useCashHolders();
   const { userId = '', ...params } = useLocalSearchParams<{ userId?: string; isRefund?: string }>();
   const isRefund = params.isRefund === 'true';
@@ -33,7 +31,7 @@ export function RepaymentScreen(): ReactNode {
       schema={schema}
       initialValues={{
         userId,
-        amount: formatNumber(getOwedAmount(userId)),
+        amount: String(getOwedAmount(userId)),
         method: 'cash',
         note: '',
       }}

@@ -33,7 +33,7 @@ export function AmountDialog({
   ...dialogProps
 }: AmountDialogProps): ReactNode {
   const { t } = useLingui();
-  const { formatMoney, formatNumber } = useFormatters();
+  const { formatMoney } = useFormatters();
   const form = useForm({
     schema: z.object({
       amount: positiveAmountField.refine(
@@ -41,7 +41,7 @@ export function AmountDialog({
         withCode('exceeds_cash_in_hand'),
       ),
     }),
-    initialValues: { amount: initialAmount ? formatNumber(initialAmount) : '' },
+    initialValues: { amount: initialAmount ? String(initialAmount) : '' },
     onSubmit: async ({ amount }) => {
       const isSaved = await onConfirm(amount);
       if (isSaved) dialogProps.onDismiss();
