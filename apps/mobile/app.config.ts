@@ -13,7 +13,7 @@ const PERMISSION_TEXTS = {
       'Your position is saved with a delivery outcome as proof. You are not tracked.',
   },
   id: {
-    NSCameraUsageDescription: 'Kamera dipakai untuk memindai label dan memotret bukti pengantaran.',
+    NSCameraUsageDescription: 'Kamera dipakai untuk memindai label dan memotret bukti penerimaan.',
     NSBluetoothAlwaysUsageDescription: 'Bluetooth dipakai untuk menyambung ke printer label Anda.',
     NSLocationWhenInUseUsageDescription:
       'Posisi Anda disimpan bersama hasil pengantaran sebagai bukti. Anda tidak dilacak.',
