@@ -41,9 +41,9 @@ test('a saved and printed receipt between known customers takes at most 10 taps 
   await phone.openTab('Receipts');
   await phone.getButton('Create').click();
   await tapAndType(phone, 'Sender phone', '0001');
-  await phone.getRow('Budi Santoso · 081200000001').click();
+  await phone.getRow('Budi Santoso 081200000001').click();
   await tapAndType(phone, 'Recipient name', 'sit');
-  await phone.getRow('Siti Rahayu · 081300000002').click();
+  await phone.getRow('Siti Rahayu 081300000002').click();
   await tapAndType(phone, 'Contents', 'Baju');
   await tapAndType(phone, 'Weight (kg)', '1,5');
   await phone.getOption('Small').click();

@@ -19,7 +19,7 @@ export function Badge({ label, icon, tone }: BadgeProps): ReactNode {
   return (
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
-        <Icon name={icon} size={15} tone={tone} />
+        <Icon name={icon} size={14} tone={tone} />
         <Text variant="caption" tone={tone} style={styles.label}>
           {label}
         </Text>
@@ -36,9 +36,10 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    paddingStart: 6,
+    paddingEnd: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.field,
   },
-  label: { flexShrink: 1, fontSize: 13 },
+  label: { flexShrink: 1 },
 });

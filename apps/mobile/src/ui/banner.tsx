@@ -14,12 +14,19 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   problem: 'alert-circle-outline',
 };
 
+type BannerButtonProps = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+
 interface BannerProps extends PropsWithChildren {
   tone: Tone;
   message: string;
   title?: string;
   icon?: IconName;
-  action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+  action?: BannerButtonProps;
+}
+
+/** It is quieter than the screen's pinned button, which remains the next step. */
+export function BannerButton(props: BannerButtonProps): ReactNode {
+  return <Button variant="surface" size="compact" {...props} />;
 }
 
 export function Banner({ tone, message, title, icon, action, children }: BannerProps): ReactNode {
@@ -44,7 +51,7 @@ export function Banner({ tone, message, title, icon, action, children }: BannerP
           </Text>
         </Fill>
       </View>
-      {action && <Button size="compact" {...action} />}
+      {action && <BannerButton {...action} />}
       {children}
     </View>
   );

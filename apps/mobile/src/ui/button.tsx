@@ -12,7 +12,8 @@ export interface ButtonProps {
   accessibilityLabel?: string;
   onPress: PressHandler;
   icon?: IconName;
-  variant?: 'filled' | 'tonal' | 'outlined' | 'text';
+  /** `surface` is for a button on a banner. */
+  variant?: 'filled' | 'tonal' | 'outlined' | 'surface' | 'text';
   /** `compact` has less padding and smaller text, for several buttons in a card. */
   size?: 'regular' | 'compact';
   isDestructive?: boolean;
@@ -36,12 +37,14 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const [isRunning, setIsRunning] = useState(false);
-  const tone = colors.tones[isDestructive ? 'problem' : 'brand'];
-  const contentColor = variant === 'filled' ? colors.onBrand : tone.text;
+  const enabledTone = isDestructive ? 'problem' : 'brand';
+  const tone = colors.tones[isDisabled ? 'neutral' : enabledTone];
+  const contentColor = variant === 'filled' && !isDisabled ? colors.onBrand : tone.text;
   const variantStyle = {
-    filled: { backgroundColor: tone.text },
+    filled: { backgroundColor: isDisabled ? tone.background : tone.text },
     tonal: { backgroundColor: tone.background },
     outlined: { borderWidth: 1, borderColor: colors.outline },
+    surface: { backgroundColor: colors.card },
     text: null,
   }[variant];
   const showsProgress = isBusy || isRunning;
@@ -60,7 +63,7 @@ export function Button({
       aria-busy={showsProgress}
       disabled={isDisabled}
       onPress={handlePress}
-      style={[styles.button, styles[size], variantStyle, style]}
+      style={[styles.button, styles[size], variantStyle, isDisabled && styles.disabled, style]}
     >
       {showsProgress && <ActivityIndicator aria-hidden color={contentColor} />}
       {!showsProgress && icon && <Icon name={icon} size={20} color={contentColor} />}
@@ -87,11 +90,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACING.xs,
+    gap: 6,
+    // Two lines of text and a border fit the minimum height.
+    paddingVertical: 3,
     borderRadius: RADIUS.button,
   },
-  regular: { minHeight: 52, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  compact: { minHeight: TOUCH_TARGET_SIZE, gap: 6, paddingHorizontal: SPACING.md },
+  regular: { minHeight: 52, paddingHorizontal: SPACING.sm },
+  compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md },
+  // The label of a disabled button can say what is missing, so it stays legible.
+  disabled: { opacity: 0.85 },
   label: { flexShrink: 1, textAlign: 'center' },
   floating: {
     alignSelf: 'flex-end',

@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { Column, Row } from './layout';
+import { Column, Row, WrappingFill } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors, type Tone } from './theme';
 import { Touchable } from './touchable';
 import type { PressHandler } from './use-guarded-press';
+
+const MIN_TITLE_WIDTH = 100;
 
 interface HeadingProps {
   title?: string;
@@ -18,11 +20,15 @@ function Heading({ title, icon, trailing }: HeadingProps): ReactNode {
   const colors = useColors();
   if (!title) return null;
   return (
-    <Row>
-      {icon && <Icon name={icon} size={20} color={colors.text} />}
-      <Text role="heading" aria-level={2} variant="rowTitle" style={styles.title}>
-        {title}
-      </Text>
+    <Row wraps>
+      <WrappingFill minWidth={MIN_TITLE_WIDTH}>
+        <Row>
+          {icon && <Icon name={icon} size={20} color={colors.text} />}
+          <Text role="heading" aria-level={2} variant="rowTitle" style={styles.title}>
+            {title}
+          </Text>
+        </Row>
+      </WrappingFill>
       {trailing}
     </Row>
   );

@@ -37,7 +37,7 @@ function TileOption({ choice, isSelected, onPress }: OptionProps): ReactNode {
         styles.selectedTile,
         { borderColor: colors.brand, backgroundColor: colors.tones.brand.background },
       ]
-    : { borderColor: colors.outline, backgroundColor: colors.card };
+    : { borderColor: colors.outline, backgroundColor: colors.background };
   return (
     <Touchable
       role="radio"

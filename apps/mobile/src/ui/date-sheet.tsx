@@ -7,7 +7,7 @@ import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Sheet } from './sheet';
 import { Text } from './text';
-import { RADIUS, TOUCH_TARGET_SIZE, useColors } from './theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
@@ -70,7 +70,7 @@ export function DateSheet({
           onPress={() => setMonthStart(nextMonthStart)}
         />
       </Row>
-      <View>
+      <View style={styles.month}>
         <View aria-hidden style={styles.week}>
           {listWeekDates(0).map((date) => (
             <Text
@@ -139,6 +139,8 @@ function Day({ date, isSelected, isDisabled, onPress }: DayProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The days extend into the sheet's margin, for the widest touch targets that seven columns allow.
+  month: { marginHorizontal: -SPACING.lg },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, textAlign: 'center' },
   day: {

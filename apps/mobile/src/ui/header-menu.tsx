@@ -33,24 +33,26 @@ export function HeaderMenu({ items }: { items: readonly MenuItem[] }): ReactNode
       <IconButton label={t`More actions`} icon="dots-vertical" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Overlay label={t`More actions`} placement="top" onDismiss={() => setIsOpen(false)}>
-          <View role="menu" style={[styles.menu, { backgroundColor: colors.card }]}>
+          <View style={[styles.menu, { backgroundColor: colors.card }]}>
             <ScrollArea contentStyle={styles.items}>
-              {items.map((item) => {
-                const tone = item.isDestructive ? 'problem' : undefined;
-                return (
-                  <Touchable
-                    key={item.label}
-                    role="menuitem"
-                    onPress={() => selectItem(item)}
-                    style={styles.item}
-                  >
-                    <Icon name={item.icon} tone={tone} />
-                    <Text tone={tone} style={styles.label}>
-                      {item.label}
-                    </Text>
-                  </Touchable>
-                );
-              })}
+              <View role="menu">
+                {items.map((item) => {
+                  const tone = item.isDestructive ? 'problem' : undefined;
+                  return (
+                    <Touchable
+                      key={item.label}
+                      role="menuitem"
+                      onPress={() => selectItem(item)}
+                      style={styles.item}
+                    >
+                      <Icon name={item.icon} tone={tone} />
+                      <Text tone={tone} style={styles.label}>
+                        {item.label}
+                      </Text>
+                    </Touchable>
+                  );
+                })}
+              </View>
             </ScrollArea>
           </View>
         </Overlay>
@@ -69,13 +71,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  items: { gap: 0, paddingHorizontal: 0, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
+  items: { paddingHorizontal: 0, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   label: { flexShrink: 1 },
 });

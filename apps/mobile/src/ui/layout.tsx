@@ -1,5 +1,6 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useFontScale } from './font-scale';
 import { SPACING } from './theme';
 
 interface StackProps extends ViewProps {
@@ -36,6 +37,17 @@ export function Fill({ style, ...props }: ViewProps): ReactNode {
   return <View style={[styles.fill, style]} {...props} />;
 }
 
+interface WrappingFillProps extends ViewProps {
+  /** In dp at 100% text size. */
+  minWidth: number;
+}
+
+/** Takes the remaining width of a `Row` that wraps, or a whole line when less than `minWidth` remains. */
+export function WrappingFill({ minWidth, style, ...props }: WrappingFillProps): ReactNode {
+  const flexBasis = minWidth * useFontScale();
+  return <View style={[styles.wrappingFill, { flexBasis }, style]} {...props} />;
+}
+
 interface GridProps extends PropsWithChildren {
   /** In dp at 100% text size. */
   minColumnWidth?: number;
@@ -43,16 +55,14 @@ interface GridProps extends PropsWithChildren {
 
 /** Equal columns that wrap onto further lines on a narrow screen or with large text. */
 export function Grid({ minColumnWidth = 120, children }: GridProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { flexBasis: minColumnWidth * fontScale }];
   return (
     <View style={styles.grid}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <View key={child.key} style={cellStyle}>
+          <WrappingFill key={child.key} minWidth={minColumnWidth}>
             {child}
-          </View>
+          </WrappingFill>
         ))}
     </View>
   );
@@ -64,5 +74,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap', rowGap: SPACING.xs },
   fill: { flex: 1, minWidth: 0 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  wrappingFill: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { Row } from './layout';
+import { Row, WrappingFill } from './layout';
 import { Text } from './text';
 import { SPACING, useColors, type Tone } from './theme';
 import { Touchable } from './touchable';
 import type { PressHandler } from './use-guarded-press';
+
+const MIN_CONTENT_WIDTH = 160;
+const MIN_TITLE_WIDTH = 104;
 
 interface ListItemProps extends PropsWithChildren {
   onPress?: PressHandler;
@@ -18,13 +21,15 @@ export function ListItem({ onPress, actions, children }: ListItemProps): ReactNo
   const colors = useColors();
   return (
     <View style={[styles.item, { backgroundColor: colors.card }]}>
-      {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
-          {children}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{children}</View>
-      )}
+      <WrappingFill minWidth={MIN_CONTENT_WIDTH}>
+        {onPress ? (
+          <Touchable onPress={onPress} style={styles.content}>
+            {children}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{children}</View>
+        )}
+      </WrappingFill>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );
@@ -61,18 +66,27 @@ export function ListRow({
   children,
   ...itemProps
 }: ListRowProps): ReactNode {
+  // A title of several words wraps beside the badge. A receipt number moves the badge beneath it.
+  const canWrapTitle = Boolean(badge) && title.includes(' ');
+  const markedTitle = (
+    <Row gap="xs" style={styles.shrinking}>
+      <Text variant="rowTitle" tone={tone} style={styles.shrinking}>
+        {title}
+      </Text>
+      {mark}
+    </Row>
+  );
   return (
     <ListItem {...itemProps}>
       {icon && <Icon name={icon} size={24} tone={tone ?? 'brand'} />}
       {leading}
       <View style={styles.lines}>
         <Row isSpread wraps>
-          <Row gap="xs" style={styles.shrinking}>
-            <Text variant="rowTitle" tone={tone} style={styles.shrinking}>
-              {title}
-            </Text>
-            {mark}
-          </Row>
+          {canWrapTitle ? (
+            <WrappingFill minWidth={MIN_TITLE_WIDTH}>{markedTitle}</WrappingFill>
+          ) : (
+            markedTitle
+          )}
           {badge}
         </Row>
         {subtitle ? <Text>{subtitle}</Text> : null}
@@ -86,9 +100,9 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row' },
+  item: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   content: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -98,5 +112,5 @@ const styles = StyleSheet.create({
   },
   actions: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs },
   lines: { flex: 1, gap: 1 },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
 });

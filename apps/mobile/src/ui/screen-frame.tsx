@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PinnedContent } from './font-scale';
 import { LockableFooter } from './footer-lock';
 import { Column, Fill } from './layout';
 import { FLOATING_BUTTON_CLEARANCE, ScrollArea } from './scroll-area';
@@ -56,18 +57,20 @@ export function ScreenFrame({
     >
       {isFocused && <StatusBar style={isHero ? 'light' : 'auto'} />}
       <View style={[{ paddingTop: insets.top }, isHero && { backgroundColor: colors.hero }]}>
-        {header}
+        <PinnedContent>{header}</PinnedContent>
       </View>
       {toolbar ? (
         <Column gap="xs" style={styles.toolbar}>
-          {toolbar}
+          <PinnedContent>{toolbar}</PinnedContent>
         </Column>
       ) : null}
       <Fill>
         {isScrollable ? <ScrollArea contentStyle={contentStyle}>{children}</ScrollArea> : children}
         <View style={styles.floatingLayer}>
-          {isFocused && <SnackbarOutlet />}
-          {floatingButton}
+          <PinnedContent>
+            {isFocused && <SnackbarOutlet />}
+            {floatingButton}
+          </PinnedContent>
         </View>
       </Fill>
       <View
@@ -78,7 +81,7 @@ export function ScreenFrame({
       >
         {footer ? (
           <LockableFooter style={[styles.footer, { borderColor: colors.border }]}>
-            {footer}
+            <PinnedContent>{footer}</PinnedContent>
           </LockableFooter>
         ) : null}
       </View>

@@ -1,13 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { HeaderMenu, type MenuItem } from './header-menu';
 import { IconButton } from './icon-button';
 import { Fill, Row } from './layout';
 import { ScreenFrame, type ScreenContentProps } from './screen-frame';
 import { Text } from './text';
-import { MAX_HEADER_FONT_SCALE, SPACING } from './theme';
+import { SPACING } from './theme';
+
+/** The screen width that a receipt number needs beside two header buttons, at 100% text size. */
+const NUMBER_TITLE_SCREEN_WIDTH = 320;
 
 interface ScreenProps extends ScreenContentProps {
   title: string;
@@ -32,6 +35,8 @@ export function Screen({
   ...contentProps
 }: ScreenProps): ReactNode {
   const { t } = useLingui();
+  const { width } = useWindowDimensions();
+  const maxTitleFontScale = actions ? Math.max(1, width / NUMBER_TITLE_SCREEN_WIDTH) : undefined;
   const header = (
     <Row style={styles.header}>
       <IconButton label={t`Back`} icon="arrow-left" onPress={navigateBack} />
@@ -40,12 +45,12 @@ export function Screen({
           role="heading"
           variant="heading"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={maxTitleFontScale}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Text variant="detail" numberOfLines={1}>
             {subtitle}
           </Text>
         ) : null}

@@ -57,6 +57,7 @@ export function ScrollArea({ contentStyle, children }: ScrollAreaProps): ReactNo
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PinnedContent } from './font-scale';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Overlay } from './overlay';
@@ -30,13 +31,15 @@ export function Sheet({ title, onDismiss, toolbar, children }: SheetProps): Reac
           { backgroundColor: colors.card, paddingBottom: bottomInset },
         ]}
       >
-        <Row style={styles.header}>
-          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton label={t`Close`} icon="close" onPress={onDismiss} />
-        </Row>
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        <PinnedContent>
+          <Row style={styles.header}>
+            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton label={t`Close`} icon="close" onPress={onDismiss} />
+          </Row>
+          {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        </PinnedContent>
         <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
       </View>
     </Overlay>

@@ -8,20 +8,22 @@ import { joinDetails } from '../i18n/join-details';
 import { Badge, type BadgeProps } from './badge';
 import { Icon } from './icon';
 import { Text } from './text';
-import { MAX_HEADER_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 
+const SYNCED_BACKGROUND = '#ffffff1f';
+
+/** While all is synced it blends into the header, so that colour means that something is unsent. */
 function WideBadge({ label, icon, tone }: BadgeProps): ReactNode {
-  const { tones } = useColors();
+  const colors = useColors();
+  const { text, background } =
+    tone === 'success'
+      ? { text: colors.onHero, background: SYNCED_BACKGROUND }
+      : colors.tones[tone];
   return (
-    <View style={[styles.wideBadge, { backgroundColor: tones[tone].background }]}>
-      <Icon name={icon} size={18} tone={tone} />
-      <Text
-        variant="label"
-        tone={tone}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={styles.label}
-      >
+    <View style={[styles.wideBadge, { backgroundColor: background }]}>
+      <Icon name={icon} size={18} color={text} />
+      <Text variant="label" color={text} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -4,7 +4,7 @@ import { Row } from './layout';
 import { ScreenFrame, type ScreenContentProps } from './screen-frame';
 import { SyncBadge } from './sync-badge';
 import { Text } from './text';
-import { MAX_HEADER_FONT_SCALE, SPACING, useColors } from './theme';
+import { SPACING, useColors } from './theme';
 
 interface TabScreenProps extends ScreenContentProps {
   title: string;
@@ -17,7 +17,7 @@ export function TabScreen({ title, ...contentProps }: TabScreenProps): ReactNode
       <Text
         role="heading"
         variant="title"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+
         style={styles.title}
       >
         {title}
@@ -39,19 +39,10 @@ export function HeroTabScreen({ overline, title, ...contentProps }: HeroTabScree
   const colors = useColors();
   const header = (
     <View style={styles.hero}>
-      <Text
-        variant="detail"
-        color={colors.onHeroSecondary}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-      >
+      <Text variant="detail" color={colors.onHeroSecondary}>
         {overline}
       </Text>
-      <Text
-        role="heading"
-        variant="title"
-        color={colors.onHero}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-      >
+      <Text role="heading" variant="title" color={colors.onHero}>
         {title}
       </Text>
       <SyncBadge variant="full" />

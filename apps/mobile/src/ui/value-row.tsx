@@ -14,7 +14,7 @@ interface ValueRowProps {
 /** A label and its value on one line, such as a cost line. */
 export function ValueRow({ label, value, isTotal, tone }: ValueRowProps): ReactNode {
   return (
-    <Row accessible isSpread wraps>
+    <Row accessible isSpread wraps style={styles.row}>
       <Text variant={isTotal ? 'rowTitle' : 'detail'} style={styles.text}>
         {label}
       </Text>
@@ -25,4 +25,7 @@ export function ValueRow({ label, value, isTotal, tone }: ValueRowProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  text: { flexShrink: 1 },
+});

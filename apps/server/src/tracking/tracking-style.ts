@@ -24,7 +24,7 @@ header {
   display: flex; align-items: center; justify-content: space-between; padding: 8px 4px 8px 16px;
   background: var(--header); color: #fff;
 }
-header a { padding: 13px 12px; color: inherit; }
+header a { flex: none; padding: 13px 12px; color: inherit; }
 main { display: grid; gap: 12px; padding: 0 12px 24px; }
 section {
   display: grid; gap: 12px; padding: 16px;
@@ -35,11 +35,12 @@ h2 { font-size: 1rem; }
 section:first-child h2 { font-size: 1.375rem; line-height: 1.25; }
 h1, h2, b, dd, button { font-weight: 600; }
 small, dt, label { display: block; color: var(--secondary-text); font-size: .875rem; }
-dl { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
+dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(max(7rem, 40%), 1fr)); gap: 12px; }
 .summary dl { padding-top: 12px; border-top: 1px solid var(--border); }
 .wide { grid-column: 1 / -1; }
 .status, li { display: flex; gap: 12px; }
-.status { align-items: center; }
+.status { flex-wrap: wrap; align-items: center; }
+.status div { flex: 1 1 8rem; }
 svg { flex: none; width: 36px; height: 36px; padding: 8px; border-radius: 50%; fill: currentColor; overflow: visible; }
 .status svg { width: 56px; height: 56px; padding: 13px; }
 li { position: relative; }

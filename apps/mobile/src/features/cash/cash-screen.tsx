@@ -43,7 +43,7 @@ function UnsettledLinks(): ReactNode {
       ? t`${plural(receiptCount, { one: '# receipt', other: '# receipts' })}`
       : undefined;
   return (
-    <ListCard>
+    <>
       <LinkRow
         icon="scale-unbalanced"
         title={t`Payments to check`}
@@ -56,7 +56,7 @@ function UnsettledLinks(): ReactNode {
         detail={describeCount(counts?.awaitingPayoutCount)}
         href="/cash/payouts"
       />
-    </ListCard>
+    </>
   );
 }
 
@@ -66,8 +66,8 @@ export function CashScreen(): ReactNode {
   return (
     <Screen title={t`Cash`}>
       <CashInHandCard />
-      {countsCash && <UnsettledLinks />}
       <ListCard>
+        {countsCash && <UnsettledLinks />}
         {!countsCash && <LinkRow icon="book-check-outline" title={t`Closing`} href="/cash/day" />}
         <LinkRow icon="hand-coin-outline" title={t`Handovers`} href="/cash/handovers" />
       </ListCard>

@@ -1,12 +1,14 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@courier/domain/cash/ledger-entry';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../client/use-account';
 import { useFormatters } from '../../i18n/formatters-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { TextField } from '../../ui/form/text-field';
+import { SPACING } from '../../ui/theme';
 import { ValueRow } from '../../ui/value-row';
 import { MethodField } from './method-field';
 import { useCashHolders } from './use-cash-holders';
@@ -35,8 +37,8 @@ export function CollectionCard({ dueAmount, holderId }: CollectionCardProps): Re
       <Card tone="waiting">
         <ValueRow label={t`Collect on delivery`} value={formatMoney(dueAmount)} isTotal />
       </Card>
-      <Card>
-        <MethodField name="collection.method" methods={PAYMENT_METHODS} />
+      <Card title={t`Paid by`} icon="cash">
+        <MethodField name="collection.method" hidesLabel methods={PAYMENT_METHODS} />
         {holderId !== actor.id && (
           <ChoiceField
             name="collection.collectorId"
@@ -56,8 +58,10 @@ export function CollectionCard({ dueAmount, holderId }: CollectionCardProps): Re
         ) : (
           <Button
             label={t`Received another amount`}
+            icon="pencil-outline"
             variant="text"
             size="compact"
+            style={styles.amountButton}
             onPress={() => setIsAmountShown(true)}
           />
         )}
@@ -65,3 +69,8 @@ export function CollectionCard({ dueAmount, holderId }: CollectionCardProps): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target overlaps the card's gap and padding.
+  amountButton: { alignSelf: 'flex-start', marginVertical: -SPACING.sm, paddingHorizontal: 0 },
+});

@@ -14,10 +14,19 @@ export const METHOD_LABELS: Record<EntryMethod, MessageDescriptor> = {
 interface MethodFieldProps {
   name?: string;
   methods: readonly EntryMethod[];
+  hidesLabel?: boolean;
 }
 
-export function MethodField({ name = 'method', methods }: MethodFieldProps): ReactNode {
+export function MethodField({ name = 'method', methods, hidesLabel }: MethodFieldProps): ReactNode {
   const { t } = useLingui();
   const choices = methods.map((value) => ({ value, label: t(METHOD_LABELS[value]) }));
-  return <ChoiceField name={name} label={t`Paid by`} layout="chips" choices={choices} />;
+  return (
+    <ChoiceField
+      name={name}
+      label={t`Paid by`}
+      hidesLabel={hidesLabel}
+      layout="chips"
+      choices={choices}
+    />
+  );
 }

@@ -38,7 +38,8 @@ export function CustomerSuggestions({ customers, onSelect }: CustomerSuggestions
             <ListItem onPress={() => onSelect(customer)}>
               <Icon name="history" tone="brand" />
               <Fill>
-                <Text variant="rowTitle">{`${customer.name} · ${customer.phone}`}</Text>
+                <Text variant="rowTitle">{customer.name}</Text>
+                <Text variant="detail">{customer.phone}</Text>
                 <Text variant="detail" numberOfLines={1}>
                   {joinDetails(getShortCityName(customer.city), customer.address)}
                 </Text>

@@ -12,7 +12,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
-import { Banner } from '../../ui/banner';
+import { Banner, BannerButton } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { LinkRow } from '../../ui/link-row';
@@ -46,19 +46,13 @@ function AttentionBanner({ entry }: { entry: AttentionEntry }): ReactNode {
   return (
     <Banner tone={tone} icon={icon} title={label} message={advice}>
       {reason === 'short' && isPermitted(actor, 'recordArrival', receipt) && (
-        <Button
+        <BannerButton
           label={t`Scan the other pieces`}
-          size="compact"
           onPress={() => router.navigate('/scan/arrival')}
         />
       )}
       {FOLLOW_UP_REASONS.includes(reason) && (
-        <Button
-          label={t`Record follow-up`}
-          size="compact"
-          variant="outlined"
-          onPress={() => setIsFollowUpOpen(true)}
-        />
+        <BannerButton label={t`Record follow-up`} onPress={() => setIsFollowUpOpen(true)} />
       )}
       {isFollowUpOpen && (
         <RemarkDialog receipt={receipt} kind="follow_up" onClose={() => setIsFollowUpOpen(false)} />

@@ -27,7 +27,7 @@ export function useAttentionTexts({
   const textsByReason: Record<AttentionReason, AttentionTexts> = {
     missing: {
       label: t`Missing`,
-      icon: 'help-circle-outline',
+      icon: 'alert-circle-outline',
       tone: 'problem',
       advice:
         receipt.destinationBranchId === branch.id
@@ -36,8 +36,8 @@ export function useAttentionTexts({
     },
     short: {
       label: t`Short`,
-      icon: 'package-variant-minus',
-      tone: 'problem',
+      icon: 'alert-outline',
+      tone: 'waiting',
       advice: t`${arrivedPieceCount} of ${pieces} pieces arrived. Scan the others on arrival, or record a follow-up.`,
     },
     moved_after_cancel: {

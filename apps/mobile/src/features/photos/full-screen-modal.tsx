@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PinnedContent } from '../../ui/font-scale';
 import { IconButton } from '../../ui/icon-button';
 import { Fill, Row } from '../../ui/layout';
 import { Overlay } from '../../ui/overlay';
 import { Text } from '../../ui/text';
-import { MAX_HEADER_FONT_SCALE, SPACING, useColors } from '../../ui/theme';
+import { SPACING, useColors } from '../../ui/theme';
 import { useBottomInset } from '../../ui/use-bottom-inset';
 
 const HEADER_HEIGHT = 60;
@@ -34,18 +35,20 @@ export function FullScreenModal({
       onDismiss={onDismiss}
       ignoresBackdropPress
     >
-      <Fill style={{ backgroundColor: colors.background, paddingBottom: bottomInset }}>
-        <Row style={styles.header}>
-          <IconButton label={t`Close`} icon="close" onPress={onDismiss} />
-          <Fill>
-            <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-              {title}
-            </Text>
-          </Fill>
-        </Row>
-        <Fill>{children}</Fill>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Fill>
+      <PinnedContent>
+        <Fill style={{ backgroundColor: colors.background, paddingBottom: bottomInset }}>
+          <Row style={styles.header}>
+            <IconButton label={t`Close`} icon="close" onPress={onDismiss} />
+            <Fill>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            </Fill>
+          </Row>
+          <Fill>{children}</Fill>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Fill>
+      </PinnedContent>
     </Overlay>
   );
 }

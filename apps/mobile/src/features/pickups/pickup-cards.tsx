@@ -30,7 +30,7 @@ export function PickupCards({ pickup }: { pickup: PickupView }): ReactNode {
           <PickupTime pickup={pickup} />
         </Row>
         <Column gap="xs">
-          <Text variant="heading">{senderName}</Text>
+          <Text variant="amount">{senderName}</Text>
           <Text>{senderAddress}</Text>
           <Text variant="detail">{senderPhone}</Text>
         </Column>

@@ -2,10 +2,9 @@ import type { PickupDetail } from '@courier/client/pickups/pickup-queries';
 import { createFieldWork } from '@courier/domain/pickups/pickup-lookup';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/button';
-import { navigateBack } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ContinuousScanner } from '../scanning/continuous-scanner';
+import { DoneButton } from '../scanning/done-button';
 import { PickupLoader } from './pickup-loader';
 import { PickupReceiptList } from './pickup-receipt-list';
 
@@ -18,11 +17,17 @@ function PickupScanner({ detail }: { detail: PickupDetail }): ReactNode {
       subtitle={detail.pickup.senderName}
       target={{ kind: 'pickup', ...createFieldWork(detail.pickup) }}
       describeAccepted={() => t`Attached`}
-      footer={<Button label={t`Done`} onPress={navigateBack} />}
+      footer={<DoneButton />}
     >
       <PickupReceiptList
         detail={detail}
-        header={<Text variant="heading">{t`Receipts (${receiptCount})`}</Text>}
+        header={
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="amount"
+          >{t`Receipts (${receiptCount})`}</Text>
+        }
       />
     </ContinuousScanner>
   );

@@ -68,12 +68,14 @@ function FailureActions({
           onPress={() => printer.openSettings(problem)}
         />
       )}
-      <Button
-        label={t`Retry`}
-        icon="refresh"
-        variant={needsPreparation ? 'tonal' : 'filled'}
-        onPress={() => controls.startJob(run.job, run.sentCount)}
-      />
+      {!needsPrinter && (
+        <Button
+          label={t`Retry`}
+          icon="refresh"
+          variant={needsSettings ? 'tonal' : 'filled'}
+          onPress={() => controls.startJob(run.job, run.sentCount)}
+        />
+      )}
       <Button
         label={t`Save PDF`}
         icon="file-pdf-box"

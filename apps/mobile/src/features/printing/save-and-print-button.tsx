@@ -2,8 +2,9 @@ import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
 import { useFormikContext } from 'formik';
 import type { ReactNode, RefObject } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
+import { useFontScale } from '../../ui/font-scale';
 import { useDocumentPrinting } from './use-document-printing';
 
 /** Wraps the label onto two lines, so that the total and both buttons share one row. */
@@ -16,7 +17,7 @@ export function SaveAndPrintButton({
   savedReceiptRef: RefObject<Receipt | null>;
 }): ReactNode {
   const { t } = useLingui();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { submitForm, isSubmitting } = useFormikContext();
   const { printLabelsAndReceipt } = useDocumentPrinting();
 
@@ -37,4 +38,4 @@ export function SaveAndPrintButton({
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'stretch', flexShrink: 1 } });
+const styles = StyleSheet.create({ button: { flexShrink: 1 } });

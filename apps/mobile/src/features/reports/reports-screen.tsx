@@ -97,7 +97,6 @@ export function ReportsScreen(): ReactNode {
           <Button
             label={t`Export to Excel`}
             icon="file-excel-outline"
-            variant="tonal"
             onPress={() => router.navigate('/reports/export')}
           />
         }

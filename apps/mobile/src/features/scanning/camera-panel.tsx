@@ -1,23 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
-import {
-  useEffect,
-  useEffectEvent,
-  useState,
-  useSyncExternalStore,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ViewfinderProps } from '../../platform/camera';
 import { useServices } from '../../services';
 import { Banner } from '../../ui/banner';
 import { IconButton, type IconButtonProps } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
-import { DARK_COLORS, RADIUS, SPACING } from '../../ui/theme';
+import { DARK_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { useCameraPermission } from './use-camera-permission';
 
-interface LiveCameraProps extends PropsWithChildren, Pick<ViewfinderProps, 'onBarcode' | 'ref'> {
+interface LiveCameraProps extends Pick<ViewfinderProps, 'onBarcode' | 'ref'> {
   /** Reports whether `takePicture` can be called. */
   onReadyChange?: (isReady: boolean) => void;
 }
@@ -39,7 +32,6 @@ function CameraToggle({ isOn, ...buttonProps }: IconButtonProps & { isOn: boolea
 
 function LiveCamera({
   onReadyChange,
-  children,
   ...viewfinderProps
 }: LiveCameraProps & Pick<ViewfinderProps, 'onMountError'>): ReactNode {
   const { t } = useLingui();
@@ -57,7 +49,7 @@ function LiveCamera({
         onReady={() => onReadyChange?.(true)}
         {...viewfinderProps}
       />
-      {children}
+      {viewfinderProps.onBarcode && <View style={styles.reticle} />}
       <Column gap="sm" style={styles.toggles}>
         <CameraToggle
           isOn={isZoomed}
@@ -76,7 +68,7 @@ function LiveCamera({
   );
 }
 
-/** The camera with its permission, torch and zoom. `children` are drawn over the live view. */
+/** The camera with its permission, torch and zoom. With `onBarcode` it shows where to hold a label. */
 export function CameraPanel({
   deniedMessage,
   style,
@@ -129,6 +121,17 @@ export function CameraPanel({
 const styles = StyleSheet.create({
   panel: { backgroundColor: DARK_COLORS.card, overflow: 'hidden' },
   message: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  reticle: {
+    position: 'absolute',
+    top: '18%',
+    bottom: '18%',
+    left: TOUCH_TARGET_SIZE + SPACING.lg,
+    right: TOUCH_TARGET_SIZE + SPACING.lg,
+    borderWidth: 2,
+    borderColor: DARK_COLORS.text,
+    borderRadius: RADIUS.button,
+    pointerEvents: 'none',
+  },
   toggles: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
   toggle: { borderRadius: RADIUS.round, backgroundColor: DARK_COLORS.backdrop },
   activeToggle: { backgroundColor: DARK_COLORS.text },

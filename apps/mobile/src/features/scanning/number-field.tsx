@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { MAX_PINNED_FONT_SCALE } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
@@ -55,6 +56,7 @@ export function NumberField({
         aria-label={t`Receipt number`}
         placeholder={t`Type the number`}
         placeholderTextColor={colors.secondaryText}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -8,12 +8,31 @@ import { Button } from '../../ui/button';
 import { Icon, type IconName } from '../../ui/icon';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { MAX_HEADER_FONT_SCALE, SPACING, useColors, type Tone } from '../../ui/theme';
+import { DARK_COLORS, LIGHT_COLORS, SPACING, useColors } from '../../ui/theme';
 
-const SIGNAL_APPEARANCES: Record<ScanSignal, { tone: Tone; icon: IconName }> = {
-  accepted: { tone: 'success', icon: 'check-circle' },
-  notice: { tone: 'waiting', icon: 'information' },
-  refused: { tone: 'problem', icon: 'close-circle' },
+interface SignalAppearance {
+  icon: IconName;
+  color: string;
+  backgroundColor: string;
+}
+
+/** Green, amber and red in both colour schemes, so that a signal is recognized without reading it. */
+const SIGNAL_APPEARANCES: Record<ScanSignal, SignalAppearance> = {
+  accepted: {
+    icon: 'check-circle',
+    color: LIGHT_COLORS.onBrand,
+    backgroundColor: LIGHT_COLORS.tones.success.text,
+  },
+  notice: {
+    icon: 'information',
+    color: LIGHT_COLORS.text,
+    backgroundColor: DARK_COLORS.tones.waiting.text,
+  },
+  refused: {
+    icon: 'close-circle',
+    color: LIGHT_COLORS.onBrand,
+    backgroundColor: LIGHT_COLORS.tones.problem.text,
+  },
 };
 
 interface ScanBannerProps {
@@ -58,22 +77,22 @@ function useOutcomeLines({ outcome, describeAccepted }: ScanBannerProps): string
 export function ScanBanner(props: ScanBannerProps): ReactNode {
   const { outcome, onCountPieces } = props;
   const { t } = useLingui();
-  const colors = useColors();
   const lines = useOutcomeLines(props);
-  const { tone, icon } = SIGNAL_APPEARANCES[SCAN_SIGNALS[outcome.kind]];
-  const textProps = { color: colors.onBrand, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
+  const { icon, color, backgroundColor } = SIGNAL_APPEARANCES[SCAN_SIGNALS[outcome.kind]];
+  // A long recipient name must not push the list off the screen.
+  const maxLineCount = isRecordedScan(outcome) ? 2 : undefined;
   const announcement = [...lines, outcome.number].join('. ');
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
-    <Row gap="md" style={[styles.banner, { backgroundColor: colors.tones[tone].text }]}>
-      <Icon name={icon} size={30} color={colors.onBrand} />
+    <Row style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} size={30} color={color} />
       <Fill accessible role="status" testID="scan-result">
-        <Text variant="rowTitle" numberOfLines={1} {...textProps}>
+        <Text variant="rowTitle" color={color} numberOfLines={1} ellipsizeMode="head">
           {outcome.number}
         </Text>
         {lines.map((line) => (
-          <Text key={line} variant="label" {...textProps}>
+          <Text key={line} variant="label" color={color} numberOfLines={maxLineCount}>
             {line}
           </Text>
         ))}
@@ -99,7 +118,7 @@ export function ScanHint({ message }: { message: string }): ReactNode {
       <Text
         variant="label"
         tone="neutral"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+
         style={styles.hint}
       >
         {message}
@@ -112,7 +131,7 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: 64,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   hint: { textAlign: 'center' },

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { PinnedContent } from '../../ui/font-scale';
 import { IconButton } from '../../ui/icon-button';
 import { Fill } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { DARK_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { CameraPanel } from './camera-panel';
 import { NumberField } from './number-field';
 
@@ -55,12 +55,10 @@ export function ScannerFrame({
             deniedMessage={t`The camera reads the barcodes on labels. Allow it in the phone's settings, or type the number below.`}
             onBarcode={onBarcode}
             style={{ height: height * cameraHeightRatio }}
-          >
-            <View style={styles.reticle} />
-          </CameraPanel>
+          />
         </ScrollView>
       )}
-      {banner}
+      <PinnedContent>{banner}</PinnedContent>
       <NumberField
         isTyping={isTyping}
         isCovered={Boolean(overlay)}
@@ -75,15 +73,4 @@ export function ScannerFrame({
 
 const styles = StyleSheet.create({
   camera: { flexGrow: 0 },
-  reticle: {
-    position: 'absolute',
-    top: '18%',
-    bottom: '18%',
-    left: TOUCH_TARGET_SIZE + SPACING.lg,
-    right: TOUCH_TARGET_SIZE + SPACING.lg,
-    borderWidth: 2,
-    borderColor: DARK_COLORS.text,
-    borderRadius: RADIUS.button,
-    pointerEvents: 'none',
-  },
 });

@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native';
 import { useSyncStatus } from '../../client/use-account';
 import { useDescribeRefusal } from '../../i18n/use-describe-refusal';
 import { Button } from '../../ui/button';
+import { PinnedContent } from '../../ui/font-scale';
 import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { MAX_HEADER_FONT_SCALE, SPACING, useColors } from '../../ui/theme';
+import { SPACING, useColors } from '../../ui/theme';
 
 /** Shown above the tab bar while the server rejects the session. Offline work can continue. */
 export function SignInPrompt(): ReactNode {
@@ -17,17 +18,23 @@ export function SignInPrompt(): ReactNode {
   const describeRefusal = useDescribeRefusal();
   if (!accessProblem) return null;
   return (
-    <Row style={[styles.prompt, { backgroundColor: tones.waiting.background }]}>
-      <Fill accessible role="alert" aria-live="polite">
-        <Text variant="label" tone="waiting" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {describeRefusal({ code: accessProblem })}
-        </Text>
-        <Text variant="detail" tone="waiting" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {t`Unsent work stays on this phone.`}
-        </Text>
-      </Fill>
-      <Button label={t`Sign in`} size="compact" onPress={() => router.navigate('/sign-in-again')} />
-    </Row>
+    <PinnedContent>
+      <Row style={[styles.prompt, { backgroundColor: tones.waiting.background }]}>
+        <Fill accessible role="alert" aria-live="polite">
+          <Text variant="label" tone="waiting">
+            {describeRefusal({ code: accessProblem })}
+          </Text>
+          <Text variant="detail" tone="waiting">
+            {t`Unsent work stays on this phone.`}
+          </Text>
+        </Fill>
+        <Button
+          label={t`Sign in`}
+          size="compact"
+          onPress={() => router.navigate('/sign-in-again')}
+        />
+      </Row>
+    </PinnedContent>
   );
 }
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import logo from '../../../assets/logo.png';
 import { Banner } from '../../ui/banner';
+import { PinnedContent } from '../../ui/font-scale';
 import { SubmitButton } from '../../ui/form/form';
 import { ScreenFrame } from '../../ui/screen-frame';
 import { Text } from '../../ui/text';
@@ -17,7 +18,9 @@ export function SignInScreen({ waitingWork }: { waitingWork: readonly WaitingWor
   return (
     <SignInForm>
       <ScreenFrame isHero footer={<SubmitButton label={t`Sign in`} />}>
-        <Hero />
+        <PinnedContent>
+          <Hero />
+        </PinnedContent>
         {waitingWork.map((work) => (
           <WaitingWorkBanner key={work.userId} {...work} />
         ))}

@@ -93,16 +93,21 @@ function NoTariffsState(): ReactNode {
     ? t`Import your price list, or add the cities one at a time.`
     : t`Ask your supervisor to add them.`;
   return (
-    <EmptyState icon="tag-outline" title={t`No tariffs yet`} message={message}>
-      {managesBranch && (
-        <Button
-          label={t`Import a file`}
-          icon="file-import-outline"
-          variant="tonal"
-          onPress={openImport}
-        />
-      )}
-    </EmptyState>
+    <EmptyState
+      icon="tag-outline"
+      title={t`No tariffs yet`}
+      message={message}
+      action={
+        managesBranch
+          ? {
+              label: t`Import a file`,
+              icon: 'file-import-outline',
+              variant: 'tonal',
+              onPress: openImport,
+            }
+          : undefined
+      }
+    />
   );
 }
 

@@ -8,9 +8,13 @@ import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
 import { useFormatters } from '../../i18n/formatters-context';
 import { Card } from '../../ui/card';
+import { useFontScale } from '../../ui/font-scale';
 import { Grid } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+
+/** Above this font scale a tile's label is beside its count where it fits. */
+const MAX_COLUMN_FONT_SCALE = 1.5;
 
 interface CountTileProps {
   /** Undefined during the first load. */
@@ -21,8 +25,9 @@ interface CountTileProps {
 
 function CountTile({ count, label, href }: CountTileProps): ReactNode {
   const { formatNumber } = useFormatters();
+  const isWide = useFontScale() > MAX_COLUMN_FONT_SCALE;
   return (
-    <Card onPress={() => router.navigate(href)} style={styles.tile}>
+    <Card onPress={() => router.navigate(href)} style={[styles.tile, isWide && styles.wideTile]}>
       <Text variant="figure">{count === undefined ? '–' : formatNumber(count)}</Text>
       <Text variant="detail">{label}</Text>
     </Card>
@@ -56,5 +61,6 @@ export function CountTiles(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, paddingVertical: 10, paddingHorizontal: SPACING.md },
+  tile: { flexGrow: 1, gap: 0, paddingVertical: 10, paddingHorizontal: 10 },
+  wideTile: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
 });

@@ -9,13 +9,15 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
-import { Column, Fill, Row } from '../../ui/layout';
+import { Column, Row, WrappingFill } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/scroll-area';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { StopActions, StopOrderControls } from './stop-controls';
 import { StopRow } from './stop-row';
+
+const MIN_HEADING_WIDTH = 100;
 
 function openTakeOutScanner(): void {
   router.navigate('/scan/take-out');
@@ -51,12 +53,12 @@ function StopListHeading({
 }: StopListHeadingProps): ReactNode {
   const { t } = useLingui();
   return (
-    <Row style={styles.heading}>
-      <Fill>
+    <Row wraps style={styles.heading}>
+      <WrappingFill minWidth={MIN_HEADING_WIDTH}>
         <Text role="heading" aria-level={2} variant="rowTitle">
           {t`Next stops`}
         </Text>
-      </Fill>
+      </WrappingFill>
       {stopCount > 1 && (
         <Button
           label={isReordering ? t`Done` : t`Reorder`}

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../../client/use-live-query';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { Card, ListCard, Section } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
 import { ValueRow } from '../../../ui/value-row';
 import { AmountRow } from '../amount-row';
 import { DETAIL_LABELS, type DetailName } from './figure-labels';
@@ -110,16 +111,23 @@ export function DaySections({ day }: { day: CashDay }): ReactNode {
     };
   });
 
+  const cashRows = CASH_FIGURES.map(toFigureRow);
+  const cashlessRows = CASHLESS_FIGURES.map(toFigureRow);
+  const isEmpty = [...cashRows, ...cashlessRows, ...codRows, ...receiptRows].every(
+    ({ lineCount }) => lineCount === 0,
+  );
+
   return (
     <>
       <Card>
         <ValueRow label={t`Brought forward`} value={formatMoney(day.openingBalance)} />
         <ValueRow label={t`Still held`} value={formatMoney(day.closingBalance)} isTotal />
       </Card>
-      <DetailSection title={t`Cash in and out`} day={day} rows={CASH_FIGURES.map(toFigureRow)} />
-      <DetailSection title={t`Without cash`} day={day} rows={CASHLESS_FIGURES.map(toFigureRow)} />
+      <DetailSection title={t`Cash in and out`} day={day} rows={cashRows} />
+      <DetailSection title={t`Without cash`} day={day} rows={cashlessRows} />
       <DetailSection title={t`COD collected, by origin branch`} day={day} rows={codRows} />
       <DetailSection title={t`Receipts`} day={day} rows={receiptRows} />
+      {isEmpty && <EmptyState icon="cash-remove" title={t`Nothing on this day`} />}
     </>
   );
 }

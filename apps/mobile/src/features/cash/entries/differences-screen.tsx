@@ -84,7 +84,11 @@ export function DifferencesScreen(): ReactNode {
           renderItem={(difference) => <DifferenceRow {...difference} />}
           emptyState={
             !hasUnmatchedEntries && (
-              <EmptyState icon="scale-balance" title={t`Every receipt is paid as due`} />
+              <EmptyState
+                icon="scale-balance"
+                tone="success"
+                title={t`Every receipt is paid as due`}
+              />
             )
           }
         />

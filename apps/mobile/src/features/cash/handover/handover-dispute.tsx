@@ -4,8 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { useLiveQuery } from '../../../client/use-live-query';
 import { useFormatters } from '../../../i18n/formatters-context';
-import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
+import { Banner, BannerButton } from '../../../ui/banner';
 import { CommandDialog } from '../../../ui/command-dialog';
 import { ChoiceField } from '../../../ui/form/choice-field';
 import { TextField } from '../../../ui/form/text-field';
@@ -37,9 +36,7 @@ export function HandoverDispute({ handoverId }: { handoverId: string }): ReactNo
       {choices.map(({ value, label, detail }) => (
         <ValueRow key={value} label={label} value={detail} />
       ))}
-      {managesBranch && (
-        <Button label={t`Settle`} size="compact" onPress={() => setIsSettling(true)} />
-      )}
+      {managesBranch && <BannerButton label={t`Settle`} onPress={() => setIsSettling(true)} />}
       {isSettling && (
         <CommandDialog
           title={t`Who has the cash?`}

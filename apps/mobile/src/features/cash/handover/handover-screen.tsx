@@ -12,6 +12,7 @@ import { useLanguage } from '../../../i18n/language-provider';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card, Divider } from '../../../ui/card';
+import { Figure } from '../../../ui/figure';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
@@ -34,15 +35,11 @@ function HandoverCard({ handover }: { handover: Handover }): ReactNode {
         <HandoverBadge handover={handover} />
         <Text variant="detail">{formatDateTime(handover.closedAt ?? handover.declaredAt)}</Text>
       </Row>
+      <Figure label={t`Declared amount`} value={formatMoney(declaredAmount)} />
+      <Divider />
       <ValueRow label={t`Handed over by`} value={handover.fromUserName} />
-      <ValueRow
-        label={t`Declared amount`}
-        value={formatMoney(declaredAmount)}
-        isTotal={countedAmount === null}
-      />
       {countedAmount !== null && (
         <>
-          <Divider />
           <ValueRow label={t`Counted by`} value={countedByName ?? ''} />
           <ValueRow label={t`Counted amount`} value={formatMoney(countedAmount)} />
           <Divider />

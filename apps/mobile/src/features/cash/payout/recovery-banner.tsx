@@ -6,8 +6,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useFormatters } from '../../../i18n/formatters-context';
-import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
+import { Banner, BannerButton } from '../../../ui/banner';
 import { CommandDialog } from '../../../ui/command-dialog';
 import { TextField } from '../../../ui/form/text-field';
 import { useManagesBranch } from '../../users/supervisor-only';
@@ -28,9 +27,7 @@ export function RecoveryBanner({ receipt }: { receipt: Receipt }): ReactNode {
       title={t`Paid out, not delivered`}
       message={t`The sender was paid ${amount} for a delivery that is now voided. A new delivery clears this. Otherwise a supervisor takes the money back or writes it off.`}
     >
-      {managesBranch && (
-        <Button label={t`Settle`} size="compact" onPress={() => setIsSettling(true)} />
-      )}
+      {managesBranch && <BannerButton label={t`Settle`} onPress={() => setIsSettling(true)} />}
       {isSettling && (
         <CommandDialog
           title={t`The sender owes ${amount}`}

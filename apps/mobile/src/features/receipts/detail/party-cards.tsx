@@ -6,14 +6,16 @@ import { isAwaitingReturn } from '@courier/domain/receipts/receipt-actions';
 import { MAX_ATTEMPTS } from '@courier/domain/status/status-rule';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { Card } from '../../../ui/card';
 import { ContactButtons } from '../../../ui/contact-buttons';
-import { Fill, Row } from '../../../ui/layout';
+import { Row, WrappingFill } from '../../../ui/layout';
 import { SyncMark } from '../../../ui/sync-mark';
 import { Text } from '../../../ui/text';
 import { ParcelBadge } from '../../exceptions/parcel-badge';
+
+const MIN_NAME_WIDTH = 120;
 
 /** The attempt during delivery, and otherwise the weight and the price. */
 function StatusSummary({ receipt }: { receipt: Receipt }): string {
@@ -32,7 +34,7 @@ export function RecipientCard({ receipt }: Pick<ReceiptDetail, 'receipt'>): Reac
   return (
     <Card>
       <Row role="status" aria-label={t`Status`} isSpread wraps>
-        <Row>
+        <Row style={styles.status}>
           <ParcelBadge receipt={receipt} />
           <SyncMark syncState={receipt.syncState} />
         </Row>
@@ -75,15 +77,15 @@ export function SenderCard({
       icon="account"
       trailing={origin && <Text variant="detail">{origin.name}</Text>}
     >
-      <Row gap="xs">
-        <Fill>
+      <Row gap="xs" wraps>
+        <WrappingFill minWidth={MIN_NAME_WIDTH}>
           <Text variant="rowTitle" selectable>
             {senderName}
           </Text>
           <Text variant="detail" selectable>
             {senderPhone}
           </Text>
-        </Fill>
+        </WrappingFill>
         {!isAwaitingReturn(receipt) && (
           <ContactButtons
             name={senderName}
@@ -98,3 +100,5 @@ export function SenderCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ status: { flexShrink: 1 } });

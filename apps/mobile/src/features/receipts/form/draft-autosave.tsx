@@ -6,7 +6,6 @@ import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
 import { useFailureHandler } from '../../../ui/use-failure-handler';
 
 const AUTOSAVE_DELAY_MS = 200;
@@ -53,13 +52,7 @@ export function DraftAutosave({ draft, blankValues, isSaved }: DraftAutosaveProp
       tone="brand"
       icon="file-restore-outline"
       message={t`This is the receipt that you had not finished.`}
-    >
-      <Button
-        label={t`Discard and start over`}
-        variant="outlined"
-        size="compact"
-        onPress={discardDraft}
-      />
-    </Banner>
+      action={{ label: t`Discard and start over`, onPress: discardDraft }}
+    />
   );
 }

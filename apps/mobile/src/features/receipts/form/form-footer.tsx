@@ -47,6 +47,6 @@ export function FormFooter({ action }: { action?: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   total: { flexGrow: 1, minWidth: 100, maxWidth: '100%' },
-  buttons: { flexGrow: 1, maxWidth: '100%' },
+  buttons: { flexGrow: 1, alignItems: 'stretch', maxWidth: '100%' },
   saveButton: { flexGrow: 1, minWidth: 80, paddingHorizontal: SPACING.sm },
 });
