@@ -2,6 +2,7 @@ import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapCover } from './double-tap-guard';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './font-scale';
 import { useLockFooters } from './footer-lock';
 import { SnackbarOutlet } from './snackbar-outlet';
 import { SPACING, useColors } from './theme';
@@ -57,7 +58,8 @@ export function Overlay({
         onAccessibilityEscape={onDismiss}
         style={[styles.content, styles[placement], { paddingTop: insets.top }]}
       >
-        {children}
+        {/* An overlay that a footer opens does not inherit the footer's limit. */}
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
       </KeyboardAvoidingView>
       <View style={[styles.snackbar, { top: insets.top + headerHeight + SPACING.md }]}>
         <SnackbarOutlet />

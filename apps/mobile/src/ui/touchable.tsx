@@ -31,9 +31,9 @@ export function Touchable({ onPress, disabled, style, ...props }: TouchableProps
       }}
       style={({ pressed }) => [
         styles.base,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
       {...props}
     />
