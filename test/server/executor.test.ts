@@ -24,7 +24,7 @@ test('a batch sent four times at once is applied once', async ({ server, sendReq
   const replies = await Promise.all([1, 2, 3, 4].map(() => pushCommands(sendRequest, commands)));
   expect(replies.flatMap(listOutcomes)).toEqual(Array(8).fill('applied'));
   expect(await server.findRecord('receipt', body.id)).toMatchObject({
-    revision: 1,
+    revision: 2,
     events: [{}, {}],
   });
 });

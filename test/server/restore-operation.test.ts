@@ -21,7 +21,7 @@ test('after-restore ends the sign-ins, says what to redo and lets the work come 
 
   expect(exitCode).toBe(0);
   expect(stdout).toMatch(
-    /number sequence by 500000.*within 7 days.*accounts added.*tariff imports.*COD payouts/s,
+    /number sequence by 500000.*within 7 days.*accounts added.*tariff imports.*Make no COD payout/s,
   );
   await phone.sync();
   expect(phone.syncStatus.accessProblem).toBe('unauthenticated');

@@ -5,6 +5,7 @@ import {
   countHandover,
   createDeliveredCodReceipt,
   declareHandover,
+  payOut,
   recordCollection,
 } from '../support/cash-actions';
 import {
@@ -36,6 +37,24 @@ test("the day's work comes back from phones that return in reverse order", async
   expect(await readWork(server)).toEqual(expectedWork);
   for (const phone of [courier, destination, origin])
     expect(await phone.listOutboxItems()).toEqual([]);
+});
+
+test('a payout comes back, so its sender is not owed again', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const origin = await openPhone(server.jkt.agent);
+  const destination = await openPhone(server.bdo.agent);
+  const courier = await openPhone(server.bdo.courier);
+  const receipt = await createDeliveredCodReceipt(origin, destination, courier);
+  const payoutId = await payOut(origin, [receipt]);
+  await origin.sync();
+
+  await restoreBackup();
+  await recoverPhones([origin, courier, destination]);
+
+  expect(await server.findRecord('receipt', receipt.id)).toMatchObject({ payoutId });
 });
 
 test('an unsent delivery waits for its receipt to come back', async ({

@@ -3,6 +3,7 @@ import { updateUser } from '@courier/server/users/update-user';
 import { listFailedItems, resolveItem } from './actions/sync-log-actions';
 import { UserSession } from './actions/user-session';
 import { MAX_FAULT_DURATION_MS } from './environment/faults';
+import { restoreBackup } from './environment/restore';
 import { DAY_MS, MINUTE_MS } from './environment/scheduler';
 
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
@@ -98,7 +99,7 @@ async function drainPhone(world, phone) {
   }
 }
 
-/** Lets a restored server stop waiting: for missing events after a day, and for anything after seven. */
+/** Lets a restored server stop waiting: for missing work after a day, and for anything after seven. */
 async function completeRecovery(world) {
   const { history, phones } = world;
   for (const dayCount of [1, 6]) {
@@ -112,10 +113,25 @@ async function completeRecovery(world) {
   }
 }
 
+/** Restores the backup, after which each phone comes back once, in a random order. */
+export async function runIdleRestore(world) {
+  const { phones, random } = world;
+  for (const phone of phones) phone.setConnected(false);
+  await restoreBackup(world);
+  const absentPhones = new Set(phones);
+  while (absentPhones.size > 0) {
+    const phone = random.drawItem([...absentPhones]);
+    absentPhones.delete(phone);
+    phone.setConnected(true);
+    await drainPhone(world, phone);
+    phone.setConnected(false);
+  }
+}
+
 /** Ends every fault and syncs all phones until a whole round writes nothing to the server. */
 export async function runConvergencePhase(world) {
   await endFaults(world, MAX_FAULT_DURATION_MS);
-  if (world.includesRestore) await completeRecovery(world);
+  if (world.restoreMode === 'busy') await completeRecovery(world);
   for (let round = 1; round <= MAX_ROUND_COUNT; round++) {
     const { writeCount } = world.network;
     await Promise.all(world.phones.map((phone) => drainPhone(world, phone)));

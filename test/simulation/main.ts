@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { InvalidArgumentError, program } from 'commander';
+import { InvalidArgumentError, Option, program } from 'commander';
 import { formatCounts, formatResult, listUnissuedCommands } from './report';
 
 /** A shorter run can miss a rare command by chance. */
@@ -18,7 +18,12 @@ const options = program
   .option('--from <seed>', 'first seed', parseCount, 1)
   .option('--commands <count>', 'minimum number of commands per seed', parseCount, 500)
   .option('--workers <count>', 'number of parallel processes', parseCount, 1)
-  .option('--restore', 'restore the server from a backup once in every seed')
+  .addOption(
+    new Option(
+      '--restore <mode>',
+      'restore a backup after the work (idle) or during it (busy)',
+    ).choices(['idle', 'busy']),
+  )
   .option('--trace', 'print every command, fault, request and reply')
   .parse()
   .opts();
@@ -40,7 +45,7 @@ async function runWorker() {
     worker.send({
       seed,
       commandCount: options.commands,
-      includesRestore: options.restore,
+      restoreMode: options.restore,
       printsTrace: options.trace,
     });
     const [result] = await once(worker, 'message');
@@ -56,7 +61,7 @@ await Promise.all(Array.from({ length: Math.min(options.workers, options.seeds) 
 const failedSeeds = results.filter(({ failure }) => failure).map(({ seed }) => seed);
 const requiresCoverage = results.length * options.commands >= MIN_COMMAND_COUNT_FOR_COVERAGE;
 const unissuedCommands = requiresCoverage ? listUnissuedCommands(results) : [];
-const replayOptions = `--commands ${options.commands}${options.restore ? ' --restore' : ''} --trace`;
+const replayOptions = `--commands ${options.commands}${options.restore ? ` --restore ${options.restore}` : ''} --trace`;
 const passedCount = results.length - failedSeeds.length;
 
 console.log(`\n${formatCounts(results)}\n`);

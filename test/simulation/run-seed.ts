@@ -1,10 +1,11 @@
 import { AssertionError } from 'node:assert';
 import { parseRecord } from '@courier/domain/records/record-codec';
 import { checkInvariants, checkWallets } from './checker/check-invariants';
+import { checkRecoveredCommands, checkRecoveredRows } from './checker/check-recovery';
 import { checkReplica } from './checker/check-replicas';
 import { checkWrites } from './checker/check-writes';
 import { readServerState } from './checker/server-state';
-import { runConvergencePhase } from './convergence';
+import { runConvergencePhase, runIdleRestore } from './convergence';
 import { runWorkload } from './workload';
 import { World } from './world';
 
@@ -41,6 +42,13 @@ export async function runSeed(server, seed, { commandCount, ...options }) {
     await server.startSeed(scheduler, random);
     await scheduler.runUntilSettled(runWorkload(world, commandCount), maxTaskCount);
     await scheduler.runUntilSettled(runConvergencePhase(world), maxTaskCount);
+    if (world.restoreMode === 'idle') {
+      const formerState = await readServerState(server.selectRows);
+      await scheduler.runUntilSettled(runIdleRestore(world), maxTaskCount);
+      checkRecoveredCommands(history);
+      await scheduler.runUntilSettled(runConvergencePhase(world), maxTaskCount);
+      checkRecoveredRows(await readServerState(server.selectRows), formerState);
+    }
     countRecoveredCommands(world);
     world.checkNoErrors();
     await checkFinalState(world);

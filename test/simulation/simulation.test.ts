@@ -14,6 +14,11 @@ test.each([1, 2, 3])('seed %i passes every check', async (seed) => {
   expect(failure).toBeUndefined();
 });
 
+test.each(['idle', 'busy'])('a seed with a restore passes every check: %s', async (restoreMode) => {
+  const { failure } = await runSeed(server, 6, { commandCount: 200, restoreMode });
+  expect(failure).toBeUndefined();
+});
+
 test('one seed gives one trace, also after another seed has used the database', async () => {
   const firstRun = await runSeed(server, 4, { commandCount: 150 });
   const otherRun = await runSeed(server, 5, { commandCount: 20 });

@@ -1,5 +1,5 @@
 import { performAction } from './actions/perform-action';
-import { runBackupAndRestore } from './environment/restore';
+import { runBackupSchedule } from './environment/restore';
 import { MINUTE_MS, SECOND_MS } from './environment/scheduler';
 
 /** The user opens the app, does a few things without waiting for sync, and usually leaves it. */
@@ -45,6 +45,6 @@ export async function runWorkload(world, commandCount) {
   network.faultProbability = random.drawItem([0.03, 0.1, 0.25]);
   scheduleFaults(world, random.drawItem([40, 80, 160]) * SECOND_MS, isFinished);
   const activities = phones.map((phone) => runUser(world, phone, isFinished));
-  if (world.includesRestore) activities.push(runBackupAndRestore(world, commandCount));
+  if (world.restoreMode) activities.push(runBackupSchedule(world, commandCount));
   await Promise.all(activities);
 }

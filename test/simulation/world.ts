@@ -24,9 +24,9 @@ export class World {
   clientErrors = [];
   skippedDayCount = 0;
 
-  constructor(server, seed, { includesRestore, printLine }) {
+  constructor(server, seed, { restoreMode, printLine }) {
     this.server = server;
-    this.includesRestore = includesRestore;
+    this.restoreMode = restoreMode;
     this.random = new Random(seed);
     this.trace = new Trace(this.scheduler, printLine);
     this.history = new History(this.trace);

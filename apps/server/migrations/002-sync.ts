@@ -34,9 +34,25 @@ create table "appliedCommands" (
   id uuid not null,
   "userId" uuid not null,
   "receivedAt" timestamptz not null,
-  skipped jsonb,
+  skipped json,
+  "baseRevisions" json,
   primary key (id, "userId")
 );
+
+-- Commands that phones resent after a restore, until the work before them has come back.
+create table "waitingCommands" (
+  sequence bigserial primary key,
+  id uuid not null,
+  "userId" uuid not null references users,
+  envelope json not null,
+  "appliedAt" timestamptz,
+  "awaitedKey" text collate "C",
+  "awaitedRevision" integer,
+  "isSuspended" boolean not null,
+  unique (id, "userId")
+);
+create index on "waitingCommands" ("awaitedKey", "awaitedRevision");
+create index on "waitingCommands" ("isSuspended", "appliedAt", sequence);
 
 create table "numberSequences" (
   "branchId" uuid primary key references branches deferrable initially deferred,

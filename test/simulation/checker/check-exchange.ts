@@ -32,6 +32,32 @@ async function checkVerdict(context, command, { outcome, refusal, skipped = [] }
   model.applyCommand(command);
 }
 
+/** After a restore, a push also runs other phones' waiting commands, each in its own transaction. */
+async function checkReplayedCommands(context) {
+  const { history, selectRows } = context;
+  const unappliedIds = [...history.resentCommands]
+    .filter((command) => !history.appliedCommands.has(command))
+    .map(({ id }) => id);
+  if (unappliedIds.length === 0) return;
+  const rows = await selectRows(
+    'select id, skipped from "appliedCommands" where id = any($1) order by xmin::text::bigint, array_position($1, id)',
+    [unappliedIds],
+  );
+  for (const { id, skipped } of rows) {
+    const verdict = { outcome: 'applied', skipped: skipped ?? [] };
+    await checkVerdict(context, history.commandsById.get(id), verdict);
+  }
+}
+
+async function checkPush(context, request, verdicts = []) {
+  const { commandsById, resentCommands } = context.history;
+  const envelopes = JSON.parse(request.body).commands;
+  for (const { id, recovery } of envelopes) if (recovery) resentCommands.add(commandsById.get(id));
+  await checkReplayedCommands(context);
+  for (const [index, verdict] of verdicts.entries())
+    await checkVerdict(context, commandsById.get(envelopes[index].id), verdict);
+}
+
 function checkRecords({ history, getCurrentUser }, request, records) {
   const accessToken = request.headers.authorization.replace('Bearer ', '');
   const user = getCurrentUser(history.userIdsByToken.get(accessToken));
@@ -57,15 +83,12 @@ export async function checkExchange(context, request, { status, body, records })
   if (request.path === '/auth/refresh' && status === 401) checkEndedSession(context, request);
   if (request.path === '/payouts' && status === 409)
     context.trace.addCountedEntry('refusals', body.code, request.phone.name);
+  if (request.path === '/sync/push') await checkPush(context, request, body.verdicts);
   if (status !== 200) return;
 
   if (body.accessToken)
     userIdsByToken.set(body.accessToken, body.profile.id).set(body.refreshToken, body.profile.id);
   if (request.path === '/payouts')
     await checkVerdict(context, commandsById.get(body.id), { outcome: 'applied' });
-  if (request.path === '/sync/push') {
-    for (const [index, { id }] of JSON.parse(request.body).commands.entries())
-      await checkVerdict(context, commandsById.get(id), body.verdicts[index]);
-  }
   if (body.records || body.page) checkRecords(context, request, records);
 }

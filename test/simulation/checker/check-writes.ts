@@ -100,11 +100,13 @@ function checkSyncLog({ phoneName, user, sqlite }, history) {
   checkOutbox(items, history);
   for (const command of history.commands) {
     if (command.phoneName !== phoneName || command.user !== user) continue;
-    const { id, name, label, isWithdrawn, skippedReceiptIds } = command;
+    const { id, name, label, isWithdrawn, isRedundant, skippedReceiptIds } = command;
     const isApplied = history.appliedCommands.has(command);
     assert(isApplied || !OUTCOME_COMMANDS.includes(name), `${label} never reached the server.`);
     // A payout succeeds for its user only when the server confirms it.
     if (name === 'cash.payOut' || isWithdrawn) continue;
+    // A command that changed nothing before a restore is not resent.
+    if (isRedundant) continue;
     const isComplete = isApplied && skippedReceiptIds.length === 0;
     assert(
       isComplete || items.some((item) => item.id === id),

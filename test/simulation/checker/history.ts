@@ -11,7 +11,10 @@ export class History {
   /** The commands that the server reported as applied, in that order. */
   appliedCommands = new Set();
   unsentCommands = new Set();
+  /** The commands that changed a record between the backup and the restore. */
   commandsLostInRestore = [];
+  /** The commands that a phone sent as made before the restore. */
+  resentCommands = new Set();
   /** Each delivery outcome as its user saw it, with the bytes of its photos. */
   outcomes = [];
   /** The users whose sessions the server had a reason to end. */

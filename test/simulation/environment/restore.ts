@@ -12,37 +12,52 @@ async function redoUserChanges({ server, getCurrentUser }) {
 }
 
 /** The checker forgets every command that the server applied after the backup. */
-function rewindChecker(world, appliedCount) {
-  const { history, server } = world;
+function rewindChecker(world, effectiveIds) {
+  const { history, server, backup } = world;
   const appliedCommands = [...history.appliedCommands];
-  history.appliedCommands = new Set(appliedCommands.slice(0, appliedCount));
-  history.commandsLostInRestore = appliedCommands.slice(appliedCount);
+  history.appliedCommands = new Set(appliedCommands.slice(0, backup.appliedCount));
+  for (const command of appliedCommands.slice(backup.appliedCount)) {
+    if (effectiveIds.has(command.id)) history.commandsLostInRestore.push(command);
+    else command.isRedundant = true;
+  }
   for (const { id } of server.branches.flatMap(({ users }) => users))
     history.revokedUserIds.add(id);
   world.model = new Model();
   for (const command of history.appliedCommands) world.model.applyCommand(command);
 }
 
-/** Takes a backup in the first half of the workload, and restores it in the second. */
-export async function runBackupAndRestore(world, commandCount) {
-  const { history, random, scheduler, server, trace } = world;
-  async function waitForProgress(minPercent, maxPercent) {
-    const targetCount = (commandCount * random.drawInteger(minPercent, maxPercent)) / 100;
-    while (history.commands.length < targetCount) await scheduler.waitFor(10 * SECOND_MS);
-  }
+async function waitForProgress(
+  { history, random, scheduler },
+  commandCount,
+  [minPercent, maxPercent],
+) {
+  const targetCount = (commandCount * random.drawInteger(minPercent, maxPercent)) / 100;
+  while (history.commands.length < targetCount) await scheduler.waitFor(10 * SECOND_MS);
+}
 
-  await waitForProgress(10, 50);
-  const { backup, appliedCount } = await scheduler.runTask(async () => ({
-    backup: await server.createBackup(),
-    appliedCount: history.appliedCommands.size,
-  }));
-
-  await waitForProgress(60, 100);
-  await scheduler.runTask(async () => {
+export function restoreBackup(world) {
+  const { scheduler, server, trace } = world;
+  return scheduler.runTask(async () => {
     trace.addFault('restore from backup');
-    await server.restoreBackup(backup);
+    const effectiveRows = await server.selectRows(
+      'select id from "appliedCommands" where "baseRevisions" is not null',
+    );
+    await server.restoreBackup(world.backup.contents);
     await startNewEpoch(server.context);
     await redoUserChanges(world);
-    rewindChecker(world, appliedCount);
+    rewindChecker(world, new Set(effectiveRows.map(({ id }) => id)));
   });
+}
+
+/** Takes a backup in the first half of the workload. In the `busy` mode, it is restored in the second. */
+export async function runBackupSchedule(world, commandCount) {
+  const { history, scheduler, server } = world;
+  await waitForProgress(world, commandCount, [10, 50]);
+  world.backup = await scheduler.runTask(async () => ({
+    contents: await server.createBackup(),
+    appliedCount: history.appliedCommands.size,
+  }));
+  if (world.restoreMode !== 'busy') return;
+  await waitForProgress(world, commandCount, [60, 100]);
+  await restoreBackup(world);
 }

@@ -1,15 +1,51 @@
 import type { SkippedParcel } from '@courier/domain/commands/command';
+import type { BaseRevision, Recovery } from '@courier/domain/commands/recovery';
 import type { Verdict } from '@courier/domain/sync/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { prepareStatement } from '../database/prepared-statements';
 
-export function createAppliedVerdict(skipped: SkippedParcel[] | null): Verdict {
-  return skipped?.length ? { outcome: 'applied', skipped } : { outcome: 'applied' };
+export interface CommandOutcome {
+  verdict: Verdict;
+  /** Present when the command changed a record. */
+  recovery?: Recovery;
+}
+
+/** `baseRevisions` is null for a command that changed nothing. */
+export function createAppliedOutcome(
+  appliedAt: string,
+  skipped: SkippedParcel[] | null,
+  baseRevisions: BaseRevision[] | null,
+): CommandOutcome {
+  return {
+    verdict: skipped?.length ? { outcome: 'applied', skipped } : { outcome: 'applied' },
+    recovery: baseRevisions ? { appliedAt, baseRevisions } : undefined,
+  };
+}
+
+/** Returns the outcome of each of `commandIds` that was applied. */
+export async function readCommandOutcomes(
+  database: Database,
+  userId: string,
+  commandIds: string[],
+): Promise<Map<string, CommandOutcome>> {
+  if (commandIds.length === 0) return new Map();
+  const rows = await database
+    .selectFrom('appliedCommands')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('id', 'in', commandIds)
+    .execute();
+  return new Map(
+    rows.map(({ id, receivedAt, skipped, baseRevisions }) => [
+      id,
+      createAppliedOutcome(receivedAt, skipped, baseRevisions),
+    ]),
+  );
 }
 
 /**
- * Claims `commandIds` by unique insert and returns the verdicts of those applied earlier. A
+ * Claims `commandIds` by unique insert and returns the outcomes of those applied earlier. A
  * concurrent transaction with the same id blocks here until the first one ends.
  */
 export async function claimCommands(
@@ -17,46 +53,33 @@ export async function claimCommands(
   userId: string,
   commandIds: string[],
   receivedAt: string,
-): Promise<Map<string, Verdict>> {
+): Promise<Map<string, CommandOutcome>> {
   const { rows: claimedRows } = await prepareStatement(sql<{ id: string }>`
     insert into "appliedCommands" (id, "userId", "receivedAt")
     select id, ${userId}, ${receivedAt} from unnest(${commandIds}::uuid[]) id order by id
     on conflict do nothing returning id`).execute(transaction);
   const claimedIds = new Set(claimedRows.map(({ id }) => id));
   const appliedIds = commandIds.filter((id) => !claimedIds.has(id));
-  if (appliedIds.length === 0) return new Map();
-
-  const appliedRows = await transaction
-    .selectFrom('appliedCommands')
-    .select(['id', 'skipped'])
-    .where('userId', '=', userId)
-    .where('id', 'in', appliedIds)
-    .execute();
-  return new Map(appliedRows.map(({ id, skipped }) => [id, createAppliedVerdict(skipped)]));
+  return readCommandOutcomes(transaction, userId, appliedIds);
 }
 
-/** Releases the claims of refused commands, which are evaluated again when resent, and stores skipped parcels. */
+/** Stores the outcomes of applied commands, and releases the claims of refused ones, which are evaluated again when resent. */
 export async function settleClaims(
   transaction: Database,
   userId: string,
-  verdicts: Map<string, Verdict>,
+  outcomesById: Map<string, CommandOutcome>,
 ): Promise<void> {
+  const appliedRows: object[] = [];
   const refusedIds: string[] = [];
-  for (const [id, verdict] of verdicts) {
+  for (const [id, { verdict, recovery }] of outcomesById) {
     if (verdict.outcome !== 'applied') refusedIds.push(id);
-    else if (verdict.skipped) {
-      await transaction
-        .updateTable('appliedCommands')
-        .set({ skipped: JSON.stringify(verdict.skipped) })
-        .where('userId', '=', userId)
-        .where('id', '=', id)
-        .execute();
-    }
+    else appliedRows.push({ id, skipped: verdict.skipped, baseRevisions: recovery?.baseRevisions });
   }
-  if (refusedIds.length === 0) return;
-  await transaction
-    .deleteFrom('appliedCommands')
-    .where('userId', '=', userId)
-    .where('id', 'in', refusedIds)
-    .execute();
+  await sql`
+    with released as (
+      delete from "appliedCommands" where id = any(${refusedIds}::uuid[]) and "userId" = ${userId}
+    )
+    update "appliedCommands" claim set skipped = applied.skipped, "baseRevisions" = applied."baseRevisions"
+    from json_populate_recordset(null::"appliedCommands", ${JSON.stringify(appliedRows)}) applied
+    where claim.id = applied.id and claim."userId" = ${userId}`.execute(transaction);
 }

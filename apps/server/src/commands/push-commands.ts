@@ -5,13 +5,15 @@ import {
   type ParsedCommand,
 } from '@courier/domain/commands/execution';
 import { WorkingSet } from '@courier/domain/records/working-set';
-import { createRefusedVerdict, type PushReply, type Verdict } from '@courier/domain/sync/protocol';
+import { createRefusedVerdict, type PushReply } from '@courier/domain/sync/protocol';
 import { encodeBatch } from '@courier/domain/sync/record-columns';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Actor } from '@courier/domain/users/user';
 import { changeRecords } from '../records/change-records';
 import { filterVisibleRecords, readRecords } from '../records/read-records';
+import { replayCommands } from '../restore/replay-commands';
 import type { ServerContext } from '../server-context';
+import type { CommandOutcome } from './command-claims';
 import { runCommands } from './run-commands';
 
 type ErrorLogger = (error: unknown) => void;
@@ -39,25 +41,30 @@ async function commitSeparately(
 
 /** Executes a phone's batch in one transaction. An error yields `try_again`, never a refusal. */
 export async function pushCommands(
-  { database, getTime }: ServerContext,
+  context: ServerContext,
   actor: Actor,
   envelopes: unknown[],
   logError: ErrorLogger,
 ): Promise<PushReply> {
+  const { database, getTime } = context;
   const parseResults = envelopes.map(parseCommand);
-  const commands = parseResults.filter((result) => result.ok);
-  const verdictsById = new Map<string, Verdict>();
+  const validCommands = parseResults.filter((result) => result.ok);
+  const waitingIds = await replayCommands(context, actor.id, validCommands, logError);
+  const outcomesById = new Map<string, CommandOutcome>(
+    waitingIds.map((id) => [id, { verdict: { outcome: 'waiting' } }]),
+  );
+  const commands = validCommands.filter(({ envelope }) => !outcomesById.has(envelope.id));
   const replyRecords = new WorkingSet();
 
   async function commitBatch(batch: ParsedCommand[]): Promise<void> {
-    const { result, written } = await changeRecords(database, (unit) =>
+    const { result, changes } = await changeRecords(database, (unit) =>
       runCommands(unit, actor, batch, toTimestamp(getTime())),
     );
-    replyRecords.applyChanges(written);
+    for (const { type, next } of changes) replyRecords.applyChanges({ [type]: [next] });
     await loadCommandRecords(result.repeatedCommands, actor, replyRecords, (queries) =>
       readRecords(database, queries),
     );
-    for (const [id, verdict] of result.verdictsById) verdictsById.set(id, verdict);
+    for (const [id, outcome] of result.outcomesById) outcomesById.set(id, outcome);
   }
 
   try {
@@ -67,12 +74,14 @@ export async function pushCommands(
     if (commands.length > 1) await commitSeparately(commands, commitBatch, logError);
   }
 
+  const outcomes = parseResults.map((result): CommandOutcome =>
+    result.ok
+      ? (outcomesById.get(result.envelope.id) ?? { verdict: { outcome: 'try_again' } })
+      : { verdict: createRefusedVerdict(result.refusal) },
+  );
   return {
-    verdicts: parseResults.map((result) =>
-      result.ok
-        ? (verdictsById.get(result.envelope.id) ?? { outcome: 'try_again' })
-        : createRefusedVerdict(result.refusal),
-    ),
+    verdicts: outcomes.map(({ verdict }) => verdict),
+    recoveries: outcomes.map(({ recovery }) => recovery ?? null),
     records: encodeBatch(filterVisibleRecords(actor, replyRecords.toBatch())),
   };
 }

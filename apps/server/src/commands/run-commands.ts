@@ -1,20 +1,49 @@
 import {
   executeCommand,
+  listCommandQueries,
   loadCommandRecords,
   type ParsedCommand,
 } from '@courier/domain/commands/execution';
-import { mustWaitForRecovery } from '@courier/domain/commands/recovery';
-import { createRefusedVerdict, type Verdict } from '@courier/domain/sync/protocol';
+import { listBaseRevisions } from '@courier/domain/commands/recovery';
+import { listRecordKeys, type RecordBatch } from '@courier/domain/records/record-types';
+import { isVisibleTo } from '@courier/domain/records/visibility';
+import type { RecordReader } from '@courier/domain/records/working-set';
+import { createRefusedVerdict } from '@courier/domain/sync/protocol';
 import type { Actor } from '@courier/domain/users/user';
 import { readLastReservedSequence } from '../numbers/number-blocks';
 import type { UnitOfWork } from '../records/unit-of-work';
 import { readTimeSinceRestoreMs } from '../restore/epoch';
-import { claimCommands, createAppliedVerdict, settleClaims } from './command-claims';
+import {
+  claimCommands,
+  createAppliedOutcome,
+  settleClaims,
+  type CommandOutcome,
+} from './command-claims';
 
-export interface CommandVerdicts {
-  verdictsById: Map<string, Verdict>;
+export interface CommandRun {
+  outcomesById: Map<string, CommandOutcome>;
   /** The commands that an earlier request had already applied. */
   repeatedCommands: ParsedCommand[];
+}
+
+/**
+ * Adds the receipts that a command is about and leaves unchanged, as a scan into a delivery run does.
+ * Their new revisions keep later commands behind this one in a replay.
+ */
+function includeReceiptSubjects(
+  { definition, envelope }: ParsedCommand,
+  actor: Actor,
+  records: RecordReader,
+  changes: RecordBatch,
+): RecordBatch {
+  const changedReceipts = changes.receipt ?? [];
+  const changedIds = new Set(changedReceipts.map(({ id }) => id));
+  const unchangedReceipts = definition
+    .listSubjects(envelope.input)
+    .filter(({ type, id }) => type === 'receipt' && !changedIds.has(id))
+    .flatMap(({ id }) => records.find('receipt', id) ?? [])
+    .filter((receipt) => isVisibleTo(actor, 'receipt', receipt));
+  return { ...changes, receipt: [...changedReceipts, ...unchangedReceipts] };
 }
 
 /** Runs each of `commands` at most once, in order, as `actor`, and stages their changes in `unit`. */
@@ -23,47 +52,42 @@ export async function runCommands(
   actor: Actor,
   commands: ParsedCommand[],
   receivedAt: string,
-): Promise<CommandVerdicts> {
+): Promise<CommandRun> {
   const { transaction, records, loadRecords } = unit;
   const commandIds = commands.map(({ envelope }) => envelope.id);
-  const earlierVerdicts = await claimCommands(transaction, actor.id, commandIds, receivedAt);
-  const newCommands = commands.filter(({ envelope }) => !earlierVerdicts.has(envelope.id));
+  const earlierOutcomes = await claimCommands(transaction, actor.id, commandIds, receivedAt);
+  const newCommands = commands.filter(({ envelope }) => !earlierOutcomes.has(envelope.id));
 
   const lastReservedSequence = await readLastReservedSequence(transaction, actor.branchId);
-  const environment = { actor, receivedAt, lastReservedSequence };
   await loadCommandRecords(newCommands, actor, records, loadRecords);
+  const isRecovering =
+    newCommands.some(({ envelope }) => envelope.recovery) &&
+    (await readTimeSinceRestoreMs(transaction, receivedAt)) !== undefined;
 
-  const hasRecoveredCommand = newCommands.some(({ envelope }) => envelope.recovery);
-  const timeSinceRestoreMs = hasRecoveredCommand
-    ? await readTimeSinceRestoreMs(transaction, receivedAt)
-    : undefined;
+  async function evaluateCommand(command: ParsedCommand): Promise<CommandOutcome> {
+    const precedesRestore = isRecovering && command.envelope.recovery !== undefined;
+    const environment = { actor, receivedAt, lastReservedSequence, precedesRestore };
+    const result = await executeCommand(command, environment, records, loadRecords);
+    if (!result.ok) return { verdict: createRefusedVerdict(result.refusal) };
+    const { changes, skipped } = result;
+    if (listRecordKeys(changes).length === 0)
+      return createAppliedOutcome(receivedAt, skipped, null);
 
-  async function evaluateCommand(command: ParsedCommand): Promise<Verdict> {
-    const isRecovering =
-      timeSinceRestoreMs !== undefined && command.envelope.recovery !== undefined;
-    const recovery = isRecovering ? command.envelope.recovery : undefined;
-    const result = await executeCommand(
-      command,
-      { ...environment, recovery },
-      records,
-      loadRecords,
-    );
-    if (isRecovering && mustWaitForRecovery(command, records, result, timeSinceRestoreMs))
-      return { outcome: 'waiting' };
-    if (!result.ok) return createRefusedVerdict(result.refusal);
-    unit.stageChanges(result.changes);
-    return createAppliedVerdict(result.skipped);
+    const queries = listCommandQueries(command, actor, records);
+    const baseRevisions = listBaseRevisions(queries, records, changes);
+    unit.stageChanges(includeReceiptSubjects(command, actor, records, changes));
+    return createAppliedOutcome(receivedAt, skipped, baseRevisions);
   }
 
-  const verdicts = new Map<string, Verdict>();
+  const newOutcomes = new Map<string, CommandOutcome>();
   for (const command of newCommands) {
     const { id } = command.envelope;
-    if (!verdicts.has(id)) verdicts.set(id, await evaluateCommand(command));
+    if (!newOutcomes.has(id)) newOutcomes.set(id, await evaluateCommand(command));
   }
-  await settleClaims(transaction, actor.id, verdicts);
+  await settleClaims(transaction, actor.id, newOutcomes);
 
   return {
-    verdictsById: new Map([...earlierVerdicts, ...verdicts]),
-    repeatedCommands: commands.filter(({ envelope }) => earlierVerdicts.has(envelope.id)),
+    outcomesById: new Map([...earlierOutcomes, ...newOutcomes]),
+    repeatedCommands: commands.filter(({ envelope }) => earlierOutcomes.has(envelope.id)),
   };
 }

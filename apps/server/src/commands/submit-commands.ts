@@ -27,8 +27,8 @@ export async function applySubmissions(
     if (!command.ok) throw new RefusalError(command);
     return command;
   });
-  const { verdictsById } = await runCommands(unit, actor, commands, at);
-  for (const verdict of verdictsById.values()) {
+  const { outcomesById } = await runCommands(unit, actor, commands, at);
+  for (const { verdict } of outcomesById.values()) {
     if (verdict.outcome === 'refused') throw new RefusalError(verdict);
   }
 }

@@ -1,4 +1,6 @@
 import type { SkippedParcel } from '@courier/domain/commands/command';
+import type { CommandEnvelope } from '@courier/domain/commands/execution';
+import type { BaseRevision } from '@courier/domain/commands/recovery';
 import type { Remark } from '@courier/domain/receipts/remark';
 import {
   RECORD_SCHEMAS,
@@ -6,7 +8,7 @@ import {
   type RecordType,
 } from '@courier/domain/records/record-types';
 import type { StatusEvent } from '@courier/domain/status/status-event';
-import type { ColumnType } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 
 export const RECORD_TABLES = {
   branch: 'branches',
@@ -64,7 +66,18 @@ export interface Tables extends RecordTables {
     id: string;
     userId: string;
     receivedAt: string;
-    skipped: ColumnType<SkippedParcel[] | null, never, string>;
+    skipped: SkippedParcel[] | null;
+    baseRevisions: BaseRevision[] | null;
+  };
+  waitingCommands: {
+    sequence: Generated<number>;
+    id: string;
+    userId: string;
+    envelope: ColumnType<CommandEnvelope, string, never>;
+    appliedAt: string | null;
+    awaitedKey: string | null;
+    awaitedRevision: number | null;
+    isSuspended: boolean;
   };
   numberSequences: { branchId: string; lastReserved: number };
   numberBlocks: {

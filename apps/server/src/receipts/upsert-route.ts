@@ -15,7 +15,7 @@ const upsertSchema = z.object({
   number: documentNumberField,
   baseVersion: z.int().optional().describe('The version being edited. Omit it to create.'),
   ...receiptFieldsSchema.shape,
-  ...quoteSchema.omit({ override: true }).shape,
+  ...quoteSchema.omit({ override: true, etaDays: true }).shape,
   costOverridden: z
     .boolean()
     .default(false)

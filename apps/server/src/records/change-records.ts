@@ -1,10 +1,9 @@
-import { appendToBatch, type RecordBatch } from '@courier/domain/records/record-types';
 import pg from 'pg';
 import { routeReceipts } from '../coverage/route-receipts';
 import type { Database } from '../database/database';
 import { publishChanges } from '../feed/publish-changes';
 import { UnitOfWork } from './unit-of-work';
-import { RevisionConflictError, writeRecords } from './write-records';
+import { RevisionConflictError, writeRecords, type RecordChange } from './write-records';
 
 const MAX_ATTEMPTS = 4;
 
@@ -25,7 +24,7 @@ function isRaceError(error: unknown): boolean {
 export async function changeRecords<Result>(
   database: Database,
   work: (unit: UnitOfWork) => Promise<Result>,
-): Promise<{ result: Result; written: RecordBatch }> {
+): Promise<{ result: Result; changes: RecordChange[] }> {
   for (let attempt = 1; ; attempt++) {
     try {
       return await database.transaction().execute(async (transaction) => {
@@ -35,10 +34,7 @@ export async function changeRecords<Result>(
         const changes = unit.listChanges();
         await writeRecords(transaction, changes);
         await publishChanges(transaction, changes);
-
-        const written: RecordBatch = {};
-        for (const { type, next } of changes) appendToBatch(written, type, [next]);
-        return { result, written };
+        return { result, changes };
       });
     } catch (error) {
       if (attempt === MAX_ATTEMPTS || !isRaceError(error)) throw error;

@@ -27,14 +27,16 @@ export class UnitOfWork {
     return batch;
   };
 
-  /** Stages whole records for writing. A record that already exists must have been loaded. */
+  /**
+   * Stages whole records for writing. A record that already exists must have been loaded. Each call
+   * raises its revision, so revisions do not depend on how commands are batched.
+   */
   stageChanges(changes: RecordBatch): void {
-    this.records.applyChanges(changes);
+    const revisedRecords = this.records.reviseRecords(changes);
     for (const type of RECORD_TYPES) {
-      for (const record of changes[type] ?? []) {
-        const previous = this.storedRecords.find(type, record.id);
-        const next = { ...record, revision: (previous?.revision ?? 0) + 1 };
-        this.changesByKey.set(formatRecordKey({ type, id: record.id }), { type, previous, next });
+      for (const next of revisedRecords[type] ?? []) {
+        const previous = this.storedRecords.find(type, next.id);
+        this.changesByKey.set(formatRecordKey({ type, id: next.id }), { type, previous, next });
       }
     }
   }

@@ -33,10 +33,15 @@ async function upsertRows(
     .filter((column) => column !== '"id"')
     .map((column) => `${column} = excluded.${column}`);
   const rows = changes.map(({ next }) => ({ ...next, events: undefined, remarks: undefined }));
+  const loadedRevisions = JSON.stringify(
+    Object.fromEntries(changes.map(({ previous, next }) => [next.id, previous?.revision])),
+  );
   const { numAffectedRows } = await prepareStatement(sql`
     ${buildInsert(RECORD_TABLES[type], rows)} order by id
     on conflict (id) do update set ${sql.raw(assignments.join())}
-    where stored.revision = excluded.revision - 1`).execute(transaction);
+    where stored.revision = (${loadedRevisions}::jsonb -> excluded.id::text)::integer`).execute(
+    transaction,
+  );
   if (Number(numAffectedRows) !== rows.length) {
     throw new RevisionConflictError(`Wrote ${numAffectedRows} of ${rows.length} ${type} rows.`);
   }

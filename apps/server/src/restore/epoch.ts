@@ -30,6 +30,8 @@ export function startNewEpoch({ database, getTime, createId }: ServerContext): P
       .set({ epoch: createId(), restoredAt: toTimestamp(getTime()) })
       .execute();
     await transaction.updateTable('sessions').set({ isRevoked: true }).execute();
+    // The phones resend those that are still in their outboxes.
+    await transaction.deleteFrom('waitingCommands').execute();
     await transaction
       .updateTable('numberSequences')
       .set({ lastReserved: sql`least("lastReserved" + ${numberGap}, ${MAX_SEQUENCE})` })

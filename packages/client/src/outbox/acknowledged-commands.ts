@@ -1,55 +1,62 @@
 // Applied commands are kept for a while, so that they can be resent to a server restored from a backup.
+import type { CommandEnvelope } from '@courier/domain/commands/execution';
 import { RECOVERY_PERIOD_MS } from '@courier/domain/commands/recovery';
+import { toTimestamp } from '@courier/domain/time/branch-time';
+import { listPayoutCommands } from '../cash/payout-commands';
 import type { Transaction } from '../database/database';
-import { JSON_LIST, selectCount } from '../database/statements';
-
-const COMMAND_COLUMNS = 'id, entity, entityId, operation';
+import { insertRows, JSON_LIST, selectCount } from '../database/statements';
+import { createOutboxRow, getItemCommand, type OutboxPayload } from './outbox-item';
 
 export const ACKNOWLEDGED_COMMAND_TABLES = [
   `create table acknowledgedCommands (
-    sequence integer primary key, acknowledgedAt integer not null, id text not null,
-    entity text not null, entityId text not null, operation text not null, payload text not null)`,
+    sequence integer primary key, acknowledgedAt integer not null, payload text not null)`,
   'create index commandsByAcknowledgement on acknowledgedCommands (acknowledgedAt)',
 ];
 
-/** Copies the outbox items `commandIds`, and deletes the copies that are past the recovery period. */
+/** Stores `envelopes`, each with the server's `recovery`, and deletes those that are past the recovery period. */
 export async function keepAcknowledgedCommands(
   transaction: Transaction,
-  commandIds: string[],
+  envelopes: CommandEnvelope[],
   serverTimeMs: number,
 ): Promise<void> {
   await transaction.execute('delete from acknowledgedCommands where acknowledgedAt < ?', [
     serverTimeMs - RECOVERY_PERIOD_MS,
   ]);
-  await transaction.execute(
-    `insert into acknowledgedCommands (acknowledgedAt, ${COMMAND_COLUMNS}, payload)
-      select ?, ${COMMAND_COLUMNS}, payload from outbox where id in ${JSON_LIST} order by sequence`,
-    [serverTimeMs, JSON.stringify(commandIds)],
-  );
+  const rows = envelopes.map((envelope) => ({
+    acknowledgedAt: serverTimeMs,
+    payload: JSON.stringify(envelope),
+  }));
+  await insertRows(transaction, 'acknowledgedCommands', rows);
 }
 
-/** Marks the items that have no `recovery` yet as made on records from before the restore. */
-export function markUnsentCommands(transaction: Transaction): Promise<void> {
-  return transaction.execute(
-    "update outbox set payload = json_insert(payload, '$.recovery', 'unsent')",
+/** Moves the acknowledged commands to the front of the outbox. */
+export async function requeueAcknowledgedCommands(
+  transaction: Transaction,
+  userId: string,
+  serverTimeMs: number,
+): Promise<void> {
+  const rows = await transaction.select<{ payload: string }>(
+    'select payload from acknowledgedCommands order by sequence',
   );
-}
-
-/** Moves the acknowledged commands to the front of the outbox, and marks every item as from before the restore. */
-export async function requeueAcknowledgedCommands(transaction: Transaction): Promise<void> {
-  await transaction.execute(
-    "delete from outbox where state = 'partial' and id in (select id from acknowledgedCommands)",
-  );
-  await markUnsentCommands(transaction);
-  const sequenceOffset = await selectCount(
+  const payloads = [
+    ...rows.map(({ payload }) => JSON.parse(payload) as OutboxPayload),
+    ...(await listPayoutCommands(
+      transaction,
+      userId,
+      toTimestamp(serverTimeMs - RECOVERY_PERIOD_MS),
+    )),
+  ];
+  await transaction.execute(`delete from outbox where state = 'partial' and id in ${JSON_LIST}`, [
+    JSON.stringify(payloads.map(({ id }) => id)),
+  ]);
+  const firstSequence =
+    (await selectCount(transaction, 'select min(sequence) as count from outbox')) - payloads.length;
+  await insertRows(
     transaction,
-    'select coalesce((select min(sequence) from outbox), 0) - max(sequence) - 1 as count from acknowledgedCommands',
-  );
-  await transaction.execute(
-    `insert into outbox (sequence, submissionId, ${COMMAND_COLUMNS}, payload, state, attempts, nextAttemptAt)
-      select sequence + ?, id, ${COMMAND_COLUMNS}, json_set(payload, '$.recovery', 'acknowledged'), 'pending', 0, 0
-      from acknowledgedCommands`,
-    [sequenceOffset],
+    'outbox',
+    payloads.map((payload, index) =>
+      createOutboxRow(getItemCommand({ payload }), firstSequence + index),
+    ),
   );
   await transaction.execute('delete from acknowledgedCommands');
 }

@@ -4,7 +4,7 @@ import {
   type ParsedCommand,
   type RecordLoader,
 } from '@courier/domain/commands/execution';
-import type { CommandResult } from '@courier/domain/commands/command';
+import type { CommandEnvironment, CommandResult } from '@courier/domain/commands/command';
 import { MAX_SEQUENCE } from '@courier/domain/numbers/document-number';
 import { listRecordKeys, type RecordBatch } from '@courier/domain/records/record-types';
 import { WorkingSet } from '@courier/domain/records/working-set';
@@ -19,6 +19,14 @@ export interface LocalRun {
   changes: RecordBatch;
 }
 
+export function createPhoneEnvironment(
+  actor: Actor,
+  { envelope }: ParsedCommand,
+): CommandEnvironment {
+  const precedesRestore = envelope.recovery !== undefined;
+  return { actor, receivedAt: null, lastReservedSequence: MAX_SEQUENCE, precedesRestore };
+}
+
 /**
  * Runs `commands` on `baseRecords` and on what `loadBaseRecords` returns, stores the changed records
  * as pending, and keeps the version that each had before.
@@ -30,7 +38,6 @@ export async function applyLocally(
   loadBaseRecords: RecordLoader,
   baseRecords = new WorkingSet(),
 ): Promise<LocalRun> {
-  const environment = { actor, receivedAt: null, lastReservedSequence: MAX_SEQUENCE };
   const records = new WorkingSet();
   records.addLoadedRecords(baseRecords.toBatch());
   const loadRecords: RecordLoader = async (queries) => {
@@ -43,13 +50,8 @@ export async function applyLocally(
   const results: CommandResult[] = [];
   const changedRecords = new WorkingSet();
   for (const command of commands) {
-    const { recovery } = command.envelope;
-    const result = await executeCommand(
-      command,
-      { ...environment, recovery },
-      records,
-      loadRecords,
-    );
+    const environment = createPhoneEnvironment(actor, command);
+    const result = await executeCommand(command, environment, records, loadRecords);
     if (result.ok) {
       records.applyChanges(result.changes);
       changedRecords.applyChanges(result.changes);

@@ -89,6 +89,6 @@ export function createOutboxRow(
 }
 
 /** The payload was validated when it was submitted, so it is not parsed again. */
-export function getItemCommand({ payload }: OutboxItem): ParsedCommand {
+export function getItemCommand({ payload }: Pick<OutboxItem, 'payload'>): ParsedCommand {
   return { ok: true, envelope: payload, definition: COMMANDS[payload.name] };
 }

@@ -1,7 +1,13 @@
+import { dependsOnAny, getDependencies } from '@courier/domain/commands/command-order';
 import type { Verdict } from '@courier/domain/sync/protocol';
 import type { Transaction } from '../database/database';
 import { JSON_LIST } from '../database/statements';
-import { selectOutboxItems, type OutboxError, type OutboxItem } from './outbox-item';
+import {
+  getItemCommand,
+  selectOutboxItems,
+  type OutboxError,
+  type OutboxItem,
+} from './outbox-item';
 import { getRetryDelayMs, RECOVERY_RETRY_DELAY_MS } from './retry-policy';
 import { listHeldItems } from './select-batch';
 
@@ -46,6 +52,19 @@ async function holdDependentItems(transaction: Transaction): Promise<void> {
   }
 }
 
+/** After a restore, a new item may be refused only because an earlier one on its records still waits. */
+async function followsWaitingItem(transaction: Transaction, item: OutboxItem): Promise<boolean> {
+  const waitingItems = await selectOutboxItems(
+    transaction,
+    "lastError ->> 'kind' = 'waiting' and sequence < ?",
+    [item.sequence],
+  );
+  const waitingKeys = waitingItems.flatMap(
+    (waitingItem) => getDependencies(getItemCommand(waitingItem)).subjectKeys,
+  );
+  return dependsOnAny(getDependencies(getItemCommand(item)), new Set(waitingKeys));
+}
+
 /** `verdicts` holds one verdict per item, in order. */
 export async function recordVerdicts(
   transaction: Transaction,
@@ -58,7 +77,10 @@ export async function recordVerdicts(
     const verdict = verdicts[index];
     if (!verdict || verdict.outcome === 'try_again') {
       await recordFailedAttempt(transaction, item, { kind: 'try_again' }, deviceTimeMs);
-    } else if (verdict.outcome === 'waiting') {
+    } else if (
+      verdict.outcome === 'waiting' ||
+      (verdict.outcome === 'refused' && (await followsWaitingItem(transaction, item)))
+    ) {
       const nextAttemptAt = deviceTimeMs + RECOVERY_RETRY_DELAY_MS;
       await saveItemState(transaction, {
         ...item,

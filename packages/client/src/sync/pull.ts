@@ -2,7 +2,8 @@ import type { BackfillReply, PullReply } from '@courier/domain/sync/protocol';
 import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Transaction } from '../database/database';
-import { markUnsentCommands, requeueAcknowledgedCommands } from '../outbox/acknowledged-commands';
+import { requeueAcknowledgedCommands } from '../outbox/acknowledged-commands';
+import { markUnsentCommands } from '../outbox/mark-unsent-commands';
 import { hasOutboxItems } from '../outbox/outbox-counts';
 import { rebaseOutbox, storeServerChanges } from '../outbox/rebase';
 import { requeueUploadedPhotos } from '../photos/upload-queue';
@@ -24,7 +25,8 @@ async function storeFeedPage(
   const changes = { records: decodeBatch(page.records), removals: page.removals };
   if (page.reset) {
     const { epoch, backfillCursor } = page.reset;
-    if ((await SYNC_POSITION.run(transaction))?.isResending) await markUnsentCommands(transaction);
+    if ((await SYNC_POSITION.run(transaction))?.isResending)
+      await markUnsentCommands(transaction, actor);
     await deleteAllRecords(transaction);
     await rebaseOutbox(transaction, actor, changes);
     await SYNC_POSITION.write(transaction, {
@@ -42,11 +44,12 @@ async function storeFeedPage(
 
 /** Queues the recent work for a restored server. The cursor stays, so the pull after that push resyncs. */
 async function enterNewEpoch(
+  { actor, serverClock }: AccountContext,
   transaction: Transaction,
   position: SyncPosition,
   epoch: string,
 ): Promise<void> {
-  await requeueAcknowledgedCommands(transaction);
+  await requeueAcknowledgedCommands(transaction, actor.id, serverClock.getTime());
   await requeueUploadedPhotos(transaction);
   await SYNC_POSITION.write(transaction, { ...position, epoch, isResending: true });
 }
@@ -83,7 +86,9 @@ export async function pullChanges(
     }
     const isNewEpoch = reset && position && reset.epoch !== position.epoch;
     if (isNewEpoch) {
-      await database.write((transaction) => enterNewEpoch(transaction, position, reset.epoch));
+      await database.write((transaction) =>
+        enterNewEpoch(context, transaction, position, reset.epoch),
+      );
     } else {
       await database.writeWithoutFsync((transaction) => storeFeedPage(context, transaction, page));
     }

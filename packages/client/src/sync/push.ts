@@ -8,6 +8,7 @@ import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { selectCount } from '../database/statements';
 import type { RequestFailure } from '../http/http-client';
 import { keepAcknowledgedCommands } from '../outbox/acknowledged-commands';
+import { markUnsentCommands } from '../outbox/mark-unsent-commands';
 import { selectOutboxItems, type OutboxItem } from '../outbox/outbox-item';
 import { rebaseOutbox } from '../outbox/rebase';
 import { selectBatch } from '../outbox/select-batch';
@@ -36,10 +37,11 @@ function storeReplies(
   return database.write(async (transaction) => {
     const records = new WorkingSet();
     for (const { batch, reply } of answeredBatches) {
-      const appliedIds = batch
-        .filter((_item, index) => reply.verdicts[index]?.outcome === 'applied')
-        .map(({ id }) => id);
-      await keepAcknowledgedCommands(transaction, appliedIds, serverClock.getTime());
+      const envelopes = batch.flatMap(({ payload }, index) => {
+        const recovery = reply.recoveries[index];
+        return recovery ? [{ ...payload, recovery }] : [];
+      });
+      await keepAcknowledgedCommands(transaction, envelopes, serverClock.getTime());
       await recordVerdicts(transaction, batch, reply.verdicts, ports.clock.getTime());
       records.applyChanges(decodeBatch(reply.records));
     }
@@ -56,7 +58,7 @@ async function storeFailure(
   if (api.isClosed || api.state.getState().accessProblem) return;
   if (failure.kind === 'refused' && failure.refusal.code !== 'rate_limited') {
     const verdict = createRefusedVerdict(failure.refusal);
-    const reply = { verdicts: batch.map(() => verdict), records: {} };
+    const reply = { verdicts: batch.map(() => verdict), recoveries: [], records: {} };
     return storeReplies(context, [{ batch, reply }]);
   }
   // Time offline spends no attempts.
@@ -84,20 +86,31 @@ function countUnansweredItems(
   });
 }
 
+/** Reads the outbox while the phone still shows records from before a restore. */
+function readMarkedItems({ database, actor }: AccountContext): Promise<OutboxItem[]> {
+  return database.write(async (transaction) => {
+    await markUnsentCommands(transaction, actor);
+    return selectOutboxItems(transaction);
+  });
+}
+
 /** Sends due batches until one is not wholly applied, since its verdicts decide what may follow it. */
-async function sendBatches({ database, api, ports }: AccountContext): Promise<SentBatches> {
+async function sendBatches(context: AccountContext): Promise<SentBatches> {
+  const { database, api, ports } = context;
   const startTimeMs = ports.clock.getTime();
   const position = await database.read(SYNC_POSITION);
-  const unsentItems = new Set(await database.read({ run: selectOutboxItems }));
+  const unsentItems = new Set(
+    await (position?.isResending
+      ? readMarkedItems(context)
+      : database.read({ run: selectOutboxItems })),
+  );
   const answeredBatches: AnsweredBatch[] = [];
   do {
     const batch = selectBatch([...unsentItems], ports.clock.getTime());
     if (batch.length === 0) break;
     const body: PushRequest = {
       epoch: position?.epoch,
-      commands: batch.map(({ payload }) =>
-        position?.isResending ? { recovery: 'unsent', ...payload } : payload,
-      ),
+      commands: batch.map(({ payload }) => payload),
     };
     const result = await api.request<PushReply>({ method: 'POST', path: '/sync/push', body });
     if (!result.ok) return { answeredBatches, failedBatch: { batch, failure: result.failure } };

@@ -58,8 +58,9 @@ export const payOut = defineCommand({
       return refuse('payout_senders_differ');
     }
 
-    const lines = receipts.map(({ id, number, recipientName, codAmount }) => ({
+    const lines = receipts.map(({ id, revision, number, recipientName, codAmount }) => ({
       receiptId: id,
+      receiptRevision: revision,
       number,
       recipientName,
       amount: codAmount,

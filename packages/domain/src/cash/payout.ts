@@ -15,6 +15,8 @@ export const payoutSchema = z.object({
   lines: z.array(
     z.object({
       receiptId: z.string(),
+      /** The revision that was paid out, after which the payout is replayed on a restored server. */
+      receiptRevision: z.int(),
       number: z.string(),
       recipientName: z.string(),
       amount: z.int(),

@@ -32,7 +32,6 @@ function isContradicted(
 export const recordCollection = defineCommand({
   ...RECEIPT_ENTRY_DEFINITION,
   version: 1,
-  waitsWhileIneffective: true,
   schema: receiptEntrySchema.extend({
     collectorId: idField,
     amount: z.int().min(0).max(MAX_PAYMENT_AMOUNT),

@@ -12,8 +12,8 @@ export interface CommandEnvironment {
   receivedAt: string | null;
   /** The highest sequence number reserved for the actor's branch. A phone passes `MAX_SEQUENCE`. */
   lastReservedSequence: number;
-  /** The envelope's `recovery`. The server honors it only during the recovery from a restore. */
-  recovery?: 'acknowledged' | 'unsent';
+  /** True when the envelope has a `recovery` and, on the server, a restore happened recently. */
+  precedesRestore?: boolean;
 }
 
 export interface CommandContext extends CommandEnvironment {
@@ -51,8 +51,6 @@ export interface CommandDefinition<Schema extends z.ZodType = z.ZodType> {
   isKeptWithoutSubjects?: boolean;
   /** True when it is not sent before the previous such command on its subject has a verdict. */
   waitsForPreviousVerdict?: boolean;
-  /** True when, after a restore, changing nothing means that another phone's command is missing. */
-  waitsWhileIneffective?: boolean;
   schema: Schema;
   /** The records that the command is about, the main one first. They order the outbox. */
   listSubjects(input: z.output<Schema>): [RecordKey, ...RecordKey[]];

@@ -9,6 +9,7 @@ import type { Actor } from '../users/user';
 import { getFieldErrors } from '../validation/field-errors';
 import { idField, timestampField } from '../validation/fields';
 import type { CommandDefinition, CommandEnvironment, CommandResult } from './command';
+import { recoverySchema } from './recovery';
 import { findCommandDefinition, COMMANDS, type CommandInput, type CommandName } from './registry';
 
 /** A command as it is stored in the outbox and sent to the server. */
@@ -18,8 +19,8 @@ const commandEnvelopeSchema = z.object({
   version: z.int(),
   at: timestampField,
   input: z.unknown(),
-  /** Marks a command from before a restore, and tells whether the server had applied it. */
-  recovery: z.enum(['acknowledged', 'unsent']).optional(),
+  /** Marks a command from before a restore. */
+  recovery: recoverySchema.optional(),
 });
 
 export type CommandEnvelope = z.output<typeof commandEnvelopeSchema>;
@@ -51,6 +52,18 @@ export function parseCommand(rawEnvelope: unknown): ParsedCommand | Refused {
   return { ok: true, envelope: { ...envelope.data, input: input.data }, definition };
 }
 
+/** Lists what `command` reads, as far as the loaded `records` tell. */
+export function listCommandQueries(
+  { definition, envelope: { input } }: ParsedCommand,
+  actor: Actor,
+  records: WorkingSet,
+): RecordQuery[] {
+  return [
+    ...definition.listSubjects(input).map(({ type, id }) => queryById(type, id)),
+    ...(definition.listReads?.({ actor, records }, input) ?? []),
+  ];
+}
+
 /** Loads into `records` all that `commands` read, with one `loadRecords` call per dependency level. */
 export async function loadCommandRecords(
   commands: readonly ParsedCommand[],
@@ -60,10 +73,7 @@ export async function loadCommandRecords(
 ): Promise<void> {
   for (;;) {
     const queries = records.takeUnloadedQueries(
-      commands.flatMap(({ definition, envelope: { input } }) => [
-        ...definition.listSubjects(input).map(({ type, id }) => queryById(type, id)),
-        ...(definition.listReads?.({ actor, records }, input) ?? []),
-      ]),
+      commands.flatMap((command) => listCommandQueries(command, actor, records)),
     );
     if (queries.length === 0) return;
     records.addLoadedRecords(await loadRecords(queries));

@@ -1,81 +1,68 @@
-// After the server is restored from a backup, phones resend their commands in any order. A command
-// waits while work that it built on has not come back from another phone.
-import { listCollectedDeliveries } from '../cash/reversal';
-import { OUTCOME_STATUSES } from '../delivery/outcome';
-import { listRecordKeys } from '../records/record-types';
-import type { RecordReader } from '../records/working-set';
-import { listEffectiveEvents } from '../status/status-rule';
-import type { Step } from '../status/step';
+// After the server is restored from a backup, phones resend their commands in any order. Each change
+// raises a record's revision by one, so a command that waits for the revisions which it first ran on
+// runs after the same commands as before.
+import * as z from 'zod';
+import type { RecordQuery } from '../records/record-query';
+import { formatRecordKey, type RecordBatch, type RecordType } from '../records/record-types';
+import type { WorkingSet } from '../records/working-set';
 import { DAY_MS } from '../time/branch-time';
-import type { CommandResult } from './command';
-import type { ParsedCommand } from './execution';
-import type { ParsedInput } from './registry';
+import { idField } from '../validation/fields';
 
 /** Phones keep acknowledged commands for this long, and the server waits as long for them. */
 export const RECOVERY_PERIOD_MS = 7 * DAY_MS;
 
-/** After this long, a command that can be applied without the missing work is applied. */
-const COMPLETE_HISTORY_TIMEOUT_MS = DAY_MS;
+const MAX_BASE_REVISION_COUNT = 10_000;
 
-function followsMissingEvent({ envelope }: ParsedCommand, records: RecordReader): boolean {
-  const input = envelope.input as Partial<Step> & { parcels?: Step[] };
-  return [input, ...(input.parcels ?? [])].some(
-    ({ receiptId = '', afterEventId }) =>
-      afterEventId !== undefined &&
-      !records.find('receipt', receiptId)?.events.some(({ id }) => id === afterEventId),
-  );
+const baseRevisionSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.enum(['tariff', 'pickup', 'manifest', 'receipt', 'handover', 'ledgerEntry']),
+    id: idField,
+    revision: z.int32(),
+  }),
+  z.object({
+    type: z.enum(['coverage', 'manifestItem']),
+    id: z.string().regex(/^[ -~]{1,100}$/),
+    revision: z.int32(),
+  }),
+]);
+
+/** A command's position in the history from before a restore. It orders commands and grants nothing. */
+export const recoverySchema = z.object({
+  /** When the server applied the command. Absent when the phone had no verdict. */
+  appliedAt: z.iso.datetime({ precision: 3 }).startsWith('2').optional(),
+  baseRevisions: z.array(baseRevisionSchema).max(MAX_BASE_REVISION_COUNT),
+});
+
+export type BaseRevision = z.output<typeof baseRevisionSchema>;
+export type Recovery = z.output<typeof recoverySchema>;
+
+/**
+ * Branches and users change online only, so no phone brings their revisions back. A cash balance is
+ * a sum, which no order changes. Records of the remaining types never change.
+ */
+const ORDERED_TYPES = new Set<RecordType>(
+  baseRevisionSchema.options.flatMap(({ shape }) => shape.type.options),
+);
+
+function isOrderedType(type: RecordType): type is BaseRevision['type'] {
+  return ORDERED_TYPES.has(type);
 }
 
-/** A step starts from the same event as an earlier outcome when that outcome was voided in between. */
-function followsMissingVoid({ envelope }: ParsedCommand, records: RecordReader): boolean {
-  const { receiptId = '', afterEventId, at = envelope.at } = envelope.input as Partial<Step>;
-  const receipt = records.find('receipt', receiptId);
-  return (receipt ? listEffectiveEvents(receipt) : []).some(
-    (event) =>
-      event.afterEventId === afterEventId &&
-      event.at < at &&
-      OUTCOME_STATUSES.some((status) => status === event.status),
-  );
-}
-
-/** The void of an earlier delivery would reverse a collection that came back before its own delivery. */
-function followsMissingDelivery({ envelope }: ParsedCommand, records: RecordReader): boolean {
-  if (envelope.name !== 'cash.recordCollection') return false;
-  const { receiptId, collectorId } = envelope.input as ParsedInput<'cash.recordCollection'>;
-  const receipt = records.find('receipt', receiptId);
-  return !receipt || listCollectedDeliveries(receipt, collectorId).length === 0;
-}
-
-function hasMissingSubject(
-  { definition, envelope }: ParsedCommand,
-  records: RecordReader,
-): boolean {
-  const subjects = definition
-    .listSubjects(envelope.input)
-    .slice(definition.operation === 'create' ? 1 : 0);
-  return subjects.some(({ type, id }) => !records.find(type, id));
-}
-
-/** Tells whether a command from before a restore must wait. `records` does not include `result` yet. */
-export function mustWaitForRecovery(
-  command: ParsedCommand,
-  records: RecordReader,
-  result: CommandResult,
-  timeSinceRestoreMs: number,
-): boolean {
-  const wasApplied = command.envelope.recovery === 'acknowledged';
-  if (!result.ok)
-    return (
-      wasApplied || hasMissingSubject(command, records) || followsMissingEvent(command, records)
-    );
-
-  const isIncomplete =
-    followsMissingEvent(command, records) ||
-    followsMissingVoid(command, records) ||
-    followsMissingDelivery(command, records) ||
-    (command.definition.waitsWhileIneffective === true &&
-      listRecordKeys(result.changes).length === 0) ||
-    (wasApplied && result.skipped.length > 0) ||
-    (command.definition.isKeptWithoutSubjects === true && hasMissingSubject(command, records));
-  return isIncomplete && timeSinceRestoreMs < COMPLETE_HISTORY_TIMEOUT_MS;
+/** Lists the revisions that a command with `queries` ran on. `records` does not include `changes` yet. */
+export function listBaseRevisions(
+  queries: RecordQuery[],
+  records: WorkingSet,
+  changes: RecordBatch,
+): BaseRevision[] {
+  const revisionsByKey = new Map<string, BaseRevision>();
+  for (const query of queries) {
+    const { type } = query;
+    if (!isOrderedType(type)) continue;
+    for (const { id, revision } of records.listMatches(query)) {
+      // A price from a lost tariff version stands, so only a change to a tariff waits for it.
+      if (type === 'tariff' && !changes.tariff?.some((tariff) => tariff.id === id)) continue;
+      revisionsByKey.set(formatRecordKey({ type, id }), { type, id, revision });
+    }
+  }
+  return [...revisionsByKey.values()];
 }

@@ -8,7 +8,6 @@ import { toTimestamp } from '../time/branch-time';
 import { checkLoading } from './loading-rules';
 import { getManifestItemId, type ManifestItem } from './manifest-item';
 import {
-  acceptsScans,
   findPermittedManifest,
   listManifestSubjects,
   manifestReferenceSchema,
@@ -59,7 +58,7 @@ export const addReceipt = defineCommand({
       const isRepeat = loadedPieces.join() === liveItem.loadedPieces.join();
       return applyChanges(isRepeat ? {} : { manifestItem: [{ ...liveItem, loadedPieces }] });
     }
-    if (!acceptsScans(context, manifest)) return refuse('manifest_not_open');
+    if (manifest.status !== 'open') return refuse('manifest_not_open');
     const otherManifest = liveItem && context.records.find('manifest', liveItem.manifestId);
     if (otherManifest?.originBranchId === manifest.originBranchId) {
       return refuse('in_other_manifest', { manifestCode: otherManifest.code });

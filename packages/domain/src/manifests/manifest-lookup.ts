@@ -27,8 +27,3 @@ export function findPermittedManifest(
   if (!isVisibleTo(actor, 'manifest', manifest)) return refuse('other_branch');
   return checkPermission(actor, permission, manifest) ?? { ok: true, manifest };
 }
-
-/** After a restore, another phone's close may have come back before this phone's scans. */
-export function acceptsScans({ recovery }: CommandContext, { status }: Manifest): boolean {
-  return status === 'open' || (status === 'closed' && recovery === 'acknowledged');
-}

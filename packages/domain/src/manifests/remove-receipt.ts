@@ -2,7 +2,6 @@ import { applyChanges, defineCommand } from '../commands/command';
 import { refuse } from '../refusals/refusal';
 import { appendStep, resolveStep, stepSchema } from '../status/step';
 import {
-  acceptsScans,
   findPermittedManifest,
   listManifestSubjects,
   manifestReferenceSchema,
@@ -19,7 +18,7 @@ export const removeReceipt = defineCommand({
     const found = findPermittedManifest(context, input.manifestId, 'buildManifest');
     if (!found.ok) return found;
     const { manifest } = found;
-    if (!acceptsScans(context, manifest)) return refuse('manifest_not_open');
+    if (manifest.status !== 'open') return refuse('manifest_not_open');
     const item = findReceiptLiveItem(context.records, input.receiptId);
     if (item?.manifestId !== manifest.id) return refuse('not_in_manifest');
     const step = resolveStep(context, { ...input, afterEventId: undefined });

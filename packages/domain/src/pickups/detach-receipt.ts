@@ -7,15 +7,13 @@ import { fieldWorkSchema, findFieldWorkPickup, listPickupSubjects } from './pick
 export const detachReceipt = defineCommand({
   version: 1,
   operation: 'update',
-  waitsWhileIneffective: true,
   schema: fieldWorkSchema.extend({ receiptId: idField }),
   listSubjects: listPickupSubjects,
   run(context, input) {
     const found = findFieldWorkPickup(context, input);
     if (!found.ok) return found;
     const { pickup } = found;
-    if (pickup.status === 'picked_up' && context.recovery !== 'acknowledged')
-      return refuse('pickup_completed');
+    if (pickup.status === 'picked_up') return refuse('pickup_completed');
     const receipt = context.records.find('receipt', input.receiptId);
     if (receipt?.pickupId !== pickup.id) return applyChanges({});
     return applyChanges({

@@ -48,7 +48,6 @@ function findVisiblePickup(
   return isVisibleTo(actor, 'pickup', pickup) ? { ok: true, pickup } : refuse('other_branch');
 }
 
-/** After a restore, a command that the server had applied also finds a pickup that is closed by now. */
 export function findActivePickup(
   context: CommandContext,
   pickupId: string,
@@ -57,9 +56,7 @@ export function findActivePickup(
   const found = findVisiblePickup(context, pickupId);
   if (!found.ok) return found;
   return (
-    checkPermission(context.actor, permission, found.pickup) ??
-    (context.recovery === 'acknowledged' ? undefined : checkActive(found.pickup)) ??
-    found
+    checkPermission(context.actor, permission, found.pickup) ?? checkActive(found.pickup) ?? found
   );
 }
 

@@ -26,9 +26,7 @@ export const cancelReceipt = defineCommand({
     queryByIds('receipt', [records.find('receipt', receiptId)?.returnOfReceiptId]),
   run(context, input) {
     // A cancellation is checked from the current status, so it never undoes physical handling.
-    // One that the server had applied before a restore keeps its `afterEventId`.
-    const afterEventId = context.recovery === 'acknowledged' ? input.afterEventId : undefined;
-    const result = runOriginStep(context, { ...input, afterEventId }, 'cancelled');
+    const result = runOriginStep(context, { ...input, afterEventId: undefined }, 'cancelled');
     if (result.ok)
       appendToBatch(result.changes, 'receipt', unlinkOriginal(context.records, input.receiptId));
     return result;

@@ -60,9 +60,7 @@ export const editReceipt = defineCommand({
     if (receipt.returnOfReceiptId !== null) return refuse('return_not_editable');
     const { fields, baseVersion, baseEditId = receipt.lastEditId } = input;
     const isBaseCurrent = baseVersion === receipt.version && baseEditId === receipt.lastEditId;
-    // After a restore, another phone's later step may have come back before this edit.
-    const isEditable = receipt.status === 'created' || context.recovery === 'acknowledged';
-    if (!isBaseCurrent || !isEditable) return refuse('edit_conflict');
+    if (!isBaseCurrent || receipt.status !== 'created') return refuse('edit_conflict');
     const quote = verifyQuote(context, keepTariffVersion(input, receipt), receipt);
     if (!quote.ok) return quote;
 

@@ -96,5 +96,6 @@ export function createQuote(
   if (!tariff) return undefined;
   const estimate = priceParcel(context, fields, tariff, enteredOverride);
   const { override, chargeableKg, shippingCost, insuranceCost, totalCost } = estimate;
-  return { tariffId: tariff.id, override, chargeableKg, shippingCost, insuranceCost, totalCost };
+  const { id: tariffId, etaDays } = tariff;
+  return { tariffId, etaDays, override, chargeableKg, shippingCost, insuranceCost, totalCost };
 }

@@ -45,18 +45,18 @@ function findQuotedTariff(
 
 /** After a restore that lost the quoted tariff version, the price that was printed stands. */
 function recoverLostTariff(
-  { actor, records, recovery }: CommandContext,
+  { actor, records, precedesRestore }: CommandContext,
   { quote }: QuotedReceipt,
 ): PricingTariff | undefined {
   const { tariffId, shippingCost } = quote;
-  if (!recovery || !tariffId || records.find('tariff', tariffId)) return undefined;
+  if (!precedesRestore || !tariffId || records.find('tariff', tariffId)) return undefined;
   if (shippingCost === undefined || !amountField.safeParse(shippingCost).success) return undefined;
   return {
     id: tariffId,
     originBranchId: actor.branchId,
     pricePerKg: 0,
     minCharge: shippingCost,
-    etaDays: null,
+    etaDays: quote.etaDays ?? null,
   };
 }
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MAX_ETA_DAYS } from '../tariffs/tariff-fields';
 import { SERVICES } from '../tariffs/tariff';
 import { withCode } from '../validation/field-errors';
 import {
@@ -51,6 +52,8 @@ export const quoteSchema = z.object({
   shippingCost: z.number().optional(),
   insuranceCost: z.number().optional(),
   totalCost: z.number().optional(),
+  /** Used only when a restore has lost the tariff version. */
+  etaDays: z.int().min(0).max(MAX_ETA_DAYS).optional(),
 });
 
 export type ReceiptFields = z.output<typeof receiptFieldsSchema>;

@@ -44,6 +44,12 @@ export class WorkingSet implements RecordReader {
     return [...(this.lookupIndex.get(getIndexKey(type, field, value)) ?? [])] as RecordMap[Type][];
   }
 
+  listMatches({ type, field, value }: RecordQuery): RecordMap[RecordType][] {
+    if (field !== 'id') return this.list(type, field, value);
+    const record = this.find(type, value);
+    return record ? [record] : [];
+  }
+
   /** Returns the distinct `queries` that no earlier call returned. The caller must load them. */
   takeUnloadedQueries(queries: RecordQuery[]): RecordQuery[] {
     return queries.filter(({ type, field, value }) => {
@@ -67,6 +73,19 @@ export class WorkingSet implements RecordReader {
     for (const type of RECORD_TYPES) {
       for (const record of changes[type] ?? []) this.putRecord(type, record);
     }
+  }
+
+  /** Applies `changes` with each record's revision raised by one, and returns those records. */
+  reviseRecords(changes: RecordBatch): RecordBatch {
+    const revised: RecordBatch = {};
+    for (const type of RECORD_TYPES) {
+      for (const record of changes[type] ?? []) {
+        const revision = (this.find(type, record.id)?.revision ?? 0) + 1;
+        appendToBatch(revised, type, [{ ...record, revision }]);
+      }
+    }
+    this.applyChanges(revised);
+    return revised;
   }
 
   toBatch(): RecordBatch {

@@ -52,10 +52,7 @@ export const markParcel = defineCommand({
     const { kind, text } = input;
     const found = findPermittedReceipt(context, input.receiptId, 'markParcel');
     if (!found.ok) return found;
-    // After a restore, another phone's later steps may have come back before this remark.
-    const wasApplied = context.recovery === 'acknowledged';
-    if (!wasApplied && !isMarkable(found.receipt, kind))
-      return refuseStepFrom(found.receipt.status);
+    if (!isMarkable(found.receipt, kind)) return refuseStepFrom(found.receipt.status);
     const receipt = appendRemark(context, found.receipt, input, { kind, text });
     if (kind === 'damaged') return applyChanges({ receipt: [receipt] });
 
@@ -63,9 +60,7 @@ export const markParcel = defineCommand({
     if (!findClosingMark(receipt)) {
       const hasMoved =
         input.afterEventId !== undefined && input.afterEventId !== getCurrentEvent(receipt).id;
-      return hasMoved && !wasApplied
-        ? refuse('parcel_moved')
-        : applyChanges({ receipt: [receipt] });
+      return hasMoved ? refuse('parcel_moved') : applyChanges({ receipt: [receipt] });
     }
     return applyChanges({
       receipt: [releaseFromHolder(receipt)],

@@ -2,7 +2,7 @@ import { applyChanges, defineCommand } from '../commands/command';
 import { checkPermission, type Permission } from '../permissions/permissions';
 import { findVisibleReceipt, listReceiptSubject } from '../receipts/receipt-lookup';
 import type { Remark } from '../receipts/remark';
-import { findClosingMark, findMarkAfterEvent } from '../status/closing-mark';
+import { findClosingMark } from '../status/closing-mark';
 import { requiredTextField } from '../validation/fields';
 import { appendRemark, remarkTargetSchema } from './append-remark';
 
@@ -15,18 +15,13 @@ export function getReinstatePermission(mark: Remark | undefined): Permission {
 export const reinstateParcel = defineCommand({
   version: 1,
   operation: 'update',
-  waitsWhileIneffective: true,
   schema: remarkTargetSchema.extend({ text: requiredTextField }),
   listSubjects: listReceiptSubject,
   run(context, input) {
     const found = findVisibleReceipt(context, input.receiptId);
     if (!found.ok) return found;
     const { receipt } = found;
-    // After a restore, another phone's later step may have come back before this remark.
-    const mark =
-      context.recovery === 'acknowledged' && input.afterEventId
-        ? findMarkAfterEvent(receipt, input.afterEventId)
-        : findClosingMark(receipt);
+    const mark = findClosingMark(receipt);
     const refused = checkPermission(context.actor, getReinstatePermission(mark), receipt);
     if (refused) return refused;
     if (!mark) return applyChanges({});

@@ -8,11 +8,7 @@ import { getCurrentEvent, type Timeline } from './status-rule';
  */
 export function findClosingMark(timeline: Timeline): Remark | undefined {
   if (timeline.remarks.length === 0) return undefined;
-  return findMarkAfterEvent(timeline, getCurrentEvent(timeline).id);
-}
-
-/** Returns the mark that names `eventId` and was not lifted, whether or not the parcel has moved on. */
-export function findMarkAfterEvent(timeline: Timeline, eventId: string): Remark | undefined {
+  const eventId = getCurrentEvent(timeline).id;
   const latestRemark = timeline.remarks
     .filter(({ afterEventId }) => afterEventId === eventId)
     .filter(({ kind }) => kind === 'lost' || kind === 'handed_back' || kind === 'reinstated')

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { profileSchema } from '../auth/sign-in';
+import { recoverySchema } from '../commands/recovery';
 import { recordKeySchema } from '../records/record-types';
 import { getHttpStatus, refusalSchema, type Refusal } from '../refusals/refusal';
 import { recordColumnsSchema } from './record-columns';
@@ -25,13 +26,15 @@ export const verdictSchema = z.discriminatedUnion('outcome', [
   // `status` is the 4xx that the same refusal gets from a single-write endpoint.
   z.object({ outcome: z.literal('refused'), status: z.int(), refusal: refusalSchema }),
   z.object({ outcome: z.literal('try_again') }),
-  // After a restore: the command needs work that another phone has not resent yet.
+  // After a restore: the server holds the command until another phone has resent the work before it.
   z.object({ outcome: z.literal('waiting') }),
 ]);
 
 export const pushReplySchema = z.object({
   /** One per command, in request order. */
   verdicts: z.array(verdictSchema),
+  /** One per command: what to resend it with after a restore, or null when it changed nothing. */
+  recoveries: z.array(recoverySchema.nullable()),
   /** The visible records that the commands changed, now or when they were first applied. */
   records: recordColumnsSchema,
 });

@@ -7,10 +7,11 @@ const MANUAL_STEPS = `Each user must sign in again on each phone within 7 days. 
 Phones cannot bring back what was done online only. Redo these if they happened after the backup:
   - branches added, and cities or users moved
   - accounts added (use the same email and branch, so that their work comes back)
-  - account edits, deactivations and password changes
+  - account edits, deactivations and password changes (a deactivated user's work does not come back)
   - tariff imports
-  - COD payouts (compare with the statements, so that no sender is paid twice)
-  - calls that other programs made to the API`;
+  - calls that other programs made to the API
+
+Make no COD payout at a branch until its agents have synced, because a sender can appear to be owed again.`;
 
 export function defineAfterRestore(program: Command): void {
   program
