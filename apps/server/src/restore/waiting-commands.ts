@@ -35,10 +35,10 @@ export async function saveWaitingCommands(
       })),
     )
     .onConflict((conflict) =>
-      conflict.columns(['id', 'userId']).doUpdateSet(({ ref }) => ({
-        awaitedKey: ref('excluded.awaitedKey'),
-        awaitedRevision: ref('excluded.awaitedRevision'),
-        isSuspended: ref('excluded.isSuspended'),
+      conflict.columns(['id', 'userId']).doUpdateSet((builder) => ({
+        awaitedKey: builder.ref('excluded.awaitedKey'),
+        awaitedRevision: builder.ref('excluded.awaitedRevision'),
+        isSuspended: builder.ref('excluded.isSuspended'),
       })),
     )
     .execute();
