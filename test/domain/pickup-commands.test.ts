@@ -163,6 +163,12 @@ describe('completing', () => {
     expect(await getRefusalCode(courier, 'pickup.complete', completion)).toBe('pickup_cancelled');
   });
 
+  test('a second cancellation keeps the first reason', async () => {
+    await cancelPickup();
+    await applyCommand(courier, 'pickup.cancel', { cancelReason: 'Nobody there' });
+    expect(getPickup().cancelReason).toBe('Shop closed');
+  });
+
   test('a completed pickup cannot be reassigned', async () => {
     await applyCommand(courier, 'pickup.complete', prepareCompletion(await attachNewReceipt()));
     const input = { courierId: secondCourier.id };

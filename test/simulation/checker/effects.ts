@@ -93,15 +93,20 @@ const MANIFEST_EFFECTS = {
     }),
   'manifest.removeReceipt': (model, { manifestId, receiptId }) =>
     model.updateRow('manifestItems', `${manifestId}:${receiptId}`, { exit: 'removed' }),
-  'manifest.close': expectManifestColumns({ status: 'closed' }),
+  'manifest.close'(model, { manifestId }) {
+    if (model.findRow('manifests', manifestId).status === 'open')
+      model.updateRow('manifests', manifestId, { status: 'closed' });
+  },
   'manifest.reopen': expectManifestColumns({ status: 'open' }),
   'manifest.delete': expectManifestColumns({ deletedAt: NOT_NULL }),
   'manifest.arrive': expectManifestColumns({ status: 'arrived' }),
   'print.recordSheet': expectManifestColumns({ sheetPrinted: true }),
   'manifest.depart'(model, { manifestId }, command) {
+    const { status, type } = model.findRow('manifests', manifestId);
+    // A second departure leaves alone the parcels that have left the manifest.
+    if (status !== 'closed') return;
     model.updateRow('manifests', manifestId, { status: 'departed' });
-    const isOutbound = model.findRow('manifests', manifestId).type === 'outbound';
-    expectParcelStatus(model, command, isOutbound ? 'in_transit' : 'out_for_delivery');
+    expectParcelStatus(model, command, type === 'outbound' ? 'in_transit' : 'out_for_delivery');
   },
   'manifest.scanArrival': (model, { receiptId }) =>
     model.requiredStatuses.add(`${receiptId} at_destination`),
@@ -139,8 +144,10 @@ const PICKUP_EFFECTS = {
     model.updateRow('pickups', pickupId, { status: 'picked_up', cancelReason: null });
     expectParcelStatus(model, command, 'picked_up');
   },
-  'pickup.cancel': (model, { pickupId, cancelReason }) =>
-    model.updateRow('pickups', pickupId, { status: 'cancelled', cancelReason }),
+  'pickup.cancel'(model, { pickupId, cancelReason }) {
+    if (model.findRow('pickups', pickupId).status !== 'cancelled')
+      model.updateRow('pickups', pickupId, { status: 'cancelled', cancelReason });
+  },
 };
 
 const SETTINGS_EFFECTS = {

@@ -58,7 +58,12 @@ export const addReceipt = defineCommand({
       const isRepeat = loadedPieces.join() === liveItem.loadedPieces.join();
       return applyChanges(isRepeat ? {} : { manifestItem: [{ ...liveItem, loadedPieces }] });
     }
-    if (manifest.status !== 'open') return refuse('manifest_not_open');
+    // An item that left by an outcome or an arrival scan is still in the totals.
+    const itemId = getManifestItemId(manifest.id, receipt.id);
+    const formerItem = context.records.find('manifestItem', itemId);
+    const isCounted = formerItem !== undefined && formerItem.exit !== 'removed';
+    if (manifest.status !== 'open')
+      return isCounted ? applyChanges({}) : refuse('manifest_not_open');
     const otherManifest = liveItem && context.records.find('manifest', liveItem.manifestId);
     if (otherManifest?.originBranchId === manifest.originBranchId) {
       return refuse('in_other_manifest', { manifestCode: otherManifest.code });
@@ -67,7 +72,7 @@ export const addReceipt = defineCommand({
     if (refused) return refused;
 
     const item: ManifestItem = {
-      id: getManifestItemId(manifest.id, receipt.id),
+      id: itemId,
       revision: 0,
       manifestId: manifest.id,
       receiptId: receipt.id,
@@ -80,9 +85,6 @@ export const addReceipt = defineCommand({
       loadedPieces: mergePieces(receipt, [], input),
       arrivedPieces: [],
     };
-    // An item that left by an outcome or an arrival scan is still in the totals.
-    const formerItem = context.records.find('manifestItem', item.id);
-    const isCounted = formerItem !== undefined && formerItem.exit !== 'removed';
     return applyChanges({
       manifest: isCounted ? [] : [adjustTotals(manifest, receipt, 1)],
       manifestItem: [item],

@@ -21,6 +21,8 @@ function departParcel(
   const { receipt } = step;
   const item = context.records.find('manifestItem', getManifestItemId(manifest.id, receipt.id));
   if (!item || item.exit === 'removed') return refuse('not_in_manifest');
+  // The parcel left with an earlier departure, and has since arrived or had its outcome.
+  if (hasDeparted(manifest) && item.exit !== null) return { ok: true };
 
   const status = manifest.type === 'outbound' ? 'in_transit' : 'out_for_delivery';
   // A left-behind parcel is already in transit. One taken out since it was loaded stays with its holder.
@@ -33,6 +35,7 @@ function departParcel(
   );
 }
 
+/** A second phone's departure moves only the parcels that the first did not list. */
 export const departManifest = defineCommand({
   version: 1,
   operation: 'update',
@@ -47,12 +50,12 @@ export const departManifest = defineCommand({
     const found = findPermittedManifest(context, manifestId, 'departManifest');
     if (!found.ok) return found;
     const { manifest } = found;
-    if (hasDeparted(manifest)) return refuse('manifest_departed');
-    if (manifest.status !== 'closed') return refuse('manifest_not_closed');
+    if (manifest.status === 'open') return refuse('manifest_not_closed');
 
     const { receipts, skipped } = moveParcels(context, parcels, (step) =>
       departParcel(context, manifest, step),
     );
+    if (hasDeparted(manifest)) return applyChanges({ receipt: receipts }, skipped);
     const departed: Manifest = { ...manifest, status: 'departed', departedAt: context.at };
     return applyChanges({ manifest: [departed], receipt: receipts }, skipped);
   },

@@ -4,15 +4,14 @@ import {
   type CommandDefinition,
   type CommandResult,
 } from '../commands/command';
-import { refuse } from '../refusals/refusal';
-import { hasDeparted, type Manifest } from './manifest';
+import type { Manifest } from './manifest';
 import {
   findPermittedManifest,
   listManifestSubjects,
   manifestReferenceSchema,
 } from './manifest-lookup';
 
-/** Defines a command by which an agent at the origin changes a manifest that has not departed. */
+/** Defines a command by which an agent at the origin changes a manifest's own state. */
 export function defineManifestStateCommand(
   version: number,
   changeState: (manifest: Manifest, context: CommandContext) => CommandResult,
@@ -24,10 +23,7 @@ export function defineManifestStateCommand(
     listSubjects: listManifestSubjects,
     run(context, { manifestId }) {
       const found = findPermittedManifest(context, manifestId, 'buildManifest');
-      if (!found.ok) return found;
-      return hasDeparted(found.manifest)
-        ? refuse('manifest_departed')
-        : changeState(found.manifest, context);
+      return found.ok ? changeState(found.manifest, context) : found;
     },
   });
 }

@@ -1,12 +1,13 @@
 import { applyChanges, defineCommand } from '../commands/command';
 import { refuse } from '../refusals/refusal';
 import { appendStep, resolveStep, stepSchema } from '../status/step';
+import { getManifestItemId } from './manifest-item';
 import {
   findPermittedManifest,
   listManifestSubjects,
   manifestReferenceSchema,
 } from './manifest-lookup';
-import { adjustTotals, exitItem, findReceiptLiveItem, queryReceiptItems } from './membership';
+import { adjustTotals, exitItem, queryReceiptItems } from './membership';
 
 export const removeReceipt = defineCommand({
   version: 1,
@@ -18,9 +19,13 @@ export const removeReceipt = defineCommand({
     const found = findPermittedManifest(context, input.manifestId, 'buildManifest');
     if (!found.ok) return found;
     const { manifest } = found;
+    const item = context.records.find(
+      'manifestItem',
+      getManifestItemId(manifest.id, input.receiptId),
+    );
+    if (item?.exit === 'removed') return applyChanges({});
     if (manifest.status !== 'open') return refuse('manifest_not_open');
-    const item = findReceiptLiveItem(context.records, input.receiptId);
-    if (item?.manifestId !== manifest.id) return refuse('not_in_manifest');
+    if (item?.exit !== null) return refuse('not_in_manifest');
     const step = resolveStep(context, { ...input, afterEventId: undefined });
     if (!step.ok) return step;
 

@@ -43,7 +43,8 @@ export const scanArrival = defineCommand({
       const isCountChanged = item && arrivedPieces.join() !== item.arrivedPieces.join();
       if (isCountChanged) return applyChanges({ manifestItem: [{ ...item, arrivedPieces }] });
       const { status } = step.preceding;
-      const isRepeat = status === 'at_destination' || !hasReachedDestination(status);
+      const isRepeat =
+        step.followsAbsentEvent || status === 'at_destination' || !hasReachedDestination(status);
       return isRepeat ? applyChanges({}) : refuseStepFrom(status);
     }
 

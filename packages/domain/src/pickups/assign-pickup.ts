@@ -6,13 +6,6 @@ import { idField } from '../validation/fields';
 import { replaceCourier, type Pickup } from './pickup';
 import { findActivePickup, listPickupSubjects, pickupReferenceSchema } from './pickup-lookup';
 
-/** After a restore, records an assignment that came back after the pickup's completion or cancellation. */
-function recordPastAssignment(pickup: Pickup, courierId: string): Pickup {
-  return pickup.assignedCourierId === null
-    ? { ...pickup, assignedCourierId: courierId }
-    : { ...pickup, formerCourierIds: [...new Set([...pickup.formerCourierIds, courierId])] };
-}
-
 /** Assigns or reassigns a pickup. The new courier starts it again. */
 export const assignPickup = defineCommand({
   version: 1,
@@ -24,8 +17,6 @@ export const assignPickup = defineCommand({
     const found = findActivePickup(context, pickupId, 'assignPickup');
     if (!found.ok) return found;
     if (found.pickup.assignedCourierId === courierId) return applyChanges({});
-    if (found.pickup.closedAt)
-      return applyChanges({ pickup: [recordPastAssignment(found.pickup, courierId)] });
     const refused = checkBranchMember(context, courierId);
     if (refused) return refused;
     if (context.records.find('user', courierId)?.role !== 'courier') return refuse('not_a_courier');

@@ -11,9 +11,7 @@ export const cancelPickup = defineCommand({
   listSubjects: listPickupSubjects,
   run(context, { pickupId, cancelReason }) {
     const found = findActivePickup(context, pickupId, 'workPickup');
-    if (!found.ok) return found;
-    // After a restore, the completion that overrode this cancellation may have come back first.
-    if (found.pickup.closedAt) return applyChanges({});
+    if (!found.ok) return found.refusal.code === 'pickup_cancelled' ? applyChanges({}) : found;
     const cancelled: Pickup = {
       ...found.pickup,
       status: 'cancelled',
