@@ -1,5 +1,6 @@
 import { getDeliveryContact } from '@courier/domain/receipts/delivery-contact';
 import { listReceiptActions } from '@courier/domain/receipts/receipt-actions';
+import { createReceiptSummary } from '@courier/domain/receipts/receipt-summary';
 import { getClosedAt } from '@courier/domain/records/retention';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DELIVERY_PROOF } from '../support/parcel-actions';
@@ -196,4 +197,9 @@ describe('voids', () => {
     const input = prepareVoid('delivered');
     expect(await getRefusalCode(jkt.supervisor, 'remark.voidOutcome', input)).toBe('not_permitted');
   });
+});
+
+test("a lost parcel's summary carries the mark", async () => {
+  await markParcel(LOST);
+  expect(createReceiptSummary(getReceipt(), []).mark).toBe('lost');
 });

@@ -11,9 +11,10 @@ import { useLiveQuery } from '../../client/use-live-query';
 import { STATUS_LABELS } from '../../i18n/labels';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
-import { STATUS_APPEARANCES, StatusBadge } from '../../ui/status-badge';
+import { STATUS_APPEARANCES } from '../../ui/status-badge';
 import { Text } from '../../ui/text';
 import { ValueRow } from '../../ui/value-row';
+import { MarkOrStatusBadge } from '../exceptions/parcel-badge';
 import { ReceiptTimeline } from '../receipts/detail/receipt-timeline';
 import { Timeline, type TimelineEntry } from '../receipts/detail/timeline';
 
@@ -29,7 +30,7 @@ function SummaryCard({
     <Card>
       <Row role="status" aria-label={t`Status`} isSpread wraps>
         <Text variant="rowTitle">{summary.number}</Text>
-        <StatusBadge status={summary.status} />
+        <MarkOrStatusBadge mark={summary.mark} status={summary.status} />
       </Row>
       <ValueRow label={t`Origin city`} value={getShortCityName(summary.originCity)} />
       <ValueRow label={t`Destination city`} value={summary.destinationCity} />
