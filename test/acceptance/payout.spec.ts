@@ -1,3 +1,5 @@
+import { queryById } from '@courier/domain/records/record-query';
+import { changeRecords } from '@courier/server/records/change-records';
 import { createDeliveredCodReceipt, payOut, recordCollection } from '../support/cash-actions';
 import { test as deliveryTest } from './delivery-fixtures';
 import { expect } from './fixtures';
@@ -43,4 +45,24 @@ test('a payout on another phone stops the form instead of changing its amount', 
 
   await phone.getButton('Show what is owed now').click();
   await expect(phone.getButton('Pay out Rp 185,000')).toBeVisible();
+});
+
+test('a payout that is refused for a changed COD leads to the new amount', async ({
+  server,
+  phone,
+  receipts: [{ id }],
+}) => {
+  await phone.page.route('**/api/payouts', async (route) => {
+    await changeRecords(server.context.database, async (unit) => {
+      await unit.loadRecords([queryById('receipt', id)]);
+      unit.stageChanges({ receipt: [{ ...unit.records.find('receipt', id), codAmount: 15_000 }] });
+    });
+    await route.continue();
+  });
+  await phone.getOption('Transfer').click();
+  await phone.getButton('Pay out Rp 370,000').click();
+
+  await expect(phone.getText(/^The COD of these parcels has changed/)).toBeVisible();
+  await phone.getButton('Show what is owed now').click();
+  await expect(phone.getButton('Pay out Rp 200,000')).toBeVisible();
 });

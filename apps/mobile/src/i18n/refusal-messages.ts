@@ -72,7 +72,7 @@ export const REFUSAL_MESSAGES: Record<RefusalCode, RefusalMessage> = {
   handover_counted: msg`This handover has already been counted`,
   day_closed: msg`This day has already been closed`,
   payout_not_due: msg`One of these parcels is already paid out or no longer delivered. Check the list again.`,
-  payout_amount_changed: msg`The COD of these parcels has changed. Sync, then open this payout again.`,
+  payout_amount_changed: msg`The COD of these parcels has changed. Check the list again.`,
   payout_senders_differ: msg`A payout is for one sender only`,
 
   pickup_not_found: msg`This pickup was not found.`,

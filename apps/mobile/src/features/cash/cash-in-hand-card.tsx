@@ -67,7 +67,7 @@ export function CashInHandCard(): ReactNode {
               <Text
                 variant="detail"
                 tone="problem"
-              >{t`You gave more cash than you took. Tell your supervisor.`}</Text>
+              >{t`You gave more cash than you took. A handover to you or a supervisor's correction evens it out.`}</Text>
             )}
             <ShortageLine shortage={shortage} />
           </Fill>

@@ -79,12 +79,13 @@ function PayoutForm({ owedReceipts, onRefresh }: PayoutFormProps): ReactNode {
   if (isAccepted || payout) return <Redirect href={`/cash/payouts/${payoutId}`} />;
 
   const { receiptIds } = form.values;
-  const total = formatMoney(sumCod(selectReceipts(receipts, receiptIds)));
-  const isOutdated = selectReceipts(owedReceipts, receiptIds).length < receiptIds.length;
+  const selectedAmount = sumCod(selectReceipts(receipts, receiptIds));
+  const total = formatMoney(selectedAmount);
+  const isOutdated = sumCod(selectReceipts(owedReceipts, receiptIds)) !== selectedAmount;
   const footer = isOutdated ? (
     <Banner
       tone="waiting"
-      message={t`A selected parcel is no longer owed: it was paid out or its delivery was voided.`}
+      message={t`A selected parcel was paid out, or its delivery or COD has changed.`}
       action={{ label: t`Show what is owed now`, onPress: onRefresh }}
     />
   ) : (
