@@ -3,7 +3,7 @@
 export type SqlValue = string | number | null;
 
 export interface SqlConnection {
-  /** Runs one statement and returns its rows. The client never overlaps two calls. */
+  /** Runs one statement and returns its rows. Overlapping calls must run in the order of the calls. */
   execute(sql: string, parameters: SqlValue[]): Promise<unknown[]>;
   close(): Promise<void>;
 }

@@ -17,8 +17,10 @@ export interface CashHolder extends Pick<CashBalance, 'userId' | 'cashInHand' | 
 export const CASH_HOLDERS: LiveQuery<CashHolder[]> = {
   tables: ['users', 'cashBalances'],
   async run(reader) {
-    const users = await selectRecords(reader, 'user', "order by data ->> 'name'");
-    const balances = await selectRecords(reader, 'cashBalance');
+    const [users, balances] = await Promise.all([
+      selectRecords(reader, 'user', "order by data ->> 'name'"),
+      selectRecords(reader, 'cashBalance'),
+    ]);
     const userIds = new Set([
       ...users.map(({ id }) => id),
       ...balances.map(({ userId }) => userId),

@@ -1,4 +1,5 @@
 import type { SqlConnection, SqlValue, Unsubscribe } from '../ports';
+import { QueryWatchers } from './query-watchers';
 import { TaskQueue } from './task-queue';
 
 export interface SqlReader {
@@ -16,8 +17,6 @@ export interface LiveQuery<Result> {
   run(reader: SqlReader): Promise<Result>;
 }
 
-type CommitListener = (changedTables: ReadonlySet<string>) => void;
-
 type SynchronousMode = 'full' | 'normal';
 
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert (?:or \w+ )?into|update|delete from)\s+(\w+)/i;
@@ -25,7 +24,7 @@ const WRITTEN_TABLE_PATTERN = /^\s*(?:insert (?:or \w+ )?into|update|delete from
 /** Serializes all access to one connection, so that no statement lands in another caller's transaction. */
 export class Database {
   private readonly queue = new TaskQueue();
-  private readonly commitListeners = new Set<CommitListener>();
+  private readonly watchers = new QueryWatchers(this.queue);
   private readonly reader: SqlReader;
   private synchronousMode: SynchronousMode | undefined;
 
@@ -42,7 +41,7 @@ export class Database {
 
   /** Runs `work` in a transaction. Calling `read` or `write` from inside `work` deadlocks. */
   write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    return this.queue.run(() => this.commitAndNotify(work, 'full'));
+    return this.queueWrite(work, 'full');
   }
 
   /**
@@ -50,7 +49,7 @@ export class Database {
    * whole transaction back, so it suits only what the server can send again.
    */
   writeWithoutFsync(work: (transaction: Transaction) => Promise<void>): Promise<void> {
-    return this.queue.run(() => this.commitAndNotify(work, 'normal'));
+    return this.queueWrite(work, 'normal');
   }
 
   /** Delivers the result of `query` now and after each commit that changes one of its tables. */
@@ -59,26 +58,22 @@ export class Database {
     onResult: (result: Result) => void,
     onError: (error: unknown) => void,
   ): Unsubscribe {
-    let isRefreshQueued = false;
-    const refreshResult = async (): Promise<void> => {
-      isRefreshQueued = false;
-      if (!this.commitListeners.has(onCommit)) return;
-      const result = await query.run(this.reader);
-      if (this.commitListeners.has(onCommit)) onResult(result);
-    };
-    const onCommit: CommitListener = (changedTables) => {
-      if (isRefreshQueued || !query.tables.some((table) => changedTables.has(table))) return;
-      isRefreshQueued = true;
-      this.queue.run(refreshResult).catch(onError);
-    };
-    this.commitListeners.add(onCommit);
-    this.queue.run(refreshResult).catch(onError);
-    return () => this.commitListeners.delete(onCommit);
+    const runQuery = async (): Promise<Result> => query.run(this.reader);
+    return this.watchers.add({ tables: query.tables, runQuery, onResult, onError });
   }
 
   close(): Promise<void> {
-    this.commitListeners.clear();
+    this.watchers.clear();
     return this.queue.run(() => this.connection.close());
+  }
+
+  private queueWrite<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+    synchronousMode: SynchronousMode,
+  ): Promise<Result> {
+    // A query that is watched after this call must see the write in its first result.
+    this.watchers.closeBatch();
+    return this.queue.run(() => this.commitAndNotify(work, synchronousMode));
   }
 
   private async commitAndNotify<Result>(
@@ -100,7 +95,7 @@ export class Database {
         },
       }),
     );
-    for (const listener of this.commitListeners) listener(changedTables);
+    this.watchers.refreshTables(changedTables);
     return result;
   }
 

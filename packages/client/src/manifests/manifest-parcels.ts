@@ -57,9 +57,10 @@ async function joinReceipts(
   manifestId: string,
   items: ManifestItem[],
 ): Promise<ManifestParcel[]> {
-  const [manifest] = await selectRecords(reader, 'manifest', 'where id = ?', [manifestId]);
-  const receipts = await selectRecords(reader, 'receipt', `where id in ${JSON_LIST}`, [
-    JSON.stringify(items.map(({ receiptId }) => receiptId)),
+  const receiptIds = JSON.stringify(items.map(({ receiptId }) => receiptId));
+  const [[manifest], receipts] = await Promise.all([
+    selectRecords(reader, 'manifest', 'where id = ?', [manifestId]),
+    selectRecords(reader, 'receipt', `where id in ${JSON_LIST}`, [receiptIds]),
   ]);
   const receiptsById = new Map(receipts.map((receipt) => [receipt.id, receipt]));
   return items.flatMap((item) => {

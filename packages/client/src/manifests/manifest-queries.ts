@@ -45,8 +45,10 @@ function queryNamedManifests(clauses: string, parameters: SqlValue[]): LiveQuery
           manifest.courierId,
         ]),
       );
-      const branches = await selectRecords(reader, 'branch', `where id in ${JSON_LIST}`, [ids]);
-      const users = await selectRecords(reader, 'user', `where id in ${JSON_LIST}`, [ids]);
+      const [branches, users] = await Promise.all([
+        selectRecords(reader, 'branch', `where id in ${JSON_LIST}`, [ids]),
+        selectRecords(reader, 'user', `where id in ${JSON_LIST}`, [ids]),
+      ]);
       const namesById = new Map<string | null, string>(
         [...branches, ...users].map(({ id, name }) => [id, name]),
       );

@@ -16,12 +16,10 @@ export function queryDestinations(retainedTariffId: string | null): LiveQuery<De
   return {
     tables: ['tariffs', 'coverage'],
     async run(reader): Promise<Destinations> {
-      const tariffs = await selectRecords(reader, 'tariff', 'where closedAt is null or id = ?', [
-        retainedTariffId,
+      const [tariffs, coverageRows] = await Promise.all([
+        selectRecords(reader, 'tariff', 'where closedAt is null or id = ?', [retainedTariffId]),
+        reader.select<{ id: string }>('select id from coverage where branchId is not null'),
       ]);
-      const coverageRows = await reader.select<{ id: string }>(
-        'select id from coverage where branchId is not null',
-      );
       return { tariffs, coveredCities: coverageRows.map(({ id }) => id) };
     },
   };

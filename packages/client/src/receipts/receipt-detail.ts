@@ -21,20 +21,18 @@ export function queryReceiptDetail(receiptId: string): LiveQuery<ReceiptDetail |
   return {
     tables: [...receiptQuery.tables, 'manifestItems', 'manifests', 'branches', 'users'],
     async run(reader): Promise<ReceiptDetail | null> {
-      const receipt = await receiptQuery.run(reader);
-      if (!receipt) return null;
-      const [manifest = null] = await selectRecords(
-        reader,
-        'manifest',
-        'where id in (select manifestId from manifestItems where receiptId = ? and exit is null)',
-        [receiptId],
-      );
-      return {
-        receipt,
-        manifest,
-        branches: await selectRecords(reader, 'branch'),
-        users: await selectRecords(reader, 'user'),
-      };
+      const [receipt, [manifest = null], branches, users] = await Promise.all([
+        receiptQuery.run(reader),
+        selectRecords(
+          reader,
+          'manifest',
+          'where id in (select manifestId from manifestItems where receiptId = ? and exit is null)',
+          [receiptId],
+        ),
+        selectRecords(reader, 'branch'),
+        selectRecords(reader, 'user'),
+      ]);
+      return receipt && { receipt, manifest, branches, users };
     },
   };
 }

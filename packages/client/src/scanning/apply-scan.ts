@@ -1,10 +1,13 @@
 import type { CommandResult } from '@courier/domain/commands/command';
-import { findLiveItem, findOutboundItem } from '@courier/domain/manifests/manifest-item';
+import {
+  findLiveItem,
+  findOutboundItem,
+  type ManifestItem,
+} from '@courier/domain/manifests/manifest-item';
 import { getPieceCount } from '@courier/domain/manifests/piece-count';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import { listRecordKeys } from '@courier/domain/records/record-types';
 import { createStep } from '@courier/domain/status/step';
-import type { SqlReader } from '../database/database';
 import type { CommandBuilder } from '../outbox/submit-commands';
 import { selectRecords } from '../records/read-records';
 import type { AccountContext } from '../session/account-context';
@@ -21,14 +24,13 @@ export interface ScanContext extends AccountContext {
   submit: (build: CommandBuilder) => Promise<CommandResult>;
 }
 
-async function readPieceCount(
-  reader: SqlReader,
+/** `items` are all the manifest items of the scanned receipt. */
+function findPieceCount(
   target: ScanTarget,
-  receiptId: string,
-): Promise<Pick<RecordedScan, 'item' | 'pieceCount'>> {
+  items: ManifestItem[],
+): Pick<RecordedScan, 'item' | 'pieceCount'> {
   if (target.kind !== 'load' && target.kind !== 'arrival') return {};
   const isLoading = target.kind === 'load';
-  const items = await selectRecords(reader, 'manifestItem', 'where receiptId = ?', [receiptId]);
   const item = isLoading ? findLiveItem(items) : findOutboundItem(items);
   return item ? { item, pieceCount: getPieceCount(item, isLoading ? 'loading' : 'arrival') } : {};
 }
@@ -42,9 +44,10 @@ export async function applyScan(
   target: ScanTarget,
   scan: Scan,
 ): Promise<ScanOutcome> {
-  const { actor, database } = context;
+  const { actor } = context;
   const { number } = scan;
   let receipt: Receipt | undefined;
+  let previousItems: ManifestItem[] = [];
 
   const result = await context.submit(async ({ transaction, createId }) => {
     [receipt] = await selectRecords(transaction, 'receipt', 'where number = ?', [number]);
@@ -52,6 +55,10 @@ export async function applyScan(
       if (keepsWaitingScans(target)) await saveWaitingScan(transaction, target, scan);
       return [];
     }
+    // A read after the commit would wait for the live queries that the commit refreshes.
+    previousItems = await selectRecords(transaction, 'manifestItem', 'where receiptId = ?', [
+      receipt.id,
+    ]);
     const waitingScan = await findWaitingScan(transaction, target, number);
     if (waitingScan) await removeWaitingScan(transaction, target, number);
     const { pieces } = mergeScans(waitingScan, scan);
@@ -62,12 +69,12 @@ export async function applyScan(
 
   if (!result.ok) return { kind: 'refused', number, refusal: result.refusal };
   if (!receipt) return { kind: keepsWaitingScans(target) ? 'waiting' : 'not_on_phone', number };
-  const receiptId = receipt.id;
-  const appliedTarget = resolveTarget(target, actor, receipt);
+  const changedItems = result.changes.manifestItem ?? [];
+  const itemsById = new Map([...previousItems, ...changedItems].map((item) => [item.id, item]));
   return {
     kind: listRecordKeys(result.changes).length > 0 ? 'accepted' : 'repeat',
     number,
     receipt,
-    ...(await database.read({ run: (reader) => readPieceCount(reader, appliedTarget, receiptId) })),
+    ...findPieceCount(resolveTarget(target, actor, receipt), [...itemsById.values()]),
   };
 }
