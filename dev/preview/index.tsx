@@ -1,5 +1,6 @@
 import { Root } from '@courier/mobile/src/root';
 import { registerRootComponent } from 'expo';
+import './src/covered-screens.css';
 import { registerRobotoFonts } from './src/fonts';
 import { createPreviewPhone } from './src/preview-phone';
 

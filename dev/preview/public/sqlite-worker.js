@@ -22,12 +22,12 @@ async function openDatabase(name) {
 
 const databasePromise = openDatabase(self.name);
 
-self.onmessage = async ({ data: { sql, parameters }, ports: [replyPort] }) => {
+self.onmessage = async ({ data: { sql, parameters } }) => {
   try {
     const database = await databasePromise;
     const bind = parameters.length > 0 ? parameters : undefined;
-    replyPort.postMessage({ rows: database.selectObjects(sql, bind) });
+    self.postMessage({ rows: database.selectObjects(sql, bind) });
   } catch (error) {
-    replyPort.postMessage({ errorMessage: error.message });
+    self.postMessage({ errorMessage: error.message });
   }
 };

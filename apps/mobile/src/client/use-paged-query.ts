@@ -1,5 +1,4 @@
 import type { LiveQuery } from '@courier/client/database/database';
-import { useIsFocused } from 'expo-router';
 import isDeepEqual from 'fast-deep-equal/es6';
 import { useState } from 'react';
 import { useLiveQuery } from './use-live-query';
@@ -37,11 +36,8 @@ export function usePagedQuery<Item>(
   const [paging, setPaging] = useState({ filter, pageCount: 1 });
   const pageCount = isDeepEqual(paging.filter, filter) ? paging.pageCount : 1;
   const items = useLiveQuery(queryPages(queryPage, pageCount));
-  const isFocused = useIsFocused();
 
   function loadNextPage(): void {
-    // A hidden list can measure zero height, and then always reports that it has reached its end.
-    if (!isFocused) return;
     const areAllPagesFull = items !== undefined && items.length >= pageCount * PAGE_SIZE;
     if (areAllPagesFull) setPaging({ filter, pageCount: pageCount + 1 });
   }

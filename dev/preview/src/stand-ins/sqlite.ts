@@ -1,4 +1,4 @@
-import type { ClientPorts, SqlConnection, SqlValue } from '@courier/client/ports';
+import type { ClientPorts, SqlConnection } from '@courier/client/ports';
 
 export interface StorageControls {
   /** While full, every INSERT and UPDATE fails as it does on a full disk. */
@@ -11,16 +11,18 @@ interface SqliteStandIn extends Pick<ClientPorts, 'openDatabase'> {
 
 type WorkerReply = { rows: unknown[] } | { errorMessage: string };
 
-function executeInWorker(worker: Worker, sql: string, parameters: SqlValue[]): Promise<unknown[]> {
-  return new Promise((resolve, reject) => {
-    const { port1: receivingPort, port2: replyPort } = new MessageChannel();
-    receivingPort.onmessage = ({ data }: MessageEvent<WorkerReply>) => {
-      receivingPort.close();
-      if ('rows' in data) resolve(data.rows);
-      else reject(new Error(data.errorMessage));
-    };
-    worker.postMessage({ sql, parameters }, [replyPort]);
-  });
+/** The worker replies to statements in the order in which they were sent. */
+function connectWorker(worker: Worker): SqlConnection['execute'] {
+  const replyHandlers: ((reply: WorkerReply) => void)[] = [];
+  worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => replyHandlers.shift()?.(data);
+  return (sql, parameters) =>
+    new Promise((resolve, reject) => {
+      worker.postMessage({ sql, parameters });
+      replyHandlers.push((reply) => {
+        if ('rows' in reply) resolve(reply.rows);
+        else reject(new Error(reply.errorMessage));
+      });
+    });
 }
 
 /** Persistent SQLite in WebAssembly, with one worker per database. */
@@ -32,11 +34,12 @@ export function createSqliteStandIn(phoneName: string): SqliteStandIn {
       type: 'module',
       name: `${encodeURIComponent(phoneName)}/${name}`,
     });
+    const executeInWorker = connectWorker(worker);
     return Promise.resolve({
       execute: (sql, parameters) =>
         isStorageFull && /^\s*(insert|update)/i.test(sql)
           ? Promise.reject(new Error('database or disk is full'))
-          : executeInWorker(worker, sql, parameters),
+          : executeInWorker(sql, parameters),
       close: () => Promise.resolve(worker.terminate()),
     });
   }
