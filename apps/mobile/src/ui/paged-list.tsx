@@ -39,12 +39,12 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactNode {
   const colors = useColors();
 
-  if (!items?.length) {
-    const loadedState = isFiltered ? <NoMatchState onClear={onClearFilters} /> : emptyState;
+  if (!items) return <LoadingState />;
+  if (items.length === 0) {
     return (
       <ScrollArea>
         {header}
-        {items ? loadedState : <LoadingState />}
+        {isFiltered ? <NoMatchState onClear={onClearFilters} /> : emptyState}
         {footer}
       </ScrollArea>
     );

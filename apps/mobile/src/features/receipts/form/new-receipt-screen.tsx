@@ -12,7 +12,6 @@ import { useLiveQuery } from '../../../client/use-live-query';
 import { useSubmit } from '../../../client/use-submit';
 import { useDescribeRefusal } from '../../../i18n/use-describe-refusal';
 import { Banner } from '../../../ui/banner';
-import { Screen } from '../../../ui/screen';
 import { SaveAndPrintButton } from '../../printing/save-and-print-button';
 import { DraftAutosave } from './draft-autosave';
 import { ReceiptForm } from './receipt-form';
@@ -55,18 +54,17 @@ export function NewReceiptScreen(): ReactNode {
     return true;
   }
 
-  if (!start) return <Screen title={t`New receipt`} />;
   return (
     <ReceiptForm
       title={t`New receipt`}
-      initialValues={{ ...start.blankValues, ...start.draftValues }}
+      initialValues={start && { ...start.blankValues, ...start.draftValues }}
       confirmsLeaving={false}
       footerAction={<SaveAndPrintButton savedReceiptRef={savedReceiptRef} />}
       // The form stays on screen during the transition to the detail, and must not save again.
       onSave={(receipt) => (isSaved ? Promise.resolve(true) : createReceipt(receipt))}
     >
       <NoNumbersBanner />
-      <DraftAutosave draft={draft} blankValues={start.blankValues} isSaved={isSaved} />
+      {start && <DraftAutosave draft={draft} blankValues={start.blankValues} isSaved={isSaved} />}
     </ReceiptForm>
   );
 }

@@ -9,7 +9,7 @@ import type { PastedCustomer } from '@courier/domain/customers/paste/pasted-cust
 import type { ReceiptFormValues } from '@courier/domain/receipts/receipt-form-values';
 import { useLingui } from '@lingui/react/macro';
 import { useFormikContext } from 'formik';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Card } from '../../../ui/card';
 import { useSnackbar } from '../../../ui/snackbar';
@@ -25,6 +25,11 @@ export function PartySection({ party }: { party: Party }): ReactNode {
   const showSnackbar = useSnackbar();
   const { values, setValues } = useFormikContext<ReceiptFormValues>();
   const [cityCandidates, setCityCandidates] = useState<string[]>([]);
+  // With `values` in the paste handler's closure, the card would render on every keystroke.
+  const valuesRef = useRef(values);
+  useEffect(() => {
+    valuesRef.current = values;
+  }, [values]);
 
   function fillCustomer(customer: Customer): void {
     void setValues((currentValues) => fillParty(currentValues, party, customer));
@@ -32,7 +37,7 @@ export function PartySection({ party }: { party: Party }): ReactNode {
   }
 
   function fillPastedCustomer(customer: PastedCustomer): void {
-    const previousCustomer = getCustomer(values, party);
+    const previousCustomer = getCustomer(valuesRef.current, party);
     void setValues((currentValues) => fillPastedParty(currentValues, party, customer));
     setCityCandidates(customer.cityCandidates);
     Keyboard.dismiss();

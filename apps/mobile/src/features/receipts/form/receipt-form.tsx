@@ -21,13 +21,14 @@ import { CostSection } from './cost-section';
 import { FormFooter } from './form-footer';
 import { PackageSection } from './package-section';
 import { PartySection } from './party-section';
-import { FormPricingContext } from './pricing-context';
+import { FormPricingContext, type FormPricing } from './pricing-context';
 import { ServiceSection } from './service-section';
 
 interface ReceiptFormProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
-  initialValues: ReceiptFormValues;
+  /** Undefined while they load. */
+  initialValues: ReceiptFormValues | undefined;
   /** Keeps this receipt's tariff version and override where they still apply. */
   editedReceipt?: Receipt;
   /** Pass false when `children` keep a draft. */
@@ -38,27 +39,28 @@ interface ReceiptFormProps extends PropsWithChildren {
   onSave: (receipt: QuotedReceipt) => Promise<boolean>;
 }
 
-/** The whole screen of the receipt form. `children` are shown above its sections. */
-export function ReceiptForm({
+interface LoadedFormProps extends Omit<ReceiptFormProps, 'editedReceipt'> {
+  initialValues: ReceiptFormValues;
+  pricing: FormPricing;
+}
+
+function LoadedForm({
   title,
   subtitle,
   initialValues,
-  editedReceipt,
+  pricing,
   confirmsLeaving = true,
   footerAction,
   onSave,
   children,
-}: ReceiptFormProps): ReactNode {
+}: LoadedFormProps): ReactNode {
   const { t } = useLingui();
-  const { actor } = useAccount();
   const showSnackbar = useSnackbar();
-  const destinations = useLiveQuery(queryDestinations(editedReceipt?.tariffId ?? null));
-  const pricing = destinations && { ...destinations, actor, editedReceipt };
   const form = useForm({
     schema: receiptFormSchema,
     initialValues,
     onSubmit: async ({ override, ...fields }) => {
-      const quote = pricing && createQuote(pricing, fields, override);
+      const quote = createQuote(pricing, fields, override);
       if (quote) return onSave({ fields, quote });
       showSnackbar(
         t`Not saved. Choose another service or city, or ask a supervisor for a tariff.`,
@@ -70,13 +72,6 @@ export function ReceiptForm({
     },
   });
 
-  if (!pricing) {
-    return (
-      <Screen title={title} subtitle={subtitle}>
-        <LoadingState />
-      </Screen>
-    );
-  }
   return (
     <Form form={form} confirmsLeaving={confirmsLeaving}>
       <FormPricingContext value={pricing}>
@@ -94,4 +89,23 @@ export function ReceiptForm({
       </FormPricingContext>
     </Form>
   );
+}
+
+/** The whole screen of the receipt form. `children` are shown above its sections. */
+export function ReceiptForm({
+  initialValues,
+  editedReceipt,
+  ...formProps
+}: ReceiptFormProps): ReactNode {
+  const { actor } = useAccount();
+  const destinations = useLiveQuery(queryDestinations(editedReceipt?.tariffId ?? null));
+  if (!initialValues || !destinations) {
+    return (
+      <Screen title={formProps.title} subtitle={formProps.subtitle}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  const pricing = { ...destinations, actor, editedReceipt };
+  return <LoadedForm {...formProps} initialValues={initialValues} pricing={pricing} />;
 }
