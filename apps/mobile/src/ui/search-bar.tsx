@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { DefaultTheme } from 'react-native-paper';
 import { Icon } from './icon';
 import { IconButton, type IconButtonProps } from './icon-button';
+import { fontFamily } from './text';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
 
 const MAX_QUERY_LENGTH = 100;
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.sm,
-    fontFamily: DefaultTheme.fonts.default.fontFamily,
+    fontFamily,
     fontSize: 16,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,14 +1,16 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   View,
-  type TextInput as NativeTextInput,
+  TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { TextInput as PaperTextInput } from 'react-native-paper';
 import { FieldMessage } from './field-message';
 import { IconButton, type IconButtonProps } from './icon-button';
-import { SPACING, TOUCH_TARGET_SIZE } from './theme';
+import { INPUT_HEIGHT, InputOutline, MAX_INPUT_FONT_SCALE } from './input-outline';
+import { fontFamily } from './text';
+import { SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
 
 const KEYBOARD_PROPS = {
   text: { autoCapitalize: 'sentences' },
@@ -29,6 +31,7 @@ export interface TextInputProps extends Omit<
   'style' | 'selectionColor' | 'cursorColor'
 > {
   label: string;
+  value: string;
   /** Selects the keyboard and the capitalization. */
   kind?: keyof typeof KEYBOARD_PROPS;
   error?: string;
@@ -46,21 +49,43 @@ export function TextInput({
   error,
   hint,
   action,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextInputProps): ReactNode {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   const keyboardProps = KEYBOARD_PROPS[kind];
   return (
     <View>
-      <View>
-        <PaperTextInput
-          mode="outlined"
-          label={label}
+      <InputOutline
+        label={label}
+        isEmpty={inputProps.value === ''}
+        isFocused={isFocused}
+        isInvalid={error !== undefined}
+      >
+        <NativeTextInput
           aria-label={accessibilityLabel ?? label}
           accessibilityHint={error ?? hint}
-          error={error !== undefined}
           // Most inputs hold a customer's data, for which the phone owner's autofill is wrong.
           autoComplete="off"
-          contentStyle={[
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+          // Only iOS makes the selection translucent by itself.
+          selectionColor={Platform.OS === 'android' ? `${colors.brand}55` : colors.brand}
+          selectionHandleColor={colors.brand}
+          cursorColor={colors.brand}
+          underlineColorAndroid="transparent"
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { color: colors.text },
             action && styles.besideAction,
             'multiline' in keyboardProps && styles.multiline,
           ]}
@@ -72,14 +97,23 @@ export function TextInput({
             <IconButton tone="neutral" {...action} />
           </View>
         )}
-      </View>
+      </InputOutline>
       <FieldMessage error={error} hint={hint} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 72 },
+  input: {
+    minHeight: INPUT_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 0,
+    fontFamily,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 74, paddingVertical: 15, textAlignVertical: 'top' },
   besideAction: { paddingRight: TOUCH_TARGET_SIZE + SPACING.xs },
-  action: { position: 'absolute', top: 6, bottom: 0, right: 2, justifyContent: 'center' },
+  action: { position: 'absolute', top: 0, bottom: 0, right: 2, justifyContent: 'center' },
 });

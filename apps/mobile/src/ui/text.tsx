@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { DefaultTheme } from 'react-native-paper';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { useColors, type Tone } from './theme';
 
-const { fontFamily } = DefaultTheme.fonts.default;
+// eslint-disable-next-line lingui/no-unlocalized-strings -- These are font names.
+export const fontFamily = Platform.OS === 'android' ? 'sans-serif' : 'System';
 
 const variants = StyleSheet.create({
   figure: { fontFamily, fontSize: 26, lineHeight: 32, fontWeight: '700' },

@@ -5,7 +5,6 @@ import { LanguageProvider } from '../i18n/language-provider';
 import { SYSTEM_CLOCK } from '../platform/system-clock';
 import { FooterLockProvider } from './footer-lock';
 import { SnackbarProvider } from './snackbar';
-import { ThemeProvider } from './theme-provider';
 
 interface UiProvidersProps extends Partial<FormattersProviderProps> {
   language: Language;
@@ -20,11 +19,9 @@ export function UiProviders({
   return (
     <LanguageProvider language={language}>
       <FormattersProvider timeZone={timeZone} clock={clock}>
-        <ThemeProvider>
-          <SnackbarProvider>
-            <FooterLockProvider>{children}</FooterLockProvider>
-          </SnackbarProvider>
-        </ThemeProvider>
+        <SnackbarProvider>
+          <FooterLockProvider>{children}</FooterLockProvider>
+        </SnackbarProvider>
       </FormattersProvider>
     </LanguageProvider>
   );

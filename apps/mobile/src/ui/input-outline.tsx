@@ -1,0 +1,107 @@
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { RADIUS, SPACING, useColors } from './theme';
+
+export const INPUT_HEIGHT = 50;
+/** A larger floating label would cover the field above it. */
+export const MAX_INPUT_FONT_SCALE = 1.5;
+
+const LABEL_PADDING = 6;
+const FLOATING_SCALE = 0.75;
+const FLOAT_DURATION_MS = 150;
+
+interface LabelProps {
+  label: string;
+  color: string;
+  isFloating: boolean;
+}
+
+function FloatingLabel({ label, color, isFloating }: LabelProps): ReactNode {
+  const colors = useColors();
+  const toValue = isFloating ? 1 : 0;
+  const [progress] = useState(() => new Animated.Value(toValue));
+  const lastValueRef = useRef(toValue);
+
+  useEffect(() => {
+    if (lastValueRef.current === toValue) return;
+    lastValueRef.current = toValue;
+    const options = { toValue, duration: FLOAT_DURATION_MS, useNativeDriver: true };
+    Animated.timing(progress, options).start();
+  }, [progress, toValue]);
+
+  const interpolate = (...outputRange: number[]): Animated.AnimatedInterpolation<number> =>
+    progress.interpolate({ inputRange: [0, 1], outputRange });
+  const transform = [
+    { translateY: interpolate(0, -INPUT_HEIGHT / 2) },
+    { scale: interpolate(1, FLOATING_SCALE) },
+  ];
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.labelLine, isFloating && styles.floatingLine, { transform }]}
+    >
+      <Text
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+        style={[styles.label, { backgroundColor: colors.card }]}
+      >
+        {label}
+      </Text>
+    </Animated.View>
+  );
+}
+
+interface InputOutlineProps extends PropsWithChildren {
+  label: string;
+  isEmpty: boolean;
+  isFocused?: boolean;
+  isInvalid: boolean;
+}
+
+/** The border and the visible label of an input. `children` must have their own accessible name. */
+export function InputOutline({
+  label,
+  isEmpty,
+  isFocused = false,
+  isInvalid,
+  children,
+}: InputOutlineProps): ReactNode {
+  const colors = useColors();
+  const isHighlighted = isFocused || isInvalid;
+  const highlightColor = isInvalid ? colors.tones.problem.text : colors.brand;
+  const borderStyle = isHighlighted
+    ? { borderWidth: 2, borderColor: highlightColor }
+    : { borderWidth: 1, borderColor: colors.outline };
+  return (
+    <View style={[styles.container, { backgroundColor: colors.card }]}>
+      {/* A view of its own, so that a wider border does not move the text. */}
+      <View style={[styles.outline, borderStyle]} />
+      <FloatingLabel
+        label={label}
+        color={isHighlighted ? highlightColor : colors.secondaryText}
+        isFloating={isFocused || !isEmpty}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginTop: 6, borderRadius: RADIUS.field },
+  outline: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.field, pointerEvents: 'none' },
+  labelLine: {
+    position: 'absolute',
+    left: SPACING.lg - LABEL_PADDING,
+    right: SPACING.xs,
+    height: INPUT_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    transformOrigin: 'left',
+    pointerEvents: 'none',
+  },
+  // Scaled down, this line is still almost as wide as the input.
+  floatingLine: { right: '-25%' },
+  label: { flexShrink: 1, paddingHorizontal: LABEL_PADDING, borderRadius: RADIUS.field },
+});
