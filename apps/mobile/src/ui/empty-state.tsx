@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   iconCircle: { padding: 20, marginBottom: SPACING.sm, borderRadius: RADIUS.round },
-  text: { textAlign: 'center' },
+  text: { alignSelf: 'stretch', textAlign: 'center' },
   action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
 });

@@ -42,7 +42,7 @@ export function PagedList<Item>({
   if (!items) return <LoadingState />;
   if (items.length === 0) {
     return (
-      <ScrollArea>
+      <ScrollArea contentStyle={styles.content}>
         {header}
         {isFiltered ? <NoMatchState onClear={onClearFilters} /> : emptyState}
         {footer}
@@ -71,6 +71,7 @@ export function PagedList<Item>({
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

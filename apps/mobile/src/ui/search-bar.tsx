@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_PINNED_FONT_SCALE } from './font-scale';
 import { Icon } from './icon';
 import { IconButton, type IconButtonProps } from './icon-button';
 import { fontFamily } from './text';
@@ -37,6 +38,7 @@ export function SearchBar({
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

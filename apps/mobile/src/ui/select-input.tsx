@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { FieldMessage } from './field-message';
 import { Icon, type IconName } from './icon';
+import { INPUT_HEIGHT, InputOutline, MAX_INPUT_FONT_SCALE } from './input-outline';
 import { Text } from './text';
-import { RADIUS, SPACING, useColors } from './theme';
+import { RADIUS, SPACING } from './theme';
 import { Touchable } from './touchable';
 
 interface SelectInputProps {
@@ -25,10 +26,6 @@ export function SelectInput({
   error,
   hint,
 }: SelectInputProps): ReactNode {
-  const colors = useColors();
-  const errorColor = error ? colors.tones.problem.text : undefined;
-  const labelColor = errorColor ?? colors.secondaryText;
-
   function openPicker(): void {
     Keyboard.dismiss();
     onPress();
@@ -36,33 +33,19 @@ export function SelectInput({
 
   return (
     <View>
-      <Touchable
-        aria-label={valueLabel ? `${label}, ${valueLabel}` : label}
-        accessibilityHint={error ?? hint}
-        onPress={openPicker}
-        style={[
-          styles.input,
-          error ? styles.invalid : null,
-          { backgroundColor: colors.card, borderColor: errorColor ?? colors.outline },
-        ]}
-      >
-        <Text color={valueLabel ? colors.text : labelColor} style={styles.value}>
-          {valueLabel || label}
-        </Text>
-        <Icon name={icon} />
-      </Touchable>
-      {valueLabel ? (
-        <Text
-          aria-hidden
-          variant="detail"
-          color={labelColor}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={[styles.floatingLabel, { backgroundColor: colors.card }]}
+      <InputOutline label={label} isEmpty={!valueLabel} isInvalid={error !== undefined}>
+        <Touchable
+          aria-label={valueLabel ? `${label}, ${valueLabel}` : label}
+          accessibilityHint={error ?? hint}
+          onPress={openPicker}
+          style={styles.input}
         >
-          {label}
-        </Text>
-      ) : null}
+          <Text maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE} style={styles.value}>
+            {valueLabel}
+          </Text>
+          <Icon name={icon} />
+        </Touchable>
+      </InputOutline>
       <FieldMessage error={error} hint={hint} />
     </View>
   );
@@ -72,24 +55,11 @@ const styles = StyleSheet.create({
   input: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 50,
-    marginTop: 6,
-    paddingStart: 15,
+    minHeight: INPUT_HEIGHT,
+    paddingStart: SPACING.lg,
     paddingEnd: SPACING.md,
     paddingVertical: SPACING.md,
-    borderWidth: 1,
     borderRadius: RADIUS.field,
   },
-  invalid: { borderWidth: 2 },
   value: { flex: 1 },
-  floatingLabel: {
-    position: 'absolute',
-    top: -2,
-    left: 10,
-    maxWidth: '90%',
-    paddingHorizontal: 6,
-    fontSize: 12,
-    lineHeight: 16,
-    pointerEvents: 'none',
-  },
 });

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   Text as NativeText,
   Platform,
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import { MaxFontScaleContext } from './font-scale';
 import { useColors, type Tone } from './theme';
 
 // eslint-disable-next-line lingui/no-unlocalized-strings -- These are font names.
@@ -22,6 +23,19 @@ const variants = StyleSheet.create({
   caption: { fontFamily, fontSize: 12, lineHeight: 16, fontWeight: '500' },
 });
 
+/** Large text grows less than small text, close to the curve that Android 14 applies at 200%. */
+const MAX_FONT_SCALES: Record<keyof typeof variants, number> = {
+  figure: 1.35,
+  title: 1.5,
+  heading: 1.65,
+  amount: 1.65,
+  rowTitle: 1.75,
+  body: 1.75,
+  label: 1.85,
+  detail: 1.85,
+  caption: 2,
+};
+
 export interface TextProps extends NativeTextProps {
   /** `detail` and `caption` default to the secondary text colour. */
   variant?: keyof typeof variants;
@@ -30,14 +44,26 @@ export interface TextProps extends NativeTextProps {
   color?: string;
 }
 
-export function Text({ variant = 'body', tone, color, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  tone,
+  color,
+  style,
+  maxFontSizeMultiplier,
+  ...props
+}: TextProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = Math.min(
+    maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant],
+    use(MaxFontScaleContext),
+  );
   const isSecondary = variant === 'detail' || variant === 'caption';
   const variantColor = isSecondary ? colors.secondaryText : colors.text;
   const toneColor = tone && colors.tones[tone].text;
   return (
     <NativeText
       style={[variants[variant], { color: color ?? toneColor ?? variantColor }, style]}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
     />
   );

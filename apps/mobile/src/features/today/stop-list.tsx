@@ -11,7 +11,6 @@ import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row, WrappingFill } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
-import { FLOATING_BUTTON_CLEARANCE } from '../../ui/scroll-area';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { StopActions, StopOrderControls } from './stop-controls';
@@ -122,7 +121,7 @@ export function StopList({ header, footer }: StopListProps): ReactNode {
           )}
         </Column>
       }
-      footer={<Column style={stopCount === 0 && styles.aboveFloatingButton}>{footer}</Column>}
+      footer={footer}
     />
   );
 }
@@ -132,5 +131,4 @@ const styles = StyleSheet.create({
   // The buttons' touch targets overlap the gaps around the heading.
   heading: { gap: 0, marginVertical: -SPACING.sm },
   emptyCard: { padding: 0 },
-  aboveFloatingButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });
