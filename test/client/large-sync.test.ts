@@ -1,16 +1,16 @@
+import { reserveNumberBlock } from '@courier/client/numbers/number-blocks';
 import { expect } from 'vitest';
 import { createManualClock } from '../support/clocks';
 import { createManifest } from '../support/parcel-actions';
 import { fillManifest } from '../support/scanner';
 import { test } from '../support/server-fixtures';
 
-/** Two commands and two records each, which takes two pushes and two backfill pages. */
-const PARCEL_COUNT = 300;
-
-async function queueBacklog(phone, destination) {
+/** Each parcel takes two commands and two records. */
+async function queueBacklog(phone, destination, parcelCount) {
+  await reserveNumberBlock(phone.account);
   const { id } = await createManifest(phone, { destinationBranchId: destination.id });
   phone.goOffline();
-  await fillManifest(phone, id, PARCEL_COUNT);
+  await fillManifest(phone, id, parcelCount);
 }
 
 function createFetchThatFailsOnce(path, failingRequestNumber) {
@@ -26,7 +26,7 @@ test('a first sync continues after a lost page and misses no record', async ({
   openPhone,
 }) => {
   const writer = await openPhone(server.sub.agent);
-  await queueBacklog(writer, server.bdo);
+  await queueBacklog(writer, server.bdo, 600);
   await writer.goOnline();
 
   const reader = await openPhone(server.sub.courier, {
@@ -35,8 +35,8 @@ test('a first sync continues after a lost page and misses no record', async ({
   expect(reader.syncStatus.loadingPhase).toBe('open_work');
   await reader.sync();
 
-  expect(await reader.listRecords('receipt')).toHaveLength(300);
-  expect(await reader.listRecords('manifestItem')).toHaveLength(300);
+  expect(await reader.listRecords('receipt')).toHaveLength(600);
+  expect(await reader.listRecords('manifestItem')).toHaveLength(600);
 });
 
 test('when the second push of a backlog fails, the first is still retired', async ({
@@ -44,7 +44,7 @@ test('when the second push of a backlog fails, the first is still retired', asyn
   openPhone,
 }) => {
   const phone = await openPhone(server.jkt.agent, { clock: createManualClock() });
-  await queueBacklog(phone, server.bdo);
+  await queueBacklog(phone, server.bdo, 300);
 
   phone.ports.fetch = createFetchThatFailsOnce('/sync/push', 2);
   await phone.sync();

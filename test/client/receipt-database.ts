@@ -1,5 +1,6 @@
 import { ACCOUNT_MIGRATIONS } from '@courier/client/database/account-schema';
 import { openDatabase } from '@courier/client/database/open-database';
+import { queryRecord } from '@courier/client/records/record-queries';
 import { writeRecords } from '@courier/client/records/write-records';
 import { formatDocumentNumber } from '@courier/domain/numbers/document-number';
 import { onTestFinished } from 'vitest';
@@ -31,4 +32,11 @@ export async function openReceiptDatabase(overrides) {
     writeRecords(transaction, { receipt: receipts }, { isPending: false }),
   );
   return database;
+}
+
+export async function rewriteReceipt(database, id, fields) {
+  const receipt = await database.read(queryRecord('receipt', id));
+  await database.write((transaction) =>
+    writeRecords(transaction, { receipt: [{ ...receipt, ...fields }] }, { isPending: false }),
+  );
 }

@@ -1,7 +1,7 @@
 import { queryReceiptPage } from '@courier/client/receipts/receipt-list';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { openReceiptDatabase } from './receipt-database';
+import { openReceiptDatabase, rewriteReceipt } from './receipt-database';
 
 const BRANCH = { id: 'jkt', timeZone: 'WIB' };
 const SEARCHED_RECEIPT = {
@@ -104,5 +104,35 @@ test.each(['', 'siti'])(
     const database = await openReceiptDatabase([{}, {}, {}, {}, {}]);
 
     expect(await listIds(database, { searchText }, { afterId: '3', limit: 2 })).toEqual(['2', '1']);
+  },
+);
+
+test('an edited receipt is found by its new name and not by its old one', async () => {
+  const database = await openReceiptDatabase([SEARCHED_RECEIPT]);
+  await rewriteReceipt(database, 'match', { senderName: 'Wulan' });
+
+  expect(await listIds(database, { searchText: 'wulan' })).toEqual(['match']);
+  expect(await listIds(database, { searchText: 'jose' })).toEqual([]);
+});
+
+test('receipts that share a creation time and a sequence number are all listed once', async () => {
+  const database = await openReceiptDatabase([
+    { id: 'jkt', number: 'WBJKT000001237' },
+    { id: 'bdo', number: 'WBBDO000001237' },
+  ]);
+  await rewriteReceipt(database, 'bdo', { revision: 2 });
+  await rewriteReceipt(database, 'bdo', { id: 'sub', number: 'WBSUB000001237' });
+
+  expect(await listIds(database, { searchText: '1237' })).toEqual(['sub', 'bdo', 'jkt']);
+});
+
+test.each(['"quoted" \\ back', 'two\nlines', '📦 José', 'half \ud83d', '["not", "an array"]'])(
+  'the name %j is stored unchanged',
+  async (senderName) => {
+    const database = await openReceiptDatabase([{ senderName }]);
+
+    expect(await database.read(queryReceiptPage(BRANCH, {}, { limit: 1 }))).toMatchObject([
+      { senderName },
+    ]);
   },
 );

@@ -1,4 +1,5 @@
-import { getDayRange, getLocalDate } from '@courier/domain/time/branch-time';
+import { getDayRange, getLocalDate, toTimestamp } from '@courier/domain/time/branch-time';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -13,4 +14,17 @@ test('a WIT day starts at 15:00 UTC on the day before', () => {
     start: '2027-01-07T15:00:00.000Z',
     end: '2027-01-08T15:00:00.000Z',
   });
+});
+
+test('a timestamp equals the ISO string of its date', () => {
+  fc.assert(
+    fc.property(fc.date({ noInvalidDate: true }), (date) => {
+      expect(toTimestamp(date.getTime())).toBe(date.toISOString());
+    }),
+    { seed: 1, numRuns: 5000 },
+  );
+});
+
+test('an invalid time has no timestamp', () => {
+  expect(() => toTimestamp(NaN)).toThrow(RangeError);
 });

@@ -1,3 +1,5 @@
+import { receiptSchema } from '@courier/domain/receipts/receipt';
+import { unpackEvents } from '@courier/domain/records/event-codec';
 import { parseRecord, serializeRecord } from '@courier/domain/records/record-codec';
 import { RECEIPT_STATUSES, statusEventSchema } from '@courier/domain/status/status-event';
 import { decodeBatch, encodeBatch } from '@courier/domain/sync/record-columns';
@@ -31,18 +33,25 @@ test('a receipt with any timeline is the same after serializing and parsing', as
   );
 });
 
+test('every field of a receipt keeps its own value after serializing and parsing', () => {
+  const fieldNames = Object.keys(receiptSchema.shape);
+  const receipt = { ...Object.fromEntries(fieldNames.map((name) => [name, name])), events: [] };
+
+  expect(parseRecord('receipt', serializeRecord('receipt', receipt))).toEqual(receipt);
+});
+
 test('a stored timeline takes its missing fields from the receipt and the previous event', () => {
-  const json = JSON.stringify({
+  const receipt = {
     id: 'receipt',
     createdAt: '2027-01-04T01:00:00.000Z',
     createdBy: 'ani',
     originBranchId: 'jkt',
-    events: [
-      ['first', 'created', 0, 250],
-      ['second', 'picked_up', 60_000, null, { byUserId: 'kurnia' }],
-    ],
-  });
-  expect(parseRecord('receipt', json).events).toMatchObject([
+  };
+  const packedEvents = [
+    ['first', 'created', 0, 250],
+    ['second', 'picked_up', 60_000, null, { byUserId: 'kurnia' }],
+  ];
+  expect(unpackEvents(receipt, packedEvents)).toMatchObject([
     {
       at: '2027-01-04T01:00:00.000Z',
       receivedAt: '2027-01-04T01:00:00.250Z',

@@ -13,7 +13,10 @@ import { selectRecords } from '../records/read-records';
 import type { ServerContext } from '../server-context';
 import { formatCursor, formatFeedCursor, parseCursor, positionField } from './cursors';
 import { STILL_OPEN } from './publish-changes';
-import { encodeVisibleRecords, FEED_PAGE_SIZE, readFeedHead, selectFeedEntries } from './read-feed';
+import { encodeVisibleRecords, readFeedHead, selectFeedEntries } from './read-feed';
+
+/** A page is one transaction on the phone, and about 300 KB with gzip when it holds only receipts. */
+const BACKFILL_PAGE_SIZE = 1000;
 
 /** The feed's head at the reset, then the `closedAt` and position of the last row sent. */
 const backfillCursorSchema = z.tuple([
@@ -62,8 +65,9 @@ export async function readBackfillPage(
     .where((row) => row('type', 'not in', REFERENCE_TYPES).or('closedAt', '<', STILL_OPEN))
     .orderBy('closedAt', 'desc')
     .orderBy('position', 'desc')
+    .limit(BACKFILL_PAGE_SIZE)
     .execute();
-  const lastEntry = entries[FEED_PAGE_SIZE - 1];
+  const lastEntry = entries[BACKFILL_PAGE_SIZE - 1];
   return {
     records: encodeVisibleRecords(actor, entries),
     nextCursor: lastEntry ? formatCursor(head, lastEntry.closedAt, lastEntry.position) : null,

@@ -8,6 +8,7 @@ import { getDayRange, type TimeRange } from '@courier/domain/time/branch-time';
 import type { LiveQuery, SqlReader } from '../database/database';
 import { selectCount } from '../database/statements';
 import { selectRecords } from '../records/read-records';
+import { extractReceiptField } from '../records/receipt-columns';
 import { getFirstSortKey } from '../records/receipt-index';
 
 /** One person's or the whole branch's money on one branch-local day. */
@@ -33,7 +34,7 @@ function selectOpeningBalance(
   return selectCount(
     reader,
     `select (select total(data ->> 'cashInHand') from cashBalances where ${IS_OF_USER})
-      - (select total(amount) from ledgerEntries where at >= ? and method = 'cash' and ${IS_OF_USER}) as count`,
+      - (select total(cash) from ledgerTotals where hour >= ? and ${IS_OF_USER}) as count`,
     [userId, start, userId],
   );
 }
@@ -45,7 +46,7 @@ async function selectCancellations(
   { start, end }: TimeRange,
 ): Promise<ReceiptLine[]> {
   const clauses = `where status = 'cancelled' and originBranchId = ?
-    and data ->> 'updatedAt' >= ? and +sortKey < ?`;
+    and ${extractReceiptField('updatedAt')} >= ? and +sortKey < ?`;
   const receipts = await selectRecords(reader, 'receipt', clauses, [
     branchId,
     start,
@@ -65,8 +66,7 @@ async function selectOverrides(
   userId: string | null,
   { start, end }: TimeRange,
 ): Promise<ReceiptLine[]> {
-  const clauses =
-    "where sortKey >= ? and sortKey < ? and originBranchId = ? and data ->> 'costOverridden'";
+  const clauses = 'where sortKey >= ? and sortKey < ? and originBranchId = ? and costOverridden';
   const receipts = await selectRecords(reader, 'receipt', clauses, [
     getFirstSortKey(start),
     getFirstSortKey(end),

@@ -2,6 +2,7 @@ import { MAX_RECEIPTS_PER_PAYOUT } from '@courier/domain/cash/pay-out';
 import type { Payout } from '@courier/domain/cash/payout';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { LiveQuery } from '../database/database';
+import { extractReceiptField } from '../records/receipt-columns';
 import { queryRecords } from '../records/record-queries';
 
 export interface OwedSender {
@@ -17,8 +18,8 @@ export function queryOwedSenders(branchId: string): LiveQuery<OwedSender[]> {
     tables: ['receipts'],
     run: (reader) =>
       reader.select<OwedSender>(
-        `select data ->> 'senderPhone' as senderPhone, data ->> 'senderName' as senderName,
-          count(*) as receiptCount, sum(data ->> 'codAmount') as amount
+        `select ${extractReceiptField('senderPhone')} as senderPhone, ${extractReceiptField('senderName')} as senderName,
+          count(*) as receiptCount, sum(${extractReceiptField('codAmount')}) as amount
         from receipts where awaitsPayout and originBranchId = ? group by 1 order by min(sortKey)`,
         [branchId],
       ),
@@ -28,7 +29,7 @@ export function queryOwedSenders(branchId: string): LiveQuery<OwedSender[]> {
 export function queryOwedReceipts(branchId: string, senderPhone: string): LiveQuery<Receipt[]> {
   return queryRecords(
     'receipt',
-    "where awaitsPayout and originBranchId = ? and data ->> 'senderPhone' = ? order by sortKey limit ?",
+    `where awaitsPayout and originBranchId = ? and ${extractReceiptField('senderPhone')} = ? order by sortKey limit ?`,
     [branchId, senderPhone, MAX_RECEIPTS_PER_PAYOUT],
   );
 }

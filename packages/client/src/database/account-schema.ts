@@ -1,10 +1,12 @@
 import { ATTENTION_INDEXES } from '../attention/attention-schema';
 import { CASH_TABLES } from '../cash/cash-tables';
 import { ACKNOWLEDGED_COMMAND_TABLES } from '../outbox/acknowledged-commands';
+import { SEARCH_TABLES } from '../records/receipt-index';
 import { RECORD_COLUMNS } from '../records/record-tables';
 import { DELIVERY_INDEX } from '../delivery/delivery-schema';
 import { SHORT_ITEMS_INDEX } from '../manifests/manifest-parcels';
 import { LOCAL_PHOTO_TABLES } from '../photos/local-photo-schema';
+import { REPORT_TABLES } from '../reports/report-schema';
 import { WAITING_SCANS_TABLE } from '../scanning/waiting-scans';
 import type { Migrations } from './open-database';
 import { SETTINGS_TABLE } from './settings';
@@ -25,14 +27,14 @@ const RECORD_TABLES = [
   'create index manifestsByClosing on manifests (closedAt, createdAt)',
 
   `create table receipts (
-    sortKey integer primary key, id text not null unique, number text, status text, createdAt text,
+    sortKey integer primary key, id text not null unique, number text, status text,
     originBranchId text, destinationBranchId text, holderId text, searchText text,
+    isOpen integer, isBranchWork integer, costOverridden integer,
     differsAtOrigin integer, differsAtDoor integer, awaitsPayout integer, attentionAt text,
-    ${RECORD_COLUMNS})`,
+    deliveryAttempts text, ${RECORD_COLUMNS})`,
   'create index receiptsByNumber on receipts (number)',
   'create index receiptsByStatus on receipts (status)',
-  `create virtual table receiptSearch using fts5(
-    searchText, content = '', contentless_delete = 1, tokenize = 'trigram remove_diacritics 1')`,
+  ...SEARCH_TABLES,
 
   `create table manifestItems (
     id text primary key, manifestId text, receiptId text, exit text, addedAt text,
@@ -56,7 +58,8 @@ const SYNC_TABLES = [
   "create index pendingSubmissions on outbox (submissionId) where state = 'pending'",
   "create index failedItemsByEntity on outbox (entityId) where state <> 'pending'",
   WAITING_SCANS_TABLE,
-  'create table numberBlocks (branchId text not null, next integer not null, last integer not null)',
+  `create table numberBlocks (
+    branchId text not null, installId text not null, next integer not null, last integer not null)`,
 ];
 
 /** The schema of the database that each user has on a phone. */
@@ -67,6 +70,7 @@ export const ACCOUNT_MIGRATIONS: Migrations = [
     ...SYNC_TABLES,
     ...ACKNOWLEDGED_COMMAND_TABLES,
     ...CASH_TABLES,
+    ...REPORT_TABLES,
     ...LOCAL_PHOTO_TABLES,
     ...ATTENTION_INDEXES,
     DELIVERY_INDEX,

@@ -5,11 +5,9 @@ import { Database } from './database';
 export type Migrations = readonly (readonly string[])[];
 
 const PRAGMAS = [
-  // A page of the default size holds only one receipt.
-  'page_size = 8192',
   'journal_mode = wal',
   // Successive pulled pages change the same index pages, which a rarer checkpoint copies once.
-  'wal_autocheckpoint = 4000',
+  'wal_autocheckpoint = 8000',
   // In KiB.
   'cache_size = -16000',
   'temp_store = memory',

@@ -4,26 +4,36 @@ import type { SqlReader, Transaction } from './database';
 /** The right side of an IN whose parameter is a JSON array, which has no limit on its length. */
 export const JSON_LIST = '(select value from json_each(?))';
 
-const ROWS_PER_STATEMENT = 50;
+/**
+ * Returns a FROM clause for the rows of `table` whose `column` is in a JSON array of distinct values.
+ * Unlike `JSON_LIST`, it builds no temporary index.
+ */
+export function joinJsonList(table: string, column: string): string {
+  return `json_each(?) list cross join ${table} on ${table}.${column} = list.value`;
+}
 
-/** Inserts `rows` with few statements, because each one crosses a bridge on a phone. */
+/** An object is stored as its JSON text, and a boolean as 0 or 1. */
+export type Row = Record<string, SqlValue | boolean | object>;
+
+/**
+ * Inserts `rows`, which have the same columns in the same order. It binds them as one JSON text,
+ * because every statement and parameter crosses a bridge on a phone.
+ */
 export async function insertRows(
   transaction: Transaction,
   table: string,
-  rows: Record<string, SqlValue>[],
+  rows: Row[],
   conflictClause = '',
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
-  const placeholders = `(${columns.map(() => '?').join()})`;
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
-    const parameters: SqlValue[] = [];
-    for (const row of chunk) parameters.push(...Object.values(row));
-    await transaction.execute(
-      `insert into ${table} (${columns.join()}) values ${chunk.map(() => placeholders).join()} ${conflictClause}`,
-      parameters,
-    );
-  }
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  const values = columns.map((_column, index) => `value ->> '$[${index}]'`);
+  // Without a WHERE, SQLite would parse ON CONFLICT as a join constraint.
+  await transaction.execute(
+    `insert into ${table} (${columns.join()})
+      select ${values.join()} from jsonb_each(?) where true ${conflictClause}`,
+    [JSON.stringify(rows.map((row) => Object.values(row)))],
+  );
 }
 
 /** Runs a query whose single row has a column named `count`. */

@@ -1,13 +1,21 @@
-/**
- * Matches the parcels that wait for a step at a branch. A query must contain this text to use the
- * index. It reads the record's `closedAt`, because the column stays null while money is unsettled.
- */
-export const IS_BRANCH_WORK = `status in (
-  'picked_up', 'at_origin', 'at_destination', 'out_for_delivery', 'failed_attempt'
-) and data ->> 'closedAt' is null`;
+import type { Receipt } from '@courier/domain/receipts/receipt';
+import type { ReceiptStatus } from '@courier/domain/status/status-event';
 
-export const IS_IN_DELIVERY = `${IS_BRANCH_WORK}
-  and status in ('at_destination', 'out_for_delivery', 'failed_attempt')`;
+const BRANCH_WORK_STATUSES: ReceiptStatus[] = [
+  'picked_up',
+  'at_origin',
+  'at_destination',
+  'out_for_delivery',
+  'failed_attempt',
+];
+
+/** True for a parcel that waits for a step at a branch. It is stored in the column of this name. */
+export function isBranchWork({ status, closedAt }: Receipt): boolean {
+  return closedAt === null && BRANCH_WORK_STATUSES.includes(status);
+}
+
+export const IS_IN_DELIVERY =
+  "isBranchWork and status in ('at_destination', 'out_for_delivery', 'failed_attempt')";
 
 export const DELIVERY_INDEX = `create index receiptsInBranchWork
-  on receipts (status, destinationBranchId, holderId, originBranchId) where ${IS_BRANCH_WORK}`;
+  on receipts (status, destinationBranchId, holderId, originBranchId) where isBranchWork`;

@@ -7,9 +7,8 @@ import { selectCount } from '../database/statements';
 import type { RequestResult } from '../http/http-client';
 import type { AccountContext } from '../session/account-context';
 
-const BLOCK_OWNER_INSTALL_ID = defineSetting<string>('blockOwnerInstallId');
 /** Kept until the reply is stored, so that a lost reply wastes no block. */
-const RESERVATION_ID = defineSetting<string>('reservationId');
+const RESERVATION = defineSetting<{ id: string; installId: string }>('reservation');
 
 export function queryNumbersLeft(branchId: string): LiveQuery<number> {
   return {
@@ -28,23 +27,20 @@ export async function dropForeignBlocks(
   { getInstallId }: AccountContext,
   transaction: Transaction,
 ): Promise<void> {
-  const installId = await getInstallId();
-  if ((await BLOCK_OWNER_INSTALL_ID.run(transaction)) === installId) return;
-  await transaction.execute('delete from numberBlocks');
-  await RESERVATION_ID.write(transaction, undefined);
-  await BLOCK_OWNER_INSTALL_ID.write(transaction, installId);
+  await transaction.execute('delete from numberBlocks where installId <> ?', [
+    await getInstallId(),
+  ]);
 }
 
 export async function takeNumber(
-  context: AccountContext,
+  { branch, getInstallId }: AccountContext,
   transaction: Transaction,
   kind: DocumentKind,
 ): Promise<string> {
-  const { branch } = context;
-  await dropForeignBlocks(context, transaction);
   const [block] = await transaction.select<{ rowid: number; next: number }>(
-    'select rowid, next from numberBlocks where branchId = ? and next <= last order by next limit 1',
-    [branch.id],
+    `select rowid, next from numberBlocks
+      where branchId = ? and installId = ? and next <= last order by next limit 1`,
+    [branch.id, await getInstallId()],
   );
   if (!block) throw new RefusalError(refuse('numbers_exhausted'));
   await transaction.execute('update numberBlocks set next = next + 1 where rowid = ?', [
@@ -57,17 +53,15 @@ export async function reserveNumberBlock(
   context: AccountContext,
 ): Promise<RequestResult<NumberBlock>> {
   const { database, api, branch, ports } = context;
+  const installId = await context.getInstallId();
   const id = await database.write(async (transaction) => {
-    await dropForeignBlocks(context, transaction);
-    const reservationId = (await RESERVATION_ID.run(transaction)) ?? ports.createId();
-    await RESERVATION_ID.write(transaction, reservationId);
-    return reservationId;
+    const reservation = await RESERVATION.run(transaction);
+    if (reservation?.installId === installId) return reservation.id;
+    const newId = ports.createId();
+    await RESERVATION.write(transaction, { id: newId, installId });
+    return newId;
   });
-  const body: ReserveBlockRequest = {
-    id,
-    deviceId: await context.getInstallId(),
-    branchId: branch.id,
-  };
+  const body: ReserveBlockRequest = { id, deviceId: installId, branchId: branch.id };
   const result = await api.request<NumberBlock>({
     method: 'POST',
     path: '/number-blocks/reserve',
@@ -77,11 +71,12 @@ export async function reserveNumberBlock(
 
   await database.write(async (transaction) => {
     // A concurrent call with the same id has already stored this block.
-    if ((await RESERVATION_ID.run(transaction)) !== id) return;
-    await RESERVATION_ID.write(transaction, undefined);
+    if ((await RESERVATION.run(transaction))?.id !== id) return;
+    await RESERVATION.write(transaction, undefined);
     await transaction.execute('delete from numberBlocks where next > last');
-    await transaction.execute('insert into numberBlocks values (?, ?, ?)', [
+    await transaction.execute('insert into numberBlocks values (?, ?, ?, ?)', [
       branch.id,
+      installId,
       result.body.first,
       result.body.last,
     ]);

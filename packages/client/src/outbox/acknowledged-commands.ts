@@ -22,10 +22,7 @@ export async function keepAcknowledgedCommands(
   await transaction.execute('delete from acknowledgedCommands where acknowledgedAt < ?', [
     serverTimeMs - RECOVERY_PERIOD_MS,
   ]);
-  const rows = envelopes.map((envelope) => ({
-    acknowledgedAt: serverTimeMs,
-    payload: JSON.stringify(envelope),
-  }));
+  const rows = envelopes.map((payload) => ({ acknowledgedAt: serverTimeMs, payload }));
   await insertRows(transaction, 'acknowledgedCommands', rows);
 }
 

@@ -71,7 +71,7 @@ export function createOutboxRow(
   { envelope, definition }: ParsedCommand,
   sequence: number | null = null,
   submissionId = envelope.id,
-): Record<keyof OutboxRow, SqlValue> {
+): Record<keyof OutboxRow, SqlValue | CommandEnvelope> {
   const [subject] = definition.listSubjects(envelope.input);
   return {
     sequence,
@@ -80,7 +80,7 @@ export function createOutboxRow(
     entity: subject.type,
     entityId: subject.id,
     operation: definition.operation,
-    payload: JSON.stringify(envelope),
+    payload: envelope,
     state: 'pending',
     attempts: 0,
     nextAttemptAt: 0,

@@ -9,11 +9,21 @@ import {
   type RecordKey,
 } from '@courier/domain/records/record-types';
 import { WorkingSet } from '@courier/domain/records/working-set';
+import {
+  decodeBatch,
+  decodePackedBatch,
+  type RecordColumns,
+} from '@courier/domain/sync/record-columns';
 import type { Actor } from '@courier/domain/users/user';
 import type { Transaction } from '../database/database';
 import { readRecords } from '../records/read-records';
 import { listPendingKeys, readServerCopies } from '../records/server-copies';
-import { deleteRecords, filterNewerRecords, writeRecords } from '../records/write-records';
+import {
+  deleteRecords,
+  filterNewerRecords,
+  writePackedRecords,
+  writeRecords,
+} from '../records/write-records';
 import { applyLocally } from './apply-locally';
 import { getItemCommand, selectOutboxItems } from './outbox-item';
 
@@ -64,20 +74,20 @@ export async function rebaseOutbox(
   return new Map(items.map(({ id }, index) => [id, results[index]]));
 }
 
-/** Stores `changes`, and replays the outbox only if they touch a pending record. */
-export async function storeServerChanges(
+/** Stores a pulled page, and replays the outbox only if the page touches a pending record. */
+export async function storePulledRecords(
   transaction: Transaction,
   actor: Actor,
-  changes: ServerChanges,
+  columns: RecordColumns,
+  removals: RecordKey[] = [],
 ): Promise<void> {
-  const { records = {}, removals = [] } = changes;
-  const isSettled = excludeKeys(await listPendingKeys(transaction));
-  if (![...listRecordKeys(records), ...removals].every(isSettled)) {
-    await rebaseOutbox(transaction, actor, changes);
+  const records = decodePackedBatch(columns);
+  const pendingIds = new Set((await listPendingKeys(transaction)).map(({ id }) => id));
+  const changes = [...Object.values(records).flat(), ...removals];
+  if (changes.some(({ id }) => pendingIds.has(id))) {
+    await rebaseOutbox(transaction, actor, { records: decodeBatch(columns), removals });
     return;
   }
   await deleteRecords(transaction, removals);
-  await writeRecords(transaction, await filterNewerRecords(transaction, records), {
-    isPending: false,
-  });
+  await writePackedRecords(transaction, await filterNewerRecords(transaction, records));
 }

@@ -7,7 +7,7 @@ import { queryRecords } from '../records/record-queries';
 export function queryPrintableReceipts(receiptIds: string[]): LiveQuery<Receipt[]> {
   return queryRecords(
     'receipt',
-    `where id in ${JSON_LIST} and status <> 'cancelled' order by createdAt`,
+    `where id in ${JSON_LIST} and status <> 'cancelled' order by sortKey`,
     [JSON.stringify(receiptIds)],
   );
 }

@@ -54,7 +54,7 @@ function listSearchConditions(searchText: string): Condition[] {
 function getStatusCondition(status: ReceiptStatus): Condition {
   return FINAL_STATUSES.includes(status)
     ? ['status = ?', status]
-    : ["status = ? and data ->> 'closedAt' is null", status];
+    : ['status = ? and isOpen', status];
 }
 
 /** Yields up to `limit` receipts that match `filter` and are older than `afterId`, newest first. */

@@ -29,4 +29,6 @@ export async function pruneRecords(transaction: Transaction, serverTimeMs: numbe
       rows.map(({ id }) => ({ type, id })),
     );
   }
+  await transaction.execute('delete from ledgerTotals where cash = 0 and shipping = 0');
+  await transaction.execute('delete from attemptTotals where attemptCount = 0');
 }

@@ -2,13 +2,12 @@ import { parseRecord } from '@courier/domain/records/record-codec';
 import { groupQueryValues, type RecordQuery } from '@courier/domain/records/record-query';
 import {
   appendToBatch,
-  RECORD_TYPES,
   type RecordBatch,
   type RecordMap,
   type RecordType,
 } from '@courier/domain/records/record-types';
 import type { SqlReader } from '../database/database';
-import { JSON_LIST } from '../database/statements';
+import { joinJsonList } from '../database/statements';
 import type { SqlValue } from '../ports';
 import { RECORD_TABLES } from './record-tables';
 
@@ -16,6 +15,17 @@ import { RECORD_TABLES } from './record-tables';
 export type SyncState = 'synced' | 'pending' | 'conflict' | 'failed';
 
 export type WithSyncState<Record> = Record & { syncState: SyncState };
+
+export interface TypedRow {
+  type: RecordType;
+  data: string;
+}
+
+export function parseRows(rows: TypedRow[]): RecordBatch {
+  const batch: RecordBatch = {};
+  for (const { type, data } of rows) appendToBatch(batch, type, [parseRecord(type, data)]);
+  return batch;
+}
 
 /** `clauses` is the SQL after the table name, such as `where status = ? limit 50`. */
 export async function selectRecords<Type extends RecordType>(
@@ -53,21 +63,22 @@ export async function selectRecordsWithSyncState<Type extends RecordType>(
   }));
 }
 
+/** Runs all of `queries`, which must not be empty, in one statement. */
 export async function readRecords(
   reader: SqlReader,
   queries: RecordQuery[],
   { includePending = true } = {},
 ): Promise<RecordBatch> {
-  const batch: RecordBatch = {};
-  for (const type of RECORD_TYPES) {
+  const selects: string[] = [];
+  const parameters: string[] = [];
+  for (const type of new Set(queries.map((query) => query.type))) {
     for (const [field, values] of groupQueryValues(queries, type)) {
-      const clauses = `where ${field} in ${JSON_LIST} ${includePending ? '' : 'and not isPending'}`;
-      appendToBatch(
-        batch,
-        type,
-        await selectRecords(reader, type, clauses, [JSON.stringify(values)]),
+      selects.push(
+        `select '${type}' as type, data from ${joinJsonList(RECORD_TABLES[type].name, field)}
+          ${includePending ? '' : 'where not isPending'}`,
       );
+      parameters.push(JSON.stringify(values));
     }
   }
-  return batch;
+  return parseRows(await reader.select<TypedRow>(selects.join(' union all '), parameters));
 }

@@ -1,25 +1,18 @@
-import { parseRecord, serializeRecord } from '@courier/domain/records/record-codec';
-import {
-  appendToBatch,
-  type RecordBatch,
-  type RecordKey,
-  type RecordType,
-} from '@courier/domain/records/record-types';
+import { packRecord } from '@courier/domain/records/record-codec';
+import type { RecordBatch, RecordKey } from '@courier/domain/records/record-types';
 import type { RecordReader } from '@courier/domain/records/working-set';
 import type { SqlReader, Transaction } from '../database/database';
 import { insertRows } from '../database/statements';
+import { parseRows, type TypedRow } from './read-records';
 
 export function listPendingKeys(reader: SqlReader): Promise<RecordKey[]> {
   return reader.select<RecordKey>('select type, id from serverCopies');
 }
 
 export async function readServerCopies(reader: SqlReader): Promise<RecordBatch> {
-  const rows = await reader.select<{ type: RecordType; data: string }>(
-    'select type, data from serverCopies where data is not null',
+  return parseRows(
+    await reader.select<TypedRow>('select type, data from serverCopies where data is not null'),
   );
-  const batch: RecordBatch = {};
-  for (const { type, data } of rows) appendToBatch(batch, type, [parseRecord(type, data)]);
-  return batch;
 }
 
 /** Keeps the version in `serverRecords` of each of `keys` that has no server copy yet. */
@@ -30,7 +23,7 @@ export function keepServerCopies(
 ): Promise<void> {
   const rows = keys.map(({ type, id }) => {
     const record = serverRecords.find(type, id);
-    return { type, id, data: record ? serializeRecord(type, record) : null };
+    return { type, id, data: record ? packRecord(type, record) : null };
   });
   return insertRows(transaction, 'serverCopies', rows, 'on conflict do nothing');
 }

@@ -1,7 +1,5 @@
-import type { Receipt } from '@courier/domain/receipts/receipt';
-import { serializeRecord } from '@courier/domain/records/record-codec';
+import { packRecord, unpackRecord, type PackedRecord } from '@courier/domain/records/record-codec';
 import {
-  appendToBatch,
   RECORD_TYPES,
   type RecordBatch,
   type RecordKey,
@@ -9,32 +7,48 @@ import {
   type RecordType,
 } from '@courier/domain/records/record-types';
 import { getClosedAt } from '@courier/domain/records/retention';
+import type { PackedBatch } from '@courier/domain/sync/record-columns';
 import type { SqlReader, Transaction } from '../database/database';
-import { insertRows, JSON_LIST } from '../database/statements';
-import type { SqlValue } from '../ports';
-import { indexReceipts, unindexReceipts } from './receipt-index';
+import { insertRows, joinJsonList, JSON_LIST, type Row } from '../database/statements';
+import { resolveKeyCollisions, unindexReceipts, type ReceiptKey } from './receipt-index';
 import { RECORD_TABLES } from './record-tables';
 
-type Row = Record<string, SqlValue>;
+interface RecordVersion {
+  id: string;
+  revision: number;
+}
 
 function toRow<Type extends RecordType>(
   type: Type,
   record: RecordMap[Type],
+  data: PackedRecord,
   isPending: boolean,
 ): Row {
-  const row: Row = {
-    id: record.id,
-    revision: record.revision,
-    closedAt: getClosedAt(type, record),
-    isPending: Number(isPending),
-    data: serializeRecord(type, record),
-  };
-  for (const column of RECORD_TABLES[type].columns) row[column] = record[column] as SqlValue;
-  const derivedColumns = RECORD_TABLES[type].deriveColumns?.(record) ?? {};
-  for (const [column, value] of Object.entries(derivedColumns)) {
-    row[column] = typeof value === 'boolean' ? Number(value) : value;
-  }
+  const row = RECORD_TABLES[type].getColumns(record);
+  row.id = record.id;
+  row.revision = record.revision;
+  row.closedAt = getClosedAt(type, record);
+  row.isPending = Number(isPending);
+  row.data = data;
   return row;
+}
+
+async function upsertRows(transaction: Transaction, type: RecordType, rows: Row[]): Promise<void> {
+  if (type === 'receipt') {
+    const receiptRows = rows as (Row & ReceiptKey)[];
+    await resolveKeyCollisions(transaction, receiptRows);
+    // FTS5 writes a segment whenever a rowid is lower than the previous one.
+    receiptRows.sort((left, right) => left.sortKey - right.sortKey);
+  }
+  const assignments = Object.keys(rows[0] ?? {})
+    .filter((column) => column !== 'id' && column !== 'sortKey')
+    .map((column) => `${column} = excluded.${column}`);
+  await insertRows(
+    transaction,
+    RECORD_TABLES[type].name,
+    rows,
+    `on conflict (id) do update set ${assignments.join()}`,
+  );
 }
 
 /** Inserts or replaces the records of `batch`. `isPending` marks them as changed by unsent commands. */
@@ -44,25 +58,23 @@ export async function writeRecords(
   { isPending }: { isPending: boolean },
 ): Promise<void> {
   for (const type of RECORD_TYPES) {
-    const records: RecordMap[RecordType][] = batch[type] ?? [];
-    if (records.length === 0) continue;
-    const indexEntries =
-      type === 'receipt' ? await indexReceipts(transaction, records as Receipt[]) : [];
-    const rows = records.map((record, index) =>
-      Object.assign(toRow(type, record, isPending), indexEntries[index]),
+    const rows = batch[type]?.map((record) =>
+      toRow(type, record, packRecord(type, record), isPending),
     );
-    // In ascending rowid order, SQLite splits fewer pages.
-    if (type === 'receipt')
-      rows.sort((left, right) => Number(left.sortKey) - Number(right.sortKey));
-    const assignments = Object.keys(rows[0] ?? {})
-      .filter((column) => column !== 'id' && column !== 'sortKey')
-      .map((column) => `${column} = excluded.${column}`);
-    await insertRows(
-      transaction,
-      RECORD_TABLES[type].name,
-      rows,
-      `on conflict (id) do update set ${assignments.join()}`,
+    if (rows?.length) await upsertRows(transaction, type, rows);
+  }
+}
+
+/** Like `writeRecords` for the server's records, which it stores without packing them again. */
+export async function writePackedRecords(
+  transaction: Transaction,
+  batch: PackedBatch,
+): Promise<void> {
+  for (const type of RECORD_TYPES) {
+    const rows = batch[type]?.map((record) =>
+      toRow(type, unpackRecord(type, record), record, false),
     );
+    if (rows?.length) await upsertRows(transaction, type, rows);
   }
 }
 
@@ -85,24 +97,21 @@ export async function deleteAllRecords(transaction: Transaction): Promise<void> 
 }
 
 /** Returns the records of `batch` whose revision is higher than the stored one. */
-export async function filterNewerRecords(
+export async function filterNewerRecords<Batch extends RecordBatch | PackedBatch>(
   reader: SqlReader,
-  batch: RecordBatch,
-): Promise<RecordBatch> {
-  const newer: RecordBatch = {};
+  batch: Batch,
+): Promise<Batch> {
+  const newer: Partial<Record<RecordType, RecordVersion[]>> = {};
   for (const type of RECORD_TYPES) {
-    const records: RecordMap[RecordType][] = batch[type] ?? [];
+    const records: RecordVersion[] = batch[type] ?? [];
     if (records.length === 0) continue;
-    const rows = await reader.select<{ id: string; revision: number }>(
-      `select id, revision from ${RECORD_TABLES[type].name} where id in ${JSON_LIST}`,
+    const table = RECORD_TABLES[type].name;
+    const rows = await reader.select<RecordVersion>(
+      `select ${table}.id, revision from ${joinJsonList(table, 'id')}`,
       [JSON.stringify(records.map(({ id }) => id))],
     );
     const revisionsById = new Map(rows.map(({ id, revision }) => [id, revision]));
-    appendToBatch(
-      newer,
-      type,
-      records.filter(({ id, revision }) => revision > (revisionsById.get(id) ?? 0)),
-    );
+    newer[type] = records.filter(({ id, revision }) => revision > (revisionsById.get(id) ?? 0));
   }
-  return newer;
+  return newer as Batch;
 }

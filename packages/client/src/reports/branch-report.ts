@@ -1,14 +1,7 @@
 import type { Branch } from '@courier/domain/branches/branch';
-import type { Receipt } from '@courier/domain/receipts/receipt';
-import type { StatusEvent } from '@courier/domain/status/status-event';
-import { listEffectiveEvents, listOvertakenEventIds } from '@courier/domain/status/status-rule';
 import { addDays, getDayRange } from '@courier/domain/time/branch-time';
 import type { LiveQuery, SqlReader } from '../database/database';
-import { JSON_LIST, selectCount } from '../database/statements';
-import { selectRecords } from '../records/read-records';
 import { getFirstSortKey } from '../records/receipt-index';
-
-const PAGE_SIZE = 500;
 
 export interface ReportDay {
   date: string;
@@ -29,81 +22,48 @@ export interface BranchReport {
   couriers: CourierResult[];
 }
 
-async function selectDay(reader: SqlReader, branch: Branch, date: string): Promise<ReportDay> {
-  const { start, end } = getDayRange(date, branch.timeZone);
-  return {
-    date,
-    parcelCount: await selectCount(
-      reader,
-      `select count(*) as count from receipts
-        where sortKey >= ? and sortKey < ? and originBranchId = ? and status <> 'cancelled'`,
-      [getFirstSortKey(start), getFirstSortKey(end), branch.id],
-    ),
-    takings: await selectCount(
-      reader,
-      `select sum(amount) as count from ledgerEntries
-        where at >= ? and at < ? and method <> 'waived' and data ->> 'purpose' <> 'cod'`,
-      [start, end],
-    ),
-  };
-}
-
-/** Leaves out voided and overtaken outcomes, so that two reports of one attempt count once. */
-function listAttempts(receipt: Receipt): StatusEvent[] {
-  const overtakenIds = listOvertakenEventIds(receipt);
-  return listEffectiveEvents(receipt).filter(
-    ({ id, status }) =>
-      (status === 'delivered' || status === 'failed_attempt') && !overtakenIds.includes(id),
+function selectDays(reader: SqlReader, branch: Branch, dates: string[]): Promise<ReportDay[]> {
+  const days = dates.map((date) => {
+    const { start, end } = getDayRange(date, branch.timeZone);
+    return { date, start, end, startKey: getFirstSortKey(start), endKey: getFirstSortKey(end) };
+  });
+  return reader.select<ReportDay>(
+    `select value ->> 'date' as date,
+      (select count(*) from receipts where originBranchId = ? and status <> 'cancelled'
+        and sortKey >= value ->> 'startKey' and sortKey < value ->> 'endKey') as parcelCount,
+      (select total(shipping) from ledgerTotals
+        where hour >= value ->> 'start' and hour < value ->> 'end') as takings
+    from json_each(?) order by key`,
+    [branch.id, JSON.stringify(days)],
   );
 }
 
-async function selectCourierResults(
+function selectCourierResults(
   reader: SqlReader,
-  branchId: string,
-  start: string,
+  branch: Branch,
+  firstDate: string,
 ): Promise<CourierResult[]> {
-  const rows = await reader.select<{ sortKey: number }>(
-    'select sortKey from receipts where destinationBranchId = ? and (closedAt is null or closedAt >= ?)',
-    [branchId, start],
+  return reader.select<CourierResult>(
+    `select userId, sum(deliveredCount) as deliveredCount, sum(attemptCount) as attemptCount
+    from attemptTotals where branchId = ? and hour >= ? and attemptTotals.attemptCount > 0
+    group by userId order by attemptCount desc, userId`,
+    [branch.id, getDayRange(firstDate, branch.timeZone).start],
   );
-  const resultsByUser = new Map<string, CourierResult>();
-  for (let offset = 0; offset < rows.length; offset += PAGE_SIZE) {
-    const sortKeys = rows.slice(offset, offset + PAGE_SIZE).map(({ sortKey }) => sortKey);
-    const receipts = await selectRecords(reader, 'receipt', `where sortKey in ${JSON_LIST}`, [
-      JSON.stringify(sortKeys),
-    ]);
-    for (const event of receipts.flatMap(listAttempts).filter(({ at }) => at >= start)) {
-      const userId = event.holderId ?? event.byUserId;
-      const result = resultsByUser.get(userId) ?? { userId, deliveredCount: 0, attemptCount: 0 };
-      result.attemptCount += 1;
-      if (event.status === 'delivered') result.deliveredCount += 1;
-      resultsByUser.set(userId, result);
-    }
-  }
-  return [...resultsByUser.values()].sort((left, right) => right.attemptCount - left.attemptCount);
 }
 
-/** Reports the `dayCount` days up to `today`. It reads many rows, so it does not refresh on a change. */
+/** Reports the `dayCount` days up to `today`. */
 export function queryBranchReport(
   branch: Branch,
   today: string,
   dayCount: number,
 ): LiveQuery<BranchReport> {
   const firstDate = addDays(today, 1 - dayCount);
+  const dates = Array.from({ length: dayCount }, (_value, index) => addDays(firstDate, index));
   return {
-    tables: [],
-    async run(reader) {
-      const days: ReportDay[] = [];
-      for (let index = 0; index < dayCount; index++)
-        days.push(await selectDay(reader, branch, addDays(firstDate, index)));
-      return {
-        days,
-        couriers: await selectCourierResults(
-          reader,
-          branch.id,
-          getDayRange(firstDate, branch.timeZone).start,
-        ),
-      };
-    },
+    tables: ['receipts', 'ledgerEntries'],
+    run: async (reader) => ({
+      days: await selectDays(reader, branch, dates),
+      couriers: await selectCourierResults(reader, branch, firstDate),
+    }),
   };
 }

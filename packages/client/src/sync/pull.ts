@@ -5,14 +5,14 @@ import type { Transaction } from '../database/database';
 import { requeueAcknowledgedCommands } from '../outbox/acknowledged-commands';
 import { markUnsentCommands } from '../outbox/mark-unsent-commands';
 import { hasOutboxItems } from '../outbox/outbox-counts';
-import { rebaseOutbox, storeServerChanges } from '../outbox/rebase';
+import { rebaseOutbox, storePulledRecords } from '../outbox/rebase';
 import { requeueUploadedPhotos } from '../photos/upload-queue';
 import { deleteAllRecords } from '../records/write-records';
 import type { AccountContext } from '../session/account-context';
 import { SYNC_POSITION, withCursor, type SyncPosition } from './sync-position';
 
 /** A full page must fit through a weak signal. */
-const PAGE_TIMEOUT_MS = 90_000;
+const PAGE_TIMEOUT_MS = 180_000;
 
 export type PullOutcome = 'complete' | 'reset' | 'failed';
 
@@ -22,13 +22,12 @@ async function storeFeedPage(
   page: PullReply,
 ): Promise<void> {
   const progress = { cursor: page.cursor, lastSyncedAt: toTimestamp(serverClock.getTime()) };
-  const changes = { records: decodeBatch(page.records), removals: page.removals };
   if (page.reset) {
     const { epoch, backfillCursor } = page.reset;
     if ((await SYNC_POSITION.run(transaction))?.isResending)
       await markUnsentCommands(transaction, actor);
     await deleteAllRecords(transaction);
-    await rebaseOutbox(transaction, actor, changes);
+    await rebaseOutbox(transaction, actor, { records: decodeBatch(page.records) });
     await SYNC_POSITION.write(transaction, {
       epoch,
       backfillCursor,
@@ -37,7 +36,7 @@ async function storeFeedPage(
     });
     return;
   }
-  await storeServerChanges(transaction, actor, changes);
+  await storePulledRecords(transaction, actor, page.records, page.removals);
   const position = await SYNC_POSITION.run(transaction);
   await SYNC_POSITION.write(transaction, position && { ...position, ...progress });
 }
@@ -112,8 +111,8 @@ function storeBackfillPage(
     const position = await SYNC_POSITION.run(transaction);
     // After a reset, unsent commands apply again as the open work that they are about arrives.
     const needsReplay = !position?.isOpenWorkComplete && (await hasOutboxItems(transaction));
-    const store = needsReplay ? rebaseOutbox : storeServerChanges;
-    await store(transaction, actor, { records: decodeBatch(records) });
+    if (needsReplay) await rebaseOutbox(transaction, actor, { records: decodeBatch(records) });
+    else await storePulledRecords(transaction, actor, records);
     await SYNC_POSITION.write(
       transaction,
       position && { ...position, backfillCursor: nextCursor, isOpenWorkComplete },

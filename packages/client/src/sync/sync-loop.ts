@@ -121,10 +121,13 @@ export class SyncLoop {
     this.reportReachability(outcome !== 'failed');
     if (outcome === 'failed') return;
     const serverTimeMs = serverClock.getTime();
-    // A push that was refused for its epoch can be sent now.
-    if (outcome === 'reset') this.isCycleRequested = true;
-
     await this.refillNumbers();
+    if (outcome === 'reset') {
+      // A push that was refused for its epoch can be sent now.
+      this.isCycleRequested = true;
+      return;
+    }
+
     // Each cycle stores at least one page, so frequent changes cannot starve the backfill.
     await pullBackfill(context, () => this.isCycleRequested);
     if (this.isCycleRequested) return;

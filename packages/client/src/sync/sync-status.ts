@@ -11,12 +11,12 @@ import { UNSENT_COUNTS } from './unsent-counts';
 /** What the first sync is loading. The app is usable from `open_work` on. */
 export type LoadingPhase = 'reference' | 'open_work' | 'history' | 'complete';
 
-interface StoredStatus extends OutboxCounts {
+interface SyncProgress {
   lastSyncedAt: string | null;
   loadingPhase: LoadingPhase;
 }
 
-export interface SyncStatus extends StoredStatus {
+export interface SyncStatus extends SyncProgress, OutboxCounts {
   isOnline: boolean;
   isSyncing: boolean;
   accessProblem: AccessProblem | null;
@@ -28,12 +28,11 @@ function getLoadingPhase(position: SyncPosition | undefined): LoadingPhase {
   return position.backfillCursor ? 'history' : 'complete';
 }
 
-const STORED_STATUS: LiveQuery<StoredStatus> = {
-  tables: [...UNSENT_COUNTS.tables, ...SYNC_POSITION.tables],
+const SYNC_PROGRESS: LiveQuery<SyncProgress> = {
+  tables: SYNC_POSITION.tables,
   async run(reader) {
     const position = await SYNC_POSITION.run(reader);
     return {
-      ...(await UNSENT_COUNTS.run(reader)),
       lastSyncedAt: position?.lastSyncedAt ?? null,
       loadingPhase: getLoadingPhase(position),
     };
@@ -44,15 +43,18 @@ export async function watchSyncStatus(
   { database, api, ports }: AccountContext,
   loop: SyncLoop,
 ): Promise<{ status: StoreApi<SyncStatus>; subscriptions: Unsubscribe[] }> {
-  const storedStatus = await database.read(STORED_STATUS);
+  const counts = await database.read(UNSENT_COUNTS);
+  const progress = await database.read(SYNC_PROGRESS);
   const status = createStore<SyncStatus>(() => ({
-    ...storedStatus,
+    ...counts,
+    ...progress,
     isOnline: ports.isConnected.get(),
     isSyncing: false,
     accessProblem: null,
   }));
   const subscriptions = [
-    database.watch(STORED_STATUS, (result) => status.setState(result), ports.reportError),
+    database.watch(UNSENT_COUNTS, (result) => status.setState(result), ports.reportError),
+    database.watch(SYNC_PROGRESS, (result) => status.setState(result), ports.reportError),
     loop.state.subscribe(({ isSyncing }) => status.setState({ isSyncing })),
     // The latest evidence wins, whether it comes from the platform or from a request.
     ports.isConnected.subscribe((isOnline) => status.setState({ isOnline })),

@@ -1,23 +1,20 @@
 import type { LiveQuery } from '../database/database';
-import { selectCount } from '../database/statements';
-import { OUTBOX_COUNTS, type OutboxCounts } from '../outbox/outbox-counts';
+import type { OutboxCounts } from '../outbox/outbox-counts';
 
 const UNSENT_IMAGE_COUNT =
-  'select count(distinct path) as count from localPhotos where transferredAt is null';
+  'select count(distinct path) from localPhotos where transferredAt is null';
+
+const COUNTS_STATEMENT = `select
+  (select count(distinct submissionId) from outbox where state = 'pending')
+    + (${UNSENT_IMAGE_COUNT} and state = 'pending') as pendingCount,
+  (select count(*) from outbox where state <> 'pending')
+    + (${UNSENT_IMAGE_COUNT} and state <> 'pending') as failedCount`;
 
 /** Counts outbox items and photo uploads together. An image that parcels share counts once. */
 export const UNSENT_COUNTS: LiveQuery<OutboxCounts> = {
-  tables: [...OUTBOX_COUNTS.tables, 'localPhotos'],
+  tables: ['outbox', 'localPhotos'],
   async run(reader) {
-    const { pendingCount, failedCount } = await OUTBOX_COUNTS.run(reader);
-    const imageCount = await selectCount(reader, UNSENT_IMAGE_COUNT);
-    const failedImageCount = await selectCount(
-      reader,
-      `${UNSENT_IMAGE_COUNT} and state <> 'pending'`,
-    );
-    return {
-      pendingCount: pendingCount + imageCount - failedImageCount,
-      failedCount: failedCount + failedImageCount,
-    };
+    const [counts] = await reader.select<OutboxCounts>(COUNTS_STATEMENT);
+    return counts ?? { pendingCount: 0, failedCount: 0 };
   },
 };

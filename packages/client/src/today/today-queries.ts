@@ -5,9 +5,10 @@ import type { TimeRange } from '@courier/domain/time/branch-time';
 import type { Actor } from '@courier/domain/users/user';
 import type { LiveQuery } from '../database/database';
 import { selectCount } from '../database/statements';
-import { IS_BRANCH_WORK, IS_IN_DELIVERY } from '../delivery/delivery-schema';
+import { IS_IN_DELIVERY } from '../delivery/delivery-schema';
 import type { SqlValue } from '../ports';
 import type { WithSyncState } from '../records/read-records';
+import { extractReceiptField } from '../records/receipt-columns';
 import { getFirstSortKey } from '../records/receipt-index';
 import { queryRecords } from '../records/record-queries';
 
@@ -35,7 +36,7 @@ function getToDeliverCondition({ id, role, branchId }: Actor): Condition {
   return role === 'courier'
     ? [`${isAtBranch} and status = 'out_for_delivery' and holderId = ?`, [branchId, id]]
     : [
-        `${isAtBranch} and (status <> 'failed_attempt' or data ->> 'attempts' < ?)`,
+        `${isAtBranch} and (status <> 'failed_attempt' or ${extractReceiptField('attempts')} < ?)`,
         [branchId, MAX_ATTEMPTS],
       ];
 }
@@ -77,7 +78,7 @@ export function queryTodayCounts(actor: Actor, day: TimeRange): LiveQuery<TodayC
 
 export function queryCounterCounts(branchId: string): LiveQuery<CounterCounts> {
   const branchWork = 'receipts indexed by receiptsInBranchWork';
-  const hasOriginStatus = `${IS_BRANCH_WORK} and status = ? and originBranchId = ?`;
+  const hasOriginStatus = 'isBranchWork and status = ? and originBranchId = ?';
   return queryCounts({
     unassignedPickupCount: ['pickups', 'closedAt is null and assignedCourierId is null', []],
     pickedUpCount: [branchWork, hasOriginStatus, ['picked_up', branchId]],

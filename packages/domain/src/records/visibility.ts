@@ -8,7 +8,9 @@ export interface Audience {
 }
 
 /** What a record has in common with its packed form. */
-type RecordFields<Type extends RecordType> = Omit<RecordMap[Type], 'events'>;
+type RecordFields<Type extends RecordType> = (Omit<RecordMap, 'receipt'> & {
+  receipt: Pick<RecordMap['receipt'], 'originBranchId' | 'destinationBranchId'>;
+})[Type];
 
 /** A `userId` that no user has. */
 const NO_COURIER = '00000000-0000-0000-0000-000000000000';

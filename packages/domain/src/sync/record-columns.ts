@@ -1,6 +1,7 @@
 // A sync reply holds packed records by column. Each field name is sent once, and similar values are
 // adjacent, which makes the compressed reply a fifth smaller.
 import * as z from 'zod';
+import { LISTED_FIELDS, type PackedReceipt } from '../records/receipt-codec';
 import { packRecord, unpackRecord, type PackedRecord } from '../records/record-codec';
 import {
   appendToBatch,
@@ -18,15 +19,35 @@ export type RecordColumns = z.infer<typeof recordColumnsSchema>;
 
 export type PackedBatch = Partial<Record<RecordType, PackedRecord[]>>;
 
+type Columns = Record<string, unknown[]>;
+
+const RECEIPT_FIELDS = Object.keys(RECORD_SCHEMAS.receipt.shape);
+const NAMED_RECEIPT_FIELDS = RECEIPT_FIELDS.filter(
+  (field) => !LISTED_FIELDS.some((listedField) => listedField === field),
+);
+
+function encodeFields(records: PackedRecord[], fields: string[]): Columns {
+  return Object.fromEntries(
+    fields.map((field) => [field, records.map((record) => record[field as keyof PackedRecord])]),
+  );
+}
+
+function encodeReceipts(receipts: PackedReceipt[]): Columns {
+  const columns = encodeFields(receipts, NAMED_RECEIPT_FIELDS);
+  for (const [index, field] of LISTED_FIELDS.entries())
+    columns[field] = receipts.map(({ values }) => values[index]);
+  return columns;
+}
+
 export function encodePackedBatch(batch: PackedBatch): RecordColumns {
   const columnsByType: RecordColumns = {};
   for (const type of RECORD_TYPES) {
-    const records: Record<string, unknown>[] = batch[type] ?? [];
+    const records = batch[type] ?? [];
     if (records.length === 0) continue;
-    const fields = Object.keys(RECORD_SCHEMAS[type].shape);
-    columnsByType[type] = Object.fromEntries(
-      fields.map((field) => [field, records.map((record) => record[field])]),
-    );
+    columnsByType[type] =
+      type === 'receipt'
+        ? encodeReceipts(records as PackedReceipt[])
+        : encodeFields(records, Object.keys(RECORD_SCHEMAS[type].shape));
   }
   return columnsByType;
 }
@@ -38,18 +59,44 @@ export function encodeBatch(batch: RecordBatch): RecordColumns {
   return encodePackedBatch(packedBatch);
 }
 
-function readRow(columns: Record<string, unknown[]>, index: number): PackedRecord {
-  // A copy allocates all the fields at once, which is several times faster than adding each.
-  const row: Record<string, unknown> = { ...columns };
-  for (const field in columns) row[field] = columns[field]?.[index];
-  return row as PackedRecord;
+function decodeRecords(columns: Columns): PackedRecord[] {
+  const fields = Object.entries(columns).map(([name, values]) => ({ name, values }));
+  return (columns.id ?? []).map((_id, index) => {
+    const record: Record<string, unknown> = {};
+    for (const { name, values } of fields) record[name] = values[index];
+    return record as PackedRecord;
+  });
+}
+
+function decodeReceipts(columns: Columns): PackedReceipt[] {
+  const { id: ids = [], revision, number, originBranchId, destinationBranchId, events } = columns;
+  const listedColumns = LISTED_FIELDS.map((field) => columns[field] ?? []);
+  return ids.map((id, index) => ({
+    id,
+    revision: revision?.[index],
+    number: number?.[index],
+    originBranchId: originBranchId?.[index],
+    destinationBranchId: destinationBranchId?.[index],
+    values: listedColumns.map((column) => column[index]),
+    events: events?.[index],
+  })) as PackedReceipt[];
+}
+
+export function decodePackedBatch(columnsByType: RecordColumns): PackedBatch {
+  const batch: PackedBatch = {};
+  for (const type of RECORD_TYPES) {
+    const columns = columnsByType[type];
+    if (columns)
+      batch[type] = type === 'receipt' ? decodeReceipts(columns) : decodeRecords(columns);
+  }
+  return batch;
 }
 
 export function decodeBatch(columnsByType: RecordColumns): RecordBatch {
+  const packedBatch = decodePackedBatch(columnsByType);
   const batch: RecordBatch = {};
   for (const type of RECORD_TYPES) {
-    const columns = columnsByType[type];
-    const records = columns?.id?.map((_id, index) => unpackRecord(type, readRow(columns, index)));
+    const records = packedBatch[type]?.map((record) => unpackRecord(type, record));
     appendToBatch(batch, type, records ?? []);
   }
   return batch;

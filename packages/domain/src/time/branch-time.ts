@@ -17,14 +17,39 @@ export const IANA_TIME_ZONES: Record<TimeZone, string> = {
   WIT: 'Asia/Jayapura',
 };
 
+const THREE_DIGITS = Array.from({ length: 1000 }, (_value, index) =>
+  String(index).padStart(3, '0'),
+);
+const TWO_DIGITS = THREE_DIGITS.slice(0, 60).map((digits) => digits.slice(1));
+const MAX_CACHED_DATE_COUNT = 1000;
+const datesByDayIndex = new Map<number, string>();
+
 /** A half-open interval of UTC timestamps: `start <= timestamp < end`. */
 export interface TimeRange {
   start: string;
   end: string;
 }
 
+function formatUtcDate(dayIndex: number): string {
+  let date = datesByDayIndex.get(dayIndex);
+  if (date === undefined) {
+    const timestamp = new Date(dayIndex * DAY_MS).toISOString();
+    date = timestamp.slice(0, timestamp.indexOf('T'));
+    if (datesByDayIndex.size === MAX_CACHED_DATE_COUNT) datesByDayIndex.clear();
+    datesByDayIndex.set(dayIndex, date);
+  }
+  return date;
+}
+
+/** Equals `new Date(epochMs).toISOString()`, which is too slow to call for every event that is read. */
 export function toTimestamp(epochMs: number): string {
-  return new Date(epochMs).toISOString();
+  const dayIndex = Math.floor(epochMs / DAY_MS);
+  const timeMs = epochMs - dayIndex * DAY_MS;
+  const hours = TWO_DIGITS[Math.floor(timeMs / HOUR_MS)];
+  const minutes = TWO_DIGITS[Math.floor(timeMs / 60_000) % 60];
+  const seconds = TWO_DIGITS[Math.floor(timeMs / 1000) % 60];
+  const milliseconds = THREE_DIGITS[Math.floor(timeMs) % 1000];
+  return `${formatUtcDate(dayIndex)}T${hours}:${minutes}:${seconds}.${milliseconds}Z`;
 }
 
 /** Returns the calendar date (`YYYY-MM-DD`) of `timestamp` in `timeZone`. */
