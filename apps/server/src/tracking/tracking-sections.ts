@@ -1,4 +1,3 @@
-import { IANA_TIME_ZONES } from '@courier/domain/time/branch-time';
 import {
   mdiAccountArrowLeftOutline,
   mdiAlertCircleOutline,
@@ -38,17 +37,12 @@ function formatCity(city: string): string {
   return city.replace('Kota Administrasi ', '');
 }
 
-function formatDate(date: string, { locale }: TrackingText): string {
-  return new Date(date).toLocaleDateString(locale, { dateStyle: 'full', timeZone: 'UTC' });
+function formatDate(date: string, { formats }: TrackingText): string {
+  return formats.date.format(Date.parse(date));
 }
 
-function formatEventTime({ at, timeZone }: TrackingEvent, { locale }: TrackingText): string {
-  const localTime = new Date(at).toLocaleString(locale, {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-    timeZone: IANA_TIME_ZONES[timeZone],
-  });
-  return `${localTime} ${timeZone}`;
+function formatEventTime({ at, timeZone }: TrackingEvent, { formats }: TrackingText): string {
+  return `${formats.timesByZone[timeZone].format(Date.parse(at))} ${timeZone}`;
 }
 
 function renderStatusIcon(status: TrackingStatus): Html {

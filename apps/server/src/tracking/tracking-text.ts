@@ -1,8 +1,9 @@
 import { LOCALES, type Language } from '@courier/domain/users/user';
+import { createDateFormats } from './date-formats';
 import type { TrackingStatus } from './read-tracking';
 
 const ENGLISH = {
-  locale: LOCALES.en,
+  formats: createDateFormats(LOCALES.en),
   languageName: 'English',
   title: 'Track a parcel',
   searchTitle: 'Where is my parcel?',
@@ -47,7 +48,7 @@ export type TrackingText = typeof ENGLISH;
 export type TrackingProblem = keyof TrackingText['problems'];
 
 const INDONESIAN: TrackingText = {
-  locale: LOCALES.id,
+  formats: createDateFormats(LOCALES.id),
   languageName: 'Indonesia',
   title: 'Cek resi',
   searchTitle: 'Di mana paket saya?',
