@@ -35,12 +35,16 @@ async function* readRows<Type extends ExportType>(
       (condition) =>
         sql`(select * from ${sql.table(RECORD_TABLES[type])} where ${condition} and ${isAfterPage} ${pageClause})`,
     );
-    const { rows } = await sql<
-      RecordMap[Type]
-    >`select * from (${sql.join(selects, sql` union `)}) page ${pageClause}`.execute(database);
-    yield* rows;
-    const lastRow = rows[PAGE_SIZE - 1];
-    if (!lastRow) return;
+    // The driver's objects for wide rows fill V8's old generation, and parsed JSON does not.
+    const { rows } = await sql<{ json: string }>`
+      select to_json(page)::text as json from (${sql.join(selects, sql` union `)}) page
+      ${pageClause}`.execute(database);
+    let lastRow: RecordMap[Type] | undefined;
+    for (const { json } of rows) {
+      lastRow = JSON.parse(json) as RecordMap[Type];
+      yield lastRow;
+    }
+    if (!lastRow || rows.length < PAGE_SIZE) return;
     isAfterPage = sql`(${key}) > (${lastRow[timeField]}, ${lastRow.id})`;
   }
 }
