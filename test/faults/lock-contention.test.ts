@@ -35,6 +35,8 @@ test('a cursor never passes a change that commits later', async ({
   await publishChanges(slowTransaction, [
     { type: 'receipt', previous: slowReceipt, next: slowReceipt },
   ]);
+  // An ordinary statement waits for the pipelined ones.
+  await sql`select`.execute(slowTransaction);
 
   let hasFastCommitted = false;
   const fastPush = push('origin.agent', [createNote(fastReceipt)]).then(

@@ -1,4 +1,6 @@
+import { advanceCursor } from '@courier/domain/sync/protocol';
 import { decodeBatch } from '@courier/domain/sync/record-columns';
+import { createSession } from '@courier/server/auth/sessions';
 import { FeedListener } from '@courier/server/feed/feed-listener';
 import { expect, onTestFinished, vi } from 'vitest';
 import { injectFault, replyAsCaptivePortal } from '../support/network-faults';
@@ -57,7 +59,8 @@ test('a pull continues where the page of a long poll ends', async ({ server }) =
   for (let count = 0; count < 21; count++) await writePaidReceipt(server);
 
   const { page } = (await sendRequest('GET', `/sync/wait?cursor=${cursor}`)).body;
-  const nextPage = (await sendRequest('GET', `/sync/pull?cursor=${page.cursor}`)).body;
+  const nextCursor = advanceCursor(cursor, page.position);
+  const nextPage = (await sendRequest('GET', `/sync/pull?cursor=${nextCursor}`)).body;
   expect([page.records.receipt.id.length, page.hasMore]).toEqual([20, true]);
   expect([nextPage.records.receipt.id.length, nextPage.hasMore]).toEqual([1, false]);
 });
@@ -72,3 +75,24 @@ test('a phone stores the page of a long poll without pulling', async ({ server, 
     .poll(() => phone.findRecord('receipt', id), { timeout: 10_000 })
     .toMatchObject({ id });
 });
+
+test.for([
+  ['br, gzip', 'gzip'],
+  ['gzip;q=0', null],
+  ['identity', null],
+])(
+  'a long poll that accepts %s gets the content encoding %s',
+  async ([acceptedEncodings, expectedEncoding], { server }) => {
+    const sendRequest = await server.createRequester(server.bdo.agent);
+    const { cursor } = (await sendRequest('GET', '/sync/pull')).body;
+    const { id } = await writePaidReceipt(server);
+    const { accessToken } = await createSession(server.context, server.bdo.agent);
+
+    const response = await fetch(`${server.url}/sync/wait?cursor=${cursor}`, {
+      headers: { authorization: `Bearer ${accessToken}`, 'accept-encoding': acceptedEncodings },
+    });
+
+    expect(response.headers.get('content-encoding')).toBe(expectedEncoding);
+    expect((await response.json()).page.records.receipt.id).toEqual([id]);
+  },
+);

@@ -89,6 +89,7 @@ create table manifests (
   "deletedAt" timestamptz
 );
 
+-- An update that fits into its page's free space writes no index entries.
 create table receipts (
   id uuid primary key,
   revision integer not null,
@@ -140,7 +141,7 @@ create table receipts (
   "createdBy" uuid not null references users,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null
-);
+) with (fillfactor = 85);
 create index on receipts ("destinationCity") where "destinationBranchId" is null;
 create index on receipts ("originBranchId", "createdAt", id);
 create index on receipts ("destinationBranchId", "createdAt", id);

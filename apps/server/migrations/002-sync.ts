@@ -28,7 +28,7 @@ create table "recordSnapshots" (
   type text collate "C" not null,
   data text not null,
   primary key ("recordId", type)
-) with (toast_tuple_target = 8160);
+) with (toast_tuple_target = 8160, fillfactor = 80);
 
 create table "appliedCommands" (
   id uuid not null,

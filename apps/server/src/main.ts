@@ -1,3 +1,5 @@
+// Makes Zod compile the schemas of the modules below on their first use.
+import 'zod/compile';
 import { migrateDatabase } from './database/migrate';
 import type { Api } from './http/api';
 import type { ServerContext } from './server-context';

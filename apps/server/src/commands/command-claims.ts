@@ -3,7 +3,7 @@ import type { BaseRevision, Recovery } from '@courier/domain/commands/recovery';
 import type { Verdict } from '@courier/domain/sync/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { prepareStatement } from '../database/prepared-statements';
+import { pipelineStatement, prepareStatement } from '../database/prepared-statements';
 
 export interface CommandOutcome {
   verdict: Verdict;
@@ -68,6 +68,7 @@ export async function settleClaims(
   transaction: Database,
   userId: string,
   outcomesById: Map<string, CommandOutcome>,
+  receivedAt: string,
 ): Promise<void> {
   const appliedRows: object[] = [];
   const refusedIds: string[] = [];
@@ -75,11 +76,20 @@ export async function settleClaims(
     if (verdict.outcome !== 'applied') refusedIds.push(id);
     else appliedRows.push({ id, skipped: verdict.skipped, baseRevisions: recovery?.baseRevisions });
   }
-  await sql`
-    with released as (
-      delete from "appliedCommands" where id = any(${refusedIds}::uuid[]) and "userId" = ${userId}
-    )
-    update "appliedCommands" claim set skipped = applied.skipped, "baseRevisions" = applied."baseRevisions"
-    from json_populate_recordset(null::"appliedCommands", ${JSON.stringify(appliedRows)}) applied
-    where claim.id = applied.id and claim."userId" = ${userId}`.execute(transaction);
+  if (refusedIds.length > 0) {
+    await transaction
+      .deleteFrom('appliedCommands')
+      .where('userId', '=', userId)
+      .where('id', 'in', refusedIds)
+      .execute();
+  }
+  // Every row conflicts with its claim. Unlike a join, an upsert uses the index in any cached plan.
+  await pipelineStatement(sql`
+    insert into "appliedCommands" (id, "userId", "receivedAt", skipped, "baseRevisions")
+    select id, ${userId}, ${receivedAt}, skipped, "baseRevisions"
+    from json_populate_recordset(null::"appliedCommands", ${JSON.stringify(appliedRows)})
+    on conflict (id, "userId") do update
+    set skipped = excluded.skipped, "baseRevisions" = excluded."baseRevisions"`).execute(
+    transaction,
+  );
 }

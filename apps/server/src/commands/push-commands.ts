@@ -4,13 +4,16 @@ import {
   parseCommand,
   type ParsedCommand,
 } from '@courier/domain/commands/execution';
+import { packRecord } from '@courier/domain/records/record-codec';
+import { formatRecordKey, RECORD_TYPES } from '@courier/domain/records/record-types';
 import { WorkingSet } from '@courier/domain/records/working-set';
 import { createRefusedVerdict, type PushReply } from '@courier/domain/sync/protocol';
-import { encodeBatch } from '@courier/domain/sync/record-columns';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Actor } from '@courier/domain/users/user';
+import type { Database } from '../database/database';
+import { encodeVisibleSnapshots, type Snapshot } from '../feed/snapshots';
 import { changeRecords } from '../records/change-records';
-import { filterVisibleRecords, readRecords } from '../records/read-records';
+import { readRecords } from '../records/read-records';
 import { replayCommands } from '../restore/replay-commands';
 import type { ServerContext } from '../server-context';
 import type { CommandOutcome } from './command-claims';
@@ -39,6 +42,20 @@ async function commitSeparately(
   }
 }
 
+/** Reads the current state of the records that `commands` load. */
+async function readCommandSnapshots(
+  database: Database,
+  actor: Actor,
+  commands: ParsedCommand[],
+): Promise<Snapshot[]> {
+  const records = new WorkingSet();
+  await loadCommandRecords(commands, actor, records, (queries) => readRecords(database, queries));
+  const batch = records.toBatch();
+  return RECORD_TYPES.flatMap(
+    (type) => batch[type]?.map((record) => ({ type, record: packRecord(type, record) })) ?? [],
+  );
+}
+
 /** Executes a phone's batch in one transaction. An error yields `try_again`, never a refusal. */
 export async function pushCommands(
   context: ServerContext,
@@ -54,16 +71,18 @@ export async function pushCommands(
     waitingIds.map((id) => [id, { verdict: { outcome: 'waiting' } }]),
   );
   const commands = validCommands.filter(({ envelope }) => !outcomesById.has(envelope.id));
-  const replyRecords = new WorkingSet();
+  const snapshotsByKey = new Map<string, Snapshot>();
 
   async function commitBatch(batch: ParsedCommand[]): Promise<void> {
-    const { result, changes } = await changeRecords(database, (unit) =>
+    const { result, snapshots } = await changeRecords(database, (unit) =>
       runCommands(unit, actor, batch, toTimestamp(getTime())),
     );
-    for (const { type, next } of changes) replyRecords.applyChanges({ [type]: [next] });
-    await loadCommandRecords(result.repeatedCommands, actor, replyRecords, (queries) =>
-      readRecords(database, queries),
-    );
+    const repeatedSnapshots = await readCommandSnapshots(database, actor, result.repeatedCommands);
+    for (const snapshot of [...snapshots, ...repeatedSnapshots])
+      snapshotsByKey.set(
+        formatRecordKey({ type: snapshot.type, id: snapshot.record.id }),
+        snapshot,
+      );
     for (const [id, outcome] of result.outcomesById) outcomesById.set(id, outcome);
   }
 
@@ -82,6 +101,6 @@ export async function pushCommands(
   return {
     verdicts: outcomes.map(({ verdict }) => verdict),
     recoveries: outcomes.map(({ recovery }) => recovery ?? null),
-    records: encodeBatch(filterVisibleRecords(actor, replyRecords.toBatch())),
+    records: encodeVisibleSnapshots(actor, snapshotsByKey.values()),
   };
 }

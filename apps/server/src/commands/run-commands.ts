@@ -58,7 +58,12 @@ export async function runCommands(
   const earlierOutcomes = await claimCommands(transaction, actor.id, commandIds, receivedAt);
   const newCommands = commands.filter(({ envelope }) => !earlierOutcomes.has(envelope.id));
 
-  const lastReservedSequence = await readLastReservedSequence(transaction, actor.branchId);
+  // Only a new record takes a number.
+  const lastReservedSequence = newCommands.some(
+    ({ definition }) => definition.operation === 'create',
+  )
+    ? await readLastReservedSequence(transaction, actor.branchId)
+    : 0;
   await loadCommandRecords(newCommands, actor, records, loadRecords);
   const isRecovering =
     newCommands.some(({ envelope }) => envelope.recovery) &&
@@ -84,7 +89,7 @@ export async function runCommands(
     const { id } = command.envelope;
     if (!newOutcomes.has(id)) newOutcomes.set(id, await evaluateCommand(command));
   }
-  await settleClaims(transaction, actor.id, newOutcomes);
+  await settleClaims(transaction, actor.id, newOutcomes, receivedAt);
 
   return {
     outcomesById: new Map([...earlierOutcomes, ...newOutcomes]),

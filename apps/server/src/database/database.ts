@@ -53,7 +53,7 @@ export function ignoreConnectionError(): void {
 }
 
 export function openDatabase(databaseUrl: string, poolSize: number): Database {
-  const pool = new pg.Pool({ ...getConnectionConfig(databaseUrl), max: poolSize });
+  const pool = new pg.Pool({ ...getConnectionConfig(databaseUrl), max: poolSize, pipeline: true });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({

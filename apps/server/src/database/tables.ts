@@ -33,13 +33,16 @@ export const TIMELINE_TABLES = { events: 'statusEvents', remarks: 'remarks' } as
 const COLUMNS_BY_TYPE = Object.fromEntries(
   Object.entries(RECORD_SCHEMAS).map(([type, { shape }]) => [
     type,
-    Object.keys(shape).flatMap((field) => (field in TIMELINE_TABLES ? [] : [`"${field}"`])),
+    Object.keys(shape).filter((field) => !(field in TIMELINE_TABLES)),
   ]),
 ) as Record<RecordType, string[]>;
 
-/** Lists the quoted column names of the table of `type`. */
 export function listColumns(type: RecordType): readonly string[] {
   return COLUMNS_BY_TYPE[type];
+}
+
+export function formatColumnList(type: RecordType): string {
+  return `"${listColumns(type).join('","')}"`;
 }
 
 type RecordTables = {

@@ -3,6 +3,11 @@ import { getConnectionConfig, ignoreConnectionError } from '../database/database
 import { FEED_CHANNEL } from './publish-changes';
 
 const RECONNECT_DELAY_MS = 1000;
+/**
+ * Subscribers are notified at most this often. The long polls that wake together share their
+ * statements, and the changes of a branch within the interval merge into one reply.
+ */
+const NOTIFICATION_INTERVAL_MS = 50;
 
 /** `hasChanged` is false when the listener is closing. */
 type Subscriber = (hasChanged: boolean) => void;
@@ -10,9 +15,10 @@ type Subscriber = (hasChanged: boolean) => void;
 /** Tells long polls in this process that any process has committed a change for their branch. */
 export class FeedListener {
   private readonly subscribersByBranch = new Map<string, Set<Subscriber>>();
-  private readonly changedBranchIds = new Set<string>();
+  private readonly queuedSubscribers = new Set<Subscriber>();
   private client: pg.Client | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
+  private throttleTimer: NodeJS.Timeout | undefined;
   private isClosed = false;
 
   constructor(
@@ -24,7 +30,7 @@ export class FeedListener {
     const client = new pg.Client(getConnectionConfig(this.databaseUrl));
     this.client = client;
     client.on('error', ignoreConnectionError);
-    client.on('notification', ({ payload: branchId = '' }) => this.enqueueBranch(branchId));
+    client.on('notification', ({ payload: branchId = '' }) => this.enqueueSubscribers(branchId));
     client.once('end', () => {
       if (!this.isClosed)
         this.reconnectTimer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
@@ -52,32 +58,31 @@ export class FeedListener {
   async close(): Promise<void> {
     this.isClosed = true;
     clearTimeout(this.reconnectTimer);
+    clearTimeout(this.throttleTimer);
     this.notifyAll();
     await this.client?.end();
   }
 
-  private enqueueBranch(branchId: string): void {
-    if (this.changedBranchIds.size === 0) setImmediate(() => this.notifyNextBranch());
-    this.changedBranchIds.add(branchId);
-  }
-
-  /**
-   * Notifies one branch per event loop iteration. A transaction needs an iteration per statement, so
-   * under overload it keeps its pace, while the changes of a queued branch merge into one reply.
-   */
-  private notifyNextBranch(): void {
-    const [branchId = ''] = this.changedBranchIds;
-    this.changedBranchIds.delete(branchId);
-    this.notifyBranch(branchId);
-    if (this.changedBranchIds.size > 0) setImmediate(() => this.notifyNextBranch());
-  }
-
-  private notifyBranch(branchId: string): void {
+  /** A later subscriber needs no notification, because it reads the feed after subscribing. */
+  private enqueueSubscribers(branchId: string): void {
     for (const subscriber of this.subscribersByBranch.get(branchId) ?? [])
-      subscriber(!this.isClosed);
+      this.queuedSubscribers.add(subscriber);
+    // The timer lets the other branches of the same commit join.
+    this.throttleTimer ??= setTimeout(() => this.notifyQueuedSubscribers(), 0);
+  }
+
+  private notifyQueuedSubscribers(): void {
+    this.throttleTimer =
+      this.queuedSubscribers.size > 0
+        ? setTimeout(() => this.notifyQueuedSubscribers(), NOTIFICATION_INTERVAL_MS)
+        : undefined;
+    for (const subscriber of this.queuedSubscribers) subscriber(true);
+    this.queuedSubscribers.clear();
   }
 
   private notifyAll(): void {
-    for (const branchId of this.subscribersByBranch.keys()) this.notifyBranch(branchId);
+    for (const subscribers of this.subscribersByBranch.values()) {
+      for (const subscriber of subscribers) subscriber(!this.isClosed);
+    }
   }
 }

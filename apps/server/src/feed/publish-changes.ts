@@ -1,21 +1,24 @@
-import { serializeRecord } from '@courier/domain/records/record-codec';
+import { packRecord } from '@courier/domain/records/record-codec';
 import { getClosedAt } from '@courier/domain/records/retention';
 import { getAudience } from '@courier/domain/records/visibility';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { prepareStatement } from '../database/prepared-statements';
+import { pipelineStatement } from '../database/prepared-statements';
 import type { FeedRow } from '../database/tables';
 import type { RecordChange } from '../records/write-records';
+import type { Snapshot } from './snapshots';
 
 export const FEED_CHANNEL = 'feed';
 
 /** The `closedAt` of open work, which sorts it ahead of all history in one descending index scan. */
 export const STILL_OPEN = '9999-12-31T00:00:00.000Z';
 
+type NewFeedRow = Omit<FeedRow, 'position'>;
+
 function listFeedRows(
   { type, previous, next }: RecordChange,
   allBranchIds: string[],
-): Omit<FeedRow, 'position'>[] {
+): NewFeedRow[] {
   const listBranchIds = (record: RecordChange['next']): string[] => {
     const { branchIds } = getAudience(type, record);
     return branchIds === 'all' ? allBranchIds : branchIds;
@@ -34,26 +37,28 @@ function listFeedRows(
   }));
 }
 
-async function writeSnapshots(transaction: Database, changes: RecordChange[]): Promise<void> {
-  const ids = changes.map(({ next }) => next.id);
-  const types = changes.map(({ type }) => type);
+async function writeSnapshots(transaction: Database, snapshots: Snapshot[]): Promise<void> {
+  const ids = snapshots.map(({ record }) => record.id);
+  const types = snapshots.map(({ type }) => type);
   // Unlike the elements of an array parameter, lines of JSON need no escaping.
-  const lines = changes.map(({ type, next }) => serializeRecord(type, next)).join('\n');
-  await prepareStatement(sql`
+  const lines = snapshots.map(({ record }) => JSON.stringify(record)).join('\n');
+  await pipelineStatement(sql`
     insert into "recordSnapshots"
     select * from unnest(${ids}::text[], ${types}::text[], string_to_array(${lines}, chr(10)))
     on conflict ("recordId", type) do update set data = excluded.data`).execute(transaction);
 }
 
 /**
- * Appends `changes` to the feed of each branch that sees them. It must be the transaction's last
- * statement: a branch's counter stays locked until the commit, so positions become visible in order
- * and a cursor cannot pass a change that commits later.
+ * Appends `changes` to the feed of each branch that sees them, and returns their snapshots. It must be
+ * the transaction's last statement: a branch's counter stays locked until the commit, so positions
+ * become visible in order and a cursor cannot pass a change that commits later. The statement is
+ * pipelined with the commit, so the lock's release never waits for this process.
  */
 export async function publishChanges(
   transaction: Database,
   changes: RecordChange[],
-): Promise<void> {
+): Promise<Snapshot[]> {
+  if (changes.length === 0) return [];
   const isCompanyWide = changes.some(
     ({ type, next }) => getAudience(type, next).branchIds === 'all',
   );
@@ -62,12 +67,17 @@ export async function publishChanges(
     : [];
   const allBranchIds = counters.map(({ branchId }) => branchId);
   const rows = changes.flatMap((change) => listFeedRows(change, allBranchIds));
-  if (rows.length === 0) return;
 
-  await writeSnapshots(transaction, changes);
-  await prepareStatement(sql`
+  const snapshots = changes.map(({ type, next }) => ({ type, record: packRecord(type, next) }));
+  await writeSnapshots(transaction, snapshots);
+  const listValues = (column: keyof NewFeedRow): unknown[] => rows.map((row) => row[column]);
+  await pipelineStatement(sql`
     with entries as (
-      select * from json_populate_recordset(null::feed, ${JSON.stringify(rows)}) with ordinality
+      select * from unnest(
+        ${listValues('branchId')}::uuid[], ${listValues('type')}::text[],
+        ${listValues('recordId')}::text[], ${listValues('userId')}::uuid[],
+        ${listValues('closedAt')}::timestamptz[], ${listValues('isRemoval')}::boolean[]
+      ) with ordinality entry ("branchId", type, "recordId", "userId", "closedAt", "isRemoval")
     ), totals as (
       select "branchId", count(*) as "rowCount" from entries group by "branchId"
     ), locked as materialized (
@@ -88,4 +98,5 @@ export async function publishChanges(
         "closedAt" = excluded."closedAt", "isRemoval" = excluded."isRemoval"
     )
     select pg_notify(${FEED_CHANNEL}, "branchId"::text) from advanced`).execute(transaction);
+  return snapshots;
 }

@@ -31,5 +31,11 @@ export async function addRateLimits(api: Api, rateLimits: RateLimits): Promise<v
     max: rateLimits.requests,
     timeWindow: '1 minute',
     keyGenerator: getRateLimitKey,
+    // Only a refusal reports the limit.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
   });
 }

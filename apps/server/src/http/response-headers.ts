@@ -16,7 +16,10 @@ export function addResponseHeaders(api: Api, { getTime }: ServerContext): void {
     contentSecurityPolicy: { useDefaults: false, directives: DENY_ALL_DIRECTIVES },
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
-    // Only Internet Explorer and browser plug-ins read these, and a phone pays for them on every poll.
+    // These affect no page without scripts or external links, and a phone pays for them on every poll.
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    xXssProtection: false,
     xDownloadOptions: false,
     xPermittedCrossDomainPolicies: false,
   });

@@ -10,8 +10,8 @@ import { addStatusEventRoute } from '../receipts/status-event-route';
 import { addUpsertRoute } from '../receipts/upsert-route';
 import { addExportRoute } from '../reports/export-route';
 import type { ServerContext } from '../server-context';
+import { addFeedRoutes } from '../sync/feed-routes';
 import { addSyncRoutes } from '../sync/sync-routes';
-import { addWaitRoute } from '../sync/wait-route';
 import { addTrackingRoutes } from '../tracking/tracking-routes';
 import { addTariffRoutes } from '../tariffs/tariff-routes';
 import { addUserRoutes } from '../users/user-routes';
@@ -34,7 +34,7 @@ const SIGNED_IN_ROUTES = [
   addTariffRoutes,
   addUserRoutes,
   addSyncRoutes,
-  addWaitRoute,
+  addFeedRoutes,
 ];
 
 export async function addRoutes(api: Api, context: ServerContext): Promise<void> {

@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../database/database';
 import { formatCursor, parseCursor } from '../feed/cursors';
-import { selectRecords } from '../records/read-records';
+import { selectReceiptSnapshots } from '../records/read-records';
 
 export const receiptPageSchema = z.object({
   items: z.array(receiptSchema),
@@ -27,9 +27,8 @@ export async function listReceipts(
   const selectDirection = (column: string): RawBuilder<unknown> =>
     sql`(select id from receipts where ${sql.ref(column)} = ${branchId} and ${isAfterCursor} ${newestFirst})`;
 
-  const receipts = await selectRecords(
+  const receipts = await selectReceiptSnapshots(
     database,
-    'receipt',
     sql`id in (${selectDirection('originBranchId')} union ${selectDirection('destinationBranchId')}) ${newestFirst}`,
   );
   const items = receipts.slice(0, limit);

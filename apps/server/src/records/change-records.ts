@@ -2,8 +2,9 @@ import pg from 'pg';
 import { routeReceipts } from '../coverage/route-receipts';
 import type { Database } from '../database/database';
 import { publishChanges } from '../feed/publish-changes';
+import type { Snapshot } from '../feed/snapshots';
 import { UnitOfWork } from './unit-of-work';
-import { RevisionConflictError, writeRecords, type RecordChange } from './write-records';
+import { isRevisionConflict, writeRecords, type RecordChange } from './write-records';
 
 const MAX_ATTEMPTS = 4;
 
@@ -12,8 +13,8 @@ const RACE_ERROR_CODES = ['40P01', '23505', '23P01'];
 
 function isRaceError(error: unknown): boolean {
   return (
-    error instanceof RevisionConflictError ||
-    (error instanceof pg.DatabaseError && RACE_ERROR_CODES.includes(error.code ?? ''))
+    error instanceof pg.DatabaseError &&
+    (isRevisionConflict(error) || RACE_ERROR_CODES.includes(error.code ?? ''))
   );
 }
 
@@ -24,7 +25,7 @@ function isRaceError(error: unknown): boolean {
 export async function changeRecords<Result>(
   database: Database,
   work: (unit: UnitOfWork) => Promise<Result>,
-): Promise<{ result: Result; changes: RecordChange[] }> {
+): Promise<{ result: Result; changes: RecordChange[]; snapshots: Snapshot[] }> {
   for (let attempt = 1; ; attempt++) {
     try {
       return await database.transaction().execute(async (transaction) => {
@@ -33,8 +34,7 @@ export async function changeRecords<Result>(
         await routeReceipts(unit);
         const changes = unit.listChanges();
         await writeRecords(transaction, changes);
-        await publishChanges(transaction, changes);
-        return { result, changes };
+        return { result, changes, snapshots: await publishChanges(transaction, changes) };
       });
     } catch (error) {
       if (attempt === MAX_ATTEMPTS || !isRaceError(error)) throw error;

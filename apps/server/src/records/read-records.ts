@@ -1,20 +1,18 @@
 import type { Receipt } from '@courier/domain/receipts/receipt';
+import { parseRecord } from '@courier/domain/records/record-codec';
 import { groupQueryValues, type RecordQuery } from '@courier/domain/records/record-query';
 import {
   appendToBatch,
-  filterBatch,
   RECORD_TYPES,
   REFERENCE_TYPES,
   type RecordBatch,
   type RecordMap,
   type RecordType,
 } from '@courier/domain/records/record-types';
-import { isVisibleTo } from '@courier/domain/records/visibility';
-import type { Actor } from '@courier/domain/users/user';
 import { sql, type RawBuilder } from 'kysely';
 import { normalizeTimestamp, type Database } from '../database/database';
 import { prepareStatement } from '../database/prepared-statements';
-import { listColumns, RECORD_TABLES } from '../database/tables';
+import { formatColumnList, RECORD_TABLES } from '../database/tables';
 
 type Condition = RawBuilder<unknown>;
 
@@ -44,12 +42,25 @@ export async function selectRecords<Type extends RecordType>(
   condition: Condition = sql`true`,
   { isPrepared } = { isPrepared: false },
 ): Promise<RecordMap[Type][]> {
-  const columns = [...listColumns(type), ...(type === 'receipt' ? [TIMELINE_COLUMNS] : [])];
+  const columns = [formatColumnList(type), ...(type === 'receipt' ? [TIMELINE_COLUMNS] : [])];
   const statement = sql<RecordMap[Type]>`
     select ${sql.raw(columns.join())} from ${sql.table(RECORD_TABLES[type])} where ${condition}`;
   const { rows } = await (isPrepared ? prepareStatement(statement) : statement).execute(database);
   if (type === 'receipt') (rows as Receipt[]).forEach(normalizeTimeline);
   return rows;
+}
+
+/** Reads receipts from their snapshots, which costs one row each however long the timeline is. */
+export async function selectReceiptSnapshots(
+  database: Database,
+  condition: Condition,
+  { isPrepared } = { isPrepared: false },
+): Promise<Receipt[]> {
+  const statement = sql<{ data: string }>`
+    select data from receipts
+    join "recordSnapshots" on "recordId" = id::text and type = 'receipt' where ${condition}`;
+  const { rows } = await (isPrepared ? prepareStatement(statement) : statement).execute(database);
+  return rows.map(({ data }) => parseRecord('receipt', data));
 }
 
 /** Matches any of the values. A list is not prepared, because its best plan depends on its length. */
@@ -93,15 +104,11 @@ export async function selectLockedRecords<Type extends RecordType>(
   lookup: Lookup,
 ): Promise<RecordMap[Type][]> {
   if (REFERENCE_TYPES.includes(type)) return selectUnlockedRecords(transaction, type, lookup);
-  const { isPrepared } = lookup;
   const condition = sql`${lookup.condition} order by id for no key update`;
-  if (type !== 'receipt') return selectRecords(transaction, type, condition, { isPrepared });
-
-  // A statement that waited for a lock would read the timeline from before the wait.
-  const lock = sql<{ id: string }>`select id from receipts where ${condition}`;
-  const { rows } = await (isPrepared ? prepareStatement(lock) : lock).execute(transaction);
-  if (rows.length === 0) return [];
-  return selectUnlockedRecords(transaction, type, createLookup([['id', rows.map(({ id }) => id)]]));
+  if (type !== 'receipt') return selectRecords(transaction, type, condition, lookup);
+  // A statement that waited for a lock rereads only the rows that it locks, so it would get the
+  // latest snapshot but an outdated timeline from `statusEvents`.
+  return (await selectReceiptSnapshots(transaction, condition, lookup)) as RecordMap[Type][];
 }
 
 /** Answers `queries` with one call of `select` per record type, in the order of `RECORD_TYPES`. */
@@ -117,8 +124,4 @@ export async function readRecords(
     appendToBatch(batch, type, await select(database, type, createLookup(valuesByField)));
   }
   return batch;
-}
-
-export function filterVisibleRecords(actor: Actor, batch: RecordBatch): RecordBatch {
-  return filterBatch(batch, ({ type }, record) => isVisibleTo(actor, type, record));
 }

@@ -3,10 +3,11 @@ import {
   type RecordMap,
   type RecordType,
 } from '@courier/domain/records/record-types';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import type pg from 'pg';
 import type { Database } from '../database/database';
-import { prepareStatement } from '../database/prepared-statements';
-import { listColumns, RECORD_TABLES, TIMELINE_TABLES } from '../database/tables';
+import { pipelineStatement } from '../database/prepared-statements';
+import { formatColumnList, listColumns, RECORD_TABLES, TIMELINE_TABLES } from '../database/tables';
 
 export interface RecordChange<Type extends RecordType = RecordType> {
   type: Type;
@@ -15,36 +16,67 @@ export interface RecordChange<Type extends RecordType = RecordType> {
   next: RecordMap[Type];
 }
 
-/** Another transaction wrote or created a record after this one read it. */
-export class RevisionConflictError extends Error {}
+/** SQLSTATE not_null_violation. */
+const NOT_NULL_VIOLATION = '23502';
 
-function buildInsert(table: string, rows: object[]): RawBuilder<unknown> {
-  return sql`
-    insert into ${sql.table(table)} as stored
-    select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+/** True when `updateRows` failed because another transaction changed a record after this one read it. */
+export function isRevisionConflict({ code, column }: pg.DatabaseError): boolean {
+  return code === NOT_NULL_VIOLATION && column === 'id';
 }
 
-async function upsertRows(
+async function insertRows(transaction: Database, table: string, rows: object[]): Promise<void> {
+  if (rows.length === 0) return;
+  await pipelineStatement(sql`
+    insert into ${sql.table(table)}
+    select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})
+    order by id`).execute(transaction);
+}
+
+/** Returns the fields of `next` that differ from `previous`, and the revision that they apply to. */
+function createPatch(
+  type: RecordType,
+  previous: Record<string, unknown>,
+  next: Record<string, unknown>,
+): object {
+  const patch: Record<string, unknown> = { loadedRevision: previous.revision };
+  for (const field of listColumns(type)) {
+    if (next[field] !== previous[field]) patch[field] = next[field] ?? null;
+  }
+  return patch;
+}
+
+/** A row that no longer has its `loadedRevision` is assigned nulls, which fails the statement. */
+async function updateRows(
+  transaction: Database,
+  type: RecordType,
+  patchesById: Map<string, object>,
+): Promise<void> {
+  if (patchesById.size === 0) return;
+  const columns = sql.raw(formatColumnList(type));
+  const patches = JSON.stringify(Object.fromEntries(patchesById));
+  await pipelineStatement(sql`
+    update ${sql.table(RECORD_TABLES[type])} stored set (${columns}) = (
+      select ${columns}
+      from jsonb_extract_path(${patches}, stored.id::text) patch, jsonb_populate_record(stored, patch)
+      where stored.revision = (patch -> 'loadedRevision')::integer
+    ) where id = any(${[...patchesById.keys()]})`).execute(transaction);
+}
+
+async function writeRows(
   transaction: Database,
   type: RecordType,
   changes: RecordChange[],
 ): Promise<void> {
-  const assignments = listColumns(type)
-    .filter((column) => column !== '"id"')
-    .map((column) => `${column} = excluded.${column}`);
-  const rows = changes.map(({ next }) => ({ ...next, events: undefined, remarks: undefined }));
-  const loadedRevisions = JSON.stringify(
-    Object.fromEntries(changes.map(({ previous, next }) => [next.id, previous?.revision])),
-  );
-  const { numAffectedRows } = await prepareStatement(sql`
-    ${buildInsert(RECORD_TABLES[type], rows)} order by id
-    on conflict (id) do update set ${sql.raw(assignments.join())}
-    where stored.revision = (${loadedRevisions}::jsonb -> excluded.id::text)::integer`).execute(
-    transaction,
-  );
-  if (Number(numAffectedRows) !== rows.length) {
-    throw new RevisionConflictError(`Wrote ${numAffectedRows} of ${rows.length} ${type} rows.`);
+  const patchesById = new Map<string, object>();
+  const newRows: object[] = [];
+  for (const { previous, next } of changes) {
+    if (previous) patchesById.set(next.id, createPatch(type, previous, next));
+    else
+      newRows.push(type === 'receipt' ? { ...next, events: undefined, remarks: undefined } : next);
   }
+  // Updates come first, because they free the routes and receipts that new rows take.
+  await updateRows(transaction, type, patchesById);
+  await insertRows(transaction, RECORD_TABLES[type], newRows);
 }
 
 async function appendTimelineEntries(
@@ -56,17 +88,16 @@ async function appendTimelineEntries(
       const storedIds = new Set(previous?.[field].map(({ id }) => id));
       return next[field].filter(({ id }) => !storedIds.has(id));
     });
-    if (entries.length === 0) continue;
-    await prepareStatement(buildInsert(TIMELINE_TABLES[field], entries)).execute(transaction);
+    await insertRows(transaction, TIMELINE_TABLES[field], entries);
   }
 }
 
-/** Writes `changes` with one statement per table. */
+/** Sends `changes` in at most two statements per table. The commit reports their errors. */
 export async function writeRecords(transaction: Database, changes: RecordChange[]): Promise<void> {
   for (const type of RECORD_TYPES) {
     const typeChanges = changes.filter((change) => change.type === type);
     if (typeChanges.length === 0) continue;
-    await upsertRows(transaction, type, typeChanges);
+    await writeRows(transaction, type, typeChanges);
     if (type === 'receipt')
       await appendTimelineEntries(transaction, typeChanges as RecordChange<'receipt'>[]);
   }

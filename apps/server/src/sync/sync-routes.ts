@@ -2,20 +2,16 @@ import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
 import {
   backfillReplySchema,
   cursorQuerySchema,
-  pullReplySchema,
   pushReplySchema,
   pushRequestSchema,
 } from '@courier/domain/sync/protocol';
 import { LIMITS } from '@courier/domain/validation/limits';
 import { pushCommands } from '../commands/push-commands';
-import { parseFeedCursor } from '../feed/cursors';
-import { readBackfillPage, startFirstSync } from '../feed/first-sync';
-import { readFeedPage } from '../feed/read-feed';
+import { readBackfillPage } from '../feed/first-sync';
 import { describeResponses, type Api } from '../http/api';
 import { createLimitError } from '../http/error-handler';
 import { createUncheckedSerializer } from '../http/serializers';
 import type { ServerContext } from '../server-context';
-import { recordSyncTime } from './sync-time';
 
 export function addSyncRoutes(api: Api, context: ServerContext): void {
   api.post(
@@ -36,25 +32,6 @@ export function addSyncRoutes(api: Api, context: ServerContext): void {
       return pushCommands(context, caller.actor, body.commands, (error) =>
         log.error({ err: error }, 'Command execution failed'),
       );
-    },
-  );
-
-  api.get(
-    '/sync/pull',
-    {
-      serializerCompiler: createUncheckedSerializer,
-      schema: {
-        summary: 'Read the change feed',
-        querystring: cursorQuerySchema,
-        response: describeResponses(pullReplySchema),
-      },
-    },
-    async ({ caller, query }) => {
-      await recordSyncTime(context, caller);
-      const position = parseFeedCursor(caller, query.cursor);
-      return position === undefined
-        ? startFirstSync(context.database, caller)
-        : readFeedPage(context.database, caller, position);
     },
   );
 

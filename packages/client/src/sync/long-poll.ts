@@ -1,4 +1,4 @@
-import { LONG_POLL_TIMEOUT_MS, type WaitReply } from '@courier/domain/sync/protocol';
+import { advanceCursor, LONG_POLL_TIMEOUT_MS, type WaitReply } from '@courier/domain/sync/protocol';
 import type { Unsubscribe } from '../ports';
 import type { AccountContext } from '../session/account-context';
 import type { SyncLoop } from './sync-loop';
@@ -40,7 +40,10 @@ export function startLongPoll(
     if (!result.ok || !result.body.hasChanges) return result.ok;
 
     const { page } = result.body;
-    await loop.run(page && cursor ? { requestCursor: cursor, page } : undefined);
+    if (page && cursor) {
+      const nextCursor = advanceCursor(cursor, page.position);
+      await loop.run({ requestCursor: cursor, page: { ...page, cursor: nextCursor } });
+    } else await loop.run();
     return !signal.aborted && (await readCursor()) !== cursor;
   }
 

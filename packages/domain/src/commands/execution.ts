@@ -89,6 +89,6 @@ export async function executeCommand(
 ): Promise<CommandResult> {
   await loadCommandRecords([command], environment.actor, records, loadRecords);
   const { id: commandId, at, input } = command.envelope;
-  const result = command.definition.run({ ...environment, commandId, at, records }, input);
+  const result = command.definition.run({ commandId, at, records, ...environment }, input);
   return result.ok ? (checkTotalLimit(result.changes) ?? result) : result;
 }

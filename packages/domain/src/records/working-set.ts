@@ -18,8 +18,50 @@ export interface RecordReader {
 
 type IndexedRecord = RecordMap[RecordType] & Record<string, unknown>;
 
-function getIndexKey(type: RecordType, field: string, value: unknown): string {
-  return `${type}.${field}=${String(value)}`;
+/** The records of one type that have the same value in a lookup field. */
+interface LookupEntry {
+  records: Set<IndexedRecord>;
+  isLoaded: boolean;
+}
+
+class RecordTable {
+  readonly recordsById = new Map<string, IndexedRecord>();
+  private readonly loadedIds = new Set<string>();
+  private readonly entriesByField: Record<string, Map<unknown, LookupEntry>> = {};
+
+  constructor(private readonly lookupFields: readonly string[]) {}
+
+  getEntry(field: string, value: unknown): LookupEntry {
+    const entriesByValue = (this.entriesByField[field] ??= new Map<unknown, LookupEntry>());
+    let entry = entriesByValue.get(value);
+    if (!entry) {
+      entry = { records: new Set(), isLoaded: false };
+      entriesByValue.set(value, entry);
+    }
+    return entry;
+  }
+
+  /** Returns false when the result of the query was already known. */
+  markLoaded({ field, value }: RecordQuery): boolean {
+    if (field === 'id') {
+      if (this.recordsById.has(value) || this.loadedIds.has(value)) return false;
+      this.loadedIds.add(value);
+      return true;
+    }
+    const entry = this.getEntry(field, value);
+    if (entry.isLoaded) return false;
+    entry.isLoaded = true;
+    return true;
+  }
+
+  putRecord(record: IndexedRecord): void {
+    const previous = this.recordsById.get(record.id);
+    this.recordsById.set(record.id, record);
+    for (const field of this.lookupFields) {
+      if (previous) this.getEntry(field, previous[field]).records.delete(previous);
+      this.getEntry(field, record[field]).records.add(record);
+    }
+  }
 }
 
 /**
@@ -27,13 +69,10 @@ function getIndexKey(type: RecordType, field: string, value: unknown): string {
  * It lives for one transaction.
  */
 export class WorkingSet implements RecordReader {
-  private readonly recordsByKey = new Map<string, { type: RecordType; record: IndexedRecord }>();
-  private readonly lookupIndex = new Map<string, Set<IndexedRecord>>();
-  private readonly loadedQueryKeys = new Set<string>();
+  private readonly tables = new Map<RecordType, RecordTable>();
 
   find<Type extends RecordType>(type: Type, id: string): RecordMap[Type] | undefined {
-    return this.recordsByKey.get(getIndexKey(type, 'id', id))?.record as
-      RecordMap[Type] | undefined;
+    return this.tables.get(type)?.recordsById.get(id) as RecordMap[Type] | undefined;
   }
 
   list<Type extends RecordType>(
@@ -41,7 +80,7 @@ export class WorkingSet implements RecordReader {
     field: LookupField<Type>,
     value: string,
   ): RecordMap[Type][] {
-    return [...(this.lookupIndex.get(getIndexKey(type, field, value)) ?? [])] as RecordMap[Type][];
+    return [...this.getTable(type).getEntry(field, value).records] as RecordMap[Type][];
   }
 
   listMatches({ type, field, value }: RecordQuery): RecordMap[RecordType][] {
@@ -52,26 +91,21 @@ export class WorkingSet implements RecordReader {
 
   /** Returns the distinct `queries` that no earlier call returned. The caller must load them. */
   takeUnloadedQueries(queries: RecordQuery[]): RecordQuery[] {
-    return queries.filter(({ type, field, value }) => {
-      const key = getIndexKey(type, field, value);
-      const isLoaded = this.loadedQueryKeys.has(key) || this.recordsByKey.has(key);
-      this.loadedQueryKeys.add(key);
-      return !isLoaded;
-    });
+    return queries.filter((query) => this.getTable(query.type).markLoaded(query));
   }
 
   /** Adds stored records. A record already in the set may have changed, so it is kept. */
   addLoadedRecords(batch: RecordBatch): void {
     for (const type of RECORD_TYPES) {
       for (const record of batch[type] ?? []) {
-        if (!this.find(type, record.id)) this.putRecord(type, record);
+        if (!this.find(type, record.id)) this.getTable(type).putRecord(record);
       }
     }
   }
 
   applyChanges(changes: RecordBatch): void {
     for (const type of RECORD_TYPES) {
-      for (const record of changes[type] ?? []) this.putRecord(type, record);
+      for (const record of changes[type] ?? []) this.getTable(type).putRecord(record);
     }
   }
 
@@ -90,22 +124,17 @@ export class WorkingSet implements RecordReader {
 
   toBatch(): RecordBatch {
     const batch: RecordBatch = {};
-    for (const { type, record } of this.recordsByKey.values()) appendToBatch(batch, type, [record]);
+    for (const [type, { recordsById }] of this.tables)
+      appendToBatch(batch, type, [...recordsById.values()]);
     return batch;
   }
 
-  private putRecord(type: RecordType, record: IndexedRecord): void {
-    const recordKey = getIndexKey(type, 'id', record.id);
-    const previous = this.recordsByKey.get(recordKey)?.record;
-    this.recordsByKey.set(recordKey, { type, record });
-    for (const field of LOOKUP_FIELDS[type]) {
-      if (previous)
-        this.lookupIndex.get(getIndexKey(type, field, previous[field]))?.delete(previous);
-      const indexKey = getIndexKey(type, field, record[field]);
-      this.lookupIndex.set(
-        indexKey,
-        (this.lookupIndex.get(indexKey) ?? new Set<IndexedRecord>()).add(record),
-      );
+  private getTable(type: RecordType): RecordTable {
+    let table = this.tables.get(type);
+    if (!table) {
+      table = new RecordTable(LOOKUP_FIELDS[type]);
+      this.tables.set(type, table);
     }
+    return table;
   }
 }

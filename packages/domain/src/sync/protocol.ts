@@ -39,7 +39,7 @@ export const pushReplySchema = z.object({
   records: recordColumnsSchema,
 });
 
-/** The query string of `GET /sync/pull`, `/sync/backfill` and `/sync/wait`. Cursors are opaque. */
+/** The query string of `GET /sync/pull`, `/sync/backfill` and `/sync/wait`. */
 export const cursorQuerySchema = z.object({ cursor: z.string().max(300).optional() });
 
 export const pullReplySchema = z.object({
@@ -70,9 +70,20 @@ export const LONG_POLL_TIMEOUT_MS = 50_000;
 
 export const waitReplySchema = z.object({
   hasChanges: z.boolean(),
-  /** The first changes after the cursor. Absent when a pull would reset the phone. */
-  page: pullReplySchema.optional(),
+  /**
+   * The first changes after the cursor. Absent when a pull would reset the phone. It has a position
+   * for `advanceCursor` instead of a cursor, so that the users of all roles can share one reply.
+   */
+  page: pullReplySchema
+    .omit({ cursor: true, reset: true })
+    .extend({ position: z.int() })
+    .optional(),
 });
+
+/** A feed cursor ends with its position. */
+export function advanceCursor(cursor: string, position: number): string {
+  return cursor.replace(/_\d+$/, `_${position}`);
+}
 
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type Verdict = z.infer<typeof verdictSchema>;
