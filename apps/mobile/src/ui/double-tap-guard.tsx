@@ -38,7 +38,7 @@ function createDoubleTapGuard(): DoubleTapGuard {
   return {
     coveredPoint,
     recordPress({ nativeEvent: { pageX, pageY } }): void {
-      // A press by a screen reader or a keyboard has no coordinates.
+      // A press by a keyboard has no coordinates.
       lastPoint = pageX ? { left: pageX, top: pageY } : null;
     },
     coverLastPress(): void {

@@ -25,10 +25,8 @@ export function Touchable({ onPress, disabled, style, ...props }: TouchableProps
       role="button"
       android_ripple={RIPPLE}
       disabled={disabled || isLocked}
-      onPress={(event) => {
-        recordPress(event);
-        handlePress();
-      }}
+      onPressIn={recordPress}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.base,
         disabled && styles.disabled,
