@@ -1,13 +1,9 @@
 import {
   executeCommand,
-  listCommandQueries,
   loadCommandRecords,
   type ParsedCommand,
 } from '@courier/domain/commands/execution';
-import { listBaseRevisions } from '@courier/domain/commands/recovery';
-import { listRecordKeys, type RecordBatch } from '@courier/domain/records/record-types';
-import { isVisibleTo } from '@courier/domain/records/visibility';
-import type { RecordReader } from '@courier/domain/records/working-set';
+import { listRecordKeys } from '@courier/domain/records/record-types';
 import { createRefusedVerdict } from '@courier/domain/sync/protocol';
 import type { Actor } from '@courier/domain/users/user';
 import { readLastReservedSequence } from '../numbers/number-blocks';
@@ -19,31 +15,12 @@ import {
   settleClaims,
   type CommandOutcome,
 } from './command-claims';
+import { stageCommandChanges } from './stage-command-changes';
 
 export interface CommandRun {
   outcomesById: Map<string, CommandOutcome>;
   /** The commands that an earlier request had already applied. */
   repeatedCommands: ParsedCommand[];
-}
-
-/**
- * Adds the receipts that a command is about and leaves unchanged, as a scan into a delivery run does.
- * Their new revisions keep later commands behind this one in a replay.
- */
-function includeReceiptSubjects(
-  { definition, envelope }: ParsedCommand,
-  actor: Actor,
-  records: RecordReader,
-  changes: RecordBatch,
-): RecordBatch {
-  const changedReceipts = changes.receipt ?? [];
-  const changedIds = new Set(changedReceipts.map(({ id }) => id));
-  const unchangedReceipts = definition
-    .listSubjects(envelope.input)
-    .filter(({ type, id }) => type === 'receipt' && !changedIds.has(id))
-    .flatMap(({ id }) => records.find('receipt', id) ?? [])
-    .filter((receipt) => isVisibleTo(actor, 'receipt', receipt));
-  return { ...changes, receipt: [...changedReceipts, ...unchangedReceipts] };
 }
 
 /** Runs each of `commands` at most once, in order, as `actor`, and stages their changes in `unit`. */
@@ -75,12 +52,10 @@ export async function runCommands(
     const result = await executeCommand(command, environment, records, loadRecords);
     if (!result.ok) return { verdict: createRefusedVerdict(result.refusal) };
     const { changes, skipped } = result;
-    if (listRecordKeys(changes).length === 0)
-      return createAppliedOutcome(receivedAt, skipped, null);
-
-    const queries = listCommandQueries(command, actor, records);
-    const baseRevisions = listBaseRevisions(queries, records, changes);
-    unit.stageChanges(includeReceiptSubjects(command, actor, records, changes));
+    const baseRevisions =
+      listRecordKeys(changes).length > 0
+        ? await stageCommandChanges(unit, command, actor, changes)
+        : null;
     return createAppliedOutcome(receivedAt, skipped, baseRevisions);
   }
 

@@ -32,7 +32,7 @@ export function isReversed(records: RecordReader, entry: LedgerEntry): boolean {
 }
 
 /** Lists the deliveries at which `userId` collected, including the voided ones. */
-export function listCollectedDeliveries({ events }: Receipt, userId: string): StatusEvent[] {
+function listCollectedDeliveries({ events }: Receipt, userId: string): StatusEvent[] {
   return events.filter(
     ({ status, collectorId, holderId }) =>
       status === 'delivered' && (collectorId ?? holderId) === userId,

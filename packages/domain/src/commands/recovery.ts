@@ -11,7 +11,7 @@ import { idField } from '../validation/fields';
 /** Phones keep acknowledged commands for this long, and the server waits as long for them. */
 export const RECOVERY_PERIOD_MS = 7 * DAY_MS;
 
-const MAX_BASE_REVISION_COUNT = 10_000;
+export const MAX_BASE_REVISION_COUNT = 10_000;
 
 const baseRevisionSchema = z.discriminatedUnion('type', [
   z.object({
