@@ -36,7 +36,10 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { t } = useLingui();
   const { width } = useWindowDimensions();
-  const maxTitleFontScale = actions ? Math.max(1, width / NUMBER_TITLE_SCREEN_WIDTH) : undefined;
+  const isNumberTitle = /\d$/.test(title);
+  const maxTitleFontScale = isNumberTitle
+    ? Math.max(1, width / NUMBER_TITLE_SCREEN_WIDTH)
+    : undefined;
   const header = (
     <Row style={styles.header}>
       <IconButton label={t`Back`} icon="arrow-left" onPress={navigateBack} />

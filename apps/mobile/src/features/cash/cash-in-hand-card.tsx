@@ -91,4 +91,6 @@ export function CashInHandCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 72, marginEnd: SPACING.sm } });
+const styles = StyleSheet.create({
+  button: { minWidth: 72, marginVertical: SPACING.sm, marginEnd: SPACING.sm },
+});

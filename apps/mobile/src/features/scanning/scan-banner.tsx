@@ -10,6 +10,9 @@ import { Fill, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { DARK_COLORS, LIGHT_COLORS, SPACING, useColors } from '../../ui/theme';
 
+// The whole number must fit beside the Count button on a 320 dp screen.
+const MAX_NUMBER_FONT_SCALE = 1.2;
+
 interface SignalAppearance {
   icon: IconName;
   color: string;
@@ -88,7 +91,12 @@ export function ScanBanner(props: ScanBannerProps): ReactNode {
     <Row style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} size={30} color={color} />
       <Fill accessible role="status" testID="scan-result">
-        <Text variant="rowTitle" color={color} numberOfLines={1} ellipsizeMode="head">
+        <Text
+          variant="rowTitle"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+        >
           {outcome.number}
         </Text>
         {lines.map((line) => (

@@ -53,7 +53,7 @@ function StopListHeading({
   const { t } = useLingui();
   return (
     <Row wraps style={styles.heading}>
-      <WrappingFill minWidth={MIN_HEADING_WIDTH}>
+      <WrappingFill minWidth={MIN_HEADING_WIDTH} style={styles.title}>
         <Text role="heading" aria-level={2} variant="rowTitle">
           {t`Next stops`}
         </Text>
@@ -130,5 +130,6 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACING.md },
   // The buttons' touch targets overlap the gaps around the heading.
   heading: { gap: 0, marginVertical: -SPACING.sm },
+  title: { paddingVertical: SPACING.sm },
   emptyCard: { padding: 0 },
 });

@@ -29,9 +29,9 @@ export function OwedReceiptRow({ receipt }: { receipt: Receipt }): ReactNode {
     <Touchable role="checkbox" aria-checked={isSelected} onPress={toggleSelection}>
       <AmountRow
         icon={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        title={receipt.recipientName}
+        title={receipt.number}
         amount={receipt.codAmount}
-        detail={receipt.number}
+        detail={receipt.recipientName}
       >
         {!isCodCollected(receipt) && (
           <Text variant="detail" tone="problem">{t`Only ${collected} was collected`}</Text>
