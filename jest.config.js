@@ -17,15 +17,25 @@ const UNTRANSFORMED_PACKAGES = [
   'zod',
 ];
 
+// These have Flow types or `jest.mock` calls, so Babel compiles them along with the app's own source.
+const BABEL_PACKAGES = ['@react-native', 'jest-expo', 'react-native', 'react-native-ble-plx'];
+
 function createProject(platform) {
-  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const packageTransformer = ['<rootDir>/test/mobile/native/package-transformer.cjs', { platform }];
   return {
+    // Projects with the same id share a cache directory.
+    id: 'courier-native',
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/mobile/native'],
     testMatch: ['**/*.test.tsx'],
     setupFiles: ['<rootDir>/test/mobile/native/native-modules.ts'],
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { configFile: BABEL_CONFIG_PATH, caller }],
+      [`/node_modules/(?!(${BABEL_PACKAGES.join('|')})/).*\\.[jt]sx?$`]: packageTransformer,
+      '/packages/(client|domain|printing)/src/.*\\.ts$': packageTransformer,
+      '\\.[jt]sx?$': [
+        '<rootDir>/test/mobile/native/babel-transformer.cjs',
+        { configFile: BABEL_CONFIG_PATH, platform },
+      ],
       '\\.po$': '<rootDir>/test/mobile/native/catalog-transformer.cjs',
     },
     transformIgnorePatterns: UNTRANSFORMED_PACKAGES.map((name) => `/node_modules/${name}/`),
@@ -34,6 +44,8 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('android'), createProject('ios')],
+  // The second platform then finds its files compiled.
+  maxWorkers: 1,
   testTimeout: 120_000,
   watchman: false,
 };

@@ -33,8 +33,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './test/acceptance/global-setup.ts',
   fullyParallel: true,
-  // Each worker holds up to 5 PostgreSQL connections and keeps one core busy.
-  workers: Math.min(availableParallelism(), 3),
+  // The extra worker runs while the others wait. Each holds up to 5 PostgreSQL connections.
+  workers: Math.min(availableParallelism() + 1, 4),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

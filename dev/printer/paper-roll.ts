@@ -1,6 +1,12 @@
 import glyphs from './font/glyphs.json' with { type: 'json' };
 
-const GLYPHS: Record<string, string> = glyphs;
+/** The bits of each row of each character. The file has three hexadecimal digits per row. */
+const GLYPH_ROWS = new Map(
+  Object.entries(glyphs).map(([character, digits]) => [
+    character,
+    digits.match(/.../g)?.map((rowDigits) => parseInt(rowDigits, 16)),
+  ]),
+);
 const GLYPH_WIDTH_DOTS = 12;
 const GLYPH_HEIGHT_DOTS = 24;
 const LINE_SPACING_DOTS = 30;
@@ -35,14 +41,15 @@ export function measureLineDots(characters: readonly StyledCharacter[]): number 
 /** Draws one character with its bottom edge on the last of `rows`. */
 function drawCharacter(rows: Uint8Array[], left: number, styled: StyledCharacter): void {
   const { character, widthScale, heightScale, isBold, isInverted } = styled;
+  const glyphRows = GLYPH_ROWS.get(character) ?? [];
   rows.slice(-GLYPH_HEIGHT_DOTS * heightScale).forEach((row, y) => {
-    const digitIndex = Math.floor(y / heightScale) * 3;
-    const bits = parseInt(GLYPHS[character]?.slice(digitIndex, digitIndex + 3) ?? '0', 16);
+    const bits = glyphRows[Math.floor(y / heightScale)] ?? 0;
+    if (bits === 0 && !isInverted) return;
     const weightedBits = isBold ? bits | (bits >> 1) : bits;
-    for (let column = 0; column < GLYPH_WIDTH_DOTS; column++) {
+    for (let x = 0; x < GLYPH_WIDTH_DOTS * widthScale; x++) {
+      const column = Math.floor(x / widthScale);
       const isSet = ((weightedBits >> (GLYPH_WIDTH_DOTS - 1 - column)) & 1) === 1;
-      const x = left + column * widthScale;
-      if (isSet !== isInverted) row.fill(1, x, x + widthScale);
+      if (isSet !== isInverted) row[left + x] = 1;
     }
   });
 }
@@ -53,7 +60,7 @@ export function drawSheetPixels({ widthDots, rows }: Sheet): Uint8ClampedArray<A
   rows.forEach((row, y) => {
     for (let x = 0; x < widthDots; x++) {
       const offset = (y * widthDots + x) * 4;
-      if (row[x]) pixels.fill(0, offset, offset + 3);
+      if (row[x]) pixels[offset] = pixels[offset + 1] = pixels[offset + 2] = 0;
     }
   });
   return pixels;

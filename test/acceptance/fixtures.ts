@@ -35,7 +35,11 @@ const workerTest = base.extend({
   ],
 
   pagePool: [
-    ({ browser, previewListener }, provide) => provide(new PagePool(browser, previewListener.url)),
+    async ({ playwright, previewListener }, provide) => {
+      const pagePool = new PagePool(playwright.chromium, previewListener.url);
+      await provide(pagePool);
+      await pagePool.close();
+    },
     { scope: 'worker' },
   ],
 });
@@ -66,7 +70,7 @@ export const test = workerTest.extend({
   },
 
   /**
-   * Opens the app in a browser context of its own with empty storage, signed in as `user` unless
+   * Opens the app in a browser of its own with empty storage, signed in as `user` unless
    * that is null. `language` is the device's. An error that the app throws or reports fails the test.
    */
   openPhone: async ({ pagePool, previewUrl }, provide, testInfo) => {

@@ -2,50 +2,55 @@
 export const BLANK_PATH = '/blank';
 
 const STORAGE_TYPES = 'local_storage,file_systems,indexeddb,cache_storage';
+/** Most tests open one or two phones, and each page keeps a browser in memory. */
+const MAX_IDLE_PAGE_COUNT = 2;
+
+/** Removes what a test has left in the page's browser, apart from the HTTP and code caches. */
+async function clearBrowserState(page, origin) {
+  await page.context().clearPermissions();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.resetNavigationHistory');
+  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: STORAGE_TYPES });
+  await session.detach();
+}
 
 /**
  * Reuses pages between the tests of a worker. A used renderer has the app's script compiled, which
- * halves the time of a launch. Each page is alone in its browser context.
+ * halves the time of a launch. Each page has a browser profile of its own on disk, because an
+ * incognito context sends each of SQLite's reads and writes to another process.
  */
 export class PagePool {
-  private entries = [];
+  private idlePages = [];
+  private locales = new WeakMap();
 
   constructor(
-    private browser,
+    private browserType,
     private baseURL,
   ) {}
 
   async acquirePage(locale) {
-    const entry =
-      this.entries.find((candidate) => candidate.isIdle && candidate.locale === locale) ??
-      (await this.addEntry(locale));
-    entry.isIdle = false;
-    return entry.page;
+    const index = this.idlePages.findLastIndex((page) => this.locales.get(page) === locale);
+    if (index >= 0) return this.idlePages.splice(index, 1)[0];
+
+    const options = { baseURL: this.baseURL, locale };
+    const [page] = (await this.browserType.launchPersistentContext('', options)).pages();
+    this.locales.set(page, locale);
+    return page;
   }
 
-  /** Stops the app and removes its storage, history, routes, permissions and listeners. */
   async releasePage(page) {
-    const entry = this.entries.find((candidate) => candidate.page === page);
     page.removeAllListeners('pageerror');
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.goto(BLANK_PATH);
     // Playwright cannot uninstall `page.clock`.
     if (await page.evaluate(() => Date.name !== 'Date')) return page.context().close();
 
-    await page.context().clearPermissions();
-    await entry.session.send('Page.resetNavigationHistory');
-    await entry.session.send('Storage.clearDataForOrigin', {
-      origin: this.baseURL,
-      storageTypes: STORAGE_TYPES,
-    });
-    entry.isIdle = true;
+    await clearBrowserState(page, this.baseURL);
+    this.idlePages.push(page);
+    if (this.idlePages.length > MAX_IDLE_PAGE_COUNT) await this.idlePages.shift().context().close();
   }
 
-  private async addEntry(locale) {
-    const context = await this.browser.newContext({ baseURL: this.baseURL, locale });
-    const page = await context.newPage();
-    const entry = { locale, page, session: await context.newCDPSession(page), isIdle: false };
-    this.entries.push(entry);
-    return entry;
+  async close() {
+    await Promise.all(this.idlePages.map((page) => page.context().close()));
   }
 }

@@ -10,6 +10,8 @@ export async function runExpo(projectDirectory: string, cliArguments: string[]):
     cwd: projectDirectory,
     env: {
       ...process.env,
+      // Babel allocates so many short-lived objects that the default young generation slows it.
+      NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
       NODE_ENV: 'production',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',

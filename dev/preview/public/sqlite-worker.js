@@ -1,4 +1,4 @@
-// Serves one SQLite database, stored in the origin private file system under the worker's name.
+// Serves a phone's SQLite databases, stored in the origin private file system under the worker's name.
 import initializeSqlite from './sqlite-wasm/index.mjs';
 
 // The storage pool allows one user at a time. The lock is released when the worker ends, so a
@@ -9,25 +9,34 @@ function acquireLock(name) {
   });
 }
 
+// The other OPFS file systems need cross-origin isolation and log a warning without it.
+self.sqlite3ApiConfig = { disable: { vfs: { opfs: true, 'opfs-wl': true } } };
+const startupPromise = Promise.all([initializeSqlite(), acquireLock(self.name)]);
+
+const databases = new Map();
+
 async function openDatabase(name) {
-  // The other OPFS file systems need cross-origin isolation and log a warning without it.
-  self.sqlite3ApiConfig = { disable: { vfs: { opfs: true, 'opfs-wl': true } } };
-  const [sqlite] = await Promise.all([initializeSqlite(), acquireLock(name)]);
-  const pool = await sqlite.installOpfsSAHPoolVfs({ directory: name, initialCapacity: 3 });
+  const [sqlite] = await startupPromise;
+  const directory = `${self.name}/${name}`;
+  const pool = await sqlite.installOpfsSAHPoolVfs({ name, directory, initialCapacity: 3 });
   const database = new pool.OpfsSAHPoolDb('/database.sqlite');
   // WebAssembly has no shared memory for the WAL index, so WAL needs exclusive locking.
   database.exec('PRAGMA locking_mode = EXCLUSIVE');
   return database;
 }
 
-const databasePromise = openDatabase(self.name);
-
-self.onmessage = async ({ data: { sql, parameters } }) => {
+async function executeStatement({ databaseName, sql, parameters }) {
   try {
-    const database = await databasePromise;
+    if (!databases.has(databaseName)) databases.set(databaseName, await openDatabase(databaseName));
     const bind = parameters.length > 0 ? parameters : undefined;
-    self.postMessage({ rows: database.selectObjects(sql, bind) });
+    self.postMessage({ rows: databases.get(databaseName).selectObjects(sql, bind) });
   } catch (error) {
     self.postMessage({ errorMessage: error.message });
   }
+}
+
+let lastExecution = Promise.resolve();
+
+self.onmessage = ({ data }) => {
+  lastExecution = lastExecution.then(() => executeStatement(data));
 };

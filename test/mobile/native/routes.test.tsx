@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { createDeviceServices } from '@courier/mobile/src/platform/device-services';
 import { Root } from '@courier/mobile/src/root';
 import { routeFiles } from '@courier/mobile/src/routes';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
@@ -92,7 +92,7 @@ test('a failing screen is reported, and the app reopens on Today', async () => {
     .mockImplementationOnce((_query, _onResult, onError) => onError(error));
 
   await act(async () => router.navigate('/more'));
-  fireEvent.press(screen.getByRole('button', { name: 'Reopen the app' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Reopen the app' }));
 
   expect(reportError).toHaveBeenCalledWith(error);
   expect(await screen.findByRole('tab', { name: 'Today' }, WAIT_OPTIONS)).toBeSelected();
@@ -105,7 +105,7 @@ test('the sign-in form opens the tabs', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Email', {}, WAIT_OPTIONS), credentials.email);
   fireEvent.changeText(screen.getByLabelText('Password'), credentials.password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
   expect(await screen.findByRole('tab', { name: 'Today' }, WAIT_OPTIONS)).toBeSelected();
 });

@@ -1,4 +1,4 @@
-import type { ClientPorts, SqlConnection } from '@courier/client/ports';
+import type { ClientPorts, SqlConnection, SqlValue } from '@courier/client/ports';
 
 export interface StorageControls {
   /** While full, every INSERT and UPDATE fails as it does on a full disk. */
@@ -9,15 +9,21 @@ interface SqliteStandIn extends Pick<ClientPorts, 'openDatabase'> {
   controls: StorageControls;
 }
 
+interface Statement {
+  databaseName: string;
+  sql: string;
+  parameters: SqlValue[];
+}
+
 type WorkerReply = { rows: unknown[] } | { errorMessage: string };
 
 /** The worker replies to statements in the order in which they were sent. */
-function connectWorker(worker: Worker): SqlConnection['execute'] {
+function connectWorker(worker: Worker): (statement: Statement) => Promise<unknown[]> {
   const replyHandlers: ((reply: WorkerReply) => void)[] = [];
   worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => replyHandlers.shift()?.(data);
-  return (sql, parameters) =>
+  return (statement) =>
     new Promise((resolve, reject) => {
-      worker.postMessage({ sql, parameters });
+      worker.postMessage(statement);
       replyHandlers.push((reply) => {
         if ('rows' in reply) resolve(reply.rows);
         else reject(new Error(reply.errorMessage));
@@ -25,22 +31,22 @@ function connectWorker(worker: Worker): SqlConnection['execute'] {
     });
 }
 
-/** Persistent SQLite in WebAssembly, with one worker per database. */
+/** Persistent SQLite in WebAssembly, in one worker. A database stays open until the page closes. */
 export function createSqliteStandIn(phoneName: string): SqliteStandIn {
+  const worker = new Worker(`${location.origin}/sqlite-worker.js`, {
+    type: 'module',
+    name: encodeURIComponent(phoneName),
+  });
+  const executeInWorker = connectWorker(worker);
   let isStorageFull = false;
 
-  function openDatabase(name: string): Promise<SqlConnection> {
-    const worker = new Worker(`${location.origin}/sqlite-worker.js`, {
-      type: 'module',
-      name: `${encodeURIComponent(phoneName)}/${name}`,
-    });
-    const executeInWorker = connectWorker(worker);
+  function openDatabase(databaseName: string): Promise<SqlConnection> {
     return Promise.resolve({
       execute: (sql, parameters) =>
         isStorageFull && /^\s*(insert|update)/i.test(sql)
           ? Promise.reject(new Error('database or disk is full'))
-          : executeInWorker(sql, parameters),
-      close: () => Promise.resolve(worker.terminate()),
+          : executeInWorker({ databaseName, sql, parameters }),
+      close: () => Promise.resolve(),
     });
   }
 
