@@ -41,6 +41,15 @@ test.each([
   expect(await listIds(database, { searchText })).toEqual(['match']);
 });
 
+test.each(['WBBDO000001237', 'WBJKT00100123', '081162812345', 'wbruf'])(
+  '%j does not find a receipt that shares only its ending',
+  async (searchText) => {
+    const database = await openReceiptDatabase([SEARCHED_RECEIPT]);
+
+    expect(await listIds(database, { searchText })).toEqual([]);
+  },
+);
+
 test.each(['w', 'wb', '08', '  '])('%j is too short to narrow the list', async (searchText) => {
   const database = await openReceiptDatabase([SEARCHED_RECEIPT, { id: 'other' }]);
 

@@ -1,4 +1,9 @@
-import { getDayRange, getLocalDate, toTimestamp } from '@courier/domain/time/branch-time';
+import {
+  getDayRange,
+  getEarliestDayEndMs,
+  getLocalDate,
+  toTimestamp,
+} from '@courier/domain/time/branch-time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -14,6 +19,14 @@ test('a WIT day starts at 15:00 UTC on the day before', () => {
     start: '2027-01-07T15:00:00.000Z',
     end: '2027-01-08T15:00:00.000Z',
   });
+});
+
+test.each([
+  ['2027-01-07T03:00:00.000Z', '2027-01-07T15:00:00.000Z'],
+  ['2027-01-07T16:30:00.000Z', '2027-01-07T17:00:00.000Z'],
+  ['2027-01-07T17:00:00.000Z', '2027-01-08T15:00:00.000Z'],
+])('the day of %s first ends at %s', (timestamp, expectedEnd) => {
+  expect(toTimestamp(getEarliestDayEndMs(Date.parse(timestamp)))).toBe(expectedEnd);
 });
 
 test('a timestamp equals the ISO string of its date', () => {

@@ -60,7 +60,7 @@ export interface FetchResponse {
 export interface ClientPorts {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
-  /** Opens or creates the SQLite database `name`. It needs FTS5. */
+  /** Opens or creates the SQLite database `name`. It needs SQLite 3.51 or later, with FTS5. */
   openDatabase: (name: string) => Promise<SqlConnection>;
   fetch: (url: string, init: FetchInit) => Promise<FetchResponse>;
   clock: Clock;

@@ -69,7 +69,8 @@ export async function readBackfillPage(
     .execute();
   const lastEntry = entries[BACKFILL_PAGE_SIZE - 1];
   return {
-    records: encodeVisibleRecords(actor, entries),
+    // Stored oldest first, the records fill the phone's index pages instead of half of each.
+    records: encodeVisibleRecords(actor, [...entries].reverse()),
     nextCursor: lastEntry ? formatCursor(head, lastEntry.closedAt, lastEntry.position) : null,
     isOpenWorkComplete: lastEntry?.closedAt !== STILL_OPEN,
   };

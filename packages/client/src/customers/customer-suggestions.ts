@@ -4,6 +4,7 @@ import { getCustomer, PARTIES, type Customer } from '@courier/domain/customers/c
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { LiveQuery, SqlReader } from '../database/database';
 import {
+  getIndexedSuffix,
   listSpellings,
   matchAllTerms,
   matchAnyPhrase,
@@ -14,15 +15,9 @@ import { selectRecords } from '../records/read-records';
 const MAX_SUGGESTION_COUNT = 3;
 const RECEIPTS_PER_PAGE = 25;
 const MAX_PAGE_COUNT = 3;
-const PHONE_SUFFIX_LENGTH = 5;
 
 function isDigits(term: string): boolean {
   return /^\d+$/.test(term);
-}
-
-/** Most phones share their first digits, whose index entries are too many to read on a keystroke. */
-function getPhoneSuffix(digits: string): string {
-  return digits.slice(-PHONE_SUFFIX_LENGTH);
 }
 
 /** Drops the `62` of a country code. The rest occurs in the phone whether or not it was one. */
@@ -67,13 +62,11 @@ function selectRecentReceipts(
 async function selectCustomers(reader: SqlReader, terms: string[]): Promise<Customer[]> {
   const storedTerms = terms.map(removeCountryCode);
   const digits = storedTerms.find(isDigits) ?? '';
-  const termExpression = matchAllTerms(
-    storedTerms.map((term) => (isDigits(term) ? getPhoneSuffix(term) : term)),
-  );
+  const termExpression = matchAllTerms(storedTerms);
   if (!termExpression) return [];
 
   // Someone who is typing a whole phone reaches another customer with the next digit.
-  const pageCount = digits.length > PHONE_SUFFIX_LENGTH ? 1 : MAX_PAGE_COUNT;
+  const pageCount = getIndexedSuffix(digits) === digits ? MAX_PAGE_COUNT : 1;
   let customers: Customer[] = [];
   let expression = termExpression;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
@@ -85,7 +78,7 @@ async function selectCustomers(reader: SqlReader, terms: string[]): Promise<Cust
     const isLastPage = receipts.length < RECEIPTS_PER_PAGE || matches.length === 0;
     if (isLastPage || customers.length >= MAX_SUGGESTION_COUNT) break;
     // A frequent sender fills whole pages, so the next page leaves out the customers found.
-    const foundPhones = customers.map(({ phone }) => `${getPhoneSuffix(phone)}\n`);
+    const foundPhones = customers.map(({ phone }) => `${getIndexedSuffix(phone)}\n`);
     expression = `(${termExpression}) NOT ${matchAnyPhrase(foundPhones)}`;
   }
   return customers.slice(0, MAX_SUGGESTION_COUNT);

@@ -39,7 +39,7 @@ const RECORD_TABLES = [
   `create table manifestItems (
     id text primary key, manifestId text, receiptId text, exit text, addedAt text,
     ${RECORD_COLUMNS})`,
-  'create index itemsByManifest on manifestItems (manifestId, addedAt, id, exit)',
+  'create index itemsByManifest on manifestItems (manifestId, addedAt, receiptId, exit)',
   SHORT_ITEMS_INDEX,
   'create index itemsByReceipt on manifestItems (receiptId)',
 

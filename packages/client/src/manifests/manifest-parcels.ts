@@ -27,13 +27,18 @@ const ARRIVED_STATUSES = RECEIPT_STATUSES.filter(hasReachedDestination).map(
 const HAS_ARRIVED = `exists (select 1 from receipts
   where receipts.id = receiptId and status in (${ARRIVED_STATUSES.join()}))`;
 
+/** Spares reading the timelines of most parcels of a run. Its parameter is the manifest's id. */
+const WAS_DELIVERED_ON_RUN = `exists (select 1 from receipts, json_each(deliveryAttempts)
+  where receipts.id = receiptId and value ->> 'isDelivered' and value ->> 'at' between addedAt
+    and (select coalesce(data ->> 'arrivedAt', '9999') from manifests where id = ?))`;
+
 const IS_SHORT_LOADED = "json_array_length(data, '$.loadedPieces') < data ->> 'pieceCount'";
 /** A superset of the short counts. It has a partial index, so that counting them reads no other item. */
 const MAY_BE_SHORT = `data ->> 'pieceCount' > 1
   and json_array_length(data, '$.arrivedPieces') < data ->> 'pieceCount'
   and (exit is not null or ${IS_SHORT_LOADED})`;
 
-export const SHORT_ITEMS_INDEX = `create index shortItems on manifestItems (manifestId, addedAt, id) where ${MAY_BE_SHORT}`;
+export const SHORT_ITEMS_INDEX = `create index shortItems on manifestItems (manifestId, addedAt, receiptId) where ${MAY_BE_SHORT}`;
 
 const FILTER_CONDITIONS = {
   all: 'true',
@@ -78,7 +83,12 @@ async function listFilterParameters(
   filter: ParcelFilter,
 ): Promise<string[]> {
   if (filter !== 'undelivered') return [manifestId];
-  const items = await selectRecords(reader, 'manifestItem', buildWhereClause('all'), [manifestId]);
+  const items = await selectRecords(
+    reader,
+    'manifestItem',
+    `${buildWhereClause('all')} and not ${WAS_DELIVERED_ON_RUN}`,
+    [manifestId, manifestId],
+  );
   const itemIds = (await joinReceipts(reader, manifestId, items))
     .filter(({ manifest, item, receipt }) =>
       UNDELIVERED_STATES.includes(getRunOutcome(manifest, item, receipt)),
@@ -105,9 +115,9 @@ export function queryParcelPage(
   lastParcel: ManifestParcel | undefined,
   limit: number,
 ): LiveQuery<ManifestParcel[]> {
-  const cursor = lastParcel ? [lastParcel.item.addedAt, lastParcel.item.id] : [];
-  const clauses = `${buildWhereClause(filter)} ${lastParcel ? 'and (addedAt, id) < (?, ?)' : ''}
-    order by addedAt desc, id desc limit ?`;
+  const cursor = lastParcel ? [lastParcel.item.addedAt, lastParcel.item.receiptId] : [];
+  const clauses = `${buildWhereClause(filter)} ${lastParcel ? 'and (addedAt, receiptId) < (?, ?)' : ''}
+    order by addedAt desc, receiptId desc limit ?`;
   return {
     tables: TABLES,
     async run(reader) {

@@ -9,9 +9,10 @@ import type { WithSyncState } from '../records/read-records';
 import { getFirstSortKey } from '../records/receipt-index';
 import { queryRecords } from '../records/record-queries';
 import {
+  listSpellings,
   matchAllTerms,
   matchAnyPhrase,
-  MIN_INDEXED_LENGTH,
+  needsTextCheck,
   splitSearchTerms,
 } from './search-expression';
 
@@ -27,7 +28,7 @@ export interface ReceiptFilter {
   direction?: Direction;
 }
 
-type Condition = [sql: string, parameter: SqlValue];
+type Condition = [sql: string, ...parameters: SqlValue[]];
 
 const BRANCH_COLUMNS = { outgoing: 'originBranchId', incoming: 'destinationBranchId' };
 const RECEIPT_NUMBER_PREFIX = 'wb';
@@ -38,15 +39,19 @@ function matchShortName(terms: string[]): string | undefined {
   return name && matchAnyPhrase([`\n${name}`, ` ${name}`]);
 }
 
+function getTextCondition(term: string): Condition {
+  const spellings = listSpellings(term);
+  return [`(${spellings.map(() => 'instr(receipts.searchText, ?)').join(' or ')})`, ...spellings];
+}
+
 /** Text that is too short for the index yields no condition, because it would scan every receipt. */
 function listSearchConditions(searchText: string): Condition[] {
   const terms = splitSearchTerms(searchText);
   const expression = matchAllTerms(terms) ?? matchShortName(terms);
   if (!expression) return [];
-  const shortTerms = terms.filter((term) => term.length < MIN_INDEXED_LENGTH);
   return [
     ['receiptSearch match ?', expression],
-    ...shortTerms.map((term): Condition => ['instr(receipts.searchText, ?)', term]),
+    ...terms.filter(needsTextCheck).map(getTextCondition),
   ];
 }
 
@@ -82,7 +87,7 @@ export function queryReceiptPage(
   const join = isSearch ? `${index} join receiptSearch on +receiptSearch.rowid = sortKey` : '';
   const predicate = conditions.map(([sql]) => sql).join(' and ') || 'true';
   return queryRecords('receipt', `${join} where ${predicate} order by ${key} desc limit ?`, [
-    ...conditions.map(([, parameter]) => parameter),
+    ...conditions.flatMap(([, ...parameters]) => parameters),
     limit,
   ]);
 }

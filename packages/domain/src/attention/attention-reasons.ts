@@ -6,7 +6,13 @@ import type { Receipt } from '../receipts/receipt';
 import { isAwaitingReturn } from '../receipts/receipt-actions';
 import { findClosingMark } from '../status/closing-mark';
 import { hasReachedDestination } from '../status/status-rule';
-import { DAY_MS, getLocalDate, toTimestamp, type TimeZone } from '../time/branch-time';
+import {
+  DAY_MS,
+  getEarliestDayEndMs,
+  getLocalDate,
+  toTimestamp,
+  type TimeZone,
+} from '../time/branch-time';
 import type { Actor } from '../users/user';
 
 /** In descending order of priority. */
@@ -113,6 +119,8 @@ export function getEarliestAttentionTime(receipt: Receipt): string | null {
   if (receipt.closedAt !== null) return null;
   if (isAwaitingReturn(receipt) || receipt.destinationBranchId === null) return toTimestamp(0);
   const unmovedTimeMs = Date.parse(updatedAt) + IDLE_TIMEOUT_MS;
-  const expectedTimeMs = etaDays ? Date.parse(createdAt) + etaDays * DAY_MS : Infinity;
-  return toTimestamp(Math.min(unmovedTimeMs, expectedTimeMs));
+  const overdueTimeMs = etaDays
+    ? getEarliestDayEndMs(Date.parse(createdAt)) + etaDays * DAY_MS
+    : Infinity;
+  return toTimestamp(Math.min(unmovedTimeMs, overdueTimeMs));
 }

@@ -62,6 +62,12 @@ export function getDayRange(date: string, timeZone: TimeZone): TimeRange {
   return { start: toTimestamp(startMs), end: toTimestamp(startMs + DAY_MS) };
 }
 
+/** Returns the first time at which the day of `epochMs` has ended in one of the time zones. */
+export function getEarliestDayEndMs(epochMs: number): number {
+  const remainingMs = TIME_ZONES.map((zone) => DAY_MS - ((epochMs + UTC_OFFSET_MS[zone]) % DAY_MS));
+  return epochMs + Math.min(...remainingMs);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return toTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
 }
