@@ -12,17 +12,33 @@ class ExportFirstSequencer extends BaseSequencer {
   }
 }
 
+/** These measure the peak memory of their process. */
+const ISOLATED_FILES = ['test/server/tariffs/import-limits.test.ts'];
+
+const TIMEOUTS = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 15_000 } },
+};
+
 export default defineConfig({
   test: {
-    include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/build-server.ts',
-    // The files of a worker share its modules, so a test must undo its changes to global state.
-    isolate: false,
     // More workers could exceed PostgreSQL's default of 100 connections.
     maxWorkers: Math.min(availableParallelism(), 4),
     sequence: { sequencer: ExportFirstSequencer },
-    expect: { poll: { timeout: 15_000 } },
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    projects: [
+      {
+        test: {
+          name: 'shared',
+          include: ['test/**/*.test.ts'],
+          exclude: ISOLATED_FILES,
+          // The files of a worker share its modules, so a test must undo its changes to global state.
+          isolate: false,
+          ...TIMEOUTS,
+        },
+      },
+      { test: { name: 'isolated', include: ISOLATED_FILES, ...TIMEOUTS } },
+    ],
   },
 });

@@ -36,7 +36,7 @@ async function createWorkbookWithRowXml(rowXml) {
   return Buffer.from(zipSync(parts, { level: 1 }));
 }
 
-// This test is first in its process, so no earlier test has raised the peak memory.
+// This file has a process of its own and this test is first, so no other has raised the peak memory.
 test('a small workbook that unpacks to gigabytes is refused within the memory cap', async () => {
   const bomb = createZipBomb();
   const peakBeforeKb = process.resourceUsage().maxRSS;
