@@ -1,4 +1,4 @@
-// Compiles the server and the workspace packages that it imports into dist.
+// Compiles the server, its command line and the workspace packages that they import into dist.
 import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
 
@@ -6,7 +6,7 @@ const { dependencies } = JSON.parse(readFileSync(new URL('package.json', import.
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', admin: 'src/admin/main.ts' },
   outdir: 'dist',
   bundle: true,
   splitting: true,
