@@ -192,3 +192,28 @@ test('a return receipt made offline is kept after its return is voided', async (
   await agent.goOnline();
   expect(await server.findRecord('receipt', receiptId)).toMatchObject({ status: 'created' });
 });
+
+test('a return receipt is kept when the origin edited the destination first', async ({
+  server,
+  phones: { origin, agent },
+}) => {
+  const original = await createReceipt(origin);
+  await agent.sync();
+  agent.goOffline();
+  await submitStep(agent, 'manifest.scanArrival', original, { acceptUnlisted: true });
+  for (let attempt = 1; attempt <= 3; attempt++) {
+    await submitStep(agent, 'delivery.start', original);
+    await recordOutcome(agent, [original], { fields: FAILURE });
+  }
+  await recordOutcome(agent, [original], { fields: { kind: 'returned' } });
+  const receiptId = crypto.randomUUID();
+  await agent.submit(async ({ takeNumber }) => ({
+    name: 'receipt.createReturn',
+    input: { receiptId, originalReceiptId: original.id, number: await takeNumber('receipt') },
+  }));
+  await editReceipt(origin, original, { destinationCity: 'Kota Surabaya' });
+  await agent.goOnline();
+  expect(await server.findRecord('receipt', receiptId)).toMatchObject({
+    originBranchId: server.bdo.id,
+  });
+});

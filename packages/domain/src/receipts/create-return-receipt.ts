@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { applyChanges, defineCommand } from '../commands/command';
+import { applyChanges, defineCommand, type CommandContext } from '../commands/command';
 import { documentNumberField } from '../numbers/new-number';
 import { checkPermission } from '../permissions/permissions';
 import { queryByField, queryByIds } from '../records/record-query';
@@ -29,16 +29,25 @@ export function checkReturnable(actor: Actor, original: Receipt): Refused | unde
 }
 
 /**
- * By the time that a return reaches the server, its label may be printed and its parcel moving. It is
- * therefore kept after a concurrent void, delivery, mark or second return.
+ * By the time that a return reaches the server, its label may be printed and its parcel moving. The
+ * branch that recorded `returned` therefore keeps it after a concurrent void, delivery, mark, second
+ * return or change of destination.
  */
-function checkReceivedReturn(actor: Actor, original: Receipt): Refused | undefined {
-  const wasReturnable =
-    original.returnOfReceiptId === null &&
-    original.events.some(({ status }) => status === 'returned');
-  return wasReturnable
-    ? checkPermission(actor, 'createReturn', original)
-    : checkReturnable(actor, original);
+function findOriginal(
+  context: CommandContext,
+  originalId: string,
+): { ok: true; receipt: Receipt } | Refused {
+  const { actor, records, receivedAt } = context;
+  const original = records.find('receipt', originalId);
+  const wasReturnedHere = original?.events.some(
+    ({ status, branchId }) => status === 'returned' && branchId === actor.branchId,
+  );
+  if (receivedAt !== null && wasReturnedHere && original?.returnOfReceiptId === null) {
+    const refused = checkPermission(actor, 'createReturn', { destinationBranchId: actor.branchId });
+    return refused ?? { ok: true, receipt: original };
+  }
+  const found = findVisibleReceipt(context, originalId);
+  return found.ok ? (checkReturnable(actor, found.receipt) ?? found) : found;
 }
 
 function getReturnFields(original: Receipt, originCity: string, charge: number): ReceiptFields {
@@ -104,13 +113,12 @@ export const createReturnReceipt = defineCommand({
   ],
   run(context, input) {
     const { actor, records } = context;
-    const found = findVisibleReceipt(context, input.originalReceiptId);
+    const found = findOriginal(context, input.originalReceiptId);
     if (!found.ok) return found;
     const original = found.receipt;
-    const checkOriginal = context.receivedAt === null ? checkReturnable : checkReceivedReturn;
+    const ownBranch = { destinationBranchId: actor.branchId };
     const refused =
-      checkOriginal(actor, original) ??
-      (input.charge > 0 ? checkPermission(actor, 'chargeReturn', original) : undefined) ??
+      (input.charge > 0 ? checkPermission(actor, 'chargeReturn', ownBranch) : undefined) ??
       checkNewReceipt(context, input);
     if (refused) return refused;
     const originBranch = records.find('branch', original.originBranchId);
