@@ -87,3 +87,14 @@ test('a lost parcel is in neither the count of parcels to load nor its list', as
     { id: waitingReceipt.id },
   ]);
 });
+
+test("a receipt written at the counter counts as the counter's work", async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server.sub.agent);
+  const readCounts = () => phone.account.database.read(queryCounterCounts(server.sub.id));
+  const { createdCount } = await readCounts();
+  await createReceipt(phone);
+  expect(await readCounts()).toMatchObject({ createdCount: createdCount + 1 });
+});

@@ -2,6 +2,7 @@ import type { Receipt } from '@courier/domain/receipts/receipt';
 import type { ReceiptStatus } from '@courier/domain/status/status-event';
 
 const BRANCH_WORK_STATUSES: ReceiptStatus[] = [
+  'created',
   'picked_up',
   'at_origin',
   'at_destination',

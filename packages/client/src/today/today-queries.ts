@@ -27,6 +27,7 @@ export interface TodayCounts {
 /** The work that waits for an agent. */
 export interface CounterCounts {
   unassignedPickupCount: number;
+  createdCount: number;
   pickedUpCount: number;
   atOriginCount: number;
 }
@@ -81,6 +82,7 @@ export function queryCounterCounts(branchId: string): LiveQuery<CounterCounts> {
   const hasOriginStatus = 'isBranchWork and status = ? and originBranchId = ?';
   return queryCounts({
     unassignedPickupCount: ['pickups', 'closedAt is null and assignedCourierId is null', []],
+    createdCount: [branchWork, hasOriginStatus, ['created', branchId]],
     pickedUpCount: [branchWork, hasOriginStatus, ['picked_up', branchId]],
     atOriginCount: [branchWork, hasOriginStatus, ['at_origin', branchId]],
   });

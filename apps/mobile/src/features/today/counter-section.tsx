@@ -34,8 +34,8 @@ function WaitingWork(): ReactNode {
   const { t } = useLingui();
   const counts = useLiveQuery(queryCounterCounts(useAccount().branch.id));
   if (!counts) return null;
-  const { unassignedPickupCount, pickedUpCount, atOriginCount } = counts;
-  if (unassignedPickupCount + pickedUpCount + atOriginCount === 0) return null;
+  const { unassignedPickupCount, createdCount, pickedUpCount, atOriginCount } = counts;
+  if (unassignedPickupCount + createdCount + pickedUpCount + atOriginCount === 0) return null;
 
   return (
     <ListCard>
@@ -44,6 +44,13 @@ function WaitingWork(): ReactNode {
           icon="account-clock-outline"
           title={t`${plural(unassignedPickupCount, { one: '# pickup needs a courier', other: '# pickups need a courier' })}`}
           href="/pickups?assignment=unassigned"
+        />
+      )}
+      {createdCount > 0 && (
+        <LinkRow
+          icon="file-outline"
+          title={t`${plural(createdCount, { one: '# new parcel to send', other: '# new parcels to send' })}`}
+          href="/receipts?status=created&direction=outgoing"
         />
       )}
       {pickedUpCount > 0 && (
