@@ -6,6 +6,14 @@ create table accounts (
   "lastSyncedAt" timestamptz
 );
 
+create table "formerAssignments" (
+  "userId" uuid not null references users,
+  role text not null,
+  "branchId" uuid not null references branches,
+  "endedAt" timestamptz not null
+);
+create index on "formerAssignments" ("userId");
+
 create table sessions (
   "keyHash" text primary key,
   "userId" uuid not null references users,

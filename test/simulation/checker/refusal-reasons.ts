@@ -4,6 +4,9 @@ import assert from 'node:assert/strict';
 
 export const OUTCOME_COMMANDS = ['delivery.deliver', 'delivery.fail', 'delivery.return'];
 
+/** No change of role refuses these. */
+const AGENT_CASH_COMMANDS = ['cash.recordCollection', 'cash.countHandover'];
+
 const FACTS_QUERY = `select
   (select to_json(users) from users where id = $1) as author,
   (select to_json(users) from users where id = $2) as "namedUser",
@@ -34,6 +37,7 @@ async function readFacts({ selectRows, history, model, timeMs }, command, receip
 }
 
 function hasLostPermission({ author, command, input, receipt, expectedPickup, model, hasMark }) {
+  if (AGENT_CASH_COMMANDS.includes(command.name)) return false;
   if (author.role !== command.roleOnPhone) return true;
   if (expectedPickup)
     return author.role === 'courier' && expectedPickup.assignedCourierId !== author.id;

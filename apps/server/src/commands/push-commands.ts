@@ -7,8 +7,13 @@ import {
 import { packRecord } from '@courier/domain/records/record-codec';
 import { formatRecordKey, RECORD_TYPES } from '@courier/domain/records/record-types';
 import { WorkingSet } from '@courier/domain/records/working-set';
-import { createRefusedVerdict, type PushReply } from '@courier/domain/sync/protocol';
+import {
+  createRefusedVerdict,
+  type PushReply,
+  type PushRequest,
+} from '@courier/domain/sync/protocol';
 import { toTimestamp } from '@courier/domain/time/branch-time';
+import { isSameAssignment } from '@courier/domain/users/assignment';
 import type { Actor } from '@courier/domain/users/user';
 import type { Database } from '../database/database';
 import { encodeVisibleSnapshots, type Snapshot } from '../feed/snapshots';
@@ -60,12 +65,15 @@ async function readCommandSnapshots(
 export async function pushCommands(
   context: ServerContext,
   actor: Actor,
-  envelopes: unknown[],
+  { commands: envelopes, assignment }: PushRequest,
   logError: ErrorLogger,
 ): Promise<PushReply> {
   const { database, getTime } = context;
   const parseResults = envelopes.map(parseCommand);
   const validCommands = parseResults.filter((result) => result.ok);
+  if (assignment && !isSameAssignment(assignment, actor)) {
+    for (const { envelope } of validCommands) envelope.assignment ??= assignment;
+  }
   const waitingIds = await replayCommands(context, actor.id, validCommands, logError);
   const outcomesById = new Map<string, CommandOutcome>(
     waitingIds.map((id) => [id, { verdict: { outcome: 'waiting' } }]),

@@ -4,11 +4,13 @@ import {
   type ParsedCommand,
 } from '@courier/domain/commands/execution';
 import { listRecordKeys } from '@courier/domain/records/record-types';
+import { refuse } from '@courier/domain/refusals/refusal';
 import { createRefusedVerdict } from '@courier/domain/sync/protocol';
 import type { Actor } from '@courier/domain/users/user';
 import { readLastReservedSequence } from '../numbers/number-blocks';
 import type { UnitOfWork } from '../records/unit-of-work';
 import { readTimeSinceRestoreMs } from '../restore/epoch';
+import { createActorResolver } from '../users/former-assignments';
 import {
   claimCommands,
   createAppliedOutcome,
@@ -35,26 +37,36 @@ export async function runCommands(
   const earlierOutcomes = await claimCommands(transaction, actor.id, commandIds, receivedAt);
   const newCommands = commands.filter(({ envelope }) => !earlierOutcomes.has(envelope.id));
 
-  // Only a new record takes a number.
-  const lastReservedSequence = newCommands.some(
-    ({ definition }) => definition.operation === 'create',
-  )
-    ? await readLastReservedSequence(transaction, actor.branchId)
-    : 0;
+  const resolveActor = await createActorResolver(transaction, actor, newCommands, receivedAt);
   await loadCommandRecords(newCommands, actor, records, loadRecords);
   const isRecovering =
     newCommands.some(({ envelope }) => envelope.recovery) &&
     (await readTimeSinceRestoreMs(transaction, receivedAt)) !== undefined;
 
+  const sequencesByBranchId = new Map<string, number>();
+  async function getLastReservedSequence(branchId: string): Promise<number> {
+    const sequence =
+      sequencesByBranchId.get(branchId) ?? (await readLastReservedSequence(transaction, branchId));
+    sequencesByBranchId.set(branchId, sequence);
+    return sequence;
+  }
+
   async function evaluateCommand(command: ParsedCommand): Promise<CommandOutcome> {
+    const author = resolveActor(command);
+    if (!author) return { verdict: createRefusedVerdict(refuse('not_permitted').refusal) };
+    // Only a new record takes a number.
+    const lastReservedSequence =
+      command.definition.operation === 'create'
+        ? await getLastReservedSequence(author.branchId)
+        : 0;
     const precedesRestore = isRecovering && command.envelope.recovery !== undefined;
-    const environment = { actor, receivedAt, lastReservedSequence, precedesRestore };
+    const environment = { actor: author, receivedAt, lastReservedSequence, precedesRestore };
     const result = await executeCommand(command, environment, records, loadRecords);
     if (!result.ok) return { verdict: createRefusedVerdict(result.refusal) };
     const { changes, skipped } = result;
     const baseRevisions =
       listRecordKeys(changes).length > 0
-        ? await stageCommandChanges(unit, command, actor, changes)
+        ? await stageCommandChanges(unit, command, author, changes)
         : null;
     return createAppliedOutcome(receivedAt, skipped, baseRevisions);
   }

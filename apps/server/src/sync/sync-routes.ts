@@ -29,7 +29,7 @@ export function addSyncRoutes(api: Api, context: ServerContext): void {
         throw createLimitError(`${LIMITS.commandsPerPush} commands`);
       if (body.epoch && body.epoch !== caller.epoch)
         throw new RefusalError(refuse('epoch_changed'));
-      return pushCommands(context, caller.actor, body.commands, (error) =>
+      return pushCommands(context, caller.actor, body, (error) =>
         log.error({ err: error }, 'Command execution failed'),
       );
     },

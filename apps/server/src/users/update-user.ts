@@ -1,5 +1,7 @@
+import { createEmptyBalance } from '@courier/domain/cash/cash-balance';
 import { queryByField, queryById } from '@courier/domain/records/record-query';
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
+import { toTimestamp } from '@courier/domain/time/branch-time';
 import { isActiveSupervisorOf, isLastSupervisor } from '@courier/domain/users/last-supervisor';
 import type { User } from '@courier/domain/users/user';
 import type { UserChanges } from '@courier/domain/users/user-requests';
@@ -8,6 +10,7 @@ import { changeRecords } from '../records/change-records';
 import { findRecord } from '../records/read-records';
 import type { UnitOfWork } from '../records/unit-of-work';
 import type { ServerContext } from '../server-context';
+import { saveFormerAssignment } from './former-assignments';
 
 /** The lock serializes changes to a branch's users, so two supervisors cannot demote each other at once. */
 async function lockBranchUsers(unit: UnitOfWork, branchId: string): Promise<User[]> {
@@ -21,8 +24,15 @@ async function lockBranchUsers(unit: UnitOfWork, branchId: string): Promise<User
   return unit.records.list('user', 'branchId', branchId);
 }
 
+/** A balance lets the branch record the cash that a user collected there before they left. */
+async function keepCashBalance(unit: UnitOfWork, branchId: string, userId: string): Promise<void> {
+  const balance = createEmptyBalance(branchId, userId);
+  await unit.loadRecords([queryById('cashBalance', balance.id)]);
+  if (!unit.records.find('cashBalance', balance.id)) unit.stageChanges({ cashBalance: [balance] });
+}
+
 async function writeUser(
-  { database }: ServerContext,
+  { database, getTime }: ServerContext,
   { id, branchId }: User,
   fields: Partial<User>,
 ): Promise<User> {
@@ -47,6 +57,10 @@ async function writeUser(
 
     // Reactivation revokes too: a sign-in in progress can have created a session after deactivation.
     if (updated.active !== stored.active) await revokeUserSessions(unit.transaction, id);
+    const isMoved = updated.branchId !== branchId;
+    if (branchId && (isMoved || updated.role !== stored.role))
+      await saveFormerAssignment(unit.transaction, { ...stored, branchId }, toTimestamp(getTime()));
+    if (branchId && isMoved) await keepCashBalance(unit, branchId, id);
     unit.stageChanges({ user: [updated] });
     return updated;
   });

@@ -54,7 +54,11 @@ export async function rebaseOutbox(
   await transaction.execute('delete from serverCopies');
   await deleteRecords(transaction, removals);
 
-  const items = await selectOutboxItems(transaction, "state in ('pending', 'exhausted')");
+  const unsentItems = await selectOutboxItems(transaction, "state in ('pending', 'exhausted')");
+  // Work for a former branch changes no record of this one.
+  const items = unsentItems.filter(
+    ({ payload }) => (payload.assignment ?? actor).branchId === actor.branchId,
+  );
   const { results, changes } = await applyLocally(
     transaction,
     actor,

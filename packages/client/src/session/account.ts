@@ -2,6 +2,7 @@ import type { Applied } from '@courier/domain/commands/command';
 import type { CommandResult } from '@courier/domain/commands/command';
 import type { Refused } from '@courier/domain/refusals/refusal';
 import type { StoreApi } from 'zustand/vanilla';
+import { markFormerWork } from '../outbox/mark-former-work';
 import { resolveItem, type Resolution } from '../outbox/resolve-items';
 import { submitCommands, type CommandBuilder } from '../outbox/submit-commands';
 import { PhotoFiles } from '../photos/photo-files';
@@ -31,6 +32,7 @@ export interface Account extends AccountContext {
 
 export async function startAccount(context: AccountContext): Promise<Account> {
   const { database, api, profile } = context;
+  await markFormerWork(context);
   const photoFiles = new PhotoFiles(context);
   const photoUploader = new PhotoUploader(context);
   photoFiles.deleteAbandonedFiles().catch(context.ports.reportError);

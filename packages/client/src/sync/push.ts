@@ -96,7 +96,7 @@ function readMarkedItems({ database, actor }: AccountContext): Promise<OutboxIte
 
 /** Sends due batches until one is not wholly applied, since its verdicts decide what may follow it. */
 async function sendBatches(context: AccountContext): Promise<SentBatches> {
-  const { database, api, ports } = context;
+  const { database, api, ports, actor } = context;
   const startTimeMs = ports.clock.getTime();
   const position = await database.read(SYNC_POSITION);
   const unsentItems = new Set(
@@ -110,6 +110,7 @@ async function sendBatches(context: AccountContext): Promise<SentBatches> {
     if (batch.length === 0) break;
     const body: PushRequest = {
       epoch: position?.epoch,
+      assignment: { role: actor.role, branchId: actor.branchId },
       commands: batch.map(({ payload }) => payload),
     };
     const result = await api.request<PushReply>({ method: 'POST', path: '/sync/push', body });

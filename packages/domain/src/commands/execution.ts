@@ -5,6 +5,7 @@ import { queryById, type RecordQuery } from '../records/record-query';
 import type { RecordBatch } from '../records/record-types';
 import type { WorkingSet } from '../records/working-set';
 import { refuse, refuseFields, type Refused } from '../refusals/refusal';
+import { assignmentSchema } from '../users/assignment';
 import type { Actor } from '../users/user';
 import { getFieldErrors } from '../validation/field-errors';
 import { idField, timestampField } from '../validation/fields';
@@ -21,6 +22,8 @@ const commandEnvelopeSchema = z.object({
   input: z.unknown(),
   /** Marks a command from before a restore. */
   recovery: recoverySchema.optional(),
+  /** The role and branch under which the command was made, when they have since changed. */
+  assignment: assignmentSchema.optional(),
 });
 
 export type CommandEnvelope = z.output<typeof commandEnvelopeSchema>;

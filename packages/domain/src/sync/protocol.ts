@@ -3,6 +3,7 @@ import { profileSchema } from '../auth/sign-in';
 import { recoverySchema } from '../commands/recovery';
 import { recordKeySchema } from '../records/record-types';
 import { getHttpStatus, refusalSchema, type Refusal } from '../refusals/refusal';
+import { assignmentSchema } from '../users/assignment';
 import { recordColumnsSchema } from './record-columns';
 
 /**
@@ -15,6 +16,8 @@ export const SERVER_TIME_HEADER = 'x-courier-time';
 export const pushRequestSchema = z.object({
   /** The epoch of the phone's cursor. A stale one is refused with `epoch_changed`. */
   epoch: z.string().max(64).optional(),
+  /** The user's role and branch as the phone knows them. It applies to commands that name none. */
+  assignment: assignmentSchema.optional(),
   commands: z.array(z.unknown()),
 });
 

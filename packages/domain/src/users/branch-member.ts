@@ -6,6 +6,8 @@ export function checkBranchMember(
   { actor, records }: CommandContext,
   userId: string,
 ): Refused | undefined {
+  // The actor's own record names another branch when the command was made before a move.
+  if (userId === actor.id) return undefined;
   const user = records.find('user', userId);
   return user?.active && user.branchId === actor.branchId
     ? undefined

@@ -5,6 +5,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAccount } from '../../client/use-account';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -64,10 +65,16 @@ function CorrectionButton({ entry, onOpenOverlay }: FailedItemButtonsProps): Rea
 
 export function FailedItemButtons({ entry, onOpenOverlay }: FailedItemButtonsProps): ReactNode {
   const { t } = useLingui();
+  const { actor } = useAccount();
   const { item } = entry;
   const resolveItem = useResolveItem(item.id);
   const isApplied = item.state === 'partial';
   const isConflict = findCorrection(item)?.kind === 'review_conflict';
+  const needsFormerRole =
+    item.payload.assignment?.role === 'supervisor' && actor.role !== 'supervisor';
+  const evidenceHint = needsFormerRole
+    ? t`You recorded this as a supervisor. Ask a supervisor to give you that role again, then press Retry.`
+    : t`Proof and cash cannot be discarded. If Retry does not help, ask your supervisor.`;
   return (
     <Column gap="xs" style={styles.container}>
       <Row wraps>
@@ -87,9 +94,7 @@ export function FailedItemButtons({ entry, onOpenOverlay }: FailedItemButtonsPro
           />
         )}
       </Row>
-      {!isDiscardable(item) && (
-        <Text variant="detail">{t`Proof and cash cannot be discarded. If Retry does not help, ask your supervisor.`}</Text>
-      )}
+      {!isDiscardable(item) && <Text variant="detail">{evidenceHint}</Text>}
     </Column>
   );
 }
