@@ -11,3 +11,8 @@ declare module '*.png' {
   const source: import('react-native').ImageSourcePropType;
   export default source;
 }
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

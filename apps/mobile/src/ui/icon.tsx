@@ -1,8 +1,12 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import iconFont from '@mdi/font/fonts/materialdesignicons-webfont.ttf';
 import type { ReactNode } from 'react';
+import { ICON_GLYPHS } from './icon-glyphs';
 import { useColors, type Tone } from './theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_GLYPHS;
+
+const MaterialIcon = createIconSet(ICON_GLYPHS, 'material-design-icons', iconFont);
 
 interface IconProps {
   name: IconName;
@@ -15,7 +19,5 @@ interface IconProps {
 /** A decorative icon, hidden from screen readers. */
 export function Icon({ name, size = 22, tone = 'neutral', color }: IconProps): ReactNode {
   const { tones } = useColors();
-  return (
-    <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? tones[tone].text} />
-  );
+  return <MaterialIcon aria-hidden name={name} size={size} color={color ?? tones[tone].text} />;
 }
