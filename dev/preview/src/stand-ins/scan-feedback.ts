@@ -13,11 +13,16 @@ export function createScanFeedbackStandIn(): {
   controls: ScanFeedbackControls;
 } {
   const playedSignals: ScanSignal[] = [];
+  const players = new Map<ScanSignal, HTMLAudioElement>();
 
   function playSignal(signal: ScanSignal): void {
     playedSignals.push(signal);
-    // A web export resolves an asset to its URL. Browsers reject playback before the first click.
-    new Audio(SCAN_SOUNDS[signal] as string).play().catch(console.warn);
+    // A web export resolves an asset to its URL.
+    const player = players.get(signal) ?? new Audio(SCAN_SOUNDS[signal] as string);
+    players.set(signal, player);
+    player.currentTime = 0;
+    // Browsers reject playback before the first click.
+    player.play().catch(console.warn);
   }
 
   return { service: { playSignal }, controls: { listSounds: () => [...playedSignals] } };

@@ -91,24 +91,27 @@ export function queryCashDay(
   return {
     tables: ['ledgerEntries', 'cashBalances', 'closings', 'receipts'],
     async run(reader) {
-      const entries = await selectRecords(
-        reader,
-        'ledgerEntry',
-        `where at >= ? and at < ? and ${IS_OF_USER} order by at`,
-        [range.start, range.end, userId],
-      );
-      const [closing] = await selectRecords(reader, 'closing', 'where id = ?', [
-        getClosingId({ branchId, userId, date }),
+      const closingId = getClosingId({ branchId, userId, date });
+      const [entries, [closing], openingBalance, cancellations, overrides] = await Promise.all([
+        selectRecords(
+          reader,
+          'ledgerEntry',
+          `where at >= ? and at < ? and ${IS_OF_USER} order by at`,
+          [range.start, range.end, userId],
+        ),
+        selectRecords(reader, 'closing', 'where id = ?', [closingId]),
+        selectOpeningBalance(reader, userId, range),
+        selectCancellations(reader, branchId, userId, range),
+        selectOverrides(reader, branchId, userId, range),
       ]);
-      const openingBalance = await selectOpeningBalance(reader, userId, range);
       const contents = closing ?? {
         branchId,
         userId,
         date,
         openingBalance,
         entryIds: entries.map(({ id }) => id),
-        cancellations: await selectCancellations(reader, branchId, userId, range),
-        overrides: await selectOverrides(reader, branchId, userId, range),
+        cancellations,
+        overrides,
       };
       const includedIds = new Set(contents.entryIds);
       return {

@@ -20,6 +20,8 @@ import {
 } from './scan-target';
 import { findWaitingScan, removeWaitingScan, saveWaitingScan } from './waiting-scans';
 
+const ITEMS_OF_NUMBER = 'where receiptId = (select id from receipts where number = ?)';
+
 export interface ScanContext extends AccountContext {
   submit: (build: CommandBuilder) => Promise<CommandResult>;
 }
@@ -50,16 +52,18 @@ export async function applyScan(
   let previousItems: ManifestItem[] = [];
 
   const result = await context.submit(async ({ transaction, createId }) => {
-    [receipt] = await selectRecords(transaction, 'receipt', 'where number = ?', [number]);
+    const [receipts, waitingScan, items] = await Promise.all([
+      selectRecords(transaction, 'receipt', 'where number = ?', [number]),
+      findWaitingScan(transaction, target, number),
+      // A read after the commit would wait for the live queries that the commit refreshes.
+      selectRecords(transaction, 'manifestItem', ITEMS_OF_NUMBER, [number]),
+    ]);
+    [receipt] = receipts;
+    previousItems = items;
     if (!receipt) {
       if (keepsWaitingScans(target)) await saveWaitingScan(transaction, target, scan);
       return [];
     }
-    // A read after the commit would wait for the live queries that the commit refreshes.
-    previousItems = await selectRecords(transaction, 'manifestItem', 'where receiptId = ?', [
-      receipt.id,
-    ]);
-    const waitingScan = await findWaitingScan(transaction, target, number);
     if (waitingScan) await removeWaitingScan(transaction, target, number);
     const { pieces } = mergeScans(waitingScan, scan);
     const step = createStep(receipt, createId(), scan.scannedAt);
