@@ -33,6 +33,25 @@ test('search finds a receipt by number, by either name and by a phone however ty
   }
 });
 
+test('a search returns a scrolled list to its first row', async ({
+  server,
+  openPhone,
+  openHeadlessPhone,
+}) => {
+  const agentPhone = await openHeadlessPhone(server.jkt.agent);
+  for (let index = 0; index < 11; index++) await createReceipt(agentPhone);
+  const latestReceipt = await createReceipt(agentPhone);
+  const phone = await openPhone(server.jkt.courier, { path: '/receipts' });
+  const firstRow = phone.getRow(latestReceipt.number);
+  await firstRow.hover();
+  await phone.page.mouse.wheel(0, 500);
+  await expect(firstRow).not.toBeInViewport();
+
+  await phone.page.getByRole('searchbox').fill('rahayu');
+
+  await expect(firstRow).toBeInViewport();
+});
+
 test('Show all clears a search and a filter that match nothing', async ({
   server,
   openPhone,

@@ -68,27 +68,36 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   // A title of several words wraps beside the badge. A receipt number moves the badge beneath it.
   const canWrapTitle = Boolean(badge) && title.includes(' ');
-  const markedTitle = (
+  const titleText = (
+    <Text variant="rowTitle" tone={tone} style={styles.shrinking}>
+      {title}
+    </Text>
+  );
+  const markedTitle = mark ? (
     <Row gap="xs" style={styles.shrinking}>
-      <Text variant="rowTitle" tone={tone} style={styles.shrinking}>
-        {title}
-      </Text>
+      {titleText}
       {mark}
     </Row>
+  ) : (
+    titleText
   );
   return (
     <ListItem {...itemProps}>
       {icon && <Icon name={icon} size={24} tone={tone ?? 'brand'} />}
       {leading}
       <View style={styles.lines}>
-        <Row isSpread wraps>
-          {canWrapTitle ? (
-            <WrappingFill minWidth={MIN_TITLE_WIDTH}>{markedTitle}</WrappingFill>
-          ) : (
-            markedTitle
-          )}
-          {badge}
-        </Row>
+        {badge ? (
+          <Row isSpread wraps>
+            {canWrapTitle ? (
+              <WrappingFill minWidth={MIN_TITLE_WIDTH}>{markedTitle}</WrappingFill>
+            ) : (
+              markedTitle
+            )}
+            {badge}
+          </Row>
+        ) : (
+          markedTitle
+        )}
         {subtitle ? <Text>{subtitle}</Text> : null}
         {detail ? <Text variant="detail">{detail}</Text> : null}
         {children}

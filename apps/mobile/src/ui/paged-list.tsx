@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LoadingState, NoMatchState } from './empty-state';
 import { Column } from './layout';
@@ -17,6 +17,8 @@ interface PagedListProps<Item> {
   emptyState: ReactNode;
   isFiltered?: boolean;
   onClearFilters?: () => void;
+  /** A change scrolls to the top. Unlike a new `key`, it keeps the rows mounted. */
+  scrollResetKey?: string;
   /** Scrolls with the rows. It remounts when the list becomes empty, so keep text inputs out. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -24,6 +26,8 @@ interface PagedListProps<Item> {
 
 // With FlashList's default, a row inserted at index 0 would stay hidden above the viewport.
 const SCROLL_ANCHORING = { disabled: true };
+/** How far beyond the viewport rows are mounted, in dp. */
+const DRAW_DISTANCE = 250;
 
 /** A virtualized list drawn as one card. Its screen must have `isScrollable={false}`. */
 export function PagedList<Item>({
@@ -34,10 +38,16 @@ export function PagedList<Item>({
   emptyState,
   isFiltered,
   onClearFilters,
+  scrollResetKey,
   header,
   footer,
 }: PagedListProps<Item>): ReactNode {
   const colors = useColors();
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   if (!items) return <LoadingState />;
   if (items.length === 0) {
@@ -52,6 +62,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
@@ -68,6 +79,7 @@ export function PagedList<Item>({
       )}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

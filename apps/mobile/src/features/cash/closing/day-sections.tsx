@@ -9,6 +9,7 @@ import { useLiveQuery } from '../../../client/use-live-query';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { Card, ListCard, Section } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
+import { DeferredContent } from '../../../ui/deferred-content';
 import { ValueRow } from '../../../ui/value-row';
 import { AmountRow } from '../amount-row';
 import { DETAIL_LABELS, type DetailName } from './figure-labels';
@@ -125,8 +126,10 @@ export function DaySections({ day }: { day: CashDay }): ReactNode {
       </Card>
       <DetailSection title={t`Cash in and out`} day={day} rows={cashRows} />
       <DetailSection title={t`Without cash`} day={day} rows={cashlessRows} />
-      <DetailSection title={t`COD collected, by origin branch`} day={day} rows={codRows} />
-      <DetailSection title={t`Receipts`} day={day} rows={receiptRows} />
+      <DeferredContent>
+        <DetailSection title={t`COD collected, by origin branch`} day={day} rows={codRows} />
+        <DetailSection title={t`Receipts`} day={day} rows={receiptRows} />
+      </DeferredContent>
       {isEmpty && <EmptyState icon="cash-remove" title={t`Nothing on this day`} />}
     </>
   );

@@ -73,8 +73,7 @@ export function ReceiptListScreen(): ReactNode {
       floatingButton={!hasNoReceipts && <FloatingButton {...createAction} />}
     >
       <PagedList
-        // A new filter starts at the top of the list.
-        key={JSON.stringify(filter)}
+        scrollResetKey={JSON.stringify(filter)}
         items={items}
         getKey={(receipt) => receipt.id}
         renderItem={(receipt) => <ReceiptRow receipt={receipt} />}
