@@ -27,8 +27,8 @@ function adaptClient(client: pg.PoolClient): PostgresPoolClient {
   const pendingResults: Promise<pg.QueryResult>[] = [];
 
   async function runQuery(text: string, values: unknown[]): Promise<unknown> {
-    const name = text.startsWith(PREPARED_MARKER) ? hash('sha1', text) : undefined;
-    const result = client.query({ name, text, values });
+    const statement = text.startsWith(PREPARED_MARKER) ? { name: hash('sha1', text), text } : text;
+    const result = client.query(statement, values);
     pendingResults.push(result);
     if (!text.startsWith(PIPELINED_MARKER))
       return (await Promise.all(pendingResults.splice(0))).at(-1);

@@ -30,19 +30,16 @@ export const RECORD_TABLES = {
 /** The fields of a receipt that have a table of their own. */
 export const TIMELINE_TABLES = { events: 'statusEvents', remarks: 'remarks' } as const;
 
-const COLUMNS_BY_TYPE = Object.fromEntries(
-  Object.entries(RECORD_SCHEMAS).map(([type, { shape }]) => [
-    type,
-    Object.keys(shape).filter((field) => !(field in TIMELINE_TABLES)),
-  ]),
-) as Record<RecordType, string[]>;
+const COLUMN_LISTS = Object.fromEntries(
+  Object.entries(RECORD_SCHEMAS).map(([type, { shape }]) => {
+    const columns = Object.keys(shape).filter((field) => !(field in TIMELINE_TABLES));
+    return [type, columns.map((column) => `"${column}"`).join()];
+  }),
+) as Record<RecordType, string>;
 
-export function listColumns(type: RecordType): readonly string[] {
-  return COLUMNS_BY_TYPE[type];
-}
-
+/** Returns the quoted column names of the table of `type`, separated by commas. */
 export function formatColumnList(type: RecordType): string {
-  return `"${listColumns(type).join('","')}"`;
+  return COLUMN_LISTS[type];
 }
 
 type RecordTables = {

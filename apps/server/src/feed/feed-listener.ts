@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import pg from 'pg';
 import { getConnectionConfig, ignoreConnectionError } from '../database/database';
 import { FEED_CHANNEL } from './publish-changes';
@@ -7,7 +8,10 @@ const RECONNECT_DELAY_MS = 1000;
  * Subscribers are notified at most this often. The long polls that wake together share their
  * statements, and the changes of a branch within the interval merge into one reply.
  */
-const NOTIFICATION_INTERVAL_MS = 50;
+const MIN_INTERVAL_MS = 50;
+const MAX_INTERVAL_MS = 2000;
+const INTERVAL_FACTOR = 1.25;
+const SATURATED_UTILIZATION = 0.98;
 
 /** `hasChanged` is false when the listener is closing. */
 type Subscriber = (hasChanged: boolean) => void;
@@ -19,6 +23,7 @@ export class FeedListener {
   private client: pg.Client | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
   private throttleTimer: NodeJS.Timeout | undefined;
+  private intervalMs = MIN_INTERVAL_MS;
   private isClosed = false;
 
   constructor(
@@ -72,12 +77,22 @@ export class FeedListener {
   }
 
   private notifyQueuedSubscribers(): void {
-    this.throttleTimer =
-      this.queuedSubscribers.size > 0
-        ? setTimeout(() => this.notifyQueuedSubscribers(), NOTIFICATION_INTERVAL_MS)
-        : undefined;
+    this.throttleTimer = this.queuedSubscribers.size > 0 ? this.startInterval() : undefined;
     for (const subscriber of this.queuedSubscribers) subscriber(true);
     this.queuedSubscribers.clear();
+  }
+
+  /** While the event loop is saturated, the interval grows, which leaves more time for commands. */
+  private startInterval(): NodeJS.Timeout {
+    const startUtilization = performance.eventLoopUtilization();
+    return setTimeout(() => {
+      const { utilization } = performance.eventLoopUtilization(startUtilization);
+      this.intervalMs =
+        utilization > SATURATED_UTILIZATION
+          ? Math.min(MAX_INTERVAL_MS, this.intervalMs * INTERVAL_FACTOR)
+          : Math.max(MIN_INTERVAL_MS, (this.intervalMs * utilization) / INTERVAL_FACTOR);
+      this.notifyQueuedSubscribers();
+    }, this.intervalMs);
   }
 
   private notifyAll(): void {

@@ -13,7 +13,9 @@ export const FEED_CHANNEL = 'feed';
 /** The `closedAt` of open work, which sorts it ahead of all history in one descending index scan. */
 export const STILL_OPEN = '9999-12-31T00:00:00.000Z';
 
-type NewFeedRow = Omit<FeedRow, 'position'>;
+interface NewFeedRow extends Omit<FeedRow, 'position'> {
+  isNewRecord: boolean;
+}
 
 function listFeedRows(
   { type, previous, next }: RecordChange,
@@ -34,15 +36,31 @@ function listFeedRows(
     userId,
     closedAt,
     isRemoval: !currentBranchIds.includes(branchId),
+    isNewRecord: !previous,
   }));
 }
 
-async function writeSnapshots(transaction: Database, snapshots: Snapshot[]): Promise<void> {
+function listValues(rows: NewFeedRow[], column: keyof NewFeedRow): unknown[] {
+  return rows.map((row) => row[column]);
+}
+
+/** Also deletes the feed rows that `rows` replace, so that this work precedes the counters' locks. */
+async function writeSnapshots(
+  transaction: Database,
+  snapshots: Snapshot[],
+  rows: NewFeedRow[],
+): Promise<void> {
   const ids = snapshots.map(({ record }) => record.id);
   const types = snapshots.map(({ type }) => type);
   // Unlike the elements of an array parameter, lines of JSON need no escaping.
   const lines = snapshots.map(({ record }) => JSON.stringify(record)).join('\n');
   await pipelineStatement(sql`
+    with replaced as (
+      delete from feed where ("recordId", "branchId", type) in (select * from unnest(
+        ${listValues(rows, 'recordId')}::text[], ${listValues(rows, 'branchId')}::uuid[],
+        ${listValues(rows, 'type')}::text[]
+      ))
+    )
     insert into "recordSnapshots"
     select * from unnest(${ids}::text[], ${types}::text[], string_to_array(${lines}, chr(10)))
     on conflict ("recordId", type) do update set data = excluded.data`).execute(transaction);
@@ -69,14 +87,17 @@ export async function publishChanges(
   const rows = changes.flatMap((change) => listFeedRows(change, allBranchIds));
 
   const snapshots = changes.map(({ type, next }) => ({ type, record: packRecord(type, next) }));
-  await writeSnapshots(transaction, snapshots);
-  const listValues = (column: keyof NewFeedRow): unknown[] => rows.map((row) => row[column]);
+  await writeSnapshots(
+    transaction,
+    snapshots,
+    rows.filter((row) => !row.isNewRecord),
+  );
   await pipelineStatement(sql`
     with entries as (
       select * from unnest(
-        ${listValues('branchId')}::uuid[], ${listValues('type')}::text[],
-        ${listValues('recordId')}::text[], ${listValues('userId')}::uuid[],
-        ${listValues('closedAt')}::timestamptz[], ${listValues('isRemoval')}::boolean[]
+        ${listValues(rows, 'branchId')}::uuid[], ${listValues(rows, 'type')}::text[],
+        ${listValues(rows, 'recordId')}::text[], ${listValues(rows, 'userId')}::uuid[],
+        ${listValues(rows, 'closedAt')}::timestamptz[], ${listValues(rows, 'isRemoval')}::boolean[]
       ) with ordinality entry ("branchId", type, "recordId", "userId", "closedAt", "isRemoval")
     ), totals as (
       select "branchId", count(*) as "rowCount" from entries group by "branchId"
@@ -92,10 +113,7 @@ export async function publishChanges(
       select "branchId", type, "recordId",
         base + row_number() over (partition by "branchId" order by ordinality),
         "userId", "closedAt", "isRemoval"
-      from entries join advanced using ("branchId")
-      on conflict ("recordId", "branchId", type) do update set
-        position = excluded.position, "userId" = excluded."userId",
-        "closedAt" = excluded."closedAt", "isRemoval" = excluded."isRemoval"
+      from entries join advanced using ("branchId") order by ordinality
     )
     select pg_notify(${FEED_CHANNEL}, "branchId"::text) from advanced`).execute(transaction);
   return snapshots;

@@ -1,12 +1,12 @@
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
 import { LIMITS } from '@courier/domain/validation/limits';
-import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import type { ServerContext } from '../server-context';
 import type { Api } from './api';
+import { addCompression } from './compression';
 import { handleError } from './error-handler';
 import { createLoggingOptions, type LoggerOptions } from './logging';
 import { parseInput } from './parse-input';
@@ -14,9 +14,6 @@ import { addRateLimits, DEFAULT_RATE_LIMITS, type RateLimits } from './rate-limi
 import { addResponseHeaders } from './response-headers';
 import { addRoutes } from './routes';
 import { createSerializer } from './serializers';
-
-/** Up to this size, compressing on the main thread costs less than setting up a stream. */
-const MAX_SYNCHRONOUS_COMPRESSION_BYTES = 32 * 1024;
 
 export interface ServerOptions {
   /** Without it, nothing is logged. */
@@ -49,11 +46,7 @@ export async function buildServer(
 
   addResponseHeaders(api, context);
   await addRateLimits(api, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits });
-  await api.register(compress, {
-    encodings: ['br', 'gzip'],
-    globalDecompression: false,
-    syncThreshold: MAX_SYNCHRONOUS_COMPRESSION_BYTES,
-  });
+  await addCompression(api);
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -1,5 +1,5 @@
-import { gzipSync } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
+import { gzipBody } from './compression';
 
 /** Matches gzip without a quality value, as phones and browsers send it. */
 const GZIP_ENCODING = /(^|,)\s*gzip\s*(,|$)/;
@@ -20,7 +20,7 @@ export class SharedJson {
     reply.type('application/json; charset=utf-8');
     const acceptsGzip = GZIP_ENCODING.test(reply.request.headers['accept-encoding'] ?? '');
     if (!acceptsGzip || this.json.length < MIN_COMPRESSED_LENGTH) return reply.send(this.json);
-    this.gzip ??= gzipSync(this.json, { chunkSize: this.json.length });
+    this.gzip ??= gzipBody(this.json);
     return reply.header('content-encoding', 'gzip').send(this.gzip);
   }
 }

@@ -63,13 +63,16 @@ export async function selectReceiptSnapshots(
   return rows.map(({ data }) => parseRecord('receipt', data));
 }
 
+/** PostgreSQL reuses the plan of an equality, and plans a list again for each execution. */
+export function matchAnyValue(field: string, values: string[]): Condition {
+  return values.length === 1
+    ? sql`${sql.ref(field)} = ${values[0]}`
+    : sql`${sql.ref(field)} = any(${values})`;
+}
+
 /** Matches any of the values. A list is not prepared, because its best plan depends on its length. */
 function createLookup(valuesByField: [field: string, values: string[]][]): Lookup {
-  const conditions = valuesByField.map(([field, values]) =>
-    values.length === 1
-      ? sql`${sql.ref(field)} = ${values[0]}`
-      : sql`${sql.ref(field)} = any(${values})`,
-  );
+  const conditions = valuesByField.map(([field, values]) => matchAnyValue(field, values));
   return {
     condition: sql.join(conditions, sql` or `),
     isPrepared: valuesByField.every(([, values]) => values.length === 1),

@@ -7,7 +7,8 @@ import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Database } from '../database/database';
 import { pipelineStatement } from '../database/prepared-statements';
-import { formatColumnList, listColumns, RECORD_TABLES, TIMELINE_TABLES } from '../database/tables';
+import { formatColumnList, RECORD_TABLES, TIMELINE_TABLES } from '../database/tables';
+import { matchAnyValue } from './read-records';
 
 export interface RecordChange<Type extends RecordType = RecordType> {
   type: Type;
@@ -33,14 +34,11 @@ async function insertRows(transaction: Database, table: string, rows: object[]):
 }
 
 /** Returns the fields of `next` that differ from `previous`, and the revision that they apply to. */
-function createPatch(
-  type: RecordType,
-  previous: Record<string, unknown>,
-  next: Record<string, unknown>,
-): object {
+function createPatch(previous: Record<string, unknown>, next: Record<string, unknown>): object {
   const patch: Record<string, unknown> = { loadedRevision: previous.revision };
-  for (const field of listColumns(type)) {
-    if (next[field] !== previous[field]) patch[field] = next[field] ?? null;
+  for (const field in previous) {
+    if (next[field] !== previous[field] && !(field in TIMELINE_TABLES))
+      patch[field] = next[field] ?? null;
   }
   return patch;
 }
@@ -49,17 +47,17 @@ function createPatch(
 async function updateRows(
   transaction: Database,
   type: RecordType,
-  patchesById: Map<string, object>,
+  patchesById: Record<string, object>,
 ): Promise<void> {
-  if (patchesById.size === 0) return;
+  const ids = Object.keys(patchesById);
+  if (ids.length === 0) return;
   const columns = sql.raw(formatColumnList(type));
-  const patches = JSON.stringify(Object.fromEntries(patchesById));
   await pipelineStatement(sql`
     update ${sql.table(RECORD_TABLES[type])} stored set (${columns}) = (
       select ${columns}
-      from jsonb_extract_path(${patches}, stored.id::text) patch, jsonb_populate_record(stored, patch)
+      from jsonb_extract_path(${JSON.stringify(patchesById)}, stored.id::text) patch, jsonb_populate_record(stored, patch)
       where stored.revision = (patch -> 'loadedRevision')::integer
-    ) where id = any(${[...patchesById.keys()]})`).execute(transaction);
+    ) where ${matchAnyValue('id', ids)}`).execute(transaction);
 }
 
 async function writeRows(
@@ -67,10 +65,10 @@ async function writeRows(
   type: RecordType,
   changes: RecordChange[],
 ): Promise<void> {
-  const patchesById = new Map<string, object>();
+  const patchesById = Object.create(null) as Record<string, object>;
   const newRows: object[] = [];
   for (const { previous, next } of changes) {
-    if (previous) patchesById.set(next.id, createPatch(type, previous, next));
+    if (previous) patchesById[next.id] = createPatch(previous, next);
     else
       newRows.push(type === 'receipt' ? { ...next, events: undefined, remarks: undefined } : next);
   }

@@ -37,8 +37,9 @@ async function* readRows<Type extends ExportType>(
     );
     // The driver's objects for wide rows fill V8's old generation, and parsed JSON does not.
     const { rows } = await sql<{ json: string }>`
-      select to_json(page)::text as json from (${sql.join(selects, sql` union `)}) page
-      ${pageClause}`.execute(database);
+      select to_json(page)::text as json
+      from (select * from (${sql.join(selects, sql` union `)}) matches ${pageClause}) page
+      order by ${key}`.execute(database);
     let lastRow: RecordMap[Type] | undefined;
     for (const { json } of rows) {
       lastRow = JSON.parse(json) as RecordMap[Type];

@@ -11,6 +11,7 @@ import { FeedListener } from '../feed/feed-listener';
 import { startFirstSync } from '../feed/first-sync';
 import { createShortPageReader, readFullPage } from '../feed/feed-page';
 import { describeResponses, type Api } from '../http/api';
+import { FAST_COMPRESSION } from '../http/compression';
 import { createUncheckedSerializer } from '../http/serializers';
 import { SharedJson } from '../http/shared-json';
 import type { ServerContext } from '../server-context';
@@ -39,6 +40,7 @@ export function addFeedRoutes(api: Api, context: ServerContext): void {
   api.get(
     '/sync/pull',
     {
+      compress: FAST_COMPRESSION,
       serializerCompiler: createUncheckedSerializer,
       schema: {
         summary: 'Read the change feed',

@@ -9,6 +9,7 @@ import { LIMITS } from '@courier/domain/validation/limits';
 import { pushCommands } from '../commands/push-commands';
 import { readBackfillPage } from '../feed/first-sync';
 import { describeResponses, type Api } from '../http/api';
+import { FAST_COMPRESSION } from '../http/compression';
 import { createLimitError } from '../http/error-handler';
 import { createUncheckedSerializer } from '../http/serializers';
 import type { ServerContext } from '../server-context';
@@ -17,6 +18,7 @@ export function addSyncRoutes(api: Api, context: ServerContext): void {
   api.post(
     '/sync/push',
     {
+      compress: FAST_COMPRESSION,
       serializerCompiler: createUncheckedSerializer,
       schema: {
         summary: 'Execute a batch of commands',

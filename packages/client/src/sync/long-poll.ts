@@ -42,6 +42,8 @@ export function startLongPoll(
     const { page } = result.body;
     if (page && cursor) {
       const nextCursor = advanceCursor(cursor, page.position);
+      // The pull that follows this phone's own push has usually stored the page already.
+      if ((await readCursor()) === nextCursor) return !signal.aborted;
       await loop.run({ requestCursor: cursor, page: { ...page, cursor: nextCursor } });
     } else await loop.run();
     return !signal.aborted && (await readCursor()) !== cursor;

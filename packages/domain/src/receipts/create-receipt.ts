@@ -38,12 +38,12 @@ export const createReceipt = defineCommand({
     const entries = records.list('ledgerEntry', 'receiptId', input.receiptId);
     const coverage = records.find('coverage', input.fields.destinationCity);
     const receipt = buildNewReceipt(context, input, {
-      ...input.fields,
-      ...quote.price,
       // A payment precedes its receipt when the receipt was refused and then corrected.
       paidAtOrigin: sumPaidAtOrigin(actor.branchId, entries),
       destinationBranchId: coverage?.branchId ?? null,
       returnOfReceiptId: null,
+      ...input.fields,
+      ...quote.price,
     });
     return applyChanges({ receipt: [receipt] });
   },

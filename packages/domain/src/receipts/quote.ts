@@ -81,11 +81,11 @@ export function verifyQuote(
   if (!tariff) return refuse('no_tariff');
 
   const price: Price = {
-    ...computeCost(fields, tariff, quote.override?.shippingCost),
     tariffId: tariff.id,
     etaDays: tariff.etaDays,
     costOverridden: quote.override !== undefined,
     overrideReason: quote.override?.reason ?? null,
+    ...computeCost(fields, tariff, quote.override?.shippingCost),
   };
   if (price.costOverridden && !isOverrideUnchanged(price, previous)) {
     const refused = checkPermission(context.actor, 'overridePrice', tariff);

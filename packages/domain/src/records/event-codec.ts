@@ -50,7 +50,8 @@ function findDifferences(
   prediction: StatusEvent,
 ): Partial<StatusEvent> | undefined {
   let differences: Record<string, unknown> | undefined;
-  for (const field of Object.keys(prediction) as (keyof StatusEvent)[]) {
+  let field: keyof StatusEvent;
+  for (field in prediction) {
     const isPredicted =
       field === 'photoIds' ? event.photoIds.length === 0 : event[field] === prediction[field];
     if (!isPredicted) (differences ??= {})[field] = event[field];
