@@ -6,10 +6,11 @@ import { join } from 'node:path';
 import { createDeviceServices } from '@courier/mobile/src/platform/device-services';
 import { Root } from '@courier/mobile/src/root';
 import { routeFiles } from '@courier/mobile/src/routes';
-import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
+const PRESS_EVENT = { nativeEvent: {} };
 
 const ROUTE_PATTERNS = routeFiles
   .keys()
@@ -92,7 +93,7 @@ test('a failing screen is reported, and the app reopens on Today', async () => {
     .mockImplementationOnce((_query, _onResult, onError) => onError(error));
 
   await act(async () => router.navigate('/more'));
-  await userEvent.press(screen.getByRole('button', { name: 'Reopen the app' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Reopen the app' }), PRESS_EVENT);
 
   expect(reportError).toHaveBeenCalledWith(error);
   expect(await screen.findByRole('tab', { name: 'Today' }, WAIT_OPTIONS)).toBeSelected();
@@ -105,7 +106,7 @@ test('the sign-in form opens the tabs', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Email', {}, WAIT_OPTIONS), credentials.email);
   fireEvent.changeText(screen.getByLabelText('Password'), credentials.password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }), PRESS_EVENT);
 
   expect(await screen.findByRole('tab', { name: 'Today' }, WAIT_OPTIONS)).toBeSelected();
 });
