@@ -39,6 +39,21 @@ test('a first sync continues after a lost page and misses no record', async ({
   expect(await reader.listRecords('manifestItem')).toHaveLength(600);
 });
 
+test('a pull continues after a lost page and misses no record', async ({ server, openPhone }) => {
+  const reader = await openPhone(server.bdo.courier);
+  const initialCount = (await reader.listRecords('receipt')).length;
+  const writer = await openPhone(server.sub.agent);
+  await queueBacklog(writer, server.bdo, 300);
+  await writer.goOnline();
+
+  reader.ports.fetch = createFetchThatFailsOnce('/sync/pull', 2);
+  await reader.sync();
+  expect((await reader.listRecords('receipt')).length).toBeLessThan(initialCount + 300);
+  await reader.sync();
+
+  expect(await reader.listRecords('receipt')).toHaveLength(initialCount + 300);
+});
+
 test('when the second push of a backlog fails, the first is still retired', async ({
   server,
   openPhone,

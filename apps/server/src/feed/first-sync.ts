@@ -15,8 +15,10 @@ import { formatCursor, formatFeedCursor, parseCursor, positionField } from './cu
 import { STILL_OPEN } from './publish-changes';
 import { encodeVisibleRecords, readFeedHead, selectFeedEntries } from './read-feed';
 
-/** A page is one transaction on the phone, and about 300 KB with gzip when it holds only receipts. */
-const BACKFILL_PAGE_SIZE = 1000;
+/** The user waits for open work, and a phone stores larger pages faster. */
+const OPEN_WORK_PAGE_SIZE = 1000;
+/** History loads while the user works, and a save or a push waits for the page in progress. */
+const HISTORY_PAGE_SIZE = 500;
 
 /** The feed's head at the reset, then the `closedAt` and position of the last row sent. */
 const backfillCursorSchema = z.tuple([
@@ -57,6 +59,7 @@ export async function readBackfillPage(
   cursor: string,
 ): Promise<BackfillReply> {
   const [head, closedAt, position] = parseCursor(backfillCursorSchema, cursor);
+  const pageSize = closedAt === STILL_OPEN ? OPEN_WORK_PAGE_SIZE : HISTORY_PAGE_SIZE;
   const entries = await selectFeedEntries(database, actor.branchId)
     .select('closedAt')
     .where(sql<boolean>`("closedAt", position) < (${closedAt}, ${position})`)
@@ -65,9 +68,9 @@ export async function readBackfillPage(
     .where((row) => row('type', 'not in', REFERENCE_TYPES).or('closedAt', '<', STILL_OPEN))
     .orderBy('closedAt', 'desc')
     .orderBy('position', 'desc')
-    .limit(BACKFILL_PAGE_SIZE)
+    .limit(pageSize)
     .execute();
-  const lastEntry = entries[BACKFILL_PAGE_SIZE - 1];
+  const lastEntry = entries[pageSize - 1];
   return {
     // Stored oldest first, the records fill the phone's index pages instead of half of each.
     records: encodeVisibleRecords(actor, [...entries].reverse()),

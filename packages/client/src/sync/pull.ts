@@ -64,36 +64,50 @@ async function fetchPage<Page>({ api }: AccountContext, path: string): Promise<P
   return result.ok ? result.body : undefined;
 }
 
-/** Reads the change feed up to its head. `polledPage` replaces the request for its cursor. */
+function fetchFeedPage(
+  context: AccountContext,
+  cursor: string | undefined,
+): Promise<PullReply | undefined> {
+  return fetchPage(context, withCursor('/sync/pull', cursor));
+}
+
+/**
+ * Reads the change feed up to its head. Each page downloads while the previous one is stored.
+ * `polledPage` replaces the request for its cursor.
+ */
 export async function pullChanges(
   context: AccountContext,
   polledPage?: PolledPage,
 ): Promise<PullOutcome> {
   const { database, actor } = context;
-  for (;;) {
-    const position = await database.read(SYNC_POSITION);
-    const page =
-      polledPage && polledPage.requestCursor === position?.cursor
-        ? polledPage.page
-        : await fetchPage<PullReply>(context, withCursor('/sync/pull', position?.cursor));
-    if (!page) return 'failed';
+  const storePage = (page: PullReply): Promise<void> =>
+    database.writeWithoutFsync((transaction) => storeFeedPage(context, transaction, page));
 
-    const { reset, hasMore } = page;
-    if (reset && (reset.profile.role !== actor.role || reset.profile.branchId !== actor.branchId)) {
-      context.onProfileChange(reset.profile);
-      return 'failed';
-    }
-    const isNewEpoch = reset && position && reset.epoch !== position.epoch;
-    if (isNewEpoch) {
-      await database.write((transaction) =>
-        enterNewEpoch(context, transaction, position, reset.epoch),
-      );
-    } else {
-      await database.writeWithoutFsync((transaction) => storeFeedPage(context, transaction, page));
-    }
-    if (reset) return 'reset';
-    if (!hasMore) return 'complete';
+  const cursor = (await database.read(SYNC_POSITION))?.cursor;
+  let page =
+    polledPage && polledPage.requestCursor === cursor
+      ? polledPage.page
+      : await fetchFeedPage(context, cursor);
+  while (page?.hasMore)
+    [page] = await Promise.all([fetchFeedPage(context, page.cursor), storePage(page)]);
+  if (!page) return 'failed';
+
+  const { reset } = page;
+  if (!reset) {
+    await storePage(page);
+    return 'complete';
   }
+  if (reset.profile.role !== actor.role || reset.profile.branchId !== actor.branchId) {
+    context.onProfileChange(reset.profile);
+    return 'failed';
+  }
+  const position = await database.read(SYNC_POSITION);
+  if (position && reset.epoch !== position.epoch)
+    await database.write((transaction) =>
+      enterNewEpoch(context, transaction, position, reset.epoch),
+    );
+  else await storePage(page);
+  return 'reset';
 }
 
 async function fetchBackfillPage(

@@ -20,7 +20,8 @@ const CLOSING_RULES: { [Type in RecordType]: (record: RecordMap[Type]) => string
   tariff: (tariff) => tariff.retiredAt,
   pickup: (pickup) => pickup.closedAt,
   manifest: (manifest) => manifest.deletedAt ?? manifest.arrivedAt,
-  receipt: (receipt) => (isResolved(receipt) ? receipt.closedAt : null),
+  receipt: (receipt) =>
+    receipt.closedAt !== null && isResolved(receipt) ? receipt.closedAt : null,
   manifestItem: (item) => item.exitedAt,
   photo: (photo) => photo.uploadedAt,
   handover: (handover) => (handover.status === 'disputed' ? null : handover.closedAt),
