@@ -25,6 +25,12 @@ globalThis.__OPSQLiteProxy = {
 NativeModules.RaygunNativeBridge = { DEVICE_ID: 'hardware-device-id' };
 globalThis.HermesInternal = { enablePromiseRejectionTracker: () => undefined };
 
+// React Native's own mock of this module lacks the commands that an Android ripple sends.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  __esModule: true,
+  default: 'View',
+  Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
