@@ -11,9 +11,15 @@ import * as z from 'zod';
 import { describeResponses, type Api } from '../http/api';
 import type { ServerContext } from '../server-context';
 import { listReceipts, receiptPageSchema } from './list-receipts';
-import { readReceiptByNumber, readTimelineBranches } from './read-receipt';
+import {
+  createBatchedReceiptFinder,
+  readReceiptByNumber,
+  readTimelineBranches,
+} from './read-receipt';
 
 export function addReceiptReadRoutes(api: Api, { database }: ServerContext): void {
+  const findReceipt = createBatchedReceiptFinder(database);
+
   api.get(
     '/receipts',
     {
@@ -43,7 +49,7 @@ export function addReceiptReadRoutes(api: Api, { database }: ServerContext): voi
       },
     },
     async ({ caller, params }) => {
-      const receipt = await readReceiptByNumber(database, params.number);
+      const receipt = await readReceiptByNumber(database, params.number, findReceipt);
       if (isVisibleTo(caller.actor, 'receipt', receipt)) return receipt;
       return createReceiptSummary(receipt, await readTimelineBranches(database, receipt));
     },

@@ -1,0 +1,15 @@
+import { createBatchedReceiptFinder } from '@courier/server/receipts/read-receipt';
+import { expect } from 'vitest';
+import { test } from '../support/server-fixtures';
+import { upsertReceipt } from './api-requests';
+
+test('lookups that share a statement each get their own result', async ({ server }) => {
+  const sendRequest = await server.createRequester(server.jkt.agent);
+  const first = await upsertReceipt(sendRequest);
+  const second = await upsertReceipt(sendRequest);
+  const findReceipt = createBatchedReceiptFinder(server.context.database);
+
+  const numbers = [second.number, 'WBJKT999999999', first.number, second.number];
+
+  expect(await Promise.all(numbers.map(findReceipt))).toEqual([second, undefined, first, second]);
+});
