@@ -8,6 +8,7 @@ import {
   type RecordType,
 } from '@courier/domain/records/record-types';
 import type { StatusEvent } from '@courier/domain/status/status-event';
+import type { Assignment } from '@courier/domain/users/assignment';
 import type { ColumnType, Generated } from 'kysely';
 
 export const RECORD_TABLES = {
@@ -90,6 +91,7 @@ export interface Tables extends RecordTables {
     reservedAt: string;
   };
   accounts: { userId: string; passwordHash: string; lastSyncedAt: string | null };
+  formerAssignments: Assignment & { userId: string; endedAt: string };
   sessions: {
     keyHash: string;
     userId: string;

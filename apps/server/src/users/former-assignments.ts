@@ -7,7 +7,6 @@ import {
   type Assignment,
 } from '@courier/domain/users/assignment';
 import type { Actor } from '@courier/domain/users/user';
-import { sql } from 'kysely';
 import type { Database } from '../database/database';
 
 const GRACE_PERIOD_MS = 14 * DAY_MS;
@@ -20,21 +19,23 @@ export async function saveFormerAssignment(
   { id: userId, role, branchId }: Actor,
   endedAt: string,
 ): Promise<void> {
-  await sql`
-    insert into "formerAssignments" ("userId", role, "branchId", "endedAt")
-    values (${userId}, ${role}, ${branchId}, ${endedAt})`.execute(database);
+  await database
+    .insertInto('formerAssignments')
+    .values({ userId, role, branchId, endedAt })
+    .execute();
 }
 
-async function readRecentAssignments(
+function readRecentAssignments(
   database: Database,
   userId: string,
   now: string,
 ): Promise<Assignment[]> {
-  const cutoff = toTimestamp(Date.parse(now) - GRACE_PERIOD_MS);
-  const { rows } = await sql<Assignment>`
-    select role, "branchId" from "formerAssignments"
-    where "userId" = ${userId} and "endedAt" > ${cutoff}`.execute(database);
-  return rows;
+  return database
+    .selectFrom('formerAssignments')
+    .select(['role', 'branchId'])
+    .where('userId', '=', userId)
+    .where('endedAt', '>', toTimestamp(Date.parse(now) - GRACE_PERIOD_MS))
+    .execute();
 }
 
 /** A command's `assignment` counts only when `actor` had it within the grace period. */
