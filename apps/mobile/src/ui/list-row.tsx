@@ -9,6 +9,8 @@ import type { PressHandler } from './use-guarded-press';
 
 const MIN_CONTENT_WIDTH = 160;
 const MIN_TITLE_WIDTH = 104;
+// A receipt number must fit beside an icon on a 320 dp screen.
+const MAX_NUMBER_FONT_SCALE = 1.6;
 
 interface ListItemProps extends PropsWithChildren {
   onPress?: PressHandler;
@@ -66,10 +68,16 @@ export function ListRow({
   children,
   ...itemProps
 }: ListRowProps): ReactNode {
+  const isNumberTitle = /\d$/.test(title);
   // A title of several words wraps beside the badge. A receipt number moves the badge beneath it.
   const canWrapTitle = Boolean(badge) && title.includes(' ');
   const titleText = (
-    <Text variant="rowTitle" tone={tone} style={styles.shrinking}>
+    <Text
+      variant="rowTitle"
+      tone={tone}
+      maxFontSizeMultiplier={isNumberTitle ? MAX_NUMBER_FONT_SCALE : undefined}
+      style={styles.shrinking}
+    >
       {title}
     </Text>
   );
@@ -87,7 +95,7 @@ export function ListRow({
       {leading}
       <View style={styles.lines}>
         {badge ? (
-          <Row isSpread wraps>
+          <Row isSpread wraps style={styles.titleLine}>
             {canWrapTitle ? (
               <WrappingFill minWidth={MIN_TITLE_WIDTH}>{markedTitle}</WrappingFill>
             ) : (
@@ -121,5 +129,6 @@ const styles = StyleSheet.create({
   },
   actions: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs },
   lines: { flex: 1, gap: 1 },
+  titleLine: { alignItems: 'flex-start', rowGap: 1 },
   shrinking: { flexShrink: 1, minWidth: 0 },
 });

@@ -109,7 +109,7 @@ export function ScanBanner(props: ScanBannerProps): ReactNode {
         <Button
           label={t`Count`}
           accessibilityLabel={t`Count pieces`}
-          variant="tonal"
+          variant="surface"
           size="compact"
           onPress={() => onCountPieces?.(outcome)}
         />

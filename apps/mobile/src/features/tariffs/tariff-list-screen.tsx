@@ -17,7 +17,7 @@ import { joinDetails } from '../../i18n/join-details';
 import { SERVICE_LABELS } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/language-provider';
 import { useServices } from '../../services';
-import { Button, FloatingButton } from '../../ui/button';
+import { FloatingButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import type { MenuItem } from '../../ui/header-menu';
 import { IconButton } from '../../ui/icon-button';
