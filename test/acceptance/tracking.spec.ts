@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import { createTrackingLink } from '@courier/domain/receipts/tracking-link';
 import { deliverWithPhoto } from '../support/delivery-actions';
 import { createArrivedReceipt, createReceipt, submitStep } from '../support/parcel-actions';
+import { listAxeViolations } from './accessibility-checks';
 import { expect, test as baseTest } from './fixtures';
 
 const MARKUP = `"'><marquee>&amp;<script>alert(1)</script>`;
@@ -119,7 +119,7 @@ test('switching to Indonesian keeps the key, also behind a path prefix', async (
   await page.goto(createTrackingLink(`${previewUrl}/api`, deliveredReceipt));
   await page.getByRole('link', { name: 'Indonesia' }).click();
   await expect(page.getByRole('heading', { name: 'Terkirim' })).toBeVisible();
-  await expect(page.getByAltText('Foto pengiriman')).toHaveJSProperty('naturalWidth', 64);
+  await expect(page.getByAltText('Foto bukti')).toHaveJSProperty('naturalWidth', 64);
 });
 
 test('a long history is one request of under 30 KB', async ({ page, server, deliveredReceipt }) => {
@@ -141,6 +141,6 @@ test('the page is accessible and fits 320 pixels, light and dark', async ({
   await expect(page.locator('html')).toHaveJSProperty('scrollWidth', 320);
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    expect(await listAxeViolations(page)).toEqual([]);
   }
 });

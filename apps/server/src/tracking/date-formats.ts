@@ -12,7 +12,13 @@ export function createDateFormats(locale: string): DateFormats {
     new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeStyle: 'short', timeZone }),
   ]);
   return {
-    date: new Intl.DateTimeFormat(locale, { dateStyle: 'full', timeZone: 'UTC' }),
+    date: new Intl.DateTimeFormat(locale, {
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+      timeZone: 'UTC',
+    }),
     timesByZone: Object.fromEntries(timeFormats) as DateFormats['timesByZone'],
   };
 }

@@ -21,10 +21,10 @@ body {
 }
 header, main { max-width: 32rem; margin: auto; }
 header {
-  display: flex; align-items: center; justify-content: space-between; padding: 8px 4px 8px 16px;
-  background: var(--header); color: #fff;
+  display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between;
+  padding: 8px 4px 8px 16px; background: var(--header); color: #fff;
 }
-header a { flex: none; padding: 13px 12px; color: inherit; }
+header a { margin-left: auto; padding: 13px 12px; color: inherit; }
 main { display: grid; gap: 12px; padding: 0 12px 24px; }
 section {
   display: grid; gap: 12px; padding: 16px;

@@ -60,8 +60,8 @@ const INDONESIAN: TrackingText = {
   destination: 'Ke',
   expectedDate: 'Perkiraan tiba',
   receivedBy: 'Diterima oleh',
-  proofTitle: 'Bukti pengiriman',
-  proofPhoto: 'Foto pengiriman',
+  proofTitle: 'Bukti penerimaan',
+  proofPhoto: 'Foto bukti',
   proofHint:
     'Untuk melihat siapa yang menerima, pindai kode QR pada resi pengirim atau minta tautannya kepada pengirim.',
   timelineTitle: 'Riwayat',
