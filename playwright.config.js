@@ -15,10 +15,6 @@ const CHROMIUM_ARGUMENTS = [
     'AimEnabled,DestroyProfileOnBrowserClose,HttpsUpgrades,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PaintHolding,PreconnectToSearch',
 ];
 
-// A page lives for seconds, so V8's optimizing compilers cost more time than they save.
-const SHORT_LIVED_PAGE_ARGUMENT =
-  '--js-flags=--max-opt=1 --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode';
-
 function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const executablePath = process.env.PATH.split(delimiter)
@@ -42,15 +38,4 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
-  // The benchmarks launch Chromium with the options above, so V8's flags are set only here.
-  projects: [
-    {
-      use: {
-        launchOptions: {
-          executablePath: findChromium(),
-          args: [...CHROMIUM_ARGUMENTS, SHORT_LIVED_PAGE_ARGUMENT],
-        },
-      },
-    },
-  ],
 });

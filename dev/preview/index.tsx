@@ -1,11 +1,10 @@
-import { Root } from '@courier/mobile/src/root';
 import { registerRootComponent } from 'expo';
 import './src/covered-screens.css';
 import { registerRobotoFonts } from './src/fonts';
-import { createPreviewPhone } from './src/preview-phone';
+import { discardPhone, PreviewApp, startPhone } from './src/preview-app';
 
-const { services, controls } = createPreviewPhone();
-window.phone = controls;
+window.preview = { startPhone, discardPhone };
+startPhone();
 
 registerRobotoFonts();
-registerRootComponent(() => <Root services={services} />);
+registerRootComponent(PreviewApp);

@@ -17,7 +17,7 @@ function startCountingInput(phone) {
   return phone.page.evaluateHandle(() => {
     const counts = { tapCount: 0, characterCount: 0 };
     addEventListener('pointerdown', () => (counts.tapCount += 1), true);
-    addEventListener('input', (event) => (counts.characterCount += event.data.length), true);
+    addEventListener('input', (event) => (counts.characterCount += event.data?.length ?? 0), true);
     return counts;
   });
 }

@@ -6,7 +6,7 @@ import { buildPreviewServer } from '../../dev/preview/host/preview-server';
 import { openHeadlessPhone } from '../support/headless-phone';
 import { createCompanyTemplate, startTestServer } from '../support/test-server';
 import { BrowserPhone } from './browser-phone';
-import { BLANK_PATH, PagePool } from './page-pool';
+import { launchApp, PagePool } from './page-pool';
 
 const LOCALES = { en: 'en-US', id: 'id-ID' };
 
@@ -23,7 +23,7 @@ const workerTest = base.extend({
     { scope: 'worker' },
   ],
 
-  /** One origin for all tests of a worker, because Chromium caches compiled scripts by URL. */
+  /** One origin for all tests of a worker, because they share its pages. */
   previewListener: [
     async ({}, provide) => {
       const httpServer = createServer().listen(0, '127.0.0.1');
@@ -58,7 +58,6 @@ export const test = workerTest.extend({
       exportDirectory: EXPORT_DIRECTORY,
       apiUrl: server.url,
     });
-    previewServer.get(BLANK_PATH, (_request, reply) => reply.type('text/html').send(''));
     previewServer.addHook('onSend', async (request, reply) => {
       if (!request.url.startsWith('/api/')) reply.header('cache-control', 'max-age=3600');
     });
@@ -85,14 +84,15 @@ export const test = workerTest.extend({
         await page.setViewportSize({ width, height });
         const phone = new BrowserPhone(page);
         phones.push(phone);
-        await page.goto(previewUrl);
+        await launchApp(page, previewUrl);
         if (user) await phone.signIn(user);
         if (path !== '/') await phone.navigate(path);
         return phone;
       },
     );
 
-    for (const [index, { page }] of phones.entries()) {
+    // The first page is released last, so that the next test gets the most used one.
+    for (const [index, { page }] of [...phones.entries()].reverse()) {
       if (testInfo.status !== 'passed')
         await page.screenshot({ path: testInfo.outputPath(`phone-${index}.png`) });
       await pagePool.releasePage(page);

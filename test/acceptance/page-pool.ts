@@ -1,23 +1,42 @@
-/** An empty document on the app's origin. Opening it stops the app and keeps its renderer process. */
-export const BLANK_PATH = '/blank';
-
-const STORAGE_TYPES = 'local_storage,file_systems,indexeddb,cache_storage';
 /** Most tests open one or two phones, and each page keeps a browser in memory. */
-const MAX_IDLE_PAGE_COUNT = 2;
+const MAX_IDLE_PAGE_COUNT = 3;
 
-/** Removes what a test has left in the page's browser, apart from the HTTP and code caches. */
-async function clearBrowserState(page, origin) {
+/** Playwright cannot uninstall `page.clock`, and the router starts at the URL that was loaded. */
+function isReusable(page) {
+  return page.evaluate(
+    () =>
+      Date.name === 'Date' &&
+      performance.getEntriesByType('navigation')[0].name === `${location.origin}/`,
+  );
+}
+
+/** Removes the phone and everything that it has stored. */
+async function clearPage(page) {
   await page.context().clearPermissions();
+  await page.evaluate(async () => {
+    document.querySelector('dialog')?.close();
+    await window.preview.discardPhone();
+    localStorage.clear();
+    for (const name of await caches.keys()) await caches.delete(name);
+  });
   const session = await page.context().newCDPSession(page);
   await session.send('Page.resetNavigationHistory');
-  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: STORAGE_TYPES });
   await session.detach();
 }
 
+/** Launches the app on a page of the pool. */
+export async function launchApp(page, previewUrl) {
+  if (page.url() === 'about:blank') return page.goto(previewUrl);
+  return page.evaluate(() => {
+    history.replaceState(null, '', '/');
+    window.preview.startPhone();
+  });
+}
+
 /**
- * Reuses pages between the tests of a worker. A used renderer has the app's script compiled, which
- * halves the time of a launch. Each page has a browser profile of its own on disk, because an
- * incognito context sends each of SQLite's reads and writes to another process.
+ * Reuses pages between the tests of a worker, because loading and compiling the app and SQLite takes
+ * longer than most tests. Each page has a browser profile of its own on disk, because an incognito
+ * context sends each of SQLite's reads and writes to another process.
  */
 export class PagePool {
   private idlePages = [];
@@ -39,13 +58,11 @@ export class PagePool {
   }
 
   async releasePage(page) {
-    page.removeAllListeners('pageerror');
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await page.goto(BLANK_PATH);
-    // Playwright cannot uninstall `page.clock`.
-    if (await page.evaluate(() => Date.name !== 'Date')) return page.context().close();
+    if (!(await isReusable(page))) return page.context().close();
 
-    await clearBrowserState(page, this.baseURL);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await clearPage(page);
+    page.removeAllListeners('pageerror');
     this.idlePages.push(page);
     if (this.idlePages.length > MAX_IDLE_PAGE_COUNT) await this.idlePages.shift().context().close();
   }

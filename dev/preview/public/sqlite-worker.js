@@ -1,6 +1,9 @@
 // Serves a phone's SQLite databases, stored in the origin private file system under the worker's name.
 import initializeSqlite from './sqlite-wasm/index.mjs';
 
+/** The database, its journal and its write-ahead log. */
+const FILES_PER_DATABASE = 3;
+
 // The storage pool allows one user at a time. The lock is released when the worker ends, so a
 // reloaded page waits here for the worker of the previous page.
 function acquireLock(name) {
@@ -9,34 +12,46 @@ function acquireLock(name) {
   });
 }
 
-// The other OPFS file systems need cross-origin isolation and log a warning without it.
-self.sqlite3ApiConfig = { disable: { vfs: { opfs: true, 'opfs-wl': true } } };
-const startupPromise = Promise.all([initializeSqlite(), acquireLock(self.name)]);
+async function openPool() {
+  // The other OPFS file systems need cross-origin isolation and log a warning without it.
+  self.sqlite3ApiConfig = { disable: { vfs: { opfs: true, 'opfs-wl': true } } };
+  const [sqlite] = await Promise.all([initializeSqlite(), acquireLock(self.name)]);
+  return sqlite.installOpfsSAHPoolVfs({ directory: self.name });
+}
 
+const poolPromise = openPool();
 const databases = new Map();
 
-async function openDatabase(name) {
-  const [sqlite] = await startupPromise;
-  const directory = `${self.name}/${name}`;
-  const pool = await sqlite.installOpfsSAHPoolVfs({ name, directory, initialCapacity: 3 });
-  const database = new pool.OpfsSAHPoolDb('/database.sqlite');
+async function openDatabase(databaseName) {
+  const pool = await poolPromise;
+  await pool.reserveMinimumCapacity(
+    pool.getFileCount() + FILES_PER_DATABASE * (databases.size + 1),
+  );
+  const database = new pool.OpfsSAHPoolDb(`/${databaseName}.sqlite`);
   // WebAssembly has no shared memory for the WAL index, so WAL needs exclusive locking.
   database.exec('PRAGMA locking_mode = EXCLUSIVE');
   return database;
 }
 
 async function executeStatement({ databaseName, sql, parameters }) {
-  try {
-    if (!databases.has(databaseName)) databases.set(databaseName, await openDatabase(databaseName));
-    const bind = parameters.length > 0 ? parameters : undefined;
-    self.postMessage({ rows: databases.get(databaseName).selectObjects(sql, bind) });
-  } catch (error) {
-    self.postMessage({ errorMessage: error.message });
-  }
+  if (!databases.has(databaseName)) databases.set(databaseName, await openDatabase(databaseName));
+  const bind = parameters.length > 0 ? parameters : undefined;
+  return databases.get(databaseName).selectObjects(sql, bind);
 }
 
-let lastExecution = Promise.resolve();
+async function deleteDatabases() {
+  for (const database of databases.values()) database.close();
+  databases.clear();
+  const pool = await poolPromise;
+  for (const fileName of pool.getFileNames()) pool.unlink(fileName);
+  return [];
+}
+
+let lastReply = Promise.resolve();
 
 self.onmessage = ({ data }) => {
-  lastExecution = lastExecution.then(() => executeStatement(data));
+  lastReply = lastReply
+    .then(() => (data === 'deleteDatabases' ? deleteDatabases() : executeStatement(data)))
+    .then((rows) => self.postMessage({ rows }))
+    .catch((error) => self.postMessage({ errorMessage: error.message }));
 };

@@ -31,7 +31,7 @@ import { createPrinterStandIn } from './stand-ins/printer';
 import { createScanFeedbackStandIn } from './stand-ins/scan-feedback';
 import { createSecureStoreStandIn } from './stand-ins/secure-store';
 import { createSharingStandIn } from './stand-ins/sharing';
-import { createSqliteStandIn } from './stand-ins/sqlite';
+import type { SqliteStandIn } from './stand-ins/sqlite';
 
 /**
  * Raises a page error, which shows in the console and fails a browser test. The errors that
@@ -44,7 +44,10 @@ function reportError(error: unknown): void {
 }
 
 /** Builds the app's services from stand-ins, with the controls that operate them. */
-export function createPreviewPhone(): { services: Services; controls: PhoneControls } {
+export function createPreviewPhone(sqlite: SqliteStandIn): {
+  services: Services;
+  controls: PhoneControls;
+} {
   const storage = openPhoneStorage();
   const appState = createAppStateStandIn();
   const camera = createCameraStandIn(storage, appState.controls);
@@ -54,7 +57,6 @@ export function createPreviewPhone(): { services: Services; controls: PhoneContr
   const printer = createPrinterStandIn(links.linking.openURL);
   const sharing = createSharingStandIn();
   const scanFeedback = createScanFeedbackStandIn();
-  const sqlite = createSqliteStandIn(storage.phoneName);
   const loadClient = createClientLoader({
     apiUrl: resolveApiUrl(storage),
     openDatabase: sqlite.openDatabase,

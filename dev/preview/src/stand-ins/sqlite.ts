@@ -5,7 +5,8 @@ export interface StorageControls {
   setFull: (isFull: boolean) => void;
 }
 
-interface SqliteStandIn extends Pick<ClientPorts, 'openDatabase'> {
+export interface SqliteStandIn extends Pick<ClientPorts, 'openDatabase'> {
+  deleteDatabases: () => Promise<void>;
   controls: StorageControls;
 }
 
@@ -15,15 +16,16 @@ interface Statement {
   parameters: SqlValue[];
 }
 
+type WorkerRequest = Statement | 'deleteDatabases';
 type WorkerReply = { rows: unknown[] } | { errorMessage: string };
 
-/** The worker replies to statements in the order in which they were sent. */
-function connectWorker(worker: Worker): (statement: Statement) => Promise<unknown[]> {
+/** The worker replies to requests in the order in which they were sent. */
+function connectWorker(worker: Worker): (request: WorkerRequest) => Promise<unknown[]> {
   const replyHandlers: ((reply: WorkerReply) => void)[] = [];
   worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => replyHandlers.shift()?.(data);
-  return (statement) =>
+  return (request) =>
     new Promise((resolve, reject) => {
-      worker.postMessage(statement);
+      worker.postMessage(request);
       replyHandlers.push((reply) => {
         if ('rows' in reply) resolve(reply.rows);
         else reject(new Error(reply.errorMessage));
@@ -31,7 +33,7 @@ function connectWorker(worker: Worker): (statement: Statement) => Promise<unknow
     });
 }
 
-/** Persistent SQLite in WebAssembly, in one worker. A database stays open until the page closes. */
+/** Persistent SQLite in WebAssembly, in one worker. */
 export function createSqliteStandIn(phoneName: string): SqliteStandIn {
   const worker = new Worker(`${location.origin}/sqlite-worker.js`, {
     type: 'module',
@@ -41,14 +43,30 @@ export function createSqliteStandIn(phoneName: string): SqliteStandIn {
   let isStorageFull = false;
 
   function openDatabase(databaseName: string): Promise<SqlConnection> {
+    let isClosed = false;
     return Promise.resolve({
-      execute: (sql, parameters) =>
-        isStorageFull && /^\s*(insert|update)/i.test(sql)
+      execute(sql, parameters) {
+        // A late timer of a discarded phone must not reach the database of the next one.
+        if (isClosed) return new Promise(() => undefined);
+        return isStorageFull && /^\s*(insert|update)/i.test(sql)
           ? Promise.reject(new Error('database or disk is full'))
-          : executeInWorker({ databaseName, sql, parameters }),
-      close: () => Promise.resolve(),
+          : executeInWorker({ databaseName, sql, parameters });
+      },
+      close() {
+        isClosed = true;
+        return Promise.resolve();
+      },
     });
   }
 
-  return { openDatabase, controls: { setFull: (isFull) => (isStorageFull = isFull) } };
+  async function deleteDatabases(): Promise<void> {
+    isStorageFull = false;
+    await executeInWorker('deleteDatabases');
+  }
+
+  return {
+    openDatabase,
+    deleteDatabases,
+    controls: { setFull: (isFull) => (isStorageFull = isFull) },
+  };
 }

@@ -1,0 +1,39 @@
+import { Root } from '@courier/mobile/src/root';
+import type { Services } from '@courier/mobile/src/services';
+import type { ReactNode } from 'react';
+import { flushSync } from 'react-dom';
+import { createStore, useStore } from 'zustand';
+import { openPhoneStorage } from './phone-storage';
+import { createPreviewPhone } from './preview-phone';
+import { createSqliteStandIn } from './stand-ins/sqlite';
+
+declare global {
+  interface Window {
+    /** Lets the browser tests get a new phone without loading the page again. */
+    preview?: { startPhone: () => void; discardPhone: () => Promise<void> };
+  }
+}
+
+const sqlite = createSqliteStandIn(openPhoneStorage().phoneName);
+const servicesStore = createStore<Services | null>(() => null);
+
+/** Launches the app on new stand-ins. */
+export function startPhone(): void {
+  const { services, controls } = createPreviewPhone(sqlite);
+  window.phone = controls;
+  servicesStore.setState(services, true);
+}
+
+/** Unmounts the app, closes its client and deletes its databases. */
+export async function discardPhone(): Promise<void> {
+  const client = await servicesStore.getState()?.loadClient();
+  flushSync(() => servicesStore.setState(null, true));
+  window.phone?.network.setOnline(false);
+  await client?.close();
+  await sqlite.deleteDatabases();
+}
+
+export function PreviewApp(): ReactNode {
+  const services = useStore(servicesStore);
+  return services && <Root services={services} />;
+}
