@@ -1,4 +1,6 @@
 module.exports = {
   presets: ['babel-preset-expo'],
   plugins: ['@lingui/babel-plugin-lingui-macro'],
+  // Leaves Paper's unused components out of the bundle.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

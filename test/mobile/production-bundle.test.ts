@@ -48,6 +48,12 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(listSourcePaths(platform).filter((path) => /^\/(dev|test)\//.test(path))).toEqual([]);
   });
 
+  // Paper's Babel plugin imports the whole library for an export that it cannot map, such as MD3DarkTheme.
+  test("leaves out Paper's unused components", () => {
+    const unusedPattern = /react-native-paper\/.*\/DataTable\//;
+    expect(listSourcePaths(platform).filter((path) => unusedPattern.test(path))).toEqual([]);
+  });
+
   test("holds none of the preview's packages", () => {
     expect(listSourcePaths(platform).filter((path) => PREVIEW_PACKAGE_PATTERN.test(path))).toEqual(
       [],

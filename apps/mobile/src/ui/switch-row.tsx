@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Switch, type SwitchProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { Row } from './layout';
 import { Text } from './text';
-import { LIGHT_COLORS, TOUCH_TARGET_SIZE, useColors, type Colors } from './theme';
+import { TOUCH_TARGET_SIZE } from './theme';
 import { Touchable } from './touchable';
 
 export interface SwitchRowProps {
@@ -12,22 +13,7 @@ export interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-function getSwitchColors(
-  colors: Colors,
-  isOn: boolean,
-): SwitchProps & { activeThumbColor?: string } {
-  // The thumb of an iOS switch is always white.
-  if (Platform.OS === 'ios') return { trackColor: { true: colors.brand } };
-  return {
-    trackColor: { true: `${colors.brand}80`, false: colors.outline },
-    thumbColor: isOn ? colors.brand : LIGHT_COLORS.background,
-    // react-native-web ignores `thumbColor` while the switch is on.
-    activeThumbColor: colors.brand,
-  };
-}
-
 export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps): ReactNode {
-  const colors = useColors();
   return (
     <Row>
       {/* The text extends the touch target. Screen readers get the switch alone. */}
@@ -46,7 +32,6 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps): R
         accessibilityHint={detail}
         value={value}
         onValueChange={onChange}
-        {...getSwitchColors(colors, value)}
       />
     </Row>
   );

@@ -1,15 +1,10 @@
 import { use, type ReactNode } from 'react';
-import {
-  Text as NativeText,
-  Platform,
-  StyleSheet,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { DefaultTheme } from 'react-native-paper';
 import { MaxFontScaleContext } from './font-scale';
 import { useColors, type Tone } from './theme';
 
-// eslint-disable-next-line lingui/no-unlocalized-strings -- These are font names.
-export const fontFamily = Platform.OS === 'android' ? 'sans-serif' : 'System';
+export const { fontFamily } = DefaultTheme.fonts.default;
 
 const variants = StyleSheet.create({
   figure: { fontFamily, fontSize: 26, lineHeight: 32, fontWeight: '700' },

@@ -5,6 +5,7 @@ import { LanguageProvider } from '../i18n/language-provider';
 import { SYSTEM_CLOCK } from '../platform/system-clock';
 import { FooterLockProvider } from './footer-lock';
 import { SnackbarProvider } from './snackbar';
+import { ThemeProvider } from './theme-provider';
 
 interface UiProvidersProps extends Partial<FormattersProviderProps> {
   language: Language;
@@ -19,9 +20,11 @@ export function UiProviders({
   return (
     <LanguageProvider language={language}>
       <FormattersProvider timeZone={timeZone} clock={clock}>
-        <SnackbarProvider>
-          <FooterLockProvider>{children}</FooterLockProvider>
-        </SnackbarProvider>
+        <ThemeProvider>
+          <SnackbarProvider>
+            <FooterLockProvider>{children}</FooterLockProvider>
+          </SnackbarProvider>
+        </ThemeProvider>
       </FormattersProvider>
     </LanguageProvider>
   );
