@@ -10,17 +10,27 @@ function getDatabaseUrl(name) {
   return url.href;
 }
 
-async function runOnServer(statement) {
+async function runOnServer(...statements) {
   const client = new pg.Client({
     ...getConnectionConfig(getDatabaseUrl('postgres')),
     lock_timeout: 0,
   });
   await client.connect();
   try {
-    await client.query(statement);
+    for (const statement of statements) await client.query(statement);
   } finally {
     await client.end();
   }
+}
+
+/** `with (force)` fails for a role that is no superuser whenever autovacuum is in the database. */
+function dropDatabase(name) {
+  return runOnServer(
+    `alter database ${name} allow_connections false`,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = '${name}' and usename = current_user`,
+    `drop database ${name}`,
+  );
 }
 
 /** Creates a throw-away copy of `templateName`, by default empty, on the `DATABASE_URL` server. */
@@ -30,6 +40,6 @@ export async function createTestDatabase(templateName = 'template0') {
   return {
     name,
     url: getDatabaseUrl(name),
-    drop: () => runOnServer(`drop database ${name} with (force)`),
+    drop: () => dropDatabase(name),
   };
 }
