@@ -88,3 +88,10 @@ test('a second removal subtracts nothing from the totals', async () => {
   await applyStep(jkt.supervisor, 'manifest.removeReceipt', receiptId, { manifestId });
   expect(getManifest(manifestId).receiptCount).toBe(0);
 });
+
+test('a second deletion changes nothing', async () => {
+  const manifestId = await createManifest([]);
+  await applyCommand(jkt.agent, 'manifest.delete', { manifestId });
+  const { changes } = await applyCommand(jkt.supervisor, 'manifest.delete', { manifestId });
+  expect(changes).toEqual({});
+});

@@ -5,6 +5,7 @@ import type { RecordKey } from '../records/record-types';
 import { isVisibleTo } from '../records/visibility';
 import { refuse, type Refused } from '../refusals/refusal';
 import { listParcelKeys, type ParcelReferences } from '../status/parcel-list';
+import type { Actor } from '../users/user';
 import { idField } from '../validation/fields';
 import type { Manifest } from './manifest';
 
@@ -17,6 +18,15 @@ export function listManifestSubjects(
   return [{ type: 'manifest', id: input.manifestId }, ...listParcelKeys(input)];
 }
 
+export function checkManifestAccess(
+  actor: Actor,
+  manifest: Manifest,
+  permission: Permission,
+): Refused | undefined {
+  if (!isVisibleTo(actor, 'manifest', manifest)) return refuse('other_branch');
+  return checkPermission(actor, permission, manifest);
+}
+
 export function findPermittedManifest(
   { actor, records }: CommandContext,
   manifestId: string,
@@ -24,6 +34,5 @@ export function findPermittedManifest(
 ): { ok: true; manifest: Manifest } | Refused {
   const manifest = records.find('manifest', manifestId);
   if (!manifest || manifest.deletedAt) return refuse('manifest_not_found');
-  if (!isVisibleTo(actor, 'manifest', manifest)) return refuse('other_branch');
-  return checkPermission(actor, permission, manifest) ?? { ok: true, manifest };
+  return checkManifestAccess(actor, manifest, permission) ?? { ok: true, manifest };
 }
