@@ -1,7 +1,7 @@
 import { queryNumbersLeft, reserveNumberBlock } from '@courier/client/numbers/number-blocks';
 import { expect } from 'vitest';
 import { injectFault, loseReply } from '../support/network-faults';
-import { createReceipt } from '../support/parcel-actions';
+import { createManifest, createReceipt } from '../support/parcel-actions';
 import { test as serverTest } from '../support/server-fixtures';
 
 const test = serverTest.extend('phone', ({ server, openPhone }) => openPhone(server.jkt.agent));
@@ -31,6 +31,14 @@ test('a receipt is refused offline when no number is left', async ({ phone }) =>
   phone.goOffline();
   await takeNumbers(phone, 500);
   await expect(createReceipt(phone)).rejects.toThrow('numbers_exhausted');
+});
+
+test('a manifest has its own refusal when no number is left', async ({ server, phone }) => {
+  phone.goOffline();
+  await takeNumbers(phone, 500);
+  await expect(createManifest(phone, { destinationBranchId: server.bdo.id })).rejects.toThrow(
+    'manifest_codes_exhausted',
+  );
 });
 
 test('a refused receipt uses no number', async ({ phone }) => {

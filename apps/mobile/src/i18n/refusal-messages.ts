@@ -24,6 +24,7 @@ export const REFUSAL_MESSAGES: Record<RefusalCode, RefusalMessage> = {
   number_not_reserved: msg`This number was not reserved for your branch.`,
   number_taken: msg`This number is already in use.`,
   numbers_exhausted: msg`Connect to sync before creating more receipts`,
+  manifest_codes_exhausted: msg`Connect to sync before creating more manifests`,
 
   receipt_not_found: msg`This receipt was not found.`,
   other_branch: msg`This belongs to another branch.`,

@@ -42,7 +42,10 @@ export async function takeNumber(
       where branchId = ? and installId = ? and next <= last order by next limit 1`,
     [branch.id, await getInstallId()],
   );
-  if (!block) throw new RefusalError(refuse('numbers_exhausted'));
+  if (!block)
+    throw new RefusalError(
+      refuse(kind === 'manifest' ? 'manifest_codes_exhausted' : 'numbers_exhausted'),
+    );
   await transaction.execute('update numberBlocks set next = next + 1 where rowid = ?', [
     block.rowid,
   ]);

@@ -17,6 +17,7 @@ export const REFUSALS = {
   number_not_reserved: [422, "The number is outside the branch's reserved blocks."],
   number_taken: [409, 'The number belongs to another record.'],
   numbers_exhausted: [409, 'No reserved number is left.'],
+  manifest_codes_exhausted: [409, 'No reserved number is left for a manifest code.'],
 
   receipt_not_found: [404, 'The receipt does not exist.'],
   other_branch: [403, 'The record belongs to another branch.'],
