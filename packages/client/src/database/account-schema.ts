@@ -11,7 +11,7 @@ import { WAITING_SCANS_TABLE } from '../scanning/waiting-scans';
 import type { Migrations } from './open-database';
 import { SETTINGS_TABLE } from './settings';
 
-const RECORD_TABLES = [
+const CORE_TABLES = [
   `create table branches (id text primary key, ${RECORD_COLUMNS})`,
   `create table users (id text primary key, branchId text, ${RECORD_COLUMNS})`,
   `create table coverage (id text primary key, branchId text, ${RECORD_COLUMNS})`,
@@ -66,7 +66,7 @@ const SYNC_TABLES = [
 export const ACCOUNT_MIGRATIONS: Migrations = [
   [
     SETTINGS_TABLE,
-    ...RECORD_TABLES,
+    ...CORE_TABLES,
     ...SYNC_TABLES,
     ...ACKNOWLEDGED_COMMAND_TABLES,
     ...CASH_TABLES,

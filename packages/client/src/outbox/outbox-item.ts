@@ -2,7 +2,8 @@ import type { SkippedParcel } from '@courier/domain/commands/command';
 import type { CommandEnvelope, ParsedCommand } from '@courier/domain/commands/execution';
 import { COMMANDS, type CommandName, type ParsedInput } from '@courier/domain/commands/registry';
 import type { RecordType } from '@courier/domain/records/record-types';
-import type { SqlReader } from '../database/database';
+import type { SqlReader, Transaction } from '../database/database';
+import { JSON_LIST, selectCount } from '../database/statements';
 import type { RequestFailure } from '../http/http-client';
 import type { SqlValue } from '../ports';
 
@@ -64,6 +65,14 @@ export async function selectOutboxItems(
     payload: JSON.parse(row.payload) as OutboxPayload,
     lastError: row.lastError ? (JSON.parse(row.lastError) as OutboxError) : null,
   }));
+}
+
+export async function hasOutboxItems(reader: SqlReader): Promise<boolean> {
+  return (await selectCount(reader, 'select exists (select 1 from outbox) as count')) > 0;
+}
+
+export function deleteOutboxItems(transaction: Transaction, ids: string[]): Promise<void> {
+  return transaction.execute(`delete from outbox where id in ${JSON_LIST}`, [JSON.stringify(ids)]);
 }
 
 /** Builds the row of a new item. A null `sequence` appends it to the outbox. */

@@ -5,10 +5,16 @@ import { WorkingSet } from '@courier/domain/records/working-set';
 import { RefusalError, refuse, type Refused } from '@courier/domain/refusals/refusal';
 import { withCorrectedPayments } from '../cash/with-origin-payments';
 import type { LiveQuery, Transaction } from '../database/database';
-import { insertRows, JSON_LIST } from '../database/statements';
+import { insertRows } from '../database/statements';
 import type { AccountContext } from '../session/account-context';
 import { findCorrection } from './corrections';
-import { createOutboxRow, getItemCommand, selectOutboxItems, type OutboxItem } from './outbox-item';
+import {
+  createOutboxRow,
+  deleteOutboxItems,
+  getItemCommand,
+  selectOutboxItems,
+  type OutboxItem,
+} from './outbox-item';
 import { rebaseOutbox } from './rebase';
 import { buildCommands, writeOrRefuse, type CommandBuilder } from './submit-commands';
 
@@ -110,8 +116,6 @@ export const REFUSED_STEP_IDS: LiveQuery<string[]> = {
 /** A refused item no longer applies locally, so discarding it changes no record. */
 export function discardRefusedSteps({ database }: AccountContext): Promise<void> {
   return database.write(async (transaction) => {
-    await transaction.execute(`delete from outbox where id in ${JSON_LIST}`, [
-      JSON.stringify(await REFUSED_STEP_IDS.run(transaction)),
-    ]);
+    await deleteOutboxItems(transaction, await REFUSED_STEP_IDS.run(transaction));
   });
 }

@@ -1,8 +1,8 @@
 import { dependsOnAny, getDependencies } from '@courier/domain/commands/command-order';
 import type { Verdict } from '@courier/domain/sync/protocol';
 import type { Transaction } from '../database/database';
-import { JSON_LIST } from '../database/statements';
 import {
+  deleteOutboxItems,
   getItemCommand,
   selectOutboxItems,
   type OutboxError,
@@ -104,9 +104,7 @@ export async function recordVerdicts(
       appliedIds.push(item.id);
     }
   }
-  await transaction.execute(`delete from outbox where id in ${JSON_LIST}`, [
-    JSON.stringify(appliedIds),
-  ]);
+  await deleteOutboxItems(transaction, appliedIds);
   await holdDependentItems(transaction);
 }
 

@@ -1,18 +1,15 @@
-import type { BackfillReply, PullReply } from '@courier/domain/sync/protocol';
+import type { PullReply } from '@courier/domain/sync/protocol';
 import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { toTimestamp } from '@courier/domain/time/branch-time';
 import type { Transaction } from '../database/database';
 import { requeueAcknowledgedCommands } from '../outbox/acknowledged-commands';
 import { markUnsentCommands } from '../outbox/mark-unsent-commands';
-import { hasOutboxItems } from '../outbox/outbox-counts';
 import { rebaseOutbox, storePulledRecords } from '../outbox/rebase';
 import { requeueUploadedPhotos } from '../photos/upload-queue';
 import { deleteAllRecords } from '../records/write-records';
 import type { AccountContext } from '../session/account-context';
+import { fetchPage } from './fetch-page';
 import { SYNC_POSITION, withCursor, type SyncPosition } from './sync-position';
-
-/** A full page must fit through a weak signal. */
-const PAGE_TIMEOUT_MS = 180_000;
 
 export type PullOutcome = 'complete' | 'reset' | 'failed';
 
@@ -59,11 +56,6 @@ export interface PolledPage {
   page: PullReply;
 }
 
-async function fetchPage<Page>({ api }: AccountContext, path: string): Promise<Page | undefined> {
-  const result = await api.request<Page>({ method: 'GET', path, timeoutMs: PAGE_TIMEOUT_MS });
-  return result.ok ? result.body : undefined;
-}
-
 function fetchFeedPage(
   context: AccountContext,
   cursor: string | undefined,
@@ -108,46 +100,4 @@ export async function pullChanges(
     );
   else await storePage(page);
   return 'reset';
-}
-
-async function fetchBackfillPage(
-  context: AccountContext,
-  cursor: string | null | undefined,
-): Promise<BackfillReply | undefined> {
-  return cursor ? fetchPage(context, withCursor('/sync/backfill', cursor)) : undefined;
-}
-
-function storeBackfillPage(
-  { database, actor }: AccountContext,
-  { records, nextCursor, isOpenWorkComplete }: BackfillReply,
-): Promise<void> {
-  return database.writeWithoutFsync(async (transaction) => {
-    const position = await SYNC_POSITION.run(transaction);
-    // After a reset, unsent commands apply again as the open work that they are about arrives.
-    const needsReplay = !position?.isOpenWorkComplete && (await hasOutboxItems(transaction));
-    if (needsReplay) await rebaseOutbox(transaction, actor, { records: decodeBatch(records) });
-    else await storePulledRecords(transaction, actor, records);
-    await SYNC_POSITION.write(
-      transaction,
-      position && { ...position, backfillCursor: nextCursor, isOpenWorkComplete },
-    );
-  });
-}
-
-/**
- * Reads pages of open work and history, at least one, until `shouldPause` returns true. Each page
- * downloads while the previous one is stored.
- */
-export async function pullBackfill(
-  context: AccountContext,
-  shouldPause: () => boolean,
-): Promise<void> {
-  const position = await context.database.read(SYNC_POSITION);
-  let page = await fetchBackfillPage(context, position?.backfillCursor);
-  while (page) {
-    [page] = await Promise.all([
-      fetchBackfillPage(context, shouldPause() ? null : page.nextCursor),
-      storeBackfillPage(context, page),
-    ]);
-  }
 }

@@ -9,7 +9,8 @@ import type { PhotoUploader } from '../photos/photo-uploader';
 import { restartUploadRetries } from '../photos/upload-queue';
 import { pruneRecords } from '../records/prune-records';
 import type { AccountContext } from '../session/account-context';
-import { pullBackfill, pullChanges, type PolledPage } from './pull';
+import { pullBackfill } from './backfill';
+import { pullChanges, type PolledPage } from './pull';
 import { pushOutbox } from './push';
 import { SYNC_POSITION } from './sync-position';
 

@@ -1,12 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LiveQuery } from '../database/database';
 import type { AccessProblem } from '../http/signed-in-api';
-import type { OutboxCounts } from '../outbox/outbox-counts';
 import type { Unsubscribe } from '../ports';
 import type { AccountContext } from '../session/account-context';
 import type { SyncLoop } from './sync-loop';
 import { SYNC_POSITION, type SyncPosition } from './sync-position';
-import { UNSENT_COUNTS } from './unsent-counts';
+import { UNSENT_COUNTS, type UnsentCounts } from './unsent-counts';
 
 /** What the first sync is loading. The app is usable from `open_work` on. */
 export type LoadingPhase = 'reference' | 'open_work' | 'history' | 'complete';
@@ -16,7 +15,7 @@ interface SyncProgress {
   loadingPhase: LoadingPhase;
 }
 
-export interface SyncStatus extends SyncProgress, OutboxCounts {
+export interface SyncStatus extends SyncProgress, UnsentCounts {
   isOnline: boolean;
   isSyncing: boolean;
   accessProblem: AccessProblem | null;
