@@ -13,7 +13,6 @@ create table feed (
   type text collate "C" not null,
   "recordId" text collate "C" not null,
   position bigint not null,
-  "userId" uuid,
   "closedAt" timestamptz not null,
   "isRemoval" boolean not null,
   primary key ("recordId", "branchId", type)

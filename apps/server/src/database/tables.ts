@@ -52,7 +52,6 @@ export interface FeedRow {
   type: RecordType;
   recordId: string;
   position: number;
-  userId: string | null;
   closedAt: string;
   isRemoval: boolean;
 }

@@ -5,15 +5,10 @@ import { sql } from 'kysely';
 import { createBatchedQuery } from '../database/batched-query';
 import type { Database } from '../database/database';
 import { SharedJson } from '../http/shared-json';
-import {
-  FEED_PAGE_SIZE,
-  parseSnapshots,
-  selectFeedEntries,
-  SNAPSHOT_DATA,
-  type FeedEntry,
-} from './read-feed';
+import { parseSnapshots, selectFeedEntries, SNAPSHOT_DATA, type FeedEntry } from './read-feed';
 import { encodeVisibleSnapshots, type Snapshot } from './snapshots';
 
+const FULL_PAGE_SIZE = 500;
 /** Bounds the memory of one change that wakes thousands of long polls. */
 const SHORT_PAGE_SIZE = 20;
 
@@ -76,8 +71,9 @@ export async function readFullPage(
   const entries = await selectFeedEntries(database, branchId)
     .where('position', '>', position)
     .orderBy('position')
+    .limit(FULL_PAGE_SIZE)
     .execute();
-  return new FeedPage(entries, position, FEED_PAGE_SIZE);
+  return new FeedPage(entries, position, FULL_PAGE_SIZE);
 }
 
 /** Returns a reader whose concurrent calls share one statement, and one page for each position. */

@@ -13,7 +13,8 @@ import { selectRecords } from '../records/read-records';
 import type { ServerContext } from '../server-context';
 import { formatCursor, formatFeedCursor, parseCursor, positionField } from './cursors';
 import { STILL_OPEN } from './publish-changes';
-import { encodeVisibleRecords, readFeedHead, selectFeedEntries } from './read-feed';
+import { parseSnapshots, readFeedHead, selectFeedEntries } from './read-feed';
+import { encodeVisibleSnapshots } from './snapshots';
 
 /** The user waits for open work, and a phone stores larger pages faster. */
 const OPEN_WORK_PAGE_SIZE = 1000;
@@ -73,7 +74,7 @@ export async function readBackfillPage(
   const lastEntry = entries[pageSize - 1];
   return {
     // Stored oldest first, the records fill the phone's index pages instead of half of each.
-    records: encodeVisibleRecords(actor, [...entries].reverse()),
+    records: encodeVisibleSnapshots(actor, parseSnapshots(entries).reverse()),
     nextCursor: lastEntry ? formatCursor(head, lastEntry.closedAt, lastEntry.position) : null,
     isOpenWorkComplete: lastEntry?.closedAt !== STILL_OPEN,
   };

@@ -27,13 +27,11 @@ function listFeedRows(
   };
   const currentBranchIds = listBranchIds(next);
   const previousBranchIds = previous ? listBranchIds(previous) : [];
-  const { userId } = getAudience(type, next);
   const closedAt = getClosedAt(type, next) ?? STILL_OPEN;
   return [...new Set([...currentBranchIds, ...previousBranchIds])].map((branchId) => ({
     branchId,
     type,
     recordId: next.id,
-    userId,
     closedAt,
     isRemoval: !currentBranchIds.includes(branchId),
     isNewRecord: !previous,
@@ -96,9 +94,9 @@ export async function publishChanges(
     with entries as (
       select * from unnest(
         ${listValues(rows, 'branchId')}::uuid[], ${listValues(rows, 'type')}::text[],
-        ${listValues(rows, 'recordId')}::text[], ${listValues(rows, 'userId')}::uuid[],
+        ${listValues(rows, 'recordId')}::text[],
         ${listValues(rows, 'closedAt')}::timestamptz[], ${listValues(rows, 'isRemoval')}::boolean[]
-      ) with ordinality entry ("branchId", type, "recordId", "userId", "closedAt", "isRemoval")
+      ) with ordinality entry ("branchId", type, "recordId", "closedAt", "isRemoval")
     ), totals as (
       select "branchId", count(*) as "rowCount" from entries group by "branchId"
     ), locked as materialized (
@@ -109,10 +107,10 @@ export async function publishChanges(
       from locked where counter."branchId" = locked."branchId"
       returning counter."branchId", counter.position - locked."rowCount" as base
     ), written as (
-      insert into feed
+      insert into feed ("branchId", type, "recordId", position, "closedAt", "isRemoval")
       select "branchId", type, "recordId",
         base + row_number() over (partition by "branchId" order by ordinality),
-        "userId", "closedAt", "isRemoval"
+        "closedAt", "isRemoval"
       from entries join advanced using ("branchId") order by ordinality
     )
     select pg_notify(${FEED_CHANNEL}, "branchId"::text) from advanced`).execute(transaction);

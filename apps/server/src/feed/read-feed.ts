@@ -1,12 +1,8 @@
 import type { PackedRecord } from '@courier/domain/records/record-codec';
-import type { RecordColumns } from '@courier/domain/sync/record-columns';
-import type { Actor } from '@courier/domain/users/user';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import type { FeedRow, Tables } from '../database/tables';
-import { encodeVisibleSnapshots, type Snapshot } from './snapshots';
-
-export const FEED_PAGE_SIZE = 500;
+import type { Snapshot } from './snapshots';
 
 export const SNAPSHOT_DATA = sql<string | null>`(
   select data from "recordSnapshots" where ("recordId", type) = (feed."recordId", feed.type)
@@ -26,7 +22,7 @@ export async function readFeedHead(database: Database, branchId: string): Promis
   return position;
 }
 
-/** Starts the query for one page of a branch's feed. The caller adds its range and order. */
+/** Starts the query for one page of a branch's feed. The caller adds its range, order and limit. */
 export function selectFeedEntries(
   database: Database,
   branchId: string,
@@ -35,8 +31,7 @@ export function selectFeedEntries(
     .selectFrom('feed')
     .select(['type', 'recordId', 'position', 'isRemoval'])
     .select(SNAPSHOT_DATA.as('data'))
-    .where('branchId', '=', branchId)
-    .limit(FEED_PAGE_SIZE);
+    .where('branchId', '=', branchId);
 }
 
 /** Parses the snapshots of the entries that are not removals. */
@@ -46,8 +41,4 @@ export function parseSnapshots(entries: FeedEntry[]): Snapshot[] {
     if (data === null) throw new Error(`The snapshot of ${type} ${recordId} is missing.`);
     return { type, record: JSON.parse(data) as PackedRecord };
   });
-}
-
-export function encodeVisibleRecords(actor: Actor, entries: FeedEntry[]): RecordColumns {
-  return encodeVisibleSnapshots(actor, parseSnapshots(entries));
 }

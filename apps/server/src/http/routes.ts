@@ -11,7 +11,7 @@ import { addUpsertRoute } from '../receipts/upsert-route';
 import { addExportRoute } from '../reports/export-route';
 import type { ServerContext } from '../server-context';
 import { addFeedRoutes } from '../sync/feed-routes';
-import { addSyncRoutes } from '../sync/sync-routes';
+import { addPushRoute } from '../sync/push-route';
 import { addTrackingRoutes } from '../tracking/tracking-routes';
 import { addTariffRoutes } from '../tariffs/tariff-routes';
 import { addUserRoutes } from '../users/user-routes';
@@ -33,7 +33,7 @@ const SIGNED_IN_ROUTES = [
   addPhotoRoutes,
   addTariffRoutes,
   addUserRoutes,
-  addSyncRoutes,
+  addPushRoute,
   addFeedRoutes,
 ];
 

@@ -1,4 +1,5 @@
 import {
+  backfillReplySchema,
   cursorQuerySchema,
   LONG_POLL_TIMEOUT_MS,
   pullReplySchema,
@@ -8,7 +9,7 @@ import {
 import type { Caller } from '../auth/authenticate';
 import { formatFeedCursor, parseFeedCursor } from '../feed/cursors';
 import { FeedListener } from '../feed/feed-listener';
-import { startFirstSync } from '../feed/first-sync';
+import { readBackfillPage, startFirstSync } from '../feed/first-sync';
 import { createShortPageReader, readFullPage } from '../feed/feed-page';
 import { describeResponses, type Api } from '../http/api';
 import { FAST_COMPRESSION } from '../http/compression';
@@ -63,6 +64,19 @@ export function addFeedRoutes(api: Api, context: ServerContext): void {
         ...page.encodeChanges(caller.actor),
       };
     },
+  );
+
+  api.get(
+    '/sync/backfill',
+    {
+      serializerCompiler: createUncheckedSerializer,
+      schema: {
+        summary: 'Read open work and history after a reset',
+        querystring: cursorQuerySchema.required(),
+        response: describeResponses(backfillReplySchema),
+      },
+    },
+    ({ caller, query }) => readBackfillPage(context, caller, query.cursor),
   );
 
   api.get(

@@ -1,20 +1,14 @@
 import { RefusalError, refuse } from '@courier/domain/refusals/refusal';
-import {
-  backfillReplySchema,
-  cursorQuerySchema,
-  pushReplySchema,
-  pushRequestSchema,
-} from '@courier/domain/sync/protocol';
+import { pushReplySchema, pushRequestSchema } from '@courier/domain/sync/protocol';
 import { LIMITS } from '@courier/domain/validation/limits';
 import { pushCommands } from '../commands/push-commands';
-import { readBackfillPage } from '../feed/first-sync';
 import { describeResponses, type Api } from '../http/api';
 import { FAST_COMPRESSION } from '../http/compression';
 import { createLimitError } from '../http/error-handler';
 import { createUncheckedSerializer } from '../http/serializers';
 import type { ServerContext } from '../server-context';
 
-export function addSyncRoutes(api: Api, context: ServerContext): void {
+export function addPushRoute(api: Api, context: ServerContext): void {
   api.post(
     '/sync/push',
     {
@@ -35,18 +29,5 @@ export function addSyncRoutes(api: Api, context: ServerContext): void {
         log.error({ err: error }, 'Command execution failed'),
       );
     },
-  );
-
-  api.get(
-    '/sync/backfill',
-    {
-      serializerCompiler: createUncheckedSerializer,
-      schema: {
-        summary: 'Read open work and history after a reset',
-        querystring: cursorQuerySchema.required(),
-        response: describeResponses(backfillReplySchema),
-      },
-    },
-    ({ caller, query }) => readBackfillPage(context, caller, query.cursor),
   );
 }
