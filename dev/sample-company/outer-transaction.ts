@@ -1,5 +1,4 @@
-import type { Database } from '@courier/server/database/database';
-import { getConnectionConfig } from '@courier/server/database/database';
+import { getConnectionConfig, type Database } from '@courier/server/database/database';
 import {
   Kysely,
   PostgresDialect,

@@ -1,6 +1,6 @@
 import { receiptSchema } from '@courier/domain/receipts/receipt';
 import { unpackEvents } from '@courier/domain/records/event-codec';
-import { parseRecord, serializeRecord } from '@courier/domain/records/record-codec';
+import { packRecord, parseRecord } from '@courier/domain/records/record-codec';
 import { RECEIPT_STATUSES, statusEventSchema } from '@courier/domain/status/status-event';
 import { decodeBatch, encodeBatch } from '@courier/domain/sync/record-columns';
 import fc from 'fast-check';
@@ -21,12 +21,14 @@ const event = fc.record({
   photoIds: fc.array(fc.uuid(), { maxLength: 2 }),
 });
 
+const serializeReceipt = (receipt) => JSON.stringify(packRecord('receipt', receipt));
+
 test('a receipt with any timeline is the same after serializing and parsing', async () => {
   const company = createInMemoryCompany();
   const receipt = company.getReceipt(await company.createReceipt());
   fc.assert(
     fc.property(fc.array(event), (events) => {
-      const json = serializeRecord('receipt', { ...receipt, events });
+      const json = serializeReceipt({ ...receipt, events });
       expect(parseRecord('receipt', json)).toEqual({ ...receipt, events });
     }),
     { seed: 1 },
@@ -37,7 +39,7 @@ test('every field of a receipt keeps its own value after serializing and parsing
   const fieldNames = Object.keys(receiptSchema.shape);
   const receipt = { ...Object.fromEntries(fieldNames.map((name) => [name, name])), events: [] };
 
-  expect(parseRecord('receipt', serializeRecord('receipt', receipt))).toEqual(receipt);
+  expect(parseRecord('receipt', serializeReceipt(receipt))).toEqual(receipt);
 });
 
 test('a stored timeline takes its missing fields from the receipt and the previous event', () => {

@@ -6,7 +6,7 @@ import { createCommand } from '../server/api-requests';
 const RETRY_DELAY_MS = 25;
 
 /** One user's HTTP connection, which moves on to the next of `serverUrls` after a failure. */
-export class FailoverConnection {
+class FailoverConnection {
   failureCount = 0;
 
   constructor(

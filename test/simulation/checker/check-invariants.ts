@@ -13,7 +13,7 @@ const STAGES = [
   ['delivered'],
 ];
 
-export function getStageIndex({ status }) {
+function getStageIndex({ status }) {
   return STAGES.findIndex((statuses) => statuses.includes(status));
 }
 

@@ -3,8 +3,6 @@ import { createContext, use } from 'react';
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { field: 8, button: 14, card: 16, sheet: 24, round: 999 } as const;
 export const TOUCH_TARGET_SIZE = 48;
-/** Headers do not scroll, so their text grows less than the content does. */
-export const MAX_HEADER_FONT_SCALE = 1.3;
 
 export type Tone = 'neutral' | 'brand' | 'waiting' | 'success' | 'problem';
 

@@ -21,8 +21,7 @@ import { withCode } from '../validation/field-errors';
 import { idField, optionalTextField } from '../validation/fields';
 import { LIMITS } from '../validation/limits';
 
-export const OUTCOME_STATUSES = ['delivered', 'failed_attempt', 'returned'] as const;
-export type OutcomeStatus = (typeof OUTCOME_STATUSES)[number];
+export type OutcomeStatus = 'delivered' | 'failed_attempt' | 'returned';
 
 export const outcomeSchema = stepSchema.extend({
   note: optionalTextField,

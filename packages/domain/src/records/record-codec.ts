@@ -19,10 +19,6 @@ export function unpackRecord<Type extends RecordType>(
   return (type === 'receipt' ? unpackReceipt(record as PackedReceipt) : record) as RecordMap[Type];
 }
 
-export function serializeRecord(type: RecordType, record: RecordMap[RecordType]): string {
-  return JSON.stringify(packRecord(type, record));
-}
-
 export function parseRecord<Type extends RecordType>(type: Type, json: string): RecordMap[Type] {
   return unpackRecord(type, JSON.parse(json) as PackedRecord);
 }

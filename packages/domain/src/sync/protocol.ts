@@ -21,7 +21,7 @@ export const pushRequestSchema = z.object({
   commands: z.array(z.unknown()),
 });
 
-export const verdictSchema = z.discriminatedUnion('outcome', [
+const verdictSchema = z.discriminatedUnion('outcome', [
   z.object({
     outcome: z.literal('applied'),
     skipped: z.array(z.object({ receiptId: z.string(), refusal: refusalSchema })).optional(),
