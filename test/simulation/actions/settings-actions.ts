@@ -20,10 +20,10 @@ function setLanguage(session) {
   return session.submitCommand('user.setLanguage', { userId: session.actor.id, language });
 }
 
-async function removeCoverage(session, { id }) {
-  // A resent receipt goes by the current coverage, so it would not come back with its former branch.
+async function changeCoverage(session, name, city) {
+  // A resent receipt goes by the current coverage, so it can come back with another branch.
   if (session.world.restoreMode === 'idle') return;
-  await session.submitCommand('coverage.remove', { city: id });
+  await session.submitCommand(name, { city });
 }
 
 export const SETTINGS_ACTIONS = [
@@ -37,7 +37,7 @@ export const SETTINGS_ACTIONS = [
   {
     weight: 0.6,
     roles: SUPERVISORS,
-    perform: (session) => session.submitCommand('coverage.add', { city: UNCOVERED_CITY }),
+    perform: (session) => changeCoverage(session, 'coverage.add', UNCOVERED_CITY),
   },
   {
     weight: 1,
@@ -47,7 +47,7 @@ export const SETTINGS_ACTIONS = [
         'coverage',
         ({ id, branchId }) => id === UNCOVERED_CITY && branchId === session.actor.branchId,
       ),
-    perform: removeCoverage,
+    perform: (session, { id }) => changeCoverage(session, 'coverage.remove', id),
   },
   { weight: 0.1, perform: setLanguage },
 ];
