@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { findCorrection } from '@courier/client/outbox/corrections';
 import { updateUser } from '@courier/server/users/update-user';
 import { getBalance } from '../support/cash-actions';
 import { createHeldReceipt, failAttempts, recordOutcome } from '../support/delivery-actions';
@@ -111,6 +112,46 @@ test('a refused receipt cannot be discarded while its delivery is unsent', async
   expect(await origin.account.resolveItem(creation.id, { action: 'discard' })).toMatchObject({
     refusal: { code: 'needed_by_proof' },
   });
+});
+
+/** Writes a same-city COD receipt offline with a number that the server will refuse, and delivers it. */
+async function deliverUnreservedReceipt(phone) {
+  phone.goOffline();
+  const fields = { destinationCity: JAKARTA, codAmount: 185_000 };
+  const receipt = await createReceipt(phone, fields, { number: 'WBJKT900000008' });
+  await submitStep(phone, 'manifest.scanArrival', receipt, { acceptUnlisted: true });
+  await submitStep(phone, 'delivery.start', receipt);
+  return { receipt, delivery: await deliverWithCash(phone, receipt, phone.account.actor) };
+}
+
+async function correctRefusedCreation(phone) {
+  await phone.goOnline();
+  const [creation] = await phone.listOutboxItems();
+  const { build } = findCorrection(creation);
+  await phone.account.resolveItem(creation.id, { action: 'correct', build });
+  await phone.sync();
+}
+
+test('a collection that precedes its corrected receipt counts as paid', async ({
+  server,
+  phones: { origin },
+}) => {
+  const { receipt } = await deliverUnreservedReceipt(origin);
+  await correctRefusedCreation(origin);
+  expect(await server.findRecord('receipt', receipt.id)).toMatchObject({ paidAtDoor: 185_000 });
+});
+
+test('a collection after a void is kept when its receipt is refused and corrected', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server.jkt.supervisor);
+  const { cashInHand } = await getBalance(phone);
+  const { receipt, delivery } = await deliverUnreservedReceipt(phone);
+  await voidOutcome(phone, delivery);
+  await deliverWithCash(phone, receipt, server.jkt.supervisor);
+  await correctRefusedCreation(phone);
+  expect((await getBalance(phone)).cashInHand - cashInHand).toBe(185_000);
 });
 
 test("a courier's collection is kept when an agent's report of it was voided first", async ({

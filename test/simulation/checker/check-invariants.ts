@@ -92,12 +92,16 @@ function checkLedger({ ledgerEntries, cashBalances, receipts }) {
     );
     checkEqual(`cashInHand of user ${userId}`, cashInHand, sumAmounts(entries));
   }
-  for (const { id, number, paidAtOrigin, paidAtDoor } of receipts) {
+  for (const { id, number, paidAtOrigin, paidAtDoor, destinationBranchId, events } of receipts) {
     const entries = ledgerEntries.filter(({ receiptId, purpose }) => receiptId === id && purpose);
     const originEntries = entries.filter(({ purpose }) => purpose === 'origin_shipping');
+    const precedesReceipt = (entry) =>
+      entry.branchId === destinationBranchId &&
+      entry.receivedAt < events.find((event) => event.id === id).receivedAt;
     // Money that a former destination collected has no `originBranchId`, and is listed as unmatched.
     const doorEntries = entries.filter(
-      (entry) => entry.purpose !== 'origin_shipping' && entry.originBranchId,
+      (entry) =>
+        entry.purpose !== 'origin_shipping' && (entry.originBranchId || precedesReceipt(entry)),
     );
     checkEqual(`paidAtOrigin of ${number}`, paidAtOrigin, sumAmounts(originEntries));
     checkEqual(`paidAtDoor of ${number}`, paidAtDoor, sumAmounts(doorEntries));

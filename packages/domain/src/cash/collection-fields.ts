@@ -34,9 +34,10 @@ export function listCollections(
       : Math.min(remainingAmount, getAmountToCollect(receipt));
     remainingAmount -= amount;
     const reference = { entryId: createId(), receiptId: receipt.id, receiptNumber: receipt.number };
+    const followsVoid = receipt.remarks.some(({ kind }) => kind === 'void');
     return {
       name: 'cash.recordCollection',
-      input: { ...reference, collectorId, amount, method },
+      input: { ...reference, collectorId, amount, method, followsVoid },
     };
   });
 }

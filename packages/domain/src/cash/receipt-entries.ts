@@ -84,6 +84,12 @@ export function sumPaidAtOrigin(originBranchId: string, entries: LedgerEntry[]):
   );
 }
 
+export function sumPaidAtDoor(destinationBranchId: string | null, entries: LedgerEntry[]): number {
+  return sumAmounts(
+    entries.filter((entry) => isDoorEntry(entry) && entry.branchId === destinationBranchId),
+  );
+}
+
 /**
  * Posts entries on a receipt and adds them to its paid totals. The entries stand alone when the
  * receipt does not exist or the actor's branch is not the one that takes that money.

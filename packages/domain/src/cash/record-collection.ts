@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { applyChanges, defineCommand } from '../commands/command';
 import { checkPermission } from '../permissions/permissions';
+import { listReceiptSubject } from '../receipts/receipt-lookup';
 import { deriveId } from '../records/derived-id';
+import { refuse } from '../refusals/refusal';
 import { idField } from '../validation/fields';
 import { PAYMENT_METHODS, sumAmounts, type LedgerEntry } from './ledger-entry';
 import { checkCashHolder, queryCashHolder, type EntryFields } from './post-entries';
@@ -36,7 +38,10 @@ export const recordCollection = defineCommand({
     collectorId: idField,
     amount: z.int().min(0).max(MAX_PAYMENT_AMOUNT),
     method: z.enum(PAYMENT_METHODS),
+    /** It then waits for its receipt as that void does, or it would count as a repeat of the voided collection. */
+    followsVoid: z.boolean().default(false),
   }),
+  listPrerequisites: (input) => (input.followsVoid ? listReceiptSubject(input) : []),
   listReads: ({ actor }, { receiptId, collectorId }) => [
     queryReceiptEntries(receiptId),
     ...queryCashHolder(actor, collectorId),
@@ -48,6 +53,8 @@ export const recordCollection = defineCommand({
       checkPermission(actor, 'handleCash', { branchId: actor.branchId, userId }) ??
       checkCashHolder(context, userId);
     if (refused) return refused;
+    const receipt = records.find('receipt', receiptId);
+    if (input.followsVoid && !receipt) return refuse('receipt_not_found');
 
     const payments = listDoorEntries(context, receiptId).filter(
       (entry) => entry.kind === 'payment' && entry.userId === userId,
@@ -60,7 +67,6 @@ export const recordCollection = defineCommand({
     const replacesReport = actor.id === userId && isContradicted(reportedEntries, collection);
     if (reportedEntries.length > 0 && !replacesReport) return applyChanges({});
 
-    const receipt = records.find('receipt', receiptId);
     const entries = splitDoorEntry(receipt, collection);
     // A void can reach the server between a delivery and its collection.
     const voidedEntries = receipt && isCollectionVoided(receipt, userId) ? entries : [];

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { queryReceiptEntries, sumPaidAtOrigin } from '../cash/receipt-entries';
+import { queryReceiptEntries, sumPaidAtDoor, sumPaidAtOrigin } from '../cash/receipt-entries';
 import { applyChanges, defineCommand } from '../commands/command';
 import { documentNumberField } from '../numbers/new-number';
 import { queryByField, queryById } from '../records/record-query';
@@ -36,11 +36,13 @@ export const createReceipt = defineCommand({
 
     const { actor, records } = context;
     const entries = records.list('ledgerEntry', 'receiptId', input.receiptId);
-    const coverage = records.find('coverage', input.fields.destinationCity);
+    const destinationBranchId =
+      records.find('coverage', input.fields.destinationCity)?.branchId ?? null;
     const receipt = buildNewReceipt(context, input, {
       // A payment precedes its receipt when the receipt was refused and then corrected.
       paidAtOrigin: sumPaidAtOrigin(actor.branchId, entries),
-      destinationBranchId: coverage?.branchId ?? null,
+      paidAtDoor: sumPaidAtDoor(destinationBranchId, entries),
+      destinationBranchId,
       returnOfReceiptId: null,
       ...input.fields,
       ...quote.price,

@@ -128,6 +128,7 @@ export const createReturnReceipt = defineCommand({
       ...getReturnFields(original, originBranch.city, input.charge),
       ...getReturnPrice(original, input.charge),
       paidAtOrigin: 0,
+      paidAtDoor: 0,
       destinationBranchId: originBranch.id,
       returnOfReceiptId: original.id,
     });

@@ -14,7 +14,7 @@ interface ReceiptIdentity {
 
 type ReceiptContents = ReceiptFields &
   Price &
-  Pick<Receipt, 'destinationBranchId' | 'paidAtOrigin' | 'returnOfReceiptId'>;
+  Pick<Receipt, 'destinationBranchId' | 'paidAtOrigin' | 'paidAtDoor' | 'returnOfReceiptId'>;
 
 /** The actor's branch and the receipts with `number` must be loaded. */
 export function checkNewReceipt(
@@ -43,7 +43,6 @@ export function buildNewReceipt(
     originBranchId: actor.branchId,
     ...contents,
     formerDestinationBranchIds: [],
-    paidAtDoor: 0,
     isDisputed: false,
     payoutId: null,
     status: 'created',
