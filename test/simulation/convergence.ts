@@ -128,14 +128,16 @@ export async function runIdleRestore(world) {
   }
 }
 
-/** Ends every fault and syncs all phones until a whole round writes nothing to the server. */
+/** Ends every fault and syncs all phones until a whole round saves no command and writes nothing to the server. */
 export async function runConvergencePhase(world) {
   await endFaults(world, MAX_FAULT_DURATION_MS);
   if (world.restoreMode === 'busy') await completeRecovery(world);
   for (let round = 1; round <= MAX_ROUND_COUNT; round++) {
     const { writeCount } = world.network;
+    const commandCount = world.history.commands.length;
     await Promise.all(world.phones.map((phone) => drainPhone(world, phone)));
-    if (world.network.writeCount === writeCount) return;
+    if (world.network.writeCount === writeCount && world.history.commands.length === commandCount)
+      return;
   }
   throw new Error(`The phones still write after ${MAX_ROUND_COUNT} rounds without faults.`);
 }
