@@ -1,8 +1,10 @@
 import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@courier/domain/time/branch-time';
+import { startNewEpoch } from '@courier/server/restore/epoch';
 import sharp from 'sharp';
 import { expect } from 'vitest';
+import { createDeliveredCodReceipt, payOut } from '../support/cash-actions';
 import { deliverWithPhoto, openDeliveryPhones, uploadPhotos } from '../support/delivery-actions';
 import { createArrivedReceipt, createReceipt, submitStep } from '../support/parcel-actions';
 import { runAdmin } from '../support/server-process';
@@ -21,7 +23,7 @@ test('after-restore ends the sign-ins, says what to redo and lets the work come 
 
   expect(exitCode).toBe(0);
   expect(stdout).toMatch(
-    /number sequence by 500000.*within 7 days.*accounts added.*tariff imports.*Make no COD payout/s,
+    /number sequence by \d{6}.*within 7 days.*accounts added.*tariff imports.*Make no COD payout/s,
   );
   await phone.sync();
   expect(phone.syncStatus.accessProblem).toBe('unauthenticated');
@@ -105,4 +107,38 @@ test('a phone that returns after more than 7 days still resends its receipts', a
   await recoverPhones([phone]);
 
   expect(await server.findRecord('receipt', id)).toMatchObject({ number });
+});
+
+test('a second restore of one backup skips the blocks that were reserved after the first', async ({
+  server,
+  openPhone,
+}) => {
+  const { agent, courier, secondCourier, supervisor } = server.jkt;
+  await createReceipt(await openPhone(agent));
+  const loadBackup = takeBackup(server);
+  await startNewEpoch(server.context);
+  await openPhone(courier);
+  await openPhone(secondCourier);
+  const lostReceipt = await createReceipt(await openPhone(agent));
+
+  server.advanceTime(3 * 60_000);
+  loadBackup();
+  await startNewEpoch(server.context);
+  const newReceipt = await createReceipt(await openPhone(supervisor));
+
+  expect(newReceipt.number > lostReceipt.number).toBe(true);
+});
+
+test('a second restore queues a payout once', async ({ server, openPhone, restoreBackup }) => {
+  const { origin, agent, courier } = await openDeliveryPhones(server, openPhone);
+  const payoutId = await payOut(origin, [await createDeliveredCodReceipt(origin, agent, courier)]);
+  await origin.sync();
+  await restoreBackup();
+  await recoverPhones([origin, agent, courier]);
+
+  await restoreBackup();
+  await recoverPhones([origin]);
+
+  const items = await origin.listOutboxItems();
+  expect(items.filter(({ id }) => id === payoutId)).toHaveLength(1);
 });

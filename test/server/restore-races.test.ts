@@ -1,9 +1,11 @@
 import { DAY_MS } from '@courier/domain/time/branch-time';
+import { moveUser } from '@courier/server/users/update-user';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { createHeldReceipt, openDeliveryPhones, recordOutcome } from '../support/delivery-actions';
-import { injectFault, replyAsCaptivePortal } from '../support/network-faults';
+import { injectFault, loseReply, replyAsCaptivePortal } from '../support/network-faults';
 import { createManifest, createReceipt, submitStep } from '../support/parcel-actions';
-import { recoverPhones, test } from './restore-fixtures';
+import { readWork, recoverPhones, test } from './restore-fixtures';
 
 test('an outcome saved during the resend waits for its receipt', async ({
   server,
@@ -37,6 +39,38 @@ test('a resent collection waits for its delivery', async ({ server, openPhone, r
   expect(await server.findRecord('receipt', receipt.id)).toMatchObject({ paidAtDoor: 185_000 });
 });
 
+test('a resent collection waits for its receipt for longer than a day', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const { origin, agent, courier } = await openDeliveryPhones(server, openPhone);
+  const receipt = await createHeldReceipt({ origin, agent, courier }, { codAmount: 185_000 });
+  const collection = { collectorId: server.bdo.courier.id, method: 'cash' };
+  await recordOutcome(courier, [receipt], { fields: { collection } });
+  await restoreBackup();
+
+  server.advanceTime(DAY_MS);
+  await recoverPhones([courier, agent, origin]);
+
+  expect(await server.findRecord('receipt', receipt.id)).toMatchObject({ paidAtDoor: 185_000 });
+});
+
+test('phones that resend concurrently each need to come back only once', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const phones = await openDeliveryPhones(server, openPhone);
+  await recordOutcome(phones.courier, [await createHeldReceipt(phones)]);
+  const expectedWork = await readWork(server);
+  await restoreBackup();
+
+  await Promise.all(Object.values(phones).map((phone) => phone.signIn(phone.account.profile)));
+
+  expect(await readWork(server)).toEqual(expectedWork);
+});
+
 /** The supervisor scans one parcel into the agent's manifest, which the agent then closes. */
 async function closeSharedManifest(server, openPhone) {
   const agent = await openPhone(server.jkt.agent);
@@ -61,6 +95,45 @@ test('a waiting command is applied while its phone is offline', async ({
   expect(await server.findRecord('manifest', manifestId)).toMatchObject({ status: 'open' });
 
   agent.goOffline();
+  await recoverPhones([supervisor]);
+
+  expect(await server.findRecord('manifest', manifestId)).toMatchObject({ status: 'closed' });
+});
+
+test('a command whose replay was interrupted is applied while its phone is offline', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const { database } = server.context;
+  const { agent, supervisor, manifestId } = await closeSharedManifest(server, openPhone);
+  await restoreBackup();
+  await recoverPhones([agent]);
+  agent.goOffline();
+  await sql`alter table "appliedCommands" add constraint fault
+    check ("userId" <> ${sql.lit(server.jkt.agent.id)}) not valid`.execute(database);
+  const endFault = injectFault(supervisor, '/sync/push', loseReply);
+  await supervisor.signIn(server.jkt.supervisor);
+
+  endFault();
+  await sql`alter table "appliedCommands" drop constraint fault`.execute(database);
+  await supervisor.account.syncNow();
+
+  expect(await server.findRecord('manifest', manifestId)).toMatchObject({ status: 'closed' });
+});
+
+test('a waiting command runs at its own branch after its user has moved', async ({
+  server,
+  openPhone,
+  restoreBackup,
+  onTestFinished,
+}) => {
+  const { supervisor, agent, manifestId } = await closeSharedManifest(server, openPhone);
+  await restoreBackup();
+  await recoverPhones([agent]);
+
+  const movedUser = await moveUser(server.context, server.jkt.agent, server.sub.id);
+  onTestFinished(() => moveUser(server.context, movedUser, server.jkt.id));
   await recoverPhones([supervisor]);
 
   expect(await server.findRecord('manifest', manifestId)).toMatchObject({ status: 'closed' });

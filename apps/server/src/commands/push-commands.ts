@@ -74,7 +74,7 @@ export async function pushCommands(
   if (assignment && !isSameAssignment(assignment, actor)) {
     for (const { envelope } of validCommands) envelope.assignment ??= assignment;
   }
-  const waitingIds = await replayCommands(context, actor.id, validCommands, logError);
+  const waitingIds = await replayCommands(context, actor, validCommands, logError);
   const outcomesById = new Map<string, CommandOutcome>(
     waitingIds.map((id) => [id, { verdict: { outcome: 'waiting' } }]),
   );

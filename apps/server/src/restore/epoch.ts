@@ -1,21 +1,28 @@
 import { RECOVERY_PERIOD_MS } from '@courier/domain/commands/recovery';
 import { MAX_SEQUENCE, NUMBER_BLOCK_SIZE } from '@courier/domain/numbers/document-number';
-import { toTimestamp } from '@courier/domain/time/branch-time';
+import { HOUR_MS, toTimestamp } from '@courier/domain/time/branch-time';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { ServerContext } from '../server-context';
 
 const MIN_GAP_BLOCK_COUNT = 1000;
-/** The gap grows with the backup's age, so restoring one backup twice skips the first restore's blocks too. */
-const GAP_MS_PER_BLOCK = 5 * 60_000;
+const MINUTE_MS = 60_000;
 
+/**
+ * The gap grows with the backup's age, so restoring one backup twice skips the blocks reserved in
+ * between. The growth slows after the recovery period, so an old backup does not exhaust the sequences.
+ */
 async function computeNumberGap(database: Database, nowMs: number): Promise<number> {
-  const { lastReservedAt } = await database
-    .selectFrom('numberBlocks')
-    .select(({ fn }) => fn.max<string | null>('reservedAt').as('lastReservedAt'))
+  const { lastReceivedAt } = await database
+    .selectFrom('appliedCommands')
+    .select(({ fn }) => fn.max<string | null>('receivedAt').as('lastReceivedAt'))
     .executeTakeFirstOrThrow();
-  const backupAgeMs = lastReservedAt ? Math.max(0, nowMs - Date.parse(lastReservedAt)) : 0;
-  return (MIN_GAP_BLOCK_COUNT + Math.floor(backupAgeMs / GAP_MS_PER_BLOCK)) * NUMBER_BLOCK_SIZE;
+  const backupAgeMs = lastReceivedAt ? Math.max(0, nowMs - Date.parse(lastReceivedAt)) : 0;
+  const blockCount =
+    MIN_GAP_BLOCK_COUNT +
+    Math.floor(Math.min(backupAgeMs, RECOVERY_PERIOD_MS) / MINUTE_MS) +
+    Math.floor(backupAgeMs / HOUR_MS);
+  return blockCount * NUMBER_BLOCK_SIZE;
 }
 
 /**

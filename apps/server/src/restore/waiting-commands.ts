@@ -6,6 +6,8 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { RecordChange } from '../records/write-records';
 
+const QUEUE_LOCK_KEY = 2;
+
 export interface WaitingCommand {
   userId: string;
   envelope: CommandEnvelope;
@@ -13,6 +15,23 @@ export interface WaitingCommand {
   awaitedRevision: BaseRevision | undefined;
   /** True when it runs only after that revision comes back or its phone resends it. */
   isSuspended: boolean;
+}
+
+export type RunnableCommand = Pick<WaitingCommand, 'userId' | 'envelope'>;
+
+/**
+ * Every change to the queue holds this lock. Without it, a command could start to wait for a revision
+ * that a concurrent transaction brings back.
+ */
+export async function lockQueue(transaction: Database): Promise<void> {
+  await sql`select pg_advisory_xact_lock(${QUEUE_LOCK_KEY})`.execute(transaction);
+}
+
+/** Like `lockQueue`, but returns false at once when another transaction holds the lock. */
+export async function tryLockQueue(transaction: Database): Promise<boolean> {
+  const { rows } = await sql<{ isLocked: boolean }>`
+    select pg_try_advisory_xact_lock(${QUEUE_LOCK_KEY}) as "isLocked"`.execute(transaction);
+  return rows[0]?.isLocked === true;
 }
 
 /** Inserts or updates `commands`. One that is already waiting keeps its position. */
@@ -44,29 +63,21 @@ export async function saveWaitingCommands(
     .execute();
 }
 
-/**
- * Suspends and returns the earliest runnable command, so that neither another process nor an error
- * runs it twice. Commands that had no verdict come last.
- */
-export function takeRunnableCommand(
+/** Returns the earliest runnable command outside `excludedIds`. Commands that had no verdict come last. */
+export function findRunnableCommand(
   database: Database,
+  excludedIds: string[],
   { requiresBaseRevisions }: { requiresBaseRevisions: boolean },
-): Promise<Pick<WaitingCommand, 'userId' | 'envelope'> | undefined> {
-  const earliestSequence = database
+): Promise<RunnableCommand | undefined> {
+  return database
     .selectFrom('waitingCommands')
-    .select('sequence')
+    .select(['userId', 'envelope'])
     .where('isSuspended', '=', false)
+    .where(sql<boolean>`id <> all(${excludedIds}::uuid[])`)
     .$if(requiresBaseRevisions, (query) => query.where('awaitedKey', 'is', null))
     .orderBy('appliedAt')
     .orderBy('sequence')
     .limit(1)
-    .forUpdate()
-    .skipLocked();
-  return database
-    .updateTable('waitingCommands')
-    .set({ isSuspended: true })
-    .where('sequence', '=', earliestSequence)
-    .returning(['userId', 'envelope'])
     .executeTakeFirst();
 }
 

@@ -22,13 +22,19 @@ function rebuildCommand({ id, lines, method, note, amount, paidAt }: Payout): Ou
 
 /**
  * Rebuilds the commands of a user's payouts, which bypass the outbox. Without them, a restore would
- * leave those senders owed again.
+ * leave those senders owed again. It omits those that the phone still holds from an earlier restore.
  */
 export async function listPayoutCommands(
   reader: SqlReader,
   userId: string,
   since: string,
 ): Promise<OutboxPayload[]> {
-  const payouts = await selectRecords(reader, 'payout', 'where closedAt >= ?', [since]);
+  const payouts = await selectRecords(
+    reader,
+    'payout',
+    `where closedAt >= ? and id not in (
+      select id from outbox union all select payload ->> '$.id' from acknowledgedCommands)`,
+    [since],
+  );
   return payouts.filter(({ paidBy }) => paidBy === userId).map(rebuildCommand);
 }
