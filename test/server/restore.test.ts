@@ -96,6 +96,30 @@ test("a scan comes back after another phone's close of its manifest", async ({
   });
 });
 
+test('an arrival before its manifest departed comes back as unlisted', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const origin = await openPhone(server.jkt.agent);
+  const destination = await openPhone(server.bdo.agent);
+  const parcels = [await createReceipt(origin), await createReceipt(origin)];
+  const { id: manifestId } = await createManifest(
+    origin,
+    { destinationBranchId: server.bdo.id },
+    parcels,
+  );
+  await origin.submit(() => ({ name: 'manifest.close', input: { manifestId } }));
+  await submitStep(destination, 'manifest.scanArrival', parcels[0], { acceptUnlisted: true });
+  await origin.submit(() => ({ name: 'manifest.depart', input: { manifestId, parcels: [] } }));
+
+  await restoreBackup();
+  await recoverPhones([origin, destination]);
+
+  const { events } = await server.findRecord('receipt', parcels[0].id);
+  expect(events.at(-1)).toMatchObject({ status: 'at_destination', cause: 'unlisted' });
+});
+
 test('work that the backup holds is not applied twice', async ({ server, openPhone }) => {
   const phone = await openPhone(server.jkt.agent);
   await submitStep(phone, 'receipt.receive', await createReceipt(phone));

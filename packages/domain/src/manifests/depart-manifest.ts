@@ -1,5 +1,5 @@
 import { applyChanges, defineCommand, type CommandContext } from '../commands/command';
-import { queryById } from '../records/record-query';
+import { queryByField } from '../records/record-query';
 import { refuse } from '../refusals/refusal';
 import { moveParcels, type ParcelResult } from '../status/parcel-list';
 import { isBroughtBack } from '../status/receipt-state';
@@ -42,10 +42,8 @@ export const departManifest = defineCommand({
   skipsParcels: true,
   schema: manifestReferenceSchema.extend({ parcels: stepListSchema }),
   listSubjects: listManifestSubjects,
-  listReads: (_context, { manifestId, parcels }) =>
-    parcels.map(({ receiptId }) =>
-      queryById('manifestItem', getManifestItemId(manifestId, receiptId)),
-    ),
+  // It reads the items outside `parcels` too, so that a replay keeps it after their early arrivals.
+  listReads: (_context, { manifestId }) => [queryByField('manifestItem', 'manifestId', manifestId)],
   run(context, { manifestId, parcels }) {
     const found = findPermittedManifest(context, manifestId, 'departManifest');
     if (!found.ok) return found;
