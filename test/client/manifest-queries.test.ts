@@ -2,7 +2,6 @@ import { queryParcelPage } from '@courier/client/manifests/manifest-parcels';
 import { queryManifestPage } from '@courier/client/manifests/manifest-queries';
 import { buildSameCityRequests } from '@courier/client/manifests/manifest-requests';
 import { expect } from 'vitest';
-import { createIncompleteArrival } from '../support/exception-actions';
 import {
   createDepartedManifest,
   createManifest,
@@ -88,22 +87,6 @@ test('the history counts a missing parcel until it is found', async ({ server, o
 
   await submitStep(destination, 'manifest.scanArrival', receipt);
   expect(await readLatestManifest()).toMatchObject({ id: manifest.id, missingCount: 0 });
-});
-
-test('a lost mark moves a parcel from the missing to the written off', async ({
-  server,
-  openPhone,
-}) => {
-  const origin = await openPhone(server.jkt.supervisor);
-  const receipt = await createIncompleteArrival(origin, await openPhone(server.bdo.agent), []);
-
-  await submitStep(origin, 'remark.markParcel', receipt, { kind: 'lost', text: 'Not found' });
-
-  const [manifest] = await origin.account.database.read(queryManifestPage('history', undefined, 1));
-  expect(manifest.missingCount).toBe(0);
-  expect(await getParcelStates(origin, manifest, 'writtenOff')).toEqual({
-    [receipt.id]: 'written_off',
-  });
 });
 
 test('pages of parcels that were added in the same millisecond hold each parcel once', async ({

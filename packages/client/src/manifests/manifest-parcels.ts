@@ -26,9 +26,6 @@ const ARRIVED_STATUSES = RECEIPT_STATUSES.filter(hasReachedDestination).map(
 );
 const HAS_ARRIVED = `exists (select 1 from receipts
   where receipts.id = receiptId and status in (${ARRIVED_STATUSES.join()}))`;
-const IS_ABSENT = `exit = 'manifest_arrived' and not ${HAS_ARRIVED}`;
-/** Only a lost or handed-back mark closes the receipt of an absent parcel. */
-const IS_CLOSED = 'exists (select 1 from receipts where receipts.id = receiptId and not isOpen)';
 
 /** Spares reading the timelines of most parcels of a run. Its parameter is the manifest's id. */
 const WAS_DELIVERED_ON_RUN = `exists (select 1 from receipts, json_each(deliveryAttempts)
@@ -47,8 +44,7 @@ const FILTER_CONDITIONS = {
   all: 'true',
   unscanned: 'exit is null',
   scanned: `exit is not null and ${HAS_ARRIVED}`,
-  missing: `${IS_ABSENT} and not ${IS_CLOSED}`,
-  writtenOff: `${IS_ABSENT} and ${IS_CLOSED}`,
+  missing: `exit = 'manifest_arrived' and not ${HAS_ARRIVED}`,
   undelivered: `id in ${JSON_LIST}`,
   short: `${MAY_BE_SHORT} and (${IS_SHORT_LOADED} or (data ->> 'destinationBranchId' is not null and ${HAS_ARRIVED}))`,
 };

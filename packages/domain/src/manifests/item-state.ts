@@ -1,21 +1,16 @@
 import type { Receipt } from '../receipts/receipt';
-import { findClosingMark } from '../status/closing-mark';
 import type { StatusEvent } from '../status/status-event';
 import { hasReachedDestination, listEffectiveEvents } from '../status/status-rule';
 import type { Manifest } from './manifest';
 import type { ManifestItem } from './manifest-item';
 
-/**
- * `delivered`, `taken_over`, `failed` and `brought_back` occur on delivery runs; `arrived`, `missing`,
- * `found` and `written_off` (missing, then marked lost or handed back) on outbound manifests.
- */
+/** `delivered`, `taken_over`, `failed` and `brought_back` occur on delivery runs; `arrived`, `missing` and `found` on outbound manifests. */
 export type ItemState =
   | 'loaded'
   | 'removed'
   | 'arrived'
   | 'missing'
   | 'found'
-  | 'written_off'
   | 'delivered'
   | 'taken_over'
   | 'failed'
@@ -46,8 +41,7 @@ export function getItemState(manifest: Manifest, item: ManifestItem, receipt: Re
   if (item.exit === null) return 'loaded';
   if (item.exit === 'removed') return 'removed';
   if (manifest.type === 'delivery_run') return getRunOutcome(manifest, item, receipt);
-  if (!hasReachedDestination(receipt.status))
-    return findClosingMark(receipt) ? 'written_off' : 'missing';
+  if (!hasReachedDestination(receipt.status)) return 'missing';
   if (item.exit !== 'manifest_arrived') return 'arrived';
   const events = listEventsBeforeArrival(manifest, item, receipt);
   return events.some(({ status }) => status === 'at_destination') ? 'arrived' : 'found';

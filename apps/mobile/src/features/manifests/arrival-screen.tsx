@@ -16,23 +16,18 @@ import { ManifestGate, type ManifestProps } from './manifest-gate';
 import { ParcelFilterChips } from './parcel-filter-chips';
 import { ParcelList } from './parcel-list';
 
-/** Offered only while they have parcels. */
-const OPTIONAL_FILTERS: ParcelFilter[] = ['writtenOff', 'short'];
-
 function ArrivalScanner({ manifest }: ManifestProps): ReactNode {
   const { t } = useLingui();
   const { formatWeight } = useFormatters();
   const { id: manifestId, originName, receiptCount } = manifest;
   const [chosenFilter, setChosenFilter] = useState<ParcelFilter>();
   const absentFilter = manifest.status === 'arrived' ? 'missing' : 'unscanned';
-  const counts = useLiveQuery(queryParcelCounts(manifestId, [absentFilter, ...OPTIONAL_FILTERS]));
+  const counts = useLiveQuery(queryParcelCounts(manifestId, [absentFilter, 'short']));
   const missingCount = counts?.[absentFilter] ?? receiptCount;
-  const scannedCount = receiptCount - missingCount - (counts?.writtenOff ?? 0);
-  const filters: ParcelFilter[] = [
-    absentFilter,
-    'scanned',
-    ...OPTIONAL_FILTERS.filter((candidate) => counts?.[candidate]),
-  ];
+  const scannedCount = receiptCount - missingCount;
+  const filters: ParcelFilter[] = counts?.short
+    ? [absentFilter, 'scanned', 'short']
+    : [absentFilter, 'scanned'];
   const filter = filters.find((candidate) => candidate === chosenFilter) ?? absentFilter;
   const progressLabel = t`${scannedCount} of ${receiptCount} scanned`;
 
@@ -67,7 +62,7 @@ function ArrivalScanner({ manifest }: ManifestProps): ReactNode {
               label={progressLabel}
               value={scannedCount}
               max={receiptCount}
-              tone={scannedCount === receiptCount ? 'success' : 'brand'}
+              tone={missingCount === 0 ? 'success' : 'brand'}
             />
             <ParcelFilterChips
               filters={filters}
@@ -79,10 +74,7 @@ function ArrivalScanner({ manifest }: ManifestProps): ReactNode {
         }
         emptyState={
           missingCount === 0 ? (
-            <Banner
-              tone="success"
-              message={counts?.writtenOff ? t`Nothing is left to scan` : t`Every parcel is scanned`}
-            />
+            <Banner tone="success" message={t`Every parcel is scanned`} />
           ) : (
             <NoScansMessage />
           )

@@ -24,7 +24,7 @@ function listParcelFilters(manifest: Manifest): ParcelFilter[] {
   const isArrived = manifest.status === 'arrived';
   if (manifest.type === 'delivery_run')
     return isArrived ? ['undelivered', 'all', 'short'] : ['all', 'undelivered', 'short'];
-  return isArrived ? ['missing', 'all', 'writtenOff', 'short'] : ['all', 'unscanned', 'short'];
+  return isArrived ? ['missing', 'all', 'short'] : ['all', 'unscanned', 'short'];
 }
 
 function ManifestDetail({ manifest }: ManifestProps): ReactNode {

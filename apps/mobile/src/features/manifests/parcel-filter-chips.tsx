@@ -11,7 +11,6 @@ const FILTER_LABELS: Record<ParcelFilter, MessageDescriptor> = {
   unscanned: msg`Not scanned`,
   scanned: msg`Scanned`,
   missing: msg`Missing`,
-  writtenOff: msg`Lost or handed back`,
   undelivered: msg`Not delivered`,
   short: msg({ message: 'Short', context: 'short of pieces' }),
 };
