@@ -1,3 +1,5 @@
+import { createQuote } from '@courier/domain/receipts/form-pricing';
+import { submitCommands } from '@courier/server/commands/submit-commands';
 import { startNewEpoch } from '@courier/server/restore/epoch';
 import { createUser } from '@courier/server/users/create-user';
 import { expect } from 'vitest';
@@ -15,6 +17,7 @@ import {
   DELIVERY_PROOF,
   submitStep,
 } from '../support/parcel-actions';
+import { RECEIPT_FIELDS } from '../support/receipt-fields';
 import { PASSWORD } from '../support/test-company';
 import { readWork, recoverPhones, test } from './restore-fixtures';
 
@@ -165,6 +168,36 @@ test('a price from a lost tariff version stands', async ({ server, openPhone, re
   await restoreBackup();
   await recoverPhones([agent]);
   expect(await server.findRecord('receipt', id)).toMatchObject({ totalCost: 33_000 });
+});
+
+test('an override of a lost tariff version keeps the cost that it replaced', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const { supervisor } = server.sub;
+  const fields = {
+    destinationCity: 'Kota Bandung',
+    service: 'regular',
+    pricePerKg: 12_000,
+    etaDays: 2,
+  };
+  const input = { tariffId: crypto.randomUUID(), fields };
+  await submitCommands(server.context, supervisor, [
+    { id: crypto.randomUUID(), name: 'tariff.set', input },
+  ]);
+  const phone = await openPhone(supervisor);
+  const pricing = { actor: supervisor, tariffs: await phone.listRecords('tariff') };
+  const quote = createQuote(pricing, RECEIPT_FIELDS, { shippingCost: 20_000, reason: 'Langganan' });
+  const { id } = await createReceipt(phone, {}, { quote });
+
+  await restoreBackup();
+  await recoverPhones([phone]);
+
+  expect(await server.findRecord('receipt', id)).toMatchObject({
+    shippingCost: 20_000,
+    computedShippingCost: 36_000,
+  });
 });
 
 test('the work of a lost account comes back once the account is added again', async ({

@@ -97,5 +97,16 @@ export function createQuote(
   const estimate = priceParcel(context, fields, tariff, enteredOverride);
   const { override, chargeableKg, shippingCost, insuranceCost, totalCost } = estimate;
   const { id: tariffId, etaDays } = tariff;
-  return { tariffId, etaDays, override, chargeableKg, shippingCost, insuranceCost, totalCost };
+  const computedShippingCost =
+    override && amountField.safeParse(estimate.computedShippingCost).data;
+  return {
+    tariffId,
+    etaDays,
+    override,
+    computedShippingCost,
+    chargeableKg,
+    shippingCost,
+    insuranceCost,
+    totalCost,
+  };
 }

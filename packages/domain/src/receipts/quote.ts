@@ -55,7 +55,7 @@ function recoverLostTariff(
     id: tariffId,
     originBranchId: actor.branchId,
     pricePerKg: 0,
-    minCharge: shippingCost,
+    minCharge: quote.computedShippingCost ?? shippingCost,
     etaDays: quote.etaDays ?? null,
   };
 }

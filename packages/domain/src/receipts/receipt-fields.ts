@@ -54,6 +54,8 @@ export const quoteSchema = z.object({
   totalCost: z.number().optional(),
   /** Used only when a restore has lost the tariff version. */
   etaDays: z.int().min(0).max(MAX_ETA_DAYS).optional(),
+  /** The cost that `override` replaces. It counts only when a restore lost the tariff version. */
+  computedShippingCost: amountField.optional(),
 });
 
 export type ReceiptFields = z.output<typeof receiptFieldsSchema>;
