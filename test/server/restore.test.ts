@@ -220,3 +220,27 @@ test('the work of a lost account comes back once the account is added again', as
   await recoverPhones([phone]);
   expect(await server.findRecord('receipt', id)).toMatchObject({ id });
 });
+
+test('a new tariff waits for the earlier retirement on its route', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const first = await openPhone(server.sub.supervisor);
+  const second = await openPhone(server.sub.supervisor);
+  const { id, destinationCity, service } = (await first.listRecords('tariff')).find(
+    ({ retiredAt }) => !retiredAt,
+  );
+  const fields = { destinationCity, service, pricePerKg: 13_000, etaDays: 2 };
+  await first.submit(() => ({ name: 'tariff.retire', input: { tariffId: id } }));
+  await second.submit(({ createId }) => ({
+    name: 'tariff.set',
+    input: { tariffId: createId(), fields },
+  }));
+  const expectedTariff = await server.findRecord('tariff', id);
+
+  await restoreBackup();
+  await recoverPhones([second, first]);
+
+  expect(await server.findRecord('tariff', id)).toEqual(expectedTariff);
+});

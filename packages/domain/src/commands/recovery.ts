@@ -59,8 +59,8 @@ export function listBaseRevisions(
     const { type } = query;
     if (!isOrderedType(type)) continue;
     for (const { id, revision } of records.listMatches(query)) {
-      // A price from a lost tariff version stands, so only a change to a tariff waits for it.
-      if (type === 'tariff' && !changes.tariff?.some((tariff) => tariff.id === id)) continue;
+      // A price from a lost tariff version stands, so only a command that changes tariffs waits for them.
+      if (type === 'tariff' && !changes.tariff?.length) continue;
       revisionsByKey.set(formatRecordKey({ type, id }), { type, id, revision });
     }
   }
