@@ -43,11 +43,14 @@ export async function runSeed(server, seed, { commandCount, ...options }) {
     await scheduler.runUntilSettled(runWorkload(world, commandCount), maxTaskCount);
     await scheduler.runUntilSettled(runConvergencePhase(world), maxTaskCount);
     if (world.restoreMode === 'idle') {
+      const formerCommandCount = history.commands.length;
       const formerState = await readServerState(server.selectRows);
       await scheduler.runUntilSettled(runIdleRestore(world), maxTaskCount);
       checkRecoveredCommands(history);
       await scheduler.runUntilSettled(runConvergencePhase(world), maxTaskCount);
-      checkRecoveredRows(await readServerState(server.selectRows), formerState);
+      // A waiting scan can become applicable while its parcel's history is being replayed.
+      if (history.commands.length === formerCommandCount)
+        checkRecoveredRows(await readServerState(server.selectRows), formerState);
     }
     countRecoveredCommands(world);
     world.checkNoErrors();

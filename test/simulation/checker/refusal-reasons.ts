@@ -93,6 +93,9 @@ const REASONS = {
   no_tariff: ({ input, model }) =>
     !model.findRow('tariffs', input.tariffId ?? input.quote.tariffId),
 
+  // A delayed copy of a refused command arrived after its correction.
+  id_in_use: ({ command }) => command.isWithdrawn === true,
+
   // The receipt changed first.
   edit_conflict: hasEditConflict,
   receipt_cancelled: ({ hasEvent }) => hasEvent('cancelled'),
