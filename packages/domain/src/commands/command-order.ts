@@ -10,8 +10,11 @@ export interface Dependencies {
 
 export function getDependencies({ definition, envelope: { input } }: ParsedCommand): Dependencies {
   const subjects = definition.listSubjects(input);
-  const requiredSubjects =
-    definition.skipsParcels || definition.isKeptWithoutSubjects ? [subjects[0]] : subjects;
+  const [mainSubject, ...otherSubjects] = subjects;
+  const requiredSubjects = [
+    ...(definition.operation === 'create' ? [] : [mainSubject]),
+    ...(definition.skipsParcels || definition.isKeptWithoutSubjects ? [] : otherSubjects),
+  ];
   const prerequisites = definition.listPrerequisites?.(input) ?? [];
   return {
     subjectKeys: subjects.map(formatRecordKey),
