@@ -57,6 +57,18 @@ test("an agent's request reaches the assigned courier", async ({ server, openPho
   await expect(courierPhone.getRow('CV Sinar Abadi')).toContainText('16–20 · 1 piece · 4.5 kg');
 });
 
+const DOUBLE_TAP_TIMEOUT_MS = 350;
+
+/** With the clock paused, a second tap is within the timeout however slow the machine is. */
+async function pauseClock(page) {
+  // The fake clock cannot cancel the real timer that the last navigation started.
+  await page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    DOUBLE_TAP_TIMEOUT_MS,
+  );
+  await page.clock.pauseAt(Date.now() + 5_000);
+}
+
 test('a double tap on Start does not also press the Picked up that replaces it', async ({
   server,
   openPhone,
@@ -68,8 +80,7 @@ test('a double tap on Start does not also press the Picked up that replaces it',
   const phone = await openPhone(server.jkt.courier, { path: `/pickups/${pickup.id}` });
   const { clock, mouse } = phone.page;
   await phone.getButton('Start').waitFor();
-  // With the clock paused, the second tap is within the timeout however slow the machine is.
-  await clock.pauseAt(Date.now() + 5_000);
+  await pauseClock(phone.page);
 
   await phone.getButton('Start').click();
   await phone.getText('On the way').waitFor();
@@ -90,7 +101,7 @@ test('a double tap on Assign courier does not choose the courier who appears und
   const phone = await openPhone(server.jkt.agent, { path: `/pickups/${id}` });
   const { clock, mouse } = phone.page;
   await phone.getButton('Assign courier').waitFor();
-  await clock.pauseAt(Date.now() + 5_000);
+  await pauseClock(phone.page);
 
   await phone.getButton('Assign courier').click();
   await phone.getOption('Kurnia Jakarta').waitFor();
