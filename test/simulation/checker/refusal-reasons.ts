@@ -124,7 +124,9 @@ const REASONS = {
   manifest_not_empty: ({ input, model }) => model.listLoadedReceiptIds(input.manifestId).length > 0,
   in_other_manifest: ({ input, items, isLoaded }) =>
     items.some(({ manifestId }) => manifestId !== input.manifestId && isLoaded(manifestId)),
-  not_in_manifest: ({ input, items, isLoaded, model, receipt }) =>
+  not_in_manifest: ({ input, items, isLoaded, model, receipt, manifest, hasEvent }) =>
+    // A failed attempt takes a parcel off its run, and the same batch may have loaded it again.
+    (manifest.type === 'delivery_run' && hasEvent('failed_attempt')) ||
     model.markedReceiptIds.has(receipt?.id) ||
     !isLoaded(input.manifestId) ||
     items.some(({ manifestId, exit }) => manifestId === input.manifestId && exit !== null),
