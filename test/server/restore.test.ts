@@ -244,3 +244,23 @@ test('a new tariff waits for the earlier retirement on its route', async ({
 
   expect(await server.findRecord('tariff', id)).toEqual(expectedTariff);
 });
+
+test('a resent receipt keeps its branch when that branch has since given the city up', async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const supervisor = await openPhone(server.sub.supervisor);
+  const input = { city: 'Kota Medan' };
+  await supervisor.submit(() => ({ name: 'coverage.add', input }));
+  const agent = await openPhone(server.jkt.agent);
+  const { id } = await createReceipt(agent, { destinationCity: input.city });
+  await supervisor.submit(() => ({ name: 'coverage.remove', input }));
+
+  await restoreBackup();
+  await recoverPhones([supervisor, agent]);
+
+  expect(await server.findRecord('receipt', id)).toMatchObject({
+    destinationBranchId: server.sub.id,
+  });
+});

@@ -21,7 +21,7 @@ function setLanguage(session) {
 }
 
 async function changeCoverage(session, name, city) {
-  // A resent receipt goes by the current coverage, so it can come back with another branch.
+  // A receipt that had no branch can come back after its city's coverage, and then differs in detail.
   if (session.world.restoreMode === 'idle') return;
   await session.submitCommand(name, { city });
 }

@@ -26,6 +26,7 @@ async function readFacts({ selectRows, history, model, timeMs }, command, receip
     input,
     model,
     timeMs,
+    isResent: history.resentCommands.has(command),
     expectedReceipt: model.findRow('receipts', receiptId),
     expectedManifest: model.findRow('manifests', input.manifestId),
     expectedPickup: model.findRow('pickups', input.pickupId),
@@ -104,7 +105,8 @@ const REASONS = {
   parcel_moved: hasParcelMoved,
   parcel_handed_back: ({ hasMark }) => hasMark('handed_back'),
   attempts_exhausted: ({ events }) => events.some(({ attempts }) => attempts >= 3),
-  not_voidable: ({ hasEvent }) => hasEvent('returned'),
+  not_voidable: ({ hasEvent, events, input }) =>
+    hasEvent('returned') || !events.some(({ id }) => id === input.voidedEventId),
   not_returnable: ({ hasMark }) => hasMark('lost') || hasMark('handed_back'),
   return_exists: ({ expectedReceipt }) => Boolean(expectedReceipt.returnReceiptId),
   wrong_destination: isBoundElsewhere,
@@ -157,6 +159,11 @@ const REASONS = {
         ({ branchId, userId, date }) =>
           branchId === input.branchId && userId === input.userId && date === input.date,
       ),
+
+  // After a restore, newer work changed a payout's receipts before the payout came back.
+  payout_not_due: ({ isResent }) => isResent,
+  payout_senders_differ: ({ isResent }) => isResent,
+  payout_amount_changed: ({ isResent }) => isResent,
 
   // The phone's clock was ahead, and the user closed a day that has not begun.
   invalid_input: ({ command, input, timeMs }) =>

@@ -55,6 +55,20 @@ function lacksPaidReceipt({ definition, envelope }: ParsedCommand, records: Reco
   );
 }
 
+/**
+ * Shows a receipt's command the coverage that it first ran on. A later change of coverage does not
+ * wait for the receipts that only read it, so it may have come back first.
+ */
+function applyFormerCoverage({ definition, envelope }: ParsedCommand, records: WorkingSet): void {
+  if (definition.listSubjects(envelope.input)[0].type !== 'receipt') return;
+  const coverage = envelope.recovery?.baseRevisions.flatMap((base) =>
+    base.type === 'coverage' && base.branchId
+      ? { id: base.id, revision: base.revision, branchId: base.branchId }
+      : [],
+  );
+  records.applyChanges({ coverage });
+}
+
 /** Queues those of `envelopes` that the backup does not hold. */
 async function queueLostCommands(
   transaction: Database,
@@ -99,6 +113,7 @@ async function replayCommand(
     return keepWaiting({ isSuspended: true });
 
   const actor = { id: userId, role: user.role, branchId: user.branchId };
+  applyFormerCoverage(command, records);
   const { outcomesById } = await runCommands(unit, actor, [command], receivedAt);
   const isRefused = outcomesById.get(envelope.id)?.verdict.outcome === 'refused';
   // A command that was applied once may also lack an account change that the operator has yet to redo.

@@ -23,10 +23,12 @@ const baseRevisionSchema = z.discriminatedUnion('type', [
     type: z.enum(['coverage', 'manifestItem']),
     id: z.string().regex(/^[ -~]{1,100}$/),
     revision: z.int32(),
+    /** The branch that covered the city. A resent receipt keeps it. */
+    branchId: idField.optional(),
   }),
 ]);
 
-/** A command's position in the history from before a restore. It orders commands and grants nothing. */
+/** A command's position in the history from before a restore. */
 export const recoverySchema = z.object({
   /** When the server applied the command. Absent when the phone had no verdict. */
   appliedAt: z.iso.datetime({ precision: 3 }).startsWith('2').optional(),
@@ -61,7 +63,11 @@ export function listBaseRevisions(
     for (const { id, revision } of records.listMatches(query)) {
       // A price from a lost tariff version stands, so only a command that changes tariffs waits for them.
       if (type === 'tariff' && !changes.tariff?.length) continue;
-      revisionsByKey.set(formatRecordKey({ type, id }), { type, id, revision });
+      const branchId = type === 'coverage' && records.find(type, id)?.branchId;
+      revisionsByKey.set(
+        formatRecordKey({ type, id }),
+        branchId ? { type, id, revision, branchId } : { type, id, revision },
+      );
     }
   }
   return [...revisionsByKey.values()];
