@@ -2,7 +2,7 @@
 // raises a record's revision by one, so a command that waits for the revisions which it first ran on
 // runs after the same commands as before.
 import * as z from 'zod';
-import type { RecordQuery } from '../records/record-query';
+import { queryByField, type RecordQuery } from '../records/record-query';
 import { formatRecordKey, type RecordBatch, type RecordType } from '../records/record-types';
 import type { WorkingSet } from '../records/working-set';
 import { DAY_MS } from '../time/branch-time';
@@ -57,12 +57,14 @@ export function listBaseRevisions(
   changes: RecordBatch,
 ): BaseRevision[] {
   const revisionsByKey = new Map<string, BaseRevision>();
-  for (const query of queries) {
+  // A price from a lost tariff version stands, so a command waits only for the tariffs of a city whose tariffs it changes.
+  const tariffQueries = (changes.tariff ?? []).map(({ destinationCity }) =>
+    queryByField('tariff', 'destinationCity', destinationCity),
+  );
+  for (const query of [...queries.filter(({ type }) => type !== 'tariff'), ...tariffQueries]) {
     const { type } = query;
     if (!isOrderedType(type)) continue;
     for (const { id, revision } of records.listMatches(query)) {
-      // A price from a lost tariff version stands, so only a command that changes tariffs waits for them.
-      if (type === 'tariff' && !changes.tariff?.length) continue;
       const branchId = type === 'coverage' && records.find(type, id)?.branchId;
       revisionsByKey.set(
         formatRecordKey({ type, id }),
