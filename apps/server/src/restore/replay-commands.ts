@@ -47,7 +47,7 @@ function findAwaitedRevision(
   );
 }
 
-/** True for money whose receipt has not come back. Booked now, it would never count for that receipt. */
+/** True for money whose receipt has not come back. Booked now, its entries would lack that receipt's details. */
 function lacksPaidReceipt({ definition, envelope }: ParsedCommand, records: RecordReader): boolean {
   if (!definition.isKeptWithoutSubjects || !envelope.recovery) return false;
   return envelope.recovery.baseRevisions.some(
