@@ -10,6 +10,9 @@ await build({
   outdir: 'dist',
   bundle: true,
   splitting: true,
+  // Zod compiles only the schemas that are built after this import. An import in an entry point
+  // would run after the shared chunk that builds them.
+  banner: { js: "import 'zod/compile';" },
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@courier/')),
   platform: 'node',
   target: 'node20',

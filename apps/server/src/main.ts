@@ -1,5 +1,3 @@
-// Makes Zod compile the schemas of the modules below on their first use.
-import 'zod/compile';
 import { migrateDatabase } from './database/migrate';
 import type { Api } from './http/api';
 import type { ServerContext } from './server-context';
