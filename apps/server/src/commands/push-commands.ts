@@ -16,6 +16,8 @@ import { toTimestamp } from '@courier/domain/time/branch-time';
 import { isSameAssignment } from '@courier/domain/users/assignment';
 import type { Actor } from '@courier/domain/users/user';
 import type { Database } from '../database/database';
+import type { FeedView } from '../feed/cursors';
+import { skipOwnChanges } from '../feed/skip-own-changes';
 import { encodeVisibleSnapshots, type Snapshot } from '../feed/snapshots';
 import { changeRecords } from '../records/change-records';
 import { readRecords } from '../records/read-records';
@@ -64,11 +66,12 @@ async function readCommandSnapshots(
 /** Executes a phone's batch in one transaction. An error yields `try_again`, never a refusal. */
 export async function pushCommands(
   context: ServerContext,
-  actor: Actor,
-  { commands: envelopes, assignment }: PushRequest,
+  view: FeedView,
+  { commands: envelopes, assignment, cursor }: PushRequest,
   logError: ErrorLogger,
 ): Promise<PushReply> {
   const { database, getTime } = context;
+  const { actor } = view;
   const parseResults = envelopes.map(parseCommand);
   const validCommands = parseResults.filter((result) => result.ok);
   if (assignment && !isSameAssignment(assignment, actor)) {
@@ -80,6 +83,7 @@ export async function pushCommands(
   );
   const commands = validCommands.filter(({ envelope }) => !outcomesById.has(envelope.id));
   const snapshotsByKey = new Map<string, Snapshot>();
+  let publishedSnapshots: Snapshot[] = [];
 
   async function commitBatch(batch: ParsedCommand[]): Promise<void> {
     const { result, snapshots } = await changeRecords(database, (unit) =>
@@ -91,6 +95,7 @@ export async function pushCommands(
         formatRecordKey({ type: snapshot.type, id: snapshot.record.id }),
         snapshot,
       );
+    publishedSnapshots = publishedSnapshots.concat(snapshots);
     for (const [id, outcome] of result.outcomesById) outcomesById.set(id, outcome);
   }
 
@@ -110,5 +115,6 @@ export async function pushCommands(
     verdicts: outcomes.map(({ verdict }) => verdict),
     recoveries: outcomes.map(({ recovery }) => recovery ?? null),
     records: encodeVisibleSnapshots(actor, snapshotsByKey.values()),
+    cursor: await skipOwnChanges(database, view, cursor, publishedSnapshots),
   };
 }

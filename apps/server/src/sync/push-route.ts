@@ -25,7 +25,7 @@ export function addPushRoute(api: Api, context: ServerContext): void {
         throw createLimitError(`${LIMITS.commandsPerPush} commands`);
       if (body.epoch && body.epoch !== caller.epoch)
         throw new RefusalError(refuse('epoch_changed'));
-      return pushCommands(context, caller.actor, body, (error) =>
+      return pushCommands(context, caller, body, (error) =>
         log.error({ err: error }, 'Command execution failed'),
       );
     },

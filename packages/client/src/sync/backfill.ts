@@ -4,7 +4,7 @@ import { hasOutboxItems } from '../outbox/outbox-item';
 import { rebaseOutbox, storePulledRecords } from '../outbox/rebase';
 import type { AccountContext } from '../session/account-context';
 import { fetchPage } from './fetch-page';
-import { SYNC_POSITION, withCursor } from './sync-position';
+import { SYNC_POSITION, updateSyncPosition, withCursor } from './sync-position';
 
 async function fetchBackfillPage(
   context: AccountContext,
@@ -23,10 +23,7 @@ function storeBackfillPage(
     const needsReplay = !position?.isOpenWorkComplete && (await hasOutboxItems(transaction));
     if (needsReplay) await rebaseOutbox(transaction, actor, { records: decodeBatch(records) });
     else await storePulledRecords(transaction, actor, records);
-    await SYNC_POSITION.write(
-      transaction,
-      position && { ...position, backfillCursor: nextCursor, isOpenWorkComplete },
-    );
+    await updateSyncPosition(transaction, { backfillCursor: nextCursor, isOpenWorkComplete });
   });
 }
 

@@ -9,7 +9,7 @@ import { requeueUploadedPhotos } from '../photos/upload-queue';
 import { deleteAllRecords } from '../records/write-records';
 import type { AccountContext } from '../session/account-context';
 import { fetchPage } from './fetch-page';
-import { SYNC_POSITION, withCursor, type SyncPosition } from './sync-position';
+import { SYNC_POSITION, updateSyncPosition, withCursor, type SyncPosition } from './sync-position';
 
 export type PullOutcome = 'complete' | 'reset' | 'failed';
 
@@ -34,8 +34,7 @@ async function storeFeedPage(
     return;
   }
   await storePulledRecords(transaction, actor, page.records, page.removals);
-  const position = await SYNC_POSITION.run(transaction);
-  await SYNC_POSITION.write(transaction, position && { ...position, ...progress });
+  await updateSyncPosition(transaction, progress);
 }
 
 /** Queues the recent work for a restored server. The cursor stays, so the pull after that push resyncs. */

@@ -14,7 +14,7 @@ import { rebaseOutbox } from '../outbox/rebase';
 import { selectBatch } from '../outbox/select-batch';
 import { recordFailedAttempt, recordVerdicts } from '../outbox/update-items';
 import type { AccountContext } from '../session/account-context';
-import { SYNC_POSITION } from './sync-position';
+import { SYNC_POSITION, updateSyncPosition } from './sync-position';
 
 /** Storing a reply replays the rest of the outbox, so replies that arrive within this long are stored together. */
 const REPLY_GROUPING_MS = 2000;
@@ -30,11 +30,12 @@ interface SentBatches {
 }
 
 /** Retires the commands and stores their records in one transaction. */
-function storeReplies(
+async function storeReplies(
   { database, actor, ports, serverClock }: AccountContext,
   answeredBatches: AnsweredBatch[],
 ): Promise<void> {
-  return database.write(async (transaction) => {
+  if (answeredBatches.length === 0) return;
+  await database.write(async (transaction) => {
     const records = new WorkingSet();
     for (const { batch, reply } of answeredBatches) {
       const envelopes = batch.flatMap(({ payload }, index) => {
@@ -44,6 +45,7 @@ function storeReplies(
       await keepAcknowledgedCommands(transaction, envelopes, serverClock.getTime());
       await recordVerdicts(transaction, batch, reply.verdicts, ports.clock.getTime());
       records.applyChanges(decodeBatch(reply.records));
+      if (reply.cursor) await updateSyncPosition(transaction, { cursor: reply.cursor });
     }
     await rebaseOutbox(transaction, actor, { records: records.toBatch() });
   });
@@ -105,18 +107,26 @@ async function sendBatches(context: AccountContext): Promise<SentBatches> {
       : database.read({ run: selectOutboxItems })),
   );
   const answeredBatches: AnsweredBatch[] = [];
+  let cursor = position?.cursor;
   do {
     const batch = selectBatch([...unsentItems], ports.clock.getTime());
     if (batch.length === 0) break;
     const body: PushRequest = {
       epoch: position?.epoch,
       assignment: { role: actor.role, branchId: actor.branchId },
+      cursor,
       commands: batch.map(({ payload }) => payload),
     };
-    const result = await api.request<PushReply>({ method: 'POST', path: '/sync/push', body });
+    // With only this batch left to replay, the earlier replies are stored while the server runs it.
+    const storedBatches = batch.length === unsentItems.size ? answeredBatches.splice(0) : [];
+    const [result] = await Promise.all([
+      api.request<PushReply>({ method: 'POST', path: '/sync/push', body }),
+      storeReplies(context, storedBatches),
+    ]);
     if (!result.ok) return { answeredBatches, failedBatch: { batch, failure: result.failure } };
 
     answeredBatches.push({ batch, reply: result.body });
+    cursor = result.body.cursor;
     if (result.body.verdicts.some((verdict) => verdict.outcome !== 'applied' || verdict.skipped))
       break;
     for (const item of batch) unsentItems.delete(item);
@@ -131,7 +141,7 @@ async function sendBatches(context: AccountContext): Promise<SentBatches> {
 export async function pushOutbox(context: AccountContext): Promise<boolean> {
   for (;;) {
     const { answeredBatches, failedBatch } = await sendBatches(context);
-    if (answeredBatches.length > 0) await storeReplies(context, answeredBatches);
+    await storeReplies(context, answeredBatches);
     if (failedBatch) {
       const { batch, failure } = failedBatch;
       if (failure.kind === 'refused' && failure.refusal.code === 'epoch_changed') return true;

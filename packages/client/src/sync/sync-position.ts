@@ -1,3 +1,4 @@
+import type { Transaction } from '../database/database';
 import { defineSetting } from '../database/settings';
 
 /** How far the phone has read. It is stored in the transaction that stores the records. */
@@ -13,6 +14,15 @@ export interface SyncPosition {
 }
 
 export const SYNC_POSITION = defineSetting<SyncPosition>('syncPosition');
+
+/** Does nothing before the first pull. */
+export async function updateSyncPosition(
+  transaction: Transaction,
+  fields: Partial<SyncPosition>,
+): Promise<void> {
+  const position = await SYNC_POSITION.run(transaction);
+  if (position) await SYNC_POSITION.write(transaction, { ...position, ...fields });
+}
 
 export function withCursor(path: string, cursor: string | undefined): string {
   return cursor ? `${path}?cursor=${encodeURIComponent(cursor)}` : path;

@@ -52,14 +52,18 @@ export function getAudience<Type extends RecordType>(
   return AUDIENCE_RULES[type](record);
 }
 
+export function includesBranch({ branchIds }: Audience, branchId: string): boolean {
+  return branchIds === 'all' || branchIds.includes(branchId);
+}
+
 export function isVisibleTo<Type extends RecordType>(
   actor: Actor,
   type: Type,
   record: RecordFields<Type>,
 ): boolean {
-  const { branchIds, userId } = getAudience(type, record);
+  const audience = getAudience(type, record);
   return (
-    (branchIds === 'all' || branchIds.includes(actor.branchId)) &&
-    (userId === null || userId === actor.id || actor.role !== 'courier')
+    includesBranch(audience, actor.branchId) &&
+    (audience.userId === null || audience.userId === actor.id || actor.role !== 'courier')
   );
 }

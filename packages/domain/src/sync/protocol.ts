@@ -12,12 +12,16 @@ import { recordColumnsSchema } from './record-columns';
  */
 export const SERVER_TIME_HEADER = 'x-courier-time';
 
+const cursorField = z.string().max(300);
+
 /** `POST /sync/push`. Envelopes are parsed one by one, so a malformed one is refused alone. */
 export const pushRequestSchema = z.object({
   /** The epoch of the phone's cursor. A stale one is refused with `epoch_changed`. */
   epoch: z.string().max(64).optional(),
   /** The user's role and branch as the phone knows them. It applies to commands that name none. */
   assignment: assignmentSchema.optional(),
+  /** The phone's feed cursor, for the reply to advance. */
+  cursor: cursorField.optional(),
   commands: z.array(z.unknown()),
 });
 
@@ -40,10 +44,12 @@ export const pushReplySchema = z.object({
   recoveries: z.array(recoverySchema.nullable()),
   /** The visible records that the commands changed, now or when they were first applied. */
   records: recordColumnsSchema,
+  /** The feed's head, when nothing but `records` lies between the request's cursor and it. */
+  cursor: z.string().optional(),
 });
 
 /** The query string of `GET /sync/pull`, `/sync/backfill` and `/sync/wait`. */
-export const cursorQuerySchema = z.object({ cursor: z.string().max(300).optional() });
+export const cursorQuerySchema = z.object({ cursor: cursorField.optional() });
 
 export const pullReplySchema = z.object({
   records: recordColumnsSchema,
