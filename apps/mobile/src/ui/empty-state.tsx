@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors, type Tone } from './theme';
-
-/** Most reads finish sooner, and a spinner would only flash. */
-const SPINNER_DELAY_MS = 300;
+import { useIsSlow } from './use-is-slow';
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -62,13 +60,7 @@ export function NoMatchState({ onClear }: { onClear?: () => void }): ReactNode {
 export function LoadingState(): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
-  const [isSlow, setIsSlow] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const isSlow = useIsSlow();
   return (
     <View accessible role="progressbar" aria-label={t`Loading`} style={styles.container}>
       {isSlow && <ActivityIndicator aria-hidden size="large" color={colors.brand} />}

@@ -28,6 +28,8 @@ interface PagedListProps<Item> {
 const SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are mounted, in dp. */
 const DRAW_DISTANCE = 250;
+// By default FlashList mounts its first rows two at a time, with a layout after each pair.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 /** A virtualized list drawn as one card. Its screen must have `isScrollable={false}`. */
 export function PagedList<Item>({
@@ -80,6 +82,7 @@ export function PagedList<Item>({
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

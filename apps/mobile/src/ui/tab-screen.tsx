@@ -14,12 +14,7 @@ interface TabScreenProps extends ScreenContentProps {
 export function TabScreen({ title, ...contentProps }: TabScreenProps): ReactNode {
   const header = (
     <Row wraps style={styles.header}>
-      <Text
-        role="heading"
-        variant="title"
-
-        style={styles.title}
-      >
+      <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
       <SyncBadge variant="compact" />

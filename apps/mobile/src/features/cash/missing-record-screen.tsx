@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '../../client/use-account';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { Screen } from '../../ui/screen';
 
 export function MissingRecordScreen({
@@ -13,9 +14,10 @@ export function MissingRecordScreen({
 }): ReactNode {
   const { t } = useLingui();
   const { isSyncing } = useSyncStatus();
+  if (isLoading) return <LoadingScreen title={title} />;
   return (
     <Screen title={title}>
-      {isLoading || isSyncing ? (
+      {isSyncing ? (
         <LoadingState />
       ) : (
         <EmptyState

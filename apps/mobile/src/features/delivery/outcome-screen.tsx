@@ -5,7 +5,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
-import { EmptyState, LoadingState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { navigateBack, Screen } from '../../ui/screen';
 import { OutcomeForm } from './outcome-form';
 import { OUTCOME_TEXTS } from './outcome-texts';
@@ -32,19 +33,17 @@ function OutcomeLoader({ kind, requestedIds }: OutcomeLoaderProps): ReactNode {
       />
     );
   }
+  const title = t(OUTCOME_TEXTS[kind].title);
+  if (!receipts) return <LoadingScreen title={title} />;
   return (
-    <Screen title={t(OUTCOME_TEXTS[kind].title)}>
-      {receipts ? (
-        <EmptyState
-          icon="package-variant-closed-remove"
-          tone="neutral"
-          title={t`This step is not available`}
-          message={t`The parcel has moved on, or someone else is delivering it.`}
-          action={{ label: t`Go back`, onPress: navigateBack }}
-        />
-      ) : (
-        <LoadingState />
-      )}
+    <Screen title={title}>
+      <EmptyState
+        icon="package-variant-closed-remove"
+        tone="neutral"
+        title={t`This step is not available`}
+        message={t`The parcel has moved on, or someone else is delivering it.`}
+        action={{ label: t`Go back`, onPress: navigateBack }}
+      />
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { useLiveQuery } from '../../client/use-live-query';
-import { EmptyState, LoadingState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { Screen } from '../../ui/screen';
 import { FailedItemBanner } from '../sync/failed-item-banner';
 
@@ -17,23 +18,20 @@ export function ManifestGate({ Content }: { Content: ComponentType<ManifestProps
   const { id } = useLocalSearchParams<{ id: string }>();
   const manifest = useLiveQuery(queryManifest(id));
   if (manifest) return <Content key={manifest.id} manifest={manifest} />;
+  if (manifest === undefined) return <LoadingScreen title={t`Manifest`} />;
   return (
     <Screen title={t`Manifest`}>
-      {manifest === undefined ? (
-        <LoadingState />
-      ) : (
-        <FailedItemBanner
-          recordId={id}
-          fallback={
-            <EmptyState
-              icon="truck-remove-outline"
-              tone="neutral"
-              title={t`Manifest not found`}
-              message={t`It was deleted, or it has not synced to this phone.`}
-            />
-          }
-        />
-      )}
+      <FailedItemBanner
+        recordId={id}
+        fallback={
+          <EmptyState
+            icon="truck-remove-outline"
+            tone="neutral"
+            title={t`Manifest not found`}
+            message={t`It was deleted, or it has not synced to this phone.`}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { EmptyState, LoadingState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { Screen } from '../../ui/screen';
 import { FailedItemBanner } from '../sync/failed-item-banner';
 
@@ -9,22 +10,19 @@ import { FailedItemBanner } from '../sync/failed-item-banner';
 export function ReceiptPlaceholderScreen({ isLoading }: { isLoading: boolean }): ReactNode {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
+  if (isLoading) return <LoadingScreen title={t`Receipt`} />;
   return (
     <Screen title={t`Receipt`}>
-      {isLoading ? (
-        <LoadingState />
-      ) : (
-        <FailedItemBanner
-          recordId={id}
-          fallback={
-            <EmptyState
-              icon="cloud-search-outline"
-              tone="neutral"
-              title={t`Not on this device — check when online`}
-            />
-          }
-        />
-      )}
+      <FailedItemBanner
+        recordId={id}
+        fallback={
+          <EmptyState
+            icon="cloud-search-outline"
+            tone="neutral"
+            title={t`Not on this device — check when online`}
+          />
+        }
+      />
     </Screen>
   );
 }

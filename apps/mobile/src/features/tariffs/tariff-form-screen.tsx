@@ -14,7 +14,7 @@ import { joinDetails } from '../../i18n/join-details';
 import { SERVICE_LABELS } from '../../i18n/labels';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
-import { LoadingState } from '../../ui/empty-state';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { CityField } from '../../ui/form/city-field';
 import { Form, SubmitButton } from '../../ui/form/form';
@@ -143,9 +143,7 @@ export function TariffFormScreen(): ReactNode {
       {tariffs ? (
         <TariffForm tariffs={tariffs} route={route} />
       ) : (
-        <Screen title={t`Tariffs`}>
-          <LoadingState />
-        </Screen>
+        <LoadingScreen title={t`Tariffs`} />
       )}
     </SupervisorOnly>
   );

@@ -7,7 +7,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { useLiveQuery } from '../../client/use-live-query';
-import { EmptyState, LoadingState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { Form, SubmitButton } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
 import { Screen } from '../../ui/screen';
@@ -46,17 +47,14 @@ function UserForm({ user }: { user: User }): ReactNode {
 
 function MissingUser({ isLoading }: { isLoading: boolean }): ReactNode {
   const { t } = useLingui();
+  if (isLoading) return <LoadingScreen title={t`Users`} />;
   return (
     <Screen title={t`Users`}>
-      {isLoading ? (
-        <LoadingState />
-      ) : (
-        <EmptyState
-          icon="account-question-outline"
-          tone="neutral"
-          title={t`This user is not in your branch`}
-        />
-      )}
+      <EmptyState
+        icon="account-question-outline"
+        tone="neutral"
+        title={t`This user is not in your branch`}
+      />
     </Screen>
   );
 }

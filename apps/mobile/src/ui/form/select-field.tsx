@@ -23,8 +23,8 @@ export function SelectField<Value extends string>({
 }: SelectFieldProps<Value>): ReactNode {
   const { value, setValue, error, viewRef } = useFormField<Value>(name);
   const [isOpen, setIsOpen] = useState(false);
-  const allChoices = typeof choices === 'function' ? choices('') : choices;
-  const valueLabel = allChoices.find((choice) => choice.value === value)?.label;
+  const listChoices = typeof choices === 'function' ? choices : () => choices;
+  const valueLabel = value && listChoices('').find((choice) => choice.value === value)?.label;
 
   function selectValue(selectedValue: Value): void {
     setIsOpen(false);

@@ -12,7 +12,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useLiveQuery } from '../../../client/use-live-query';
 import { DeferredContent } from '../../../ui/deferred-content';
-import { LoadingState } from '../../../ui/empty-state';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { Form } from '../../../ui/form/form';
 import { useForm } from '../../../ui/form/use-form';
 import { Screen } from '../../../ui/screen';
@@ -99,13 +99,7 @@ export function ReceiptForm({
 }: ReceiptFormProps): ReactNode {
   const { actor } = useAccount();
   const destinations = useLiveQuery(queryDestinations(editedReceipt?.tariffId ?? null));
-  if (!initialValues || !destinations) {
-    return (
-      <Screen title={formProps.title} subtitle={formProps.subtitle}>
-        <LoadingState />
-      </Screen>
-    );
-  }
+  if (!initialValues || !destinations) return <LoadingScreen title={formProps.title} />;
   const pricing = { ...destinations, actor, editedReceipt };
   return <LoadedForm {...formProps} initialValues={initialValues} pricing={pricing} />;
 }
