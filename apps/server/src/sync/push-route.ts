@@ -7,6 +7,7 @@ import { FAST_COMPRESSION } from '../http/compression';
 import { createLimitError } from '../http/error-handler';
 import { createUncheckedSerializer } from '../http/serializers';
 import type { ServerContext } from '../server-context';
+import { recordSyncTime } from './sync-time';
 
 export function addPushRoute(api: Api, context: ServerContext): void {
   api.post(
@@ -20,11 +21,12 @@ export function addPushRoute(api: Api, context: ServerContext): void {
         response: describeResponses(pushReplySchema),
       },
     },
-    ({ caller, body, log }) => {
+    async ({ caller, body, log }) => {
       if (body.commands.length > LIMITS.commandsPerPush)
         throw createLimitError(`${LIMITS.commandsPerPush} commands`);
       if (body.epoch && body.epoch !== caller.epoch)
         throw new RefusalError(refuse('epoch_changed'));
+      await recordSyncTime(context, caller);
       return pushCommands(context, caller, body, (error) =>
         log.error({ err: error }, 'Command execution failed'),
       );

@@ -49,10 +49,14 @@ async function enterNewEpoch(
   await SYNC_POSITION.write(transaction, { ...position, epoch, isResending: true });
 }
 
-/** A page that a long poll brought for `requestCursor`. */
-export interface PolledPage {
+/** The page for `requestCursor`, when a long poll or a push has already told it. */
+export interface KnownPage {
   requestCursor: string;
   page: PullReply;
+}
+
+export function createEmptyPage(cursor: string): KnownPage {
+  return { requestCursor: cursor, page: { records: {}, removals: [], cursor, hasMore: false } };
 }
 
 function fetchFeedPage(
@@ -64,11 +68,11 @@ function fetchFeedPage(
 
 /**
  * Reads the change feed up to its head. Each page downloads while the previous one is stored.
- * `polledPage` replaces the request for its cursor.
+ * `knownPage` replaces the request for its cursor.
  */
 export async function pullChanges(
   context: AccountContext,
-  polledPage?: PolledPage,
+  knownPage?: KnownPage,
 ): Promise<PullOutcome> {
   const { database, actor } = context;
   const storePage = (page: PullReply): Promise<void> =>
@@ -76,8 +80,8 @@ export async function pullChanges(
 
   const cursor = (await database.read(SYNC_POSITION))?.cursor;
   let page =
-    polledPage && polledPage.requestCursor === cursor
-      ? polledPage.page
+    knownPage && knownPage.requestCursor === cursor
+      ? knownPage.page
       : await fetchFeedPage(context, cursor);
   while (page?.hasMore)
     [page] = await Promise.all([fetchFeedPage(context, page.cursor), storePage(page)]);

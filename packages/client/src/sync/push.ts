@@ -134,21 +134,30 @@ async function sendBatches(context: AccountContext): Promise<SentBatches> {
   return { answeredBatches };
 }
 
-/**
- * Pushes every due item, and returns whether a pull may follow. It may not while a command has no
- * answer, because the pull could bring the result over which that command would then be replayed.
- */
-export async function pushOutbox(context: AccountContext): Promise<boolean> {
+export interface PushOutcome {
+  /** False while a command has no answer: a pull could bring the result over which it would be replayed. */
+  canPull: boolean;
+  /** The phone's cursor, when the last reply found it at the feed's head. */
+  headCursor?: string;
+}
+
+/** Pushes every due item. */
+export async function pushOutbox(context: AccountContext): Promise<PushOutcome> {
+  let headCursor: string | undefined;
   for (;;) {
     const { answeredBatches, failedBatch } = await sendBatches(context);
     await storeReplies(context, answeredBatches);
     if (failedBatch) {
       const { batch, failure } = failedBatch;
-      if (failure.kind === 'refused' && failure.refusal.code === 'epoch_changed') return true;
+      if (failure.kind === 'refused' && failure.refusal.code === 'epoch_changed')
+        return { canPull: true };
       await storeFailure(context, batch, failure);
-      return (await countUnansweredItems(context, { hasPushFailed: true })) === 0;
+      return { canPull: (await countUnansweredItems(context, { hasPushFailed: true })) === 0 };
     }
-    if (answeredBatches.length === 0)
-      return (await countUnansweredItems(context, { hasPushFailed: false })) === 0;
+    if (answeredBatches.length === 0) {
+      const unansweredCount = await countUnansweredItems(context, { hasPushFailed: false });
+      return { canPull: unansweredCount === 0, headCursor };
+    }
+    headCursor = answeredBatches.at(-1)?.reply.cursor;
   }
 }

@@ -10,7 +10,7 @@ import { restartUploadRetries } from '../photos/upload-queue';
 import { pruneRecords } from '../records/prune-records';
 import type { AccountContext } from '../session/account-context';
 import { pullBackfill } from './backfill';
-import { pullChanges, type PolledPage } from './pull';
+import { createEmptyPage, pullChanges, type KnownPage } from './pull';
 import { pushOutbox } from './push';
 import { SYNC_POSITION } from './sync-position';
 
@@ -24,7 +24,7 @@ export class SyncLoop {
   readonly state = createStore(() => ({ isSyncing: false }));
   private running: Promise<void> | undefined;
   private isCycleRequested = false;
-  private polledPage: PolledPage | undefined;
+  private polledPage: KnownPage | undefined;
   private isRestartRequested = false;
   private wasUnreachable = false;
   private cancelTimer: (() => void) | undefined;
@@ -40,7 +40,7 @@ export class SyncLoop {
    * Runs a cycle now, or after the current one. Resolves when the loop is idle, and never rejects.
    * `polledPage` is ignored when another caller shares the cycle and so expects the feed's current head.
    */
-  run(polledPage?: PolledPage): Promise<void> {
+  run(polledPage?: KnownPage): Promise<void> {
     this.polledPage = this.isCycleRequested ? undefined : polledPage;
     this.isCycleRequested = true;
     this.running ??= this.runRequestedCycles();
@@ -114,11 +114,14 @@ export class SyncLoop {
       this.isRestartRequested = false;
     } else if (api.state.getState().accessProblem) return;
 
-    const canPull = await pushOutbox(context);
+    const { canPull, headCursor } = await pushOutbox(context);
     // The cycle does not wait for the uploads, so a slow photo delays no status.
     void this.photoUploader.run();
     if (!canPull) return;
-    const outcome = await pullChanges(context, polledPage);
+    const outcome = await pullChanges(
+      context,
+      headCursor ? createEmptyPage(headCursor) : polledPage,
+    );
     this.reportReachability(outcome !== 'failed');
     if (outcome === 'failed') return;
     const serverTimeMs = serverClock.getTime();
