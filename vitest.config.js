@@ -13,7 +13,7 @@ class ExportFirstSequencer extends BaseSequencer {
 }
 
 /** These measure the peak memory of their process. */
-const ISOLATED_FILES = ['test/server/tariffs/import-limits.test.ts'];
+const ISOLATED_FILES = ['test/server/tariffs/import-memory.test.ts'];
 
 const TIMEOUTS = {
   testTimeout: 60_000,

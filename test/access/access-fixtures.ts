@@ -5,7 +5,7 @@ import { updateUser } from '@courier/server/users/update-user';
 import { sql } from 'kysely';
 import { RecordFactory } from '../support/record-factory';
 import { test as serverTest } from '../support/server-fixtures';
-import { createUserFields } from './cases/route-cases';
+import { createUserFields } from '../support/test-company';
 import { ALL_STAFF, getStaffUser } from './user-groups';
 
 /** Sessions and the sign-in throttle are left out, because a refused request may change them. */
@@ -32,12 +32,12 @@ export async function readDatabaseChecksum({ context }) {
   return rows[0].checksum;
 }
 
-async function createAccessTokens(server, factory) {
+async function createAccessTokens(server) {
   const { context } = server;
   const users = {
     ...Object.fromEntries(ALL_STAFF.map((userKey) => [userKey, getStaffUser(server, userKey)])),
     branchless: server.branchlessUser,
-    deactivated: await createUser(context, server.jkt.id, createUserFields(factory)),
+    deactivated: await createUser(context, server.jkt.id, createUserFields('supervisor')),
   };
   const accessTokens = {};
   for (const [userKey, user] of Object.entries(users)) {
@@ -60,8 +60,8 @@ function formatUrl(pathPattern, params, query) {
 /** Adds `factory`, `callRoute(userKey, route, input)` and `push(userKey, commands)`. */
 export const test = serverTest
   .extend('factory', { scope: 'file' }, ({ server }) => new RecordFactory(server))
-  .extend('callRoute', { scope: 'file' }, async ({ server, factory }) => {
-    const accessTokens = await createAccessTokens(server, factory);
+  .extend('callRoute', { scope: 'file' }, async ({ server }) => {
+    const accessTokens = await createAccessTokens(server);
     return (userKey, route, { params, query, body, contentType } = {}) => {
       const [method, pathPattern] = route.split(' ');
       const isBinary = Buffer.isBuffer(body);

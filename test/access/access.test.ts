@@ -2,7 +2,7 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { COMMANDS } from '@courier/domain/commands/registry';
 import { buildServer } from '@courier/server/http/build-server';
 import { expect } from 'vitest';
-import { createCommand } from '../server/api-requests';
+import { createCommand } from '../support/api-requests';
 import { readDatabaseChecksum, test } from './access-fixtures';
 import { COMMAND_CASES } from './cases/command-cases';
 import { ROUTE_CASES } from './cases/route-cases';

@@ -1,6 +1,6 @@
 import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { expect } from 'vitest';
-import { createCommand } from '../server/api-requests';
+import { createCommand } from '../support/api-requests';
 import { test } from './access-fixtures';
 import { ROUTE_CASES } from './cases/route-cases';
 

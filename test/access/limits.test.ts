@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { createCommand } from '../server/api-requests';
+import { createCommand } from '../support/api-requests';
 import { createImage, createJpeg } from '../support/delivery-actions';
 import { DELIVERY_PROOF } from '../support/parcel-actions';
 import { test } from './access-fixtures';

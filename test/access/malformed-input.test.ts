@@ -3,7 +3,7 @@ import { RECORD_SCHEMAS } from '@courier/domain/records/record-types';
 import { selectRecords } from '@courier/server/records/read-records';
 import { resetPassword } from '@courier/server/users/passwords';
 import { describe, expect } from 'vitest';
-import { createCommand } from '../server/api-requests';
+import { createCommand } from '../support/api-requests';
 import { PASSWORD } from '../support/test-company';
 import { readDatabaseChecksum, test } from './access-fixtures';
 import { COMMAND_CASES } from './cases/command-cases';

@@ -2,7 +2,7 @@ import { RECORD_TYPES } from '@courier/domain/records/record-types';
 import { decodeBatch } from '@courier/domain/sync/record-columns';
 import { selectRecords } from '@courier/server/records/read-records';
 import { describe, expect } from 'vitest';
-import { createCommand } from '../server/api-requests';
+import { createCommand } from '../support/api-requests';
 import { test as accessTest } from './access-fixtures';
 import { COMMAND_CASES } from './cases/command-cases';
 import { listLeakedRecords, mayHoldRecord } from './expected-visibility';

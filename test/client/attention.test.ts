@@ -3,8 +3,9 @@ import { DAY_MS } from '@courier/domain/time/branch-time';
 import { expect } from 'vitest';
 import {
   createIncompleteArrival,
-  createReturnedReceipt,
   createReceiptAwaitingReturn,
+  createReturnedReceipt,
+  createReturnReceipt,
 } from '../support/exception-actions';
 import {
   createArrivedReceipt,
@@ -114,15 +115,7 @@ test('a third failure is not listed at the origin', async ({ origin, destination
 
 test('a return receipt clears a returned parcel', async ({ origin, destination }) => {
   const receipt = await createReturnedReceipt(origin, destination);
-  const createReturn = () =>
-    destination.submit(async ({ createId, takeNumber }) => ({
-      name: 'receipt.createReturn',
-      input: {
-        receiptId: createId(),
-        originalReceiptId: receipt.id,
-        number: await takeNumber('receipt'),
-      },
-    }));
+  const createReturn = () => createReturnReceipt(destination, receipt);
   expect(await findReasonChange(destination, receipt, createReturn)).toEqual([
     'return_not_sent',
     undefined,

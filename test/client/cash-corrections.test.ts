@@ -1,12 +1,8 @@
-import { OPEN_HANDOVERS } from '@courier/client/cash/cash-overview';
 import { withOriginPayments } from '@courier/client/cash/with-origin-payments';
-import { queryEditConflict } from '@courier/client/outbox/edit-conflicts';
 import { DAY_MS } from '@courier/domain/time/branch-time';
 import { describe, expect } from 'vitest';
 import {
-  countHandover,
   createDeliveredCodReceipt,
-  declareHandover,
   getBalance,
   isListedAsDiffering,
   payShipping,
@@ -16,62 +12,8 @@ import {
   voidDelivery,
 } from '../support/cash-actions';
 import { createReceipt, DELIVERY_PROOF, submitStep } from '../support/parcel-actions';
+import { readEditConflict } from '../support/sync-log-actions';
 import { test } from './cash-fixtures';
-
-describe('a handover that two phones count', () => {
-  const disputeTest = test.extend(
-    'dispute',
-    async ({ server, openPhone, delivery: { supervisor, courier, receipt } }) => {
-      await recordCollection(courier, receipt);
-      const handover = await declareHandover(courier, 185_000);
-      const agent = await openPhone(server.bdo.agent);
-      agent.goOffline();
-      await countHandover(agent, handover, 185_000);
-      await countHandover(supervisor, handover, 180_000);
-      await agent.goOnline();
-      await supervisor.sync();
-      const input = { handoverId: handover.id, claimantIds: [], reason: 'Dihitung ulang' };
-      return {
-        handover,
-        settleFor: ({ id }) =>
-          supervisor.submit(() => ({
-            name: 'cash.settleHandover',
-            input: { ...input, receiverId: id },
-          })),
-      };
-    },
-  );
-
-  disputeTest(
-    'stays open until it is settled',
-    async ({ server, delivery: { supervisor }, dispute }) => {
-      const listOpenIds = async () =>
-        (await supervisor.account.database.read(OPEN_HANDOVERS)).map(({ id }) => id);
-      expect(await listOpenIds()).toContain(dispute.handover.id);
-      await dispute.settleFor(server.bdo.agent);
-      expect(await listOpenIds()).not.toContain(dispute.handover.id);
-    },
-  );
-
-  disputeTest.for([
-    ['agent', { agentCash: 185_000, supervisorCash: 0, shortage: 0 }],
-    ['supervisor', { agentCash: 0, supervisorCash: 180_000, shortage: 5000 }],
-  ])(
-    "keeps only the %s's count when they have the cash",
-    async ([role, expected], { server, delivery: { supervisor }, dispute }) => {
-      await dispute.settleFor(server.bdo[role]);
-      expect(await getBalance(supervisor, server.bdo.agent)).toMatchObject({
-        cashInHand: expected.agentCash,
-      });
-      expect(await getBalance(supervisor)).toMatchObject({ cashInHand: expected.supervisorCash });
-      expect(await getBalance(supervisor, server.bdo.courier)).toMatchObject({
-        cashInHand: 0,
-        shortage: expected.shortage,
-        syncState: 'synced',
-      });
-    },
-  );
-});
 
 describe('an edit that is refused after its difference was paid', () => {
   function editWeight(phone, receipt, weightKg, totalCost) {
@@ -93,9 +35,7 @@ describe('an edit that is refused after its difference was paid', () => {
       await editWeight(originAgent, receipt, 4, 36_000);
       await editWeight(await openPhone(server.jkt.supervisor), receipt, 5, 45_000);
       await originAgent.goOnline();
-      const [item] = await originAgent.listOutboxItems();
-      const { database, actor } = originAgent.account;
-      return database.read(queryEditConflict(actor, item.id));
+      return readEditConflict(originAgent);
     },
   );
 
@@ -145,19 +85,6 @@ test.for([
   },
 );
 
-test('a refund undoes a repayment beyond the shortage', async ({
-  server,
-  delivery: { supervisor },
-}) => {
-  const repayment = { userId: server.bdo.courier.id, amount: 5000, method: 'cash' };
-  await submitEntry(supervisor, 'cash.recordRepayment', repayment);
-  await submitEntry(supervisor, 'cash.recordRepayment', { ...repayment, isRefund: true });
-  expect(await supervisor.listRecords('cashBalance')).toMatchObject([
-    { cashInHand: 0, shortage: 0 },
-    { cashInHand: 0, shortage: 0 },
-  ]);
-});
-
 test("a closing shows an earlier day's cash that synced after it", async ({
   server,
   openPhone,
@@ -191,7 +118,7 @@ describe('a collection of zero', () => {
     },
   );
 
-  test("reported for the courier gives way to the courier's own amount", async ({
+  test("reported for the courier is replaced by the courier's own amount", async ({
     server,
     delivery: { supervisor, courier, receipt },
   }) => {

@@ -1,7 +1,6 @@
 import { UNMATCHED_ENTRIES } from '@courier/client/cash/unsettled-money';
 import { describe, expect } from 'vitest';
 import {
-  countHandover,
   createDeliveredCodReceipt,
   declareHandover,
   getBalance,
@@ -10,7 +9,8 @@ import {
   recordCollection,
   submitEntry,
 } from '../support/cash-actions';
-import { createReceipt } from '../support/parcel-actions';
+import { createUnreservedReceipt } from '../support/parcel-actions';
+import { correctItem } from '../support/sync-log-actions';
 import { test } from './cash-fixtures';
 
 describe('a collection', () => {
@@ -101,10 +101,11 @@ describe('a collection', () => {
 });
 
 describe('a payment whose receipt is refused', () => {
+  /** Returns the refused outbox item. */
   async function payRefusedReceipt(phone) {
-    phone.goOffline();
-    await payShipping(phone, await createReceipt(phone, {}, { number: 'WBJKT900000008' }));
+    await payShipping(phone, await createUnreservedReceipt(phone));
     await phone.goOnline();
+    return (await phone.listOutboxItems())[0];
   }
 
   test('stays in the ledger and is listed', async ({ delivery: { originAgent } }) => {
@@ -118,92 +119,25 @@ describe('a payment whose receipt is refused', () => {
     server,
     delivery: { originAgent },
   }) => {
-    await payRefusedReceipt(originAgent);
-    const [{ id, entityId, payload }] = await originAgent.listOutboxItems();
-    await originAgent.account.resolveItem(id, {
-      action: 'correct',
-      build: async ({ takeNumber }) => ({
-        name: payload.name,
-        input: { ...payload.input, number: await takeNumber('receipt') },
-      }),
-    });
-    await originAgent.sync();
-    expect(await server.findRecord('receipt', entityId)).toMatchObject({ paidAtOrigin: 27_000 });
-  });
-});
-
-describe('a handover', () => {
-  async function handOverShort({ supervisor, courier, receipt }) {
-    await recordCollection(courier, receipt);
-    return (await countHandover(supervisor, await declareHandover(courier, 185_000), 180_000))
-      .handover[0];
-  }
-
-  test('keeps both amounts and both names', async ({ delivery }) => {
-    expect(await handOverShort(delivery)).toMatchObject({
-      declaredAmount: 185_000,
-      countedAmount: 180_000,
-      fromUserName: 'Kurnia Bandung',
-      countedByName: 'Sari Bandung',
+    const item = await payRefusedReceipt(originAgent);
+    await correctItem(originAgent, item);
+    expect(await server.findRecord('receipt', item.entityId)).toMatchObject({
+      paidAtOrigin: 27_000,
     });
   });
 
-  test('books what is missing as a shortage', async ({ server, delivery }) => {
-    await handOverShort(delivery);
-    expect(await getBalance(delivery.supervisor, server.bdo.courier)).toMatchObject({
-      cashInHand: 0,
-      shortage: 5000,
-    });
-    expect(await getBalance(delivery.supervisor)).toMatchObject({
-      cashInHand: 180_000,
-      shortage: 0,
-    });
-  });
-
-  test('is made whole by a repayment in cash', async ({ server, delivery }) => {
-    await handOverShort(delivery);
-    await submitEntry(delivery.supervisor, 'cash.recordRepayment', {
-      userId: server.bdo.courier.id,
-      amount: 5000,
-      method: 'cash',
-    });
-    expect(await getBalance(delivery.supervisor, server.bdo.courier)).toMatchObject({
-      cashInHand: 0,
-      shortage: 0,
-    });
-    expect(await getBalance(delivery.supervisor)).toMatchObject({ cashInHand: 185_000 });
-  });
-
-  test('cannot be counted by the person who declared it', async ({ delivery: { supervisor } }) => {
-    await expect(
-      countHandover(supervisor, await declareHandover(supervisor, 1000), 1000),
-    ).rejects.toThrow('own_handover');
-  });
-});
-
-test('correcting a refused receipt to another total records the difference', async ({
-  delivery: { originAgent },
-}) => {
-  originAgent.goOffline();
-  await payShipping(
-    originAgent,
-    await createReceipt(originAgent, {}, { number: 'WBJKT900000008' }),
-  );
-  await originAgent.goOnline();
-  const [
-    {
-      id,
-      entityId,
-      payload: { name, input },
-    },
-  ] = await originAgent.listOutboxItems();
-  const repriced = { fields: { ...input.fields, weightKg: 4 }, quote: { totalCost: 36_000 } };
-  await originAgent.account.resolveItem(id, {
-    action: 'correct',
-    build: async ({ takeNumber }) => ({
+  test('gets the difference when the receipt is corrected to another total', async ({
+    delivery: { originAgent },
+  }) => {
+    const item = await payRefusedReceipt(originAgent);
+    const { name, input } = item.payload;
+    const repriced = { fields: { ...input.fields, weightKg: 4 }, quote: { totalCost: 36_000 } };
+    await correctItem(originAgent, item, async ({ takeNumber }) => ({
       name,
       input: { ...input, ...repriced, number: await takeNumber('receipt') },
-    }),
+    }));
+    expect(await originAgent.findRecord('receipt', item.entityId)).toMatchObject({
+      paidAtOrigin: 36_000,
+    });
   });
-  expect(await originAgent.findRecord('receipt', entityId)).toMatchObject({ paidAtOrigin: 36_000 });
 });

@@ -4,21 +4,17 @@ import { DAY_MS } from '@courier/domain/time/branch-time';
 import { createUser } from '@courier/server/users/create-user';
 import { moveUser, updateUser } from '@courier/server/users/update-user';
 import { describe, expect } from 'vitest';
+import { createCommand } from '../support/api-requests';
 import { countHandover, declareHandover, getBalance, submitEntry } from '../support/cash-actions';
 import { createHeldReceipt, recordOutcome } from '../support/delivery-actions';
 import { test as deliveryTest } from '../support/delivery-fixtures';
 import { createReceipt } from '../support/parcel-actions';
-import { PASSWORD } from '../support/test-company';
+import { createUserFields } from '../support/test-company';
 
 const NOT_PERMITTED = { state: 'refused', lastError: { refusal: { code: 'not_permitted' } } };
 
 const test = deliveryTest.extend('addUser', ({ server, openPhone }) => async (role) => {
-  const fields = { email: `${randomUUID()}@example.com`, name: 'Rina', phone: '081100000000' };
-  const user = await createUser(server.context, server.bdo.id, {
-    ...fields,
-    role,
-    password: PASSWORD,
-  });
+  const user = await createUser(server.context, server.bdo.id, createUserFields(role));
   return { user, phone: await openPhone(user) };
 });
 
@@ -123,15 +119,7 @@ test.for(['bdo', 'sub'])(
     };
     const { body } = await sendRequest('POST', '/sync/push', {
       assignment: { role: 'agent', branchId },
-      commands: [
-        {
-          id: randomUUID(),
-          name: 'cash.countHandover',
-          version: 1,
-          at: new Date().toISOString(),
-          input,
-        },
-      ],
+      commands: [createCommand('cash.countHandover', input)],
     });
     expect(body.verdicts).toMatchObject([{ refusal: { code: 'not_permitted' } }]);
   },

@@ -1,8 +1,7 @@
 import { reserveNumberBlock } from '@courier/client/numbers/number-blocks';
 import { DAY_MS } from '@courier/domain/time/branch-time';
 import { expect } from 'vitest';
-import { createReceipt, submitStep } from '../support/parcel-actions';
-import { RECEIPT_FIELDS } from '../support/receipt-fields';
+import { createReceipt, createReceipts, submitStep } from '../support/parcel-actions';
 import { test } from '../support/server-fixtures';
 
 test('a new phone pages through more records than one reply holds', async ({
@@ -12,19 +11,7 @@ test('a new phone pages through more records than one reply holds', async ({
   const writer = await openPhone(server.sub.agent);
   await reserveNumberBlock(writer.account);
   await reserveNumberBlock(writer.account);
-  await writer.submit(async ({ createId, takeNumber }) => {
-    const requests = [];
-    for (let index = 0; index < 1100; index++) {
-      const input = {
-        receiptId: createId(),
-        number: await takeNumber('receipt'),
-        fields: RECEIPT_FIELDS,
-        quote: {},
-      };
-      requests.push({ name: 'receipt.create', input });
-    }
-    return requests;
-  });
+  await createReceipts(writer, 1100);
   const reader = await openPhone(server.sub.courier);
   expect(await reader.listRecords('receipt')).toHaveLength(1100);
 });

@@ -3,22 +3,16 @@ import { queryManifestPage } from '@courier/client/manifests/manifest-queries';
 import { buildSameCityRequests } from '@courier/client/manifests/manifest-requests';
 import { expect } from 'vitest';
 import {
+  arriveManifest,
   createDepartedManifest,
   createManifest,
   createReceipt,
+  createReceipts,
   DELIVERY_PROOF,
   submitStep,
 } from '../support/parcel-actions';
 import { listParcels } from '../support/scanner';
 import { test } from '../support/server-fixtures';
-
-function createReceipts(phone, count) {
-  return Promise.all(Array.from({ length: count }, () => createReceipt(phone)));
-}
-
-function arriveManifest(phone, manifest) {
-  return phone.submit(() => ({ name: 'manifest.arrive', input: { manifestId: manifest.id } }));
-}
 
 async function getParcelStates(phone, manifest, filter) {
   const parcels = await listParcels(phone, manifest, filter);
@@ -61,7 +55,7 @@ test('a finished run lists its failed and untried parcels as having come back', 
   await submitStep(agent, 'delivery.deliver', delivered, DELIVERY_PROOF);
   await submitStep(agent, 'delivery.fail', failed, { failReason: 'recipient_absent' });
   await submitStep(agent, 'delivery.start', takenOver, { holderId: server.bdo.secondCourier.id });
-  await arriveManifest(agent, run);
+  await arriveManifest(agent, run.id);
 
   expect(await getParcelStates(agent, run, 'undelivered')).toEqual({
     [failed.id]: 'failed',
@@ -82,7 +76,7 @@ test('the history counts a missing parcel until it is found', async ({ server, o
   const destination = await openPhone(server.bdo.agent);
   const readLatestManifest = async () =>
     (await destination.account.database.read(queryManifestPage('history', undefined, 1)))[0];
-  await arriveManifest(destination, manifest);
+  await arriveManifest(destination, manifest.id);
   expect(await readLatestManifest()).toMatchObject({ id: manifest.id, missingCount: 1 });
 
   await submitStep(destination, 'manifest.scanArrival', receipt);

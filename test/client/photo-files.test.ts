@@ -4,17 +4,14 @@ import { expect, vi } from 'vitest';
 import {
   createHeldReceipt,
   createJpeg,
-  recordOutcome,
+  recordPhotoOutcome,
   uploadPhotos,
 } from '../support/delivery-actions';
 import { test } from '../support/delivery-fixtures';
-import { injectFault, replyWithStatus } from '../support/network-faults';
+import { injectFault, replyWithServerError } from '../support/network-faults';
 
-async function deliverWithPhoto(phones) {
-  const receipt = await createHeldReceipt(phones);
-  const [event] = await recordOutcome(phones.courier, [receipt], { jpegs: [await createJpeg()] });
-  await uploadPhotos(phones.courier);
-  return event.photoIds[0];
+async function createPhotoDelivery(phones) {
+  return recordPhotoOutcome(phones.courier, [await createHeldReceipt(phones)]);
 }
 
 async function countFiles(phone) {
@@ -38,7 +35,7 @@ test('a sync keeps the draft of an open form', async ({ server, phones: { courie
 });
 
 test('an uploaded image is kept for seven days', async ({ server, phones }) => {
-  await deliverWithPhoto(phones);
+  await createPhotoDelivery(phones);
   server.advanceTime(7 * DAY_MS - 60_000);
   await phones.courier.sync();
   expect(await countFiles(phones.courier)).toBe(1);
@@ -49,8 +46,8 @@ test('an uploaded image is kept for seven days', async ({ server, phones }) => {
 });
 
 test('an unsent image is kept past seven days', async ({ server, phones }) => {
-  injectFault(phones.courier, '/photos', replyWithStatus(500, 'server_error'));
-  await deliverWithPhoto(phones);
+  injectFault(phones.courier, '/photos', replyWithServerError);
+  await createPhotoDelivery(phones);
   server.advanceTime(30 * DAY_MS);
   await phones.courier.restart();
   await phones.courier.sync();
@@ -58,7 +55,7 @@ test('an unsent image is kept past seven days', async ({ server, phones }) => {
 });
 
 test('a kept image can be sent again', async ({ phones }) => {
-  await deliverWithPhoto(phones);
+  await createPhotoDelivery(phones);
   const sendUpload = vi.fn((sendRequest) => sendRequest());
   injectFault(phones.courier, '/photos', sendUpload);
   await phones.courier.account.database.write(requeueUploadedPhotos);
@@ -67,7 +64,7 @@ test('a kept image can be sent again', async ({ phones }) => {
 });
 
 test('a downloaded image stays available offline', async ({ phones }) => {
-  const photoId = await deliverWithPhoto(phones);
+  const photoId = await createPhotoDelivery(phones);
   await phones.agent.sync();
   const uri = await phones.agent.account.photoFiles.loadUri(photoId);
   phones.agent.goOffline();

@@ -4,24 +4,21 @@ import {
   createHeldReceipt,
   createJpeg,
   recordOutcome,
+  recordPhotoOutcome,
   uploadPhotos,
 } from '../support/delivery-actions';
 import { test as deliveryTest } from '../support/delivery-fixtures';
-import { injectFault, loseReply, replyWithStatus } from '../support/network-faults';
-
-const RETRY_DELAYS_MS = [30_000, 120_000, 600_000, 600_000];
-const replyWithServerError = replyWithStatus(500, 'server_error');
+import {
+  injectFault,
+  loseReply,
+  replyWithServerError,
+  replyWithStatus,
+  RETRY_DELAYS_MS,
+} from '../support/network-faults';
 
 const test = deliveryTest
   .extend('courier', ({ phones }) => phones.courier)
   .extend('receipt', ({ phones }) => createHeldReceipt(phones));
-
-/** Returns the id of the first receipt's photo, after the upload has been tried. */
-async function deliverWithPhoto(courier, ...receipts) {
-  const [event] = await recordOutcome(courier, receipts, { jpegs: [await createJpeg()] });
-  await uploadPhotos(courier);
-  return event.photoIds[0];
-}
 
 function listUploads(courier) {
   return courier.account.database.read(PHOTO_UPLOADS);
@@ -33,7 +30,7 @@ async function advanceTime(courier, durationMs) {
 }
 
 test('a photo reaches the origin branch', async ({ phones, courier, receipt }) => {
-  const photoId = await deliverWithPhoto(courier, receipt);
+  const photoId = await recordPhotoOutcome(courier, [receipt]);
   await phones.origin.sync();
   expect(await phones.origin.findRecord('photo', photoId)).toMatchObject({ receiptId: receipt.id });
 });
@@ -41,7 +38,7 @@ test('a photo reaches the origin branch', async ({ phones, courier, receipt }) =
 test('an image that two parcels share is sent once', async ({ phones, courier, receipt }) => {
   const sendUpload = vi.fn((sendRequest) => sendRequest());
   injectFault(courier, '/photos', sendUpload);
-  await deliverWithPhoto(courier, receipt, await createHeldReceipt(phones));
+  await recordPhotoOutcome(courier, [receipt, await createHeldReceipt(phones)]);
   expect(sendUpload).toHaveBeenCalledTimes(1);
   expect(await listUploads(courier)).toEqual([]);
 });
@@ -61,7 +58,7 @@ test('a stalled upload delays no later status', async ({ server, phones, courier
 
 test('a photo waits while its outcome is in the outbox', async ({ courier, receipt }) => {
   injectFault(courier, '/sync/push', replyWithServerError);
-  await deliverWithPhoto(courier, receipt);
+  await recordPhotoOutcome(courier, [receipt]);
   expect(await listUploads(courier)).toMatchObject([
     { state: 'pending', isHeld: true, attempts: 0 },
   ]);
@@ -76,28 +73,28 @@ test('an outcome that the phone refuses queues no photo', async ({ courier, rece
 describe('a photo taken offline', () => {
   test('counts as unsent work beside its outcome', async ({ courier, receipt }) => {
     courier.goOffline();
-    await deliverWithPhoto(courier, receipt);
+    await recordPhotoOutcome(courier, [receipt]);
     expect(courier.syncStatus.pendingCount).toBe(2);
   });
 
   test('uploads after a restart', async ({ server, courier, receipt }) => {
     courier.goOffline();
-    const photoId = await deliverWithPhoto(courier, receipt);
+    const photoId = await recordPhotoOutcome(courier, [receipt]);
     await courier.restart();
     await courier.goOnline();
-    await expect.poll(() => server.findRecord('photo', photoId), { timeout: 10_000 }).toBeDefined();
+    await expect.poll(() => server.findRecord('photo', photoId)).toBeDefined();
   });
 
   test('is waiting work after sign-out', async ({ courier, receipt }) => {
     courier.goOffline();
-    await deliverWithPhoto(courier, receipt);
+    await recordPhotoOutcome(courier, [receipt]);
     await courier.client.signOut();
     expect(courier.client.session.getState().waitingWork).toMatchObject([{ itemCount: 2 }]);
   });
 
   test("outlasts another user's session", async ({ server, courier, receipt }) => {
     courier.goOffline();
-    const photoId = await deliverWithPhoto(courier, receipt);
+    const photoId = await recordPhotoOutcome(courier, [receipt]);
     await courier.client.signOut();
     courier.ports.isConnected.set(true);
     await courier.signIn(server.bdo.secondCourier);
@@ -111,7 +108,7 @@ describe('a failed upload', () => {
   test('waits 30 seconds, 2 minutes, 10 minutes and 10 minutes', async ({ courier, receipt }) => {
     const sendUpload = vi.fn(replyWithServerError);
     injectFault(courier, '/photos', sendUpload);
-    await deliverWithPhoto(courier, receipt);
+    await recordPhotoOutcome(courier, [receipt]);
     for (const [index, delayMs] of RETRY_DELAYS_MS.entries()) {
       await advanceTime(courier, delayMs - 1);
       expect(sendUpload).toHaveBeenCalledTimes(index + 1);
@@ -122,15 +119,15 @@ describe('a failed upload', () => {
 
   test('is retried by its own timer after a lost reply', async ({ courier, receipt }) => {
     const removeFault = injectFault(courier, '/photos', loseReply);
-    await deliverWithPhoto(courier, receipt);
+    await recordPhotoOutcome(courier, [receipt]);
     removeFault();
     courier.ports.clock.advance(30_000);
-    await expect.poll(() => listUploads(courier), { timeout: 10_000 }).toEqual([]);
+    await expect.poll(() => listUploads(courier)).toEqual([]);
   });
 
   test('spends no attempts while offline', async ({ courier, receipt }) => {
     injectFault(courier, '/photos', replyWithServerError);
-    await deliverWithPhoto(courier, receipt);
+    await recordPhotoOutcome(courier, [receipt]);
     courier.goOffline();
     for (const delayMs of RETRY_DELAYS_MS) await advanceTime(courier, delayMs);
     expect(await listUploads(courier)).toMatchObject([{ state: 'pending', attempts: 1 }]);
@@ -138,7 +135,7 @@ describe('a failed upload', () => {
 
   test('counts as failed after five attempts, until Sync now', async ({ courier, receipt }) => {
     const removeFault = injectFault(courier, '/photos', replyWithServerError);
-    await deliverWithPhoto(courier, receipt);
+    await recordPhotoOutcome(courier, [receipt]);
     for (const delayMs of RETRY_DELAYS_MS) await advanceTime(courier, delayMs);
     expect(courier.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 1 });
 
@@ -150,13 +147,13 @@ describe('a failed upload', () => {
 
   test('is retried when the server does not have its outcome', async ({ courier, receipt }) => {
     injectFault(courier, '/photos', replyWithStatus(404, 'not_found'));
-    await deliverWithPhoto(courier, receipt);
+    await recordPhotoOutcome(courier, [receipt]);
     expect(await listUploads(courier)).toMatchObject([{ state: 'pending', attempts: 1 }]);
   });
 
   test('is sent by Retry after a refusal', async ({ server, courier, receipt }) => {
     const removeFault = injectFault(courier, '/photos', replyWithStatus(403, 'not_permitted'));
-    const photoId = await deliverWithPhoto(courier, receipt);
+    const photoId = await recordPhotoOutcome(courier, [receipt]);
     removeFault();
     const [upload] = await listUploads(courier);
     await courier.account.photoUploader.retry(upload);
@@ -166,7 +163,7 @@ describe('a failed upload', () => {
 
   test('cannot be dismissed while its file exists', async ({ courier, receipt }) => {
     injectFault(courier, '/photos', replyWithStatus(403, 'not_permitted'));
-    await deliverWithPhoto(courier, receipt);
+    await recordPhotoOutcome(courier, [receipt]);
     const [upload] = await listUploads(courier);
     await courier.account.database.write((transaction) =>
       dismissMissingUpload(transaction, upload),
@@ -176,7 +173,7 @@ describe('a failed upload', () => {
 
   test('reports a file that no longer exists', async ({ courier, receipt }) => {
     courier.goOffline();
-    await deliverWithPhoto(courier, receipt);
+    await recordPhotoOutcome(courier, [receipt]);
     const [{ path }] = await listUploads(courier);
     await courier.ports.files.delete(path);
     await courier.goOnline();

@@ -2,12 +2,12 @@ import { buildAttachRequests } from '@courier/client/pickups/attach-new-receipt'
 import { queryActivePickups, queryPickupHistory } from '@courier/client/pickups/pickup-queries';
 import { createFieldWork } from '@courier/domain/pickups/pickup-lookup';
 import { expect } from 'vitest';
+import { buildCreateRequest } from '../support/parcel-actions';
 import {
   createAssignedPickup,
   requestPickup,
   submitPickupCommand,
 } from '../support/pickup-actions';
-import { RECEIPT_FIELDS } from '../support/receipt-fields';
 import { test as serverTest } from '../support/server-fixtures';
 
 const test = serverTest
@@ -19,10 +19,10 @@ const cancelPickup = (phone, pickup) =>
 
 async function createPickupReceipt(phone, pickup) {
   const changes = await phone.submit(async (scope) => {
-    const receiptId = scope.createId();
-    const number = await scope.takeNumber('receipt');
+    const creation = await buildCreateRequest(scope);
+    const { receiptId } = creation.input;
     return [
-      { name: 'receipt.create', input: { receiptId, number, fields: RECEIPT_FIELDS, quote: {} } },
+      creation,
       ...(await buildAttachRequests(scope.transaction, phone.account.actor, pickup.id, receiptId)),
     ];
   });

@@ -7,25 +7,14 @@ import {
   submitStep,
 } from '../support/parcel-actions';
 import { test } from '../support/server-fixtures';
-
-const UNRESERVED_NUMBER = 'WBJKT900000008';
-
-/** Queues a receipt that the server refuses, followed by a step that needs it. */
-async function createRefusedReceipt(phone) {
-  phone.goOffline();
-  const receipt = await createReceipt(phone, {}, { number: UNRESERVED_NUMBER });
-  await submitStep(phone, 'receipt.receive', receipt);
-  await phone.goOnline();
-  const [refusedItem] = await phone.listOutboxItems();
-  return refusedItem;
-}
+import { correctItem, queueRefusedReceipt } from '../support/sync-log-actions';
 
 test('a refused creation is kept and holds the item that needs its record', async ({
   server,
   openPhone,
 }) => {
   const phone = await openPhone(server.jkt.agent);
-  await createRefusedReceipt(phone);
+  await queueRefusedReceipt(phone);
   await createReceipt(phone);
   expect(await phone.listOutboxItems()).toMatchObject([
     { state: 'refused', lastError: { refusal: { code: 'number_not_reserved' } } },
@@ -33,21 +22,14 @@ test('a refused creation is kept and holds the item that needs its record', asyn
   ]);
 });
 
-test('correcting a refused creation also sends the item that it held', async ({
+test('a new number corrects a refused creation and releases the item that it held', async ({
   server,
   openPhone,
 }) => {
   const phone = await openPhone(server.jkt.agent);
-  const { id, entityId, payload } = await createRefusedReceipt(phone);
-  await phone.account.resolveItem(id, {
-    action: 'correct',
-    build: async ({ takeNumber }) => ({
-      name: payload.name,
-      input: { ...payload.input, number: await takeNumber('receipt') },
-    }),
-  });
-  await phone.sync();
-  expect(await server.findRecord('receipt', entityId)).toMatchObject({ status: 'at_origin' });
+  const item = await queueRefusedReceipt(phone);
+  await correctItem(phone, item);
+  expect(await server.findRecord('receipt', item.entityId)).toMatchObject({ status: 'at_origin' });
 });
 
 test('discarding a refused creation leaves the item that it held in the log', async ({
@@ -55,7 +37,7 @@ test('discarding a refused creation leaves the item that it held in the log', as
   openPhone,
 }) => {
   const phone = await openPhone(server.jkt.agent);
-  await phone.account.resolveItem((await createRefusedReceipt(phone)).id, { action: 'discard' });
+  await phone.account.resolveItem((await queueRefusedReceipt(phone)).id, { action: 'discard' });
   await phone.sync();
   expect(await phone.listOutboxItems()).toMatchObject([
     { state: 'refused', lastError: { refusal: { code: 'receipt_not_found' } } },

@@ -5,13 +5,12 @@ import {
   injectFault,
   loseReply,
   replyAsCaptivePortal,
+  replyWithServerError,
   replyWithStatus,
+  RETRY_DELAYS_MS,
 } from '../support/network-faults';
 import { createReceipt, submitStep } from '../support/parcel-actions';
 import { test as serverTest } from '../support/server-fixtures';
-
-const replyWithServerError = replyWithStatus(500, 'server_error');
-const RETRY_DELAYS_MS = [30_000, 120_000, 600_000, 600_000];
 
 const test = serverTest.extend('phone', ({ server, openPhone }) =>
   openPhone(server.jkt.agent, { clock: createManualClock() }),

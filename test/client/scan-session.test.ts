@@ -239,8 +239,11 @@ describe('other targets', () => {
     );
     const courier = await openPhone(server.bdo.courier);
     await submitStep(courier, 'delivery.start', receipt);
+    courier.goOffline();
     const { session, getState } = openScanner(courier, { kind: 'takeOut' });
     await session.readBarcode(receipt.number);
+
     expect(getState().lastOutcome.kind).toBe('repeat');
+    expect(await courier.listOutboxItems()).toEqual([]);
   });
 });

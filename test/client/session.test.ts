@@ -1,6 +1,5 @@
 import { revokeUserSessions } from '@courier/server/auth/sessions';
 import { expect } from 'vitest';
-import { createManualClock } from '../support/clocks';
 import { injectFault, loseReply } from '../support/network-faults';
 import { createReceipt } from '../support/parcel-actions';
 import { test } from '../support/server-fixtures';
@@ -57,15 +56,4 @@ test("unsent work is sent only under its own user's name", async ({ server, open
   expect(await server.findRecord('receipt', id)).toBeUndefined();
   await phone.signIn(server.jkt.agent);
   expect(await server.findRecord('receipt', id)).toMatchObject({ createdBy: server.jkt.agent.id });
-});
-
-test("a phone with a wrong clock stamps its work with the server's time", async ({
-  server,
-  openPhone,
-}) => {
-  const phone = await openPhone(server.jkt.agent, { clock: createManualClock(Date.UTC(2015, 0)) });
-  phone.goOffline();
-  await phone.restart();
-  const { createdAt } = await createReceipt(phone);
-  expect(Math.abs(Date.parse(createdAt) - server.context.getTime())).toBeLessThan(60_000);
 });

@@ -1,15 +1,20 @@
 import { findCorrection } from '@courier/client/outbox/corrections';
-import { queryEditConflict } from '@courier/client/outbox/edit-conflicts';
 import { discardRefusedSteps, retryRefusedItems } from '@courier/client/outbox/resolve-items';
 import { querySyncLog } from '@courier/client/outbox/sync-log';
 import { createFieldWork } from '@courier/domain/pickups/pickup-lookup';
 import { expect } from 'vitest';
 import { injectFault, replyWithStatus } from '../support/network-faults';
-import { createManifest, createReceipt, editReceipt, submitStep } from '../support/parcel-actions';
+import {
+  closeManifest,
+  createManifest,
+  createReceipt,
+  editReceipt,
+  submitStep,
+  UNRESERVED_NUMBER,
+} from '../support/parcel-actions';
 import { PICKUP_FIELDS, requestPickup, submitPickupCommand } from '../support/pickup-actions';
 import { test as serverTest } from '../support/server-fixtures';
-
-const UNRESERVED_NUMBER = 'WBJKT900000008';
+import { correctItem, queueRefusedReceipt, readEditConflict } from '../support/sync-log-actions';
 
 const test = serverTest
   .extend('phone', ({ server, openPhone }) => openPhone(server.jkt.agent))
@@ -18,36 +23,12 @@ const test = serverTest
 const readLog = (phone, lastEntry = undefined) =>
   phone.account.database.read(querySyncLog(lastEntry, 10));
 
-async function readConflict(phone) {
-  const [item] = await phone.listOutboxItems();
-  return phone.account.database.read(queryEditConflict(phone.account.actor, item.id));
-}
-
-async function correctItem(phone, { id }, build) {
-  await phone.account.resolveItem(id, { action: 'correct', build });
-  await phone.sync();
-}
-
-async function queueRefusedReceipt(phone) {
-  phone.goOffline();
-  const receipt = await createReceipt(phone, {}, { number: UNRESERVED_NUMBER });
-  await submitStep(phone, 'receipt.receive', receipt);
-  await phone.goOnline();
-}
-
 test('a held item names the receipt whose creation was refused', async ({ phone }) => {
   await queueRefusedReceipt(phone);
   const [refusedEntry] = await readLog(phone);
   expect(await readLog(phone, refusedEntry)).toMatchObject([
     { isHeld: true, subjects: [{ name: UNRESERVED_NUMBER, isStored: false }] },
   ]);
-});
-
-test('a new number corrects a receipt with an unreserved one', async ({ server, phone }) => {
-  await queueRefusedReceipt(phone);
-  const [item] = await phone.listOutboxItems();
-  await correctItem(phone, item, findCorrection(item).build);
-  expect(await server.findRecord('receipt', item.entityId)).toMatchObject({ status: 'at_origin' });
 });
 
 test('another courier corrects a refused delivery run', async ({ server, phone }) => {
@@ -94,7 +75,7 @@ test('an edit cannot be applied once the parcel has been received', async ({
   await editReceipt(phone, receipt, { description: 'Sepatu' });
   await submitStep(otherPhone, 'receipt.receive', receipt);
   await phone.goOnline();
-  expect(await readConflict(phone)).toMatchObject({ overwriteRequest: null });
+  expect(await readEditConflict(phone)).toMatchObject({ overwriteRequest: null });
 });
 
 test('applying a pickup edit keeps the fields that only the other user changed', async ({
@@ -112,7 +93,7 @@ test('applying a pickup edit keeps the fields that only the other user changed',
   await editPickup(phone, { estPieces: 5 });
   await editPickup(otherPhone, { estPieces: 3, notes: 'Back door' });
   await phone.goOnline();
-  const { item, overwriteRequest } = await readConflict(phone);
+  const { item, overwriteRequest } = await readEditConflict(phone);
   await correctItem(phone, item, () => overwriteRequest);
   expect(await server.findRecord('pickup', pickup.id)).toMatchObject({
     estPieces: 5,
@@ -131,7 +112,7 @@ async function queueRefusedScans(server, phone, otherPhone) {
   phone.goOffline();
   for (const receipt of receipts)
     await submitStep(phone, 'manifest.addReceipt', receipt, { manifestId });
-  await otherPhone.submit(() => ({ name: 'manifest.close', input: { manifestId } }));
+  await closeManifest(otherPhone, manifestId);
   await phone.goOnline();
   return manifestId;
 }

@@ -35,7 +35,7 @@ test("an agent's parcels to deliver exclude delivered and exhausted ones", async
 });
 
 test("the day's receipts start at the branch's midnight", async ({ server, openPhone }) => {
-  server.advanceTime(Date.parse('2099-01-06T16:59:00Z') - server.context.getTime());
+  server.setTime('2099-01-06T16:59:00Z');
   const phone = await openPhone(server.sub.agent);
   await createReceipt(phone);
   server.advanceTime(120_000);
@@ -93,8 +93,8 @@ test("a receipt written at the counter counts as the counter's work", async ({
   openPhone,
 }) => {
   const phone = await openPhone(server.sub.agent);
-  const readCounts = () => phone.account.database.read(queryCounterCounts(server.sub.id));
-  const { createdCount } = await readCounts();
+  const readCounterCounts = () => phone.account.database.read(queryCounterCounts(server.sub.id));
+  const { createdCount } = await readCounterCounts();
   await createReceipt(phone);
-  expect(await readCounts()).toMatchObject({ createdCount: createdCount + 1 });
+  expect(await readCounterCounts()).toMatchObject({ createdCount: createdCount + 1 });
 });

@@ -7,14 +7,13 @@ import { test } from '../support/server-fixtures';
 
 const RECEIVE = { kind: 'receive' };
 const ARRIVAL = { kind: 'arrival' };
-const POLL_OPTIONS = { timeout: 15_000 };
 
 function listWaitingScans(phone) {
   return phone.account.database.read(queryWaitingScanPage(undefined, 100));
 }
 
 function expectWaitingScans(phone) {
-  return expect.poll(() => listWaitingScans(phone), POLL_OPTIONS);
+  return expect.poll(() => listWaitingScans(phone));
 }
 
 function scanNumber(phone, target, number, pieces = [], scannedAt = new Date().toISOString()) {
@@ -129,7 +128,7 @@ test('an arrival that is bound for another branch is refused with its destinatio
   const { session, signals, getState } = openScanner(await openPhone(server.bdo.agent), ARRIVAL);
   await session.readBarcode(number);
 
-  await expect.poll(() => signals, POLL_OPTIONS).toEqual(['notice', 'refused']);
+  await expect.poll(() => signals).toEqual(['notice', 'refused']);
   expect(getState().lastOutcome.refusal).toMatchObject({
     code: 'wrong_destination',
     details: { destinationCity: 'Kota Surabaya' },

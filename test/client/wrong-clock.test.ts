@@ -7,6 +7,17 @@ import { test } from '../support/server-fixtures';
 
 const YEAR_MS = 365 * DAY_MS;
 
+test("a phone with a wrong clock stamps its work with the server's time", async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server.jkt.agent, { clock: createManualClock(Date.UTC(2015, 0)) });
+  phone.goOffline();
+  await phone.restart();
+  const { createdAt } = await createReceipt(phone);
+  expect(Math.abs(Date.parse(createdAt) - server.context.getTime())).toBeLessThan(60_000);
+});
+
 test('a clock that is set back offline dates no record before the last sync', async ({
   server,
   openPhone,

@@ -1,16 +1,11 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { PICKUP_STATUSES } from '@courier/domain/pickups/pickup';
 import { RECEIPT_STATUSES } from '@courier/domain/status/status-event';
 import { signIn } from '@courier/server/auth/sign-in';
 import { migrateDatabase } from '@courier/server/database/migrate';
-import { createDirectoryPhotoStore } from '@courier/server/photos/directory-photo-store';
 import { findRecord, selectRecords } from '@courier/server/records/read-records';
-import { createServerContext } from '@courier/server/server-context';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { seedSampleCompany } from '../../dev/sample-company/seed-company';
-import { createTestDatabase } from '../support/test-database';
+import { openTestContext } from '../support/test-server';
 
 /** 02:00 WIB, before any branch opens. */
 const SEED_TIME = '2027-01-07T19:00:00.000Z';
@@ -18,21 +13,9 @@ const SEED_TIME = '2027-01-07T19:00:00.000Z';
 let context;
 
 async function openEmptyContext() {
-  const { url, drop } = await createTestDatabase();
-  const photoDirectory = await mkdtemp(join(tmpdir(), 'courier-photos-'));
-  const emptyContext = {
-    ...createServerContext(url, createDirectoryPhotoStore(photoDirectory)),
-    getTime: () => Date.parse(SEED_TIME),
-  };
-  await migrateDatabase(emptyContext.database);
-  return {
-    ...emptyContext,
-    async close() {
-      await emptyContext.database.destroy();
-      await drop();
-      await rm(photoDirectory, { recursive: true });
-    },
-  };
+  const testContext = await openTestContext({ getTime: () => Date.parse(SEED_TIME) });
+  await migrateDatabase(testContext.context.database);
+  return testContext;
 }
 
 const listRecords = (type) => selectRecords(context.database, type);
@@ -40,9 +23,10 @@ const getBranchId = async (code) => (await findRecord(context.database, 'branch'
 const getStatuses = async (type) => new Set((await listRecords(type)).map(({ status }) => status));
 
 beforeAll(async () => {
-  context = await openEmptyContext();
+  const testContext = await openEmptyContext();
+  context = testContext.context;
   await seedSampleCompany(context);
-  return context.close;
+  return testContext.closeContext;
 }, 120_000);
 
 test('the week has receipts in every status', async () => {
@@ -118,8 +102,8 @@ test('seeding again changes nothing', async () => {
 });
 
 test('a failure during the week leaves the database empty', async () => {
-  const emptyContext = await openEmptyContext();
-  onTestFinished(emptyContext.close);
+  const { context: emptyContext, closeContext } = await openEmptyContext();
+  onTestFinished(closeContext);
   let idCount = 0;
   function createIdOrFail() {
     if (++idCount > 250) throw new Error('Injected failure');

@@ -1,9 +1,15 @@
 import { listReceiptActions } from '@courier/domain/receipts/receipt-actions';
 import { describe, expect, test } from 'vitest';
+import { DELIVERY_PROOF } from '../support/parcel-actions';
+import { failAttempts } from './delivery-steps';
 import { createInMemoryCompany } from './in-memory-company';
 
+const company = createInMemoryCompany();
 const {
+  records,
+  jkt,
   bdo,
+  sub,
   getReceipt,
   prepareStep,
   applyCommand,
@@ -13,9 +19,8 @@ const {
   createArrivedReceipt,
   createManifest,
   createDepartedManifest,
-} = createInMemoryCompany();
+} = company;
 
-const PROOF = { recipientReceivedBy: 'Siti Rahayu', relation: 'self' };
 const FAILURE = { failReason: 'recipient_absent' };
 
 async function createReceiptOutForDelivery() {
@@ -25,7 +30,7 @@ async function createReceiptOutForDelivery() {
 }
 
 test('a courier who is not the holder cannot record an outcome', async () => {
-  const input = { ...prepareStep(await createReceiptOutForDelivery()), ...PROOF };
+  const input = { ...prepareStep(await createReceiptOutForDelivery()), ...DELIVERY_PROOF };
   expect(await getRefusalCode(bdo.secondCourier, 'delivery.deliver', input)).toBe('not_permitted');
 });
 
@@ -42,7 +47,7 @@ test('a takeover changes the holder and spends no attempt', async () => {
 
 test('a delivery made offline is kept after a takeover', async () => {
   const receiptId = await createReceiptOutForDelivery();
-  const delivery = { ...prepareStep(receiptId), ...PROOF };
+  const delivery = { ...prepareStep(receiptId), ...DELIVERY_PROOF };
   await applyStep(bdo.secondCourier, 'delivery.start', receiptId);
   await applyCommand(bdo.courier, 'delivery.deliver', delivery);
   expect(getReceipt(receiptId).status).toBe('delivered');
@@ -58,10 +63,7 @@ test('two reports of one failed attempt count once', async () => {
 
 test('return is the only action after three failed attempts', async () => {
   const receiptId = await createArrivedReceipt();
-  for (let attempt = 1; attempt <= 3; attempt++) {
-    await applyStep(bdo.courier, 'delivery.start', receiptId);
-    await applyStep(bdo.courier, 'delivery.fail', receiptId, FAILURE);
-  }
+  await failAttempts(company, receiptId, 3);
   expect(listReceiptActions(bdo.agent, getReceipt(receiptId), { isInManifest: false })).toEqual([
     'return',
   ]);
@@ -79,7 +81,7 @@ describe('an outcome that follows a refused event', () => {
   test('is accepted once the parcel has reached its destination', async () => {
     const receiptId = await createArrivedReceipt();
     await applyStep(bdo.courier, 'delivery.deliver', receiptId, {
-      ...PROOF,
+      ...DELIVERY_PROOF,
       afterEventId: crypto.randomUUID(),
     });
     expect(getReceipt(receiptId).status).toBe('delivered');
@@ -88,9 +90,30 @@ describe('an outcome that follows a refused event', () => {
   test('is refused before that', async () => {
     const input = {
       ...prepareStep(await createReceipt()),
-      ...PROOF,
+      ...DELIVERY_PROOF,
       afterEventId: crypto.randomUUID(),
     };
+    expect(await getRefusalCode(bdo.agent, 'delivery.deliver', input)).toBe('illegal_step');
+  });
+});
+
+describe('isCheckedOnPhone', () => {
+  const CHECKED_PROOF = { ...DELIVERY_PROOF, isCheckedOnPhone: true };
+
+  test.each([
+    ['a courier at the origin', jkt.courier, 'not_permitted'],
+    ['an agent at a third branch', sub.agent, 'other_branch'],
+  ])('does not let %s deliver', async (_description, actor, expectedCode) => {
+    const input = {
+      ...prepareStep(await createReceipt()),
+      ...CHECKED_PROOF,
+      afterEventId: crypto.randomUUID(),
+    };
+    expect(await getRefusalCode(actor, 'delivery.deliver', input)).toBe(expectedCode);
+  });
+
+  test('does not let a delivery follow the created event', async () => {
+    const input = { ...prepareStep(await createReceipt()), ...CHECKED_PROOF };
     expect(await getRefusalCode(bdo.agent, 'delivery.deliver', input)).toBe('illegal_step');
   });
 });
@@ -128,5 +151,18 @@ describe('a delivery run', () => {
     });
     await departRun(receiptId, bdo.secondCourier);
     expect(getReceipt(receiptId)).toMatchObject({ holderId: bdo.secondCourier.id, attempts: 0 });
+  });
+
+  test('counts a parcel once when it rejoins after a failed attempt', async () => {
+    const receiptId = await createArrivedReceipt();
+    const fields = { type: 'delivery_run', courierId: bdo.courier.id };
+    const manifestId = await createManifest([receiptId], bdo.agent, fields);
+    await applyStep(bdo.courier, 'delivery.start', receiptId);
+    await applyStep(bdo.courier, 'delivery.fail', receiptId, { failReason: 'refused' });
+    await applyStep(bdo.agent, 'manifest.addReceipt', receiptId, { manifestId });
+    expect(records.find('manifest', manifestId)).toMatchObject({
+      receiptCount: 1,
+      chargeableKg: 3,
+    });
   });
 });

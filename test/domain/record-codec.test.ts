@@ -70,7 +70,7 @@ test('a stored timeline takes its missing fields from the receipt and the previo
   ]);
 });
 
-test('a batch of several record types is the same after a trip over the wire', async () => {
+test('a batch of several record types is the same after encoding and decoding', async () => {
   const company = createInMemoryCompany();
   await company.createArrivedReceipt();
   await company.createReceipt();

@@ -81,15 +81,12 @@ describe('marks', () => {
   });
 
   test.each([
-    { mark: LOST, expected: null },
-    { mark: HANDED_BACK, expected: expect.any(String) },
-  ])(
-    'the retention time of a settled $mark.kind parcel is $expected',
-    async ({ mark, expected }) => {
-      await markParcel(mark);
-      expect(getClosedAt('receipt', { ...getReceipt(), paidAtOrigin: 27_000 })).toEqual(expected);
-    },
-  );
+    ['a lost parcel is never pruned', LOST, null],
+    ['a settled handed-back parcel can be pruned', HANDED_BACK, expect.any(String)],
+  ])('%s', async (_title, mark, expected) => {
+    await markParcel(mark);
+    expect(getClosedAt('receipt', { ...getReceipt(), paidAtOrigin: 27_000 })).toEqual(expected);
+  });
 
   test('a lost parcel offers no ordinary action', async () => {
     await markParcel(LOST);

@@ -1,7 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { decodeBatch } from '@courier/domain/sync/record-columns';
-import { createSession } from '@courier/server/auth/sessions';
-import { createCommand } from '../server/api-requests';
+import { createCommand } from '../support/api-requests';
 
 const RETRY_DELAY_MS = 25;
 
@@ -11,7 +10,7 @@ class FailoverConnection {
 
   constructor(
     private readonly serverUrls,
-    private readonly accessToken,
+    private readonly headers,
   ) {}
 
   /** Repeats the request until it gets a 200 reply without a `try_again` verdict. */
@@ -28,7 +27,7 @@ class FailoverConnection {
     const serverUrl = this.serverUrls[this.failureCount % this.serverUrls.length];
     const response = await fetch(serverUrl + path, {
       method: body ? 'POST' : 'GET',
-      headers: { authorization: `Bearer ${this.accessToken}`, 'content-type': 'application/json' },
+      headers: { ...this.headers, 'content-type': 'application/json' },
       body: JSON.stringify(body),
     });
     const reply = await response.json();
@@ -37,8 +36,7 @@ class FailoverConnection {
 }
 
 export async function openConnection(server, user, serverUrls) {
-  const { accessToken } = await createSession(server.context, user);
-  return new FailoverConnection(serverUrls, accessToken);
+  return new FailoverConnection(serverUrls, await server.createAuthorizationHeaders(user));
 }
 
 /** Builds a paid receipt from the factory's origin to its destination, and a note on each of `sharedReceipts`. */

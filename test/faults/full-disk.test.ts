@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { createReceipt } from '../support/parcel-actions';
+import { createReceipt, getSequence } from '../support/parcel-actions';
 import { RecordFactory } from '../support/record-factory';
 import { test } from '../support/server-fixtures';
 
@@ -26,7 +26,6 @@ async function saveUntilFull(phone) {
 }
 
 const listIds = (records) => records.map(({ id }) => id).sort();
-const getSequence = ({ number }) => Number(number.slice(5, 13));
 
 test('a save on a full disk fails with its cause and keeps the earlier saves', async ({
   server,
@@ -58,7 +57,9 @@ test('a save that failed on a full disk succeeds with the same number once there
   await setDiskFull(phone, false);
   const receipt = await createReceipt(phone);
 
-  expect(getSequence(receipt)).toBe(getSequence(firstReceipt) + savedReceipts.length + 1);
+  expect(getSequence(receipt.number)).toBe(
+    getSequence(firstReceipt.number) + savedReceipts.length + 1,
+  );
 });
 
 test('a pull that failed on a full disk is repeated once there is space', async ({

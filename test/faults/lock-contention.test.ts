@@ -3,7 +3,7 @@ import { publishChanges } from '@courier/server/feed/publish-changes';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import { test } from '../access/access-fixtures';
-import { createCommand } from '../server/api-requests';
+import { createCommand } from '../support/api-requests';
 
 const POLLING = { interval: 5, timeout: 10_000 };
 

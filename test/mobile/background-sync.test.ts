@@ -1,6 +1,6 @@
+import { createClientLoader } from '@courier/mobile/src/client/client-loader';
+import { registerBackgroundSync } from '@courier/mobile/src/platform/background-sync';
 import { expect, vi } from 'vitest';
-import { createClientLoader } from '../../apps/mobile/src/client/client-loader';
-import { registerBackgroundSync } from '../../apps/mobile/src/platform/background-sync';
 import { createHeldReceipt, createJpeg, recordOutcome } from '../support/delivery-actions';
 import { test } from '../support/delivery-fixtures';
 import { createReceipt } from '../support/parcel-actions';

@@ -1,11 +1,17 @@
+import { createCamera } from '@courier/mobile/src/platform/camera';
+import { createWritableFlag } from '@courier/mobile/src/platform/observable-flag';
 import { act, createElement, createRef, useImperativeHandle } from 'react';
 import { create } from 'react-test-renderer';
-import { expect, test, vi } from 'vitest';
-import { createCamera } from '../../apps/mobile/src/platform/camera';
-import { createWritableFlag } from '../../apps/mobile/src/platform/observable-flag';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
-vi.stubGlobal('IS_REACT_ACT_ENVIRONMENT', true);
-vi.stubGlobal('IS_REACT_NATIVE_TEST_ENVIRONMENT', true);
+beforeAll(() => {
+  vi.stubGlobal('IS_REACT_ACT_ENVIRONMENT', true);
+  vi.stubGlobal('IS_REACT_NATIVE_TEST_ENVIRONMENT', true);
+});
+
+afterAll(() => {
+  vi.unstubAllGlobals();
+});
 
 const PICTURE = { uri: 'file:///cache/Camera/1.jpg', width: 3000, height: 4000 };
 

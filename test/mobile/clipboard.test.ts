@@ -1,5 +1,5 @@
+import { createClipboard } from '@courier/mobile/src/platform/clipboard';
 import { expect, test } from 'vitest';
-import { createClipboard } from '../../apps/mobile/src/platform/clipboard';
 
 test('the copied text is read without its surrounding whitespace', async () => {
   const clipboard = createClipboard({ getStringAsync: async () => '\nWulan\n081299990001 ' });

@@ -1,5 +1,5 @@
+import { createDocumentPicker } from '@courier/mobile/src/platform/document-picker';
 import { expect, test } from 'vitest';
-import { createDocumentPicker } from '../../apps/mobile/src/platform/document-picker';
 
 const URI = 'file:///cache/DocumentPicker/1.csv';
 const BYTES = new Uint8Array([1, 2, 3]);

@@ -67,8 +67,9 @@ test('a file is found after an app update moves the document directory', async (
 });
 
 test('a second write replaces the file and leaves no other', async ({ files }) => {
+  await files.write('photos/a.jpg', Uint8Array.of(9));
   await files.write('photos/a.jpg', BYTES);
-  await files.write('photos/a.jpg', BYTES);
+  expect(await files.read('photos/a.jpg')).toEqual(BYTES);
   expect(await files.list('photos')).toEqual(['photos/a.jpg']);
 });
 

@@ -1,5 +1,5 @@
+import { createScanFeedback } from '@courier/mobile/src/platform/scan-feedback';
 import { expect, test, vi } from 'vitest';
-import { createScanFeedback } from '../../apps/mobile/src/platform/scan-feedback';
 
 function setUpFeedback() {
   const audibleSounds = [];

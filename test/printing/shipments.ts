@@ -1,7 +1,7 @@
 import { RECEIPT_FIELDS } from '../support/receipt-fields';
 
-export const JAKARTA = { code: 'JKT', name: 'Jakarta', timeZone: 'WIB' };
-export const BANDUNG = { code: 'BDO', name: 'Bandung', timeZone: 'WIB' };
+const JAKARTA = { code: 'JKT', name: 'Jakarta', timeZone: 'WIB' };
+const BANDUNG = { code: 'BDO', name: 'Bandung', timeZone: 'WIB' };
 export const SERVER_URL = 'https://kurir.example.co.id';
 export const ORIGINAL = { language: 'en', isCopy: false };
 

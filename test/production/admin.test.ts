@@ -8,8 +8,6 @@ const ADD_USER = 'add-user --branch jkt --role supervisor --name Rina --phone +6
 
 const runCommandLine = (server, commandLine, stdin) =>
   runAdmin(server.context.databaseUrl, commandLine.split(' '), stdin);
-const signIn = (server, email, password) =>
-  server.sendRequest('POST', '/auth/login', { email, password });
 
 async function createEmptyDatabase() {
   const database = await createTestDatabase();
@@ -55,7 +53,7 @@ test('add-branch stores the official city name', async ({ server }) => {
 
 test('add-user takes the password from standard input', async ({ server }) => {
   await runCommandLine(server, `${ADD_USER} --email rina@example.com`, 'kata sandi baru\r\n');
-  const { body } = await signIn(server, 'rina@example.com', 'kata sandi baru');
+  const { body } = await server.signIn('rina@example.com', 'kata sandi baru');
   expect(body.profile).toMatchObject({
     role: 'supervisor',
     phone: '081234567890',
@@ -65,7 +63,7 @@ test('add-user takes the password from standard input', async ({ server }) => {
 
 test('reset-password replaces the password', async ({ server }) => {
   await runCommandLine(server, 'reset-password --email Agent.SUB@example.com', 'kata sandi baru');
-  expect((await signIn(server, 'agent.sub@example.com', 'kata sandi baru')).status).toBe(200);
+  expect((await server.signIn('agent.sub@example.com', 'kata sandi baru')).status).toBe(200);
 });
 
 test('move-user changes the branch of a user', async ({ server }) => {

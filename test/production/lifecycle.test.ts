@@ -1,4 +1,3 @@
-import { createSession } from '@courier/server/auth/sessions';
 import { expect, onTestFinished } from 'vitest';
 import { createReceipt } from '../support/parcel-actions';
 import { startDatabaseProxy } from '../support/tcp-proxy';
@@ -36,9 +35,8 @@ test('SIGTERM answers an open long poll and exits with status 0', async ({
   startProcess,
 }) => {
   const { url, terminate } = await startProcess();
-  const { accessToken } = await createSession(server.context, server.jkt.agent);
-  const fetchPath = (path) =>
-    fetch(url + path, { headers: { authorization: `Bearer ${accessToken}` } });
+  const headers = await server.createAuthorizationHeaders(server.jkt.agent);
+  const fetchPath = (path) => fetch(url + path, { headers });
   const { cursor } = await (await fetchPath('/sync/pull')).json();
   const longPoll = fetchPath(`/sync/wait?cursor=${cursor}`);
   // The reply to a later request shows that the long poll has been received.
@@ -87,7 +85,5 @@ test('long polls report changes again after a PostgreSQL restart', async ({
 
   const reader = await openPhone(server.jkt.courier, createForegroundPorts(serverProcess));
   const { id } = await createReceipt(writer);
-  await expect
-    .poll(() => reader.findRecord('receipt', id), { timeout: 5000 })
-    .toMatchObject({ id });
+  await expect.poll(() => reader.findRecord('receipt', id)).toMatchObject({ id });
 });

@@ -93,6 +93,6 @@ test('a client that disconnects before its compressed reply is not logged as an 
   await once(get(`${url}/probe`, { headers, signal: controller.signal }), 'error');
 
   await expect
-    .poll(() => lines.filter(({ reqId }) => reqId), { timeout: 10_000 })
+    .poll(() => lines.filter(({ reqId }) => reqId))
     .toMatchObject([{ level: 'info', msg: 'Client disconnected' }]);
 });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createSession } from '@courier/server/auth/sessions';
 import { buildServer } from '@courier/server/http/build-server';
 import { expect } from 'vitest';
 import { createReceipt } from '../support/parcel-actions';
@@ -20,9 +19,8 @@ async function listStatusCodes(api, requests) {
 }
 
 async function createSyncRequest(server, user) {
-  const { accessToken } = await createSession(server.context, user);
-  const headers = { authorization: `Bearer ${accessToken}`, 'x-forwarded-for': '203.0.113.1' };
-  return { url: '/sync/pull', headers };
+  const headers = await server.createAuthorizationHeaders(user);
+  return { url: '/sync/pull', headers: { ...headers, 'x-forwarded-for': '203.0.113.1' } };
 }
 
 function createSignInRequest(forwardedFor) {

@@ -1,5 +1,4 @@
 import { gunzipSync } from 'node:zlib';
-import { createSession } from '@courier/server/auth/sessions';
 import { expect } from 'vitest';
 import { test } from '../support/server-fixtures';
 
@@ -18,9 +17,11 @@ test.for(['/health', '/receipts', '/track', '/no-such-path'])(
 );
 
 test('a sync reply is compressed for a client that accepts gzip', async ({ server }) => {
-  const { accessToken } = await createSession(server.context, server.jkt.agent);
-  const headers = { authorization: `Bearer ${accessToken}`, 'accept-encoding': 'gzip' };
-  const response = await server.api.inject({ url: '/sync/pull', headers });
+  const headers = await server.createAuthorizationHeaders(server.jkt.agent);
+  const response = await server.api.inject({
+    url: '/sync/pull',
+    headers: { ...headers, 'accept-encoding': 'gzip' },
+  });
   expect(response.headers['content-encoding']).toBe('gzip');
   expect(gunzipSync(response.rawPayload).toString()).toContain('Kota Bandung');
 });

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { selectRecords } from '@courier/server/records/read-records';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { prepareUpsertBody, upsertReceipt } from '../support/api-requests';
 import { createArrivedReceipt, DELIVERY_PROOF } from '../support/parcel-actions';
 import { test as serverTest } from '../support/server-fixtures';
-import { prepareUpsertBody, upsertReceipt } from './api-requests';
 
 const test = serverTest
   .extend('sendRequest', ({ server }) => server.createRequester(server.jkt.agent))

@@ -3,8 +3,8 @@ import { changeRecords } from '@courier/server/records/change-records';
 import { selectReceiptSnapshots } from '@courier/server/records/read-records';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { createCommand, pushCommands, upsertReceipt } from '../support/api-requests';
 import { test } from '../support/server-fixtures';
-import { createCommand, pushCommands, upsertReceipt } from './api-requests';
 
 /** `afterLoad` runs between reading the record and writing it. */
 function updateRecord({ context }, type, id, fields, afterLoad) {

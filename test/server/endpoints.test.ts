@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { prepareUpsertBody, upsertReceipt } from '../support/api-requests';
 import { createDepartedManifest, createManifest, createReceipt } from '../support/parcel-actions';
 import { test as serverTest } from '../support/server-fixtures';
-import { prepareUpsertBody, upsertReceipt } from './api-requests';
 
 const test = serverTest.extend('sendRequest', ({ server }) =>
   server.createRequester(server.jkt.agent),

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { test as serverTest } from '../support/server-fixtures';
 import {
   createCommand,
   prepareUpsertBody,
   pushCommands,
   toCreateCommand,
   upsertReceipt,
-} from './api-requests';
+} from '../support/api-requests';
+import { test as serverTest } from '../support/server-fixtures';
 
 const test = serverTest.extend('sendRequest', ({ server }) =>
   server.createRequester(server.jkt.agent),
@@ -54,8 +54,9 @@ test('a malformed command fails no other', async ({ sendRequest }) => {
 test('a database error postpones its command and those on the same record only', async ({
   server,
   sendRequest,
+  onTestFinished,
 }) => {
-  server.api.log.level = 'silent';
+  onTestFinished(server.muteLog());
   await sql`alter table receipts add check (description <> 'Rejected')`.execute(
     server.context.database,
   );

@@ -1,11 +1,10 @@
 import { advanceCursor } from '@courier/domain/sync/protocol';
 import { decodeBatch } from '@courier/domain/sync/record-columns';
-import { createSession } from '@courier/server/auth/sessions';
 import { FeedListener } from '@courier/server/feed/feed-listener';
 import { expect, onTestFinished, vi } from 'vitest';
+import { upsertReceipt } from '../support/api-requests';
 import { injectFault, replyAsCaptivePortal } from '../support/network-faults';
 import { test } from '../support/server-fixtures';
-import { upsertReceipt } from './api-requests';
 
 /** Resolves to the pending `reply` once the server has authenticated the long poll. */
 async function openLongPoll(server, user) {
@@ -15,7 +14,7 @@ async function openLongPoll(server, user) {
   onTestFinished(() => subscribe.mockRestore());
   const callCount = subscribe.mock.calls.length;
   const reply = sendRequest('GET', `/sync/wait?cursor=${cursor}`);
-  await expect.poll(() => subscribe.mock.calls.length, { timeout: 10_000 }).toBe(callCount + 1);
+  await expect.poll(() => subscribe.mock.calls.length).toBe(callCount + 1);
   return { reply };
 }
 
@@ -71,9 +70,7 @@ test('a phone stores the page of a long poll without pulling', async ({ server, 
   await phone.sync();
   injectFault(phone, '/sync/pull', replyAsCaptivePortal);
   const { id } = await writePaidReceipt(server);
-  await expect
-    .poll(() => phone.findRecord('receipt', id), { timeout: 10_000 })
-    .toMatchObject({ id });
+  await expect.poll(() => phone.findRecord('receipt', id)).toMatchObject({ id });
 });
 
 test.for([
@@ -86,10 +83,10 @@ test.for([
     const sendRequest = await server.createRequester(server.bdo.agent);
     const { cursor } = (await sendRequest('GET', '/sync/pull')).body;
     const { id } = await writePaidReceipt(server);
-    const { accessToken } = await createSession(server.context, server.bdo.agent);
+    const headers = await server.createAuthorizationHeaders(server.bdo.agent);
 
     const response = await fetch(`${server.url}/sync/wait?cursor=${cursor}`, {
-      headers: { authorization: `Bearer ${accessToken}`, 'accept-encoding': acceptedEncodings },
+      headers: { ...headers, 'accept-encoding': acceptedEncodings },
     });
 
     expect(response.headers.get('content-encoding')).toBe(expectedEncoding);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { createCommand, pushCommands, upsertReceipt } from '../support/api-requests';
 import { PICKUP_FIELDS } from '../support/pickup-actions';
 import { test as serverTest } from '../support/server-fixtures';
-import { createCommand, pushCommands, upsertReceipt } from './api-requests';
 
 const test = serverTest
   .extend('sendAsAgent', ({ server }) => server.createRequester(server.jkt.agent))

@@ -1,7 +1,7 @@
 import { createBatchedReceiptFinder } from '@courier/server/receipts/read-receipt';
 import { expect } from 'vitest';
+import { upsertReceipt } from '../support/api-requests';
 import { test } from '../support/server-fixtures';
-import { upsertReceipt } from './api-requests';
 
 test('lookups that share a statement each get their own result', async ({ server }) => {
   const sendRequest = await server.createRequester(server.jkt.agent);

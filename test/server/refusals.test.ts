@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { DELIVERY_PROOF } from '../support/parcel-actions';
-import { test } from '../support/server-fixtures';
 import {
   createCommand,
   prepareUpsertBody,
   pushCommands,
   toCreateCommand,
   upsertReceipt,
-} from './api-requests';
+} from '../support/api-requests';
+import { DELIVERY_PROOF } from '../support/parcel-actions';
+import { test } from '../support/server-fixtures';
 
 describe.for([
   {

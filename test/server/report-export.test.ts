@@ -1,19 +1,14 @@
-import { createSession } from '@courier/server/auth/sessions';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
-import { RECEIPT_FIELDS } from '../support/receipt-fields';
+import { upsertReceipt } from '../support/api-requests';
+import { createReceipts } from '../support/parcel-actions';
 import { test } from '../support/server-fixtures';
 import { JAKARTA } from '../support/test-company';
-import { upsertReceipt } from './api-requests';
-
-const setTime = (server, timestamp) =>
-  server.advanceTime(Date.parse(timestamp) - server.context.getTime());
 
 async function readExport(server, name, date, supervisor = server.jkt.supervisor) {
-  const { accessToken } = await createSession(server.context, supervisor);
   const response = await fetch(
     `${server.url}/reports/export?name=${name}&from=${date}&to=${date}&language=en`,
-    { headers: { authorization: `Bearer ${accessToken}` } },
+    { headers: await server.createAuthorizationHeaders(supervisor) },
   );
   const [headers, ...rows] = await readSheet(Buffer.from(await response.arrayBuffer()));
   return rows.map((row) =>
@@ -24,7 +19,7 @@ async function readExport(server, name, date, supervisor = server.jkt.supervisor
 test('a receipt row has text phones, numeric amounts and entered text that is no formula', async ({
   server,
 }) => {
-  setTime(server, '2030-01-01T03:00:00Z');
+  server.setTime('2030-01-01T03:00:00Z');
   await upsertReceipt(await server.createRequester(server.jkt.agent), {
     description: '=1+1 <b> 🎂',
   });
@@ -40,7 +35,7 @@ test('a receipt row has text phones, numeric amounts and entered text that is no
 });
 
 test("the ledger uses the branch's dates and times", async ({ server }) => {
-  setTime(server, '2030-02-01T17:30:10Z');
+  server.setTime('2030-02-01T17:30:10Z');
   await upsertReceipt(await server.createRequester(server.jkt.agent));
   const [row] = await readExport(server, 'ledger', '2030-02-02');
   expect(row).toMatchObject({ Person: 'Ani Jakarta', Method: 'Cash', Amount: 27_000 });
@@ -50,7 +45,7 @@ test("the ledger uses the branch's dates and times", async ({ server }) => {
 test.for(['receipts', 'ledger'])(
   "a third branch's %s export is empty",
   async (name, { server }) => {
-    setTime(server, '2030-03-01T03:00:00Z');
+    server.setTime('2030-03-01T03:00:00Z');
     await upsertReceipt(await server.createRequester(server.jkt.agent));
     expect(await readExport(server, name, '2030-03-01', server.sub.supervisor)).toEqual([]);
   },
@@ -60,17 +55,9 @@ test('same-city receipts of one instant are exported once each across pages', as
   server,
   openPhone,
 }) => {
-  setTime(server, '2030-04-01T03:00:00Z');
+  server.setTime('2030-04-01T03:00:00Z');
   const phone = await openPhone(server.jkt.agent);
-  const fields = { ...RECEIPT_FIELDS, destinationCity: JAKARTA };
-  await phone.submit(async ({ createId, takeNumber }) => {
-    const numbers = [];
-    while (numbers.length < 300) numbers.push(await takeNumber('receipt'));
-    return numbers.map((number) => ({
-      name: 'receipt.create',
-      input: { receiptId: createId(), number, fields, quote: {} },
-    }));
-  });
+  await createReceipts(phone, 300, { destinationCity: JAKARTA });
   const numbers = (await readExport(server, 'receipts', '2030-04-01')).map(
     (row) => row['Receipt number'],
   );

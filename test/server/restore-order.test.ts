@@ -1,8 +1,9 @@
 import { startNewEpoch } from '@courier/server/restore/epoch';
 import { describe, expect } from 'vitest';
-import { recordCollection } from '../support/cash-actions';
+import { recordCollection, voidDelivery } from '../support/cash-actions';
 import { openHeadlessPhone } from '../support/headless-phone';
 import {
+  arriveManifest,
   createDepartedManifest,
   createReceipt,
   DELIVERY_PROOF,
@@ -47,15 +48,6 @@ async function completePickup(courier, pickup) {
   return receipt;
 }
 
-async function voidLastOutcome(supervisor, receipt) {
-  await supervisor.sync();
-  const { events } = await supervisor.findRecord('receipt', receipt.id);
-  await submitStep(supervisor, 'remark.voidOutcome', receipt, {
-    voidedEventId: events.at(-1).id,
-    text: 'Salah paket',
-  });
-}
-
 /** Each gets one branch's phones and two arrived receipts from the backup, and returns the records to compare. */
 const SCENARIOS = {
   'a pickup that each person edits, assigns or completes': async ({
@@ -94,7 +86,7 @@ const SCENARIOS = {
     const run = await createDepartedManifest(agent, target, [first, second]);
     await submitStep(courier, 'delivery.deliver', first, DELIVERY_PROOF);
     await submitStep(courier, 'delivery.fail', second, FAILURE);
-    await agent.submit(() => ({ name: 'manifest.arrive', input: { manifestId: run.id } }));
+    await arriveManifest(agent, run.id);
     const secondRun = await createDepartedManifest(supervisor, target, [second]);
     return [run, secondRun, first, second];
   },
@@ -105,7 +97,7 @@ const SCENARIOS = {
     const target = { courierId: courier.account.actor.id };
     const run = await createDepartedManifest(agent, target, [receipt]);
     await supervisor.sync();
-    await supervisor.submit(() => ({ name: 'manifest.arrive', input: { manifestId: run.id } }));
+    await arriveManifest(supervisor, run.id);
     return [run, await createDepartedManifest(agent, target, [receipt]), receipt];
   },
   'a lost parcel that another person reinstates': async (
@@ -134,7 +126,7 @@ const SCENARIOS = {
     await submitStep(courier, 'delivery.start', receipt);
     await submitStep(courier, 'delivery.deliver', receipt, DELIVERY_PROOF);
     await recordCollection(courier, receipt, { amount: 90_000 });
-    await voidLastOutcome(supervisor, receipt);
+    await voidDelivery(supervisor, receipt);
     await submitStep(courier, 'delivery.deliver', receipt, DELIVERY_PROOF);
     await recordCollection(courier, receipt);
     return [receipt];
@@ -145,7 +137,7 @@ const SCENARIOS = {
   ) => {
     await submitStep(courier, 'delivery.start', receipt);
     await submitStep(courier, 'delivery.fail', receipt, FAILURE);
-    await voidLastOutcome(supervisor, receipt);
+    await voidDelivery(supervisor, receipt);
     await submitStep(courier, 'delivery.deliver', receipt, DELIVERY_PROOF);
     return [receipt];
   },

@@ -4,8 +4,21 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { createHeldReceipt, openDeliveryPhones, recordOutcome } from '../support/delivery-actions';
 import { injectFault, loseReply, replyAsCaptivePortal } from '../support/network-faults';
-import { createManifest, createReceipt, submitStep } from '../support/parcel-actions';
+import {
+  closeManifest,
+  createManifest,
+  createReceipt,
+  submitStep,
+} from '../support/parcel-actions';
 import { readWork, recoverPhones, test } from './restore-fixtures';
+
+/** Delivers a new receipt and collects its Rp 185,000 in cash. */
+async function collectCod(phones) {
+  const receipt = await createHeldReceipt(phones, { codAmount: 185_000 });
+  const collection = { collectorId: phones.courier.account.actor.id, method: 'cash' };
+  await recordOutcome(phones.courier, [receipt], { fields: { collection } });
+  return receipt;
+}
 
 test('an outcome saved during the resend waits for its receipt', async ({
   server,
@@ -16,10 +29,10 @@ test('an outcome saved during the resend waits for its receipt', async ({
   const receipt = await createHeldReceipt({ origin, agent, courier });
 
   await restoreBackup();
-  const endFault = injectFault(courier, '/sync/push', replyAsCaptivePortal);
+  const removeFault = injectFault(courier, '/sync/push', replyAsCaptivePortal);
   await courier.signIn(server.bdo.courier);
   await recordOutcome(courier, [receipt]);
-  endFault();
+  removeFault();
   await courier.account.syncNow();
   await recoverPhones([courier, agent, origin]);
 
@@ -28,9 +41,7 @@ test('an outcome saved during the resend waits for its receipt', async ({
 
 test('a resent collection waits for its delivery', async ({ server, openPhone, restoreBackup }) => {
   const { origin, agent, courier } = await openDeliveryPhones(server, openPhone);
-  const receipt = await createHeldReceipt({ origin, agent, courier }, { codAmount: 185_000 });
-  const collection = { collectorId: server.bdo.courier.id, method: 'cash' };
-  await recordOutcome(courier, [receipt], { fields: { collection } });
+  const receipt = await collectCod({ origin, agent, courier });
 
   await restoreBackup();
   await recoverPhones([origin, courier]);
@@ -45,9 +56,7 @@ test('a resent collection waits for its receipt for longer than a day', async ({
   restoreBackup,
 }) => {
   const { origin, agent, courier } = await openDeliveryPhones(server, openPhone);
-  const receipt = await createHeldReceipt({ origin, agent, courier }, { codAmount: 185_000 });
-  const collection = { collectorId: server.bdo.courier.id, method: 'cash' };
-  await recordOutcome(courier, [receipt], { fields: { collection } });
+  const receipt = await collectCod({ origin, agent, courier });
   await restoreBackup();
 
   server.advanceTime(DAY_MS);
@@ -80,9 +89,23 @@ async function closeSharedManifest(server, openPhone) {
   await submitStep(supervisor, 'manifest.addReceipt', await createReceipt(supervisor), {
     manifestId,
   });
-  await agent.submit(() => ({ name: 'manifest.close', input: { manifestId } }));
+  await closeManifest(agent, manifestId);
   return { agent, supervisor, manifestId };
 }
+
+test("a scan comes back after another phone's close of its manifest", async ({
+  server,
+  openPhone,
+  restoreBackup,
+}) => {
+  const { agent, supervisor, manifestId } = await closeSharedManifest(server, openPhone);
+  await restoreBackup();
+  await recoverPhones([agent, supervisor]);
+  expect(await server.findRecord('manifest', manifestId)).toMatchObject({
+    status: 'closed',
+    receiptCount: 2,
+  });
+});
 
 test('a waiting command is applied while its phone is offline', async ({
   server,
@@ -104,18 +127,20 @@ test('a command whose replay was interrupted is applied while its phone is offli
   server,
   openPhone,
   restoreBackup,
+  onTestFinished,
 }) => {
   const { database } = server.context;
+  onTestFinished(server.muteLog());
   const { agent, supervisor, manifestId } = await closeSharedManifest(server, openPhone);
   await restoreBackup();
   await recoverPhones([agent]);
   agent.goOffline();
   await sql`alter table "appliedCommands" add constraint fault
     check ("userId" <> ${sql.lit(server.jkt.agent.id)}) not valid`.execute(database);
-  const endFault = injectFault(supervisor, '/sync/push', loseReply);
+  const removeFault = injectFault(supervisor, '/sync/push', loseReply);
   await supervisor.signIn(server.jkt.supervisor);
 
-  endFault();
+  removeFault();
   await sql`alter table "appliedCommands" drop constraint fault`.execute(database);
   await supervisor.account.syncNow();
 

@@ -10,36 +10,38 @@ import {
   payOut,
   recordCollection,
 } from '../support/cash-actions';
+import { openDeliveryPhones } from '../support/delivery-actions';
 import {
+  closeManifest,
   createArrivedReceipt,
   createManifest,
   createReceipt,
   DELIVERY_PROOF,
+  getSequence,
   submitStep,
 } from '../support/parcel-actions';
 import { RECEIPT_FIELDS } from '../support/receipt-fields';
-import { PASSWORD } from '../support/test-company';
+import { createUserFields } from '../support/test-company';
 import { readWork, recoverPhones, test } from './restore-fixtures';
+
+const TARIFF_FIELDS = { destinationCity: 'Kota Bandung', service: 'regular', etaDays: 2 };
 
 test("the day's work comes back from phones that return in reverse order", async ({
   server,
   openPhone,
   restoreBackup,
 }) => {
-  const origin = await openPhone(server.jkt.agent);
-  const destination = await openPhone(server.bdo.agent);
-  const courier = await openPhone(server.bdo.courier);
-  await recordCollection(courier, await createDeliveredCodReceipt(origin, destination, courier));
-  await countHandover(destination, await declareHandover(courier, 185_000), 180_000);
+  const { origin, agent, courier } = await openDeliveryPhones(server, openPhone);
+  await recordCollection(courier, await createDeliveredCodReceipt(origin, agent, courier));
+  await countHandover(agent, await declareHandover(courier, 185_000), 180_000);
   const expectedWork = await readWork(server);
 
   await restoreBackup();
   expect(await readWork(server)).not.toEqual(expectedWork);
-  await recoverPhones([courier, destination, origin]);
+  await recoverPhones([courier, agent, origin]);
 
   expect(await readWork(server)).toEqual(expectedWork);
-  for (const phone of [courier, destination, origin])
-    expect(await phone.listOutboxItems()).toEqual([]);
+  for (const phone of [courier, agent, origin]) expect(await phone.listOutboxItems()).toEqual([]);
 });
 
 test('a payout comes back, so its sender is not owed again', async ({
@@ -47,15 +49,13 @@ test('a payout comes back, so its sender is not owed again', async ({
   openPhone,
   restoreBackup,
 }) => {
-  const origin = await openPhone(server.jkt.agent);
-  const destination = await openPhone(server.bdo.agent);
-  const courier = await openPhone(server.bdo.courier);
-  const receipt = await createDeliveredCodReceipt(origin, destination, courier);
+  const { origin, agent, courier } = await openDeliveryPhones(server, openPhone);
+  const receipt = await createDeliveredCodReceipt(origin, agent, courier);
   const payoutId = await payOut(origin, [receipt]);
   await origin.sync();
 
   await restoreBackup();
-  await recoverPhones([origin, courier, destination]);
+  await recoverPhones([origin, courier, agent]);
 
   expect(await server.findRecord('receipt', receipt.id)).toMatchObject({ payoutId });
 });
@@ -78,27 +78,6 @@ test('an unsent delivery waits for its receipt to come back', async ({
   expect(await server.findRecord('receipt', receipt.id)).toMatchObject({ status: 'delivered' });
 });
 
-test("a scan comes back after another phone's close of its manifest", async ({
-  server,
-  openPhone,
-  restoreBackup,
-}) => {
-  const first = await openPhone(server.jkt.agent);
-  const second = await openPhone(server.jkt.supervisor);
-  const { id: manifestId } = await createManifest(first, { destinationBranchId: server.bdo.id }, [
-    await createReceipt(first),
-  ]);
-  await submitStep(second, 'manifest.addReceipt', await createReceipt(second), { manifestId });
-  await first.submit(() => ({ name: 'manifest.close', input: { manifestId } }));
-
-  await restoreBackup();
-  await recoverPhones([first, second]);
-  expect(await server.findRecord('manifest', manifestId)).toMatchObject({
-    status: 'closed',
-    receiptCount: 2,
-  });
-});
-
 test('an arrival before its manifest departed comes back as unlisted', async ({
   server,
   openPhone,
@@ -112,7 +91,7 @@ test('an arrival before its manifest departed comes back as unlisted', async ({
     { destinationBranchId: server.bdo.id },
     parcels,
   );
-  await origin.submit(() => ({ name: 'manifest.close', input: { manifestId } }));
+  await closeManifest(origin, manifestId);
   await submitStep(destination, 'manifest.scanArrival', parcels[0], { acceptUnlisted: true });
   await origin.submit(() => ({ name: 'manifest.depart', input: { manifestId, parcels: [] } }));
 
@@ -146,19 +125,12 @@ test('a block that the backup does not know stays valid and is not issued again'
   const { id, number } = await createReceipt(oldPhone);
 
   expect(await server.findRecord('receipt', id)).toMatchObject({ number });
-  expect(Number(newReceipt.number.slice(5, 13)) - Number(number.slice(5, 13))).toBeGreaterThan(
-    499_000,
-  );
+  expect(getSequence(newReceipt.number) - getSequence(number)).toBeGreaterThan(499_000);
 });
 
 test('a price from a lost tariff version stands', async ({ server, openPhone, restoreBackup }) => {
   const tariffId = crypto.randomUUID();
-  const fields = {
-    destinationCity: 'Kota Bandung',
-    service: 'regular',
-    pricePerKg: 11_000,
-    etaDays: 2,
-  };
+  const fields = { ...TARIFF_FIELDS, pricePerKg: 11_000 };
   await (
     await openPhone(server.sub.supervisor)
   ).submit(() => ({ name: 'tariff.set', input: { tariffId, fields } }));
@@ -176,12 +148,7 @@ test('an override of a lost tariff version keeps the cost that it replaced', asy
   restoreBackup,
 }) => {
   const { supervisor } = server.sub;
-  const fields = {
-    destinationCity: 'Kota Bandung',
-    service: 'regular',
-    pricePerKg: 12_000,
-    etaDays: 2,
-  };
+  const fields = { ...TARIFF_FIELDS, pricePerKg: 12_000 };
   const input = { tariffId: crypto.randomUUID(), fields };
   await submitCommands(server.context, supervisor, [
     { id: crypto.randomUUID(), name: 'tariff.set', input },
@@ -205,13 +172,7 @@ test('the work of a lost account comes back once the account is added again', as
   openPhone,
   restoreBackup,
 }) => {
-  const account = {
-    email: 'new@example.com',
-    name: 'Baru',
-    phone: '081100000000',
-    role: 'agent',
-    password: PASSWORD,
-  };
+  const account = createUserFields();
   const phone = await openPhone(await createUser(server.context, server.jkt.id, account));
   const { id } = await createReceipt(phone);
 

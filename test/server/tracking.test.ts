@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { upsertReceipt } from '../support/api-requests';
 import { deliverWithPhoto } from '../support/delivery-actions';
 import {
   createArrivedReceipt,
@@ -8,7 +9,6 @@ import {
   submitStep,
 } from '../support/parcel-actions';
 import { test as serverTest } from '../support/server-fixtures';
-import { upsertReceipt } from './api-requests';
 
 const test = serverTest.extend('createKeyedReceipt', async ({ server, openPhone }) => {
   const origin = await openPhone(server.jkt.agent);

@@ -1,66 +1,45 @@
-import { randomUUID } from 'node:crypto';
 import { createUser } from '@courier/server/users/create-user';
 import { moveUser, updateUser } from '@courier/server/users/update-user';
 import { expect } from 'vitest';
 import { createReceipt } from '../support/parcel-actions';
 import { test as serverTest } from '../support/server-fixtures';
-import { PASSWORD } from '../support/test-company';
+import { createUserFields, PASSWORD } from '../support/test-company';
 
 const NEW_PASSWORD = 'kata-sandi-baru';
 
-const createUserFields = (role = 'agent') => ({
-  email: `${randomUUID()}@example.com`,
-  name: 'Rina Wati',
-  phone: '+62 812-0000-0009',
-  role,
-  password: PASSWORD,
-});
-
 const test = serverTest
   .extend('user', ({ server }) => createUser(server.context, server.jkt.id, createUserFields()))
-  .extend('requestAsSupervisor', ({ server }) => server.createRequester(server.jkt.supervisor))
-  .extend(
-    'signIn',
-    ({ server }) =>
-      (user, password = PASSWORD) =>
-        server.sendRequest('POST', '/auth/login', { email: user.authSubject, password }),
-  );
+  .extend('sendAsSupervisor', ({ server }) => server.createRequester(server.jkt.supervisor));
 
-const getAccessStatus = async (request) => (await request('GET', '/sync/pull')).status;
+const getAccessStatus = async (sendRequest) => (await sendRequest('GET', '/sync/pull')).status;
 
-test("an added user signs in to the supervisor's branch", async ({
-  requestAsSupervisor,
-  signIn,
-}) => {
-  const { body: user } = await requestAsSupervisor('POST', '/users', createUserFields('courier'));
+test("an added user signs in to the supervisor's branch", async ({ server, sendAsSupervisor }) => {
+  const fields = { ...createUserFields('courier'), phone: '+62 812-0000-0009' };
+  const { body: user } = await sendAsSupervisor('POST', '/users', fields);
 
-  expect((await signIn(user)).body.profile).toMatchObject({
+  expect((await server.signIn(user.authSubject)).body.profile).toMatchObject({
     role: 'courier',
     phone: '081200000009',
     branch: { code: 'JKT' },
   });
 });
 
-test('an edit changes only the fields that it names', async ({ user, requestAsSupervisor }) => {
-  const { body } = await requestAsSupervisor('PATCH', `/users/${user.id}`, { role: 'courier' });
+test('an edit changes only the fields that it names', async ({ user, sendAsSupervisor }) => {
+  const { body } = await sendAsSupervisor('PATCH', `/users/${user.id}`, { role: 'courier' });
 
   expect(body).toEqual({ ...user, role: 'courier', revision: 2 });
 });
 
-test('an edit cannot move a user to another branch', async ({
-  server,
-  user,
-  requestAsSupervisor,
-}) => {
-  await requestAsSupervisor('PATCH', `/users/${user.id}`, { branchId: server.bdo.id });
+test('an edit cannot move a user to another branch', async ({ server, user, sendAsSupervisor }) => {
+  await sendAsSupervisor('PATCH', `/users/${user.id}`, { branchId: server.bdo.id });
 
   expect((await server.findRecord('user', user.id)).branchId).toBe(server.jkt.id);
 });
 
-test("an edit cannot take another user's email", async ({ user, requestAsSupervisor }) => {
+test("an edit cannot take another user's email", async ({ user, sendAsSupervisor }) => {
   const changes = { email: 'Agent.BDO@example.com' };
 
-  expect((await requestAsSupervisor('PATCH', `/users/${user.id}`, changes)).body.code).toBe(
+  expect((await sendAsSupervisor('PATCH', `/users/${user.id}`, changes)).body.code).toBe(
     'email_taken',
   );
 });
@@ -68,22 +47,22 @@ test("an edit cannot take another user's email", async ({ user, requestAsSupervi
 test("deactivation ends the user's sessions at once", async ({
   server,
   user,
-  requestAsSupervisor,
+  sendAsSupervisor,
 }) => {
-  const request = await server.createRequester(user);
+  const sendRequest = await server.createRequester(user);
 
-  await requestAsSupervisor('PATCH', `/users/${user.id}`, { active: false });
+  await sendAsSupervisor('PATCH', `/users/${user.id}`, { active: false });
 
-  expect(await getAccessStatus(request)).toBe(403);
+  expect(await getAccessStatus(sendRequest)).toBe(403);
 });
 
 test('reactivation does not restore an ended session', async ({ server, user }) => {
-  const request = await server.createRequester(user);
+  const sendRequest = await server.createRequester(user);
 
   await updateUser(server.context, user, { active: false });
   await updateUser(server.context, user, { active: true });
 
-  expect(await getAccessStatus(request)).toBe(401);
+  expect(await getAccessStatus(sendRequest)).toBe(401);
 });
 
 test("a deactivated user's unsent receipt syncs after reactivation", async ({
@@ -104,13 +83,9 @@ test("a deactivated user's unsent receipt syncs after reactivation", async ({
   expect(await server.findRecord('receipt', receipt.id)).toMatchObject({ createdBy: user.id });
 });
 
-test('a supervisor sees when a user last synced', async ({
-  user,
-  requestAsSupervisor,
-  openPhone,
-}) => {
+test('a supervisor sees when a user last synced', async ({ user, sendAsSupervisor, openPhone }) => {
   const getSyncTime = async () =>
-    (await requestAsSupervisor('GET', `/users/${user.id}`)).body.lastSyncedAt;
+    (await sendAsSupervisor('GET', `/users/${user.id}`)).body.lastSyncedAt;
   expect(await getSyncTime()).toBeNull();
   const startTime = Date.now();
 
@@ -121,10 +96,10 @@ test('a supervisor sees when a user last synced', async ({
 
 test.for([{ active: false }, { role: 'agent' }])(
   "the change %o is refused for a branch's last supervisor",
-  async (changes, { server, requestAsSupervisor }) => {
+  async (changes, { server, sendAsSupervisor }) => {
     const path = `/users/${server.jkt.supervisor.id}`;
 
-    expect((await requestAsSupervisor('PATCH', path, changes)).body.code).toBe('last_supervisor');
+    expect((await sendAsSupervisor('PATCH', path, changes)).body.code).toBe('last_supervisor');
   },
 );
 
@@ -146,54 +121,57 @@ test('concurrent demotions of all supervisors leave one', async ({ server }) => 
   expect(results.flatMap(({ reason }) => reason?.refusal.code ?? [])).toEqual(['last_supervisor']);
 });
 
-test('a reset replaces the password', async ({ user, requestAsSupervisor, signIn }) => {
-  await requestAsSupervisor('POST', `/users/${user.id}/password`, { password: NEW_PASSWORD });
+test('a reset replaces the password', async ({ server, user, sendAsSupervisor }) => {
+  await sendAsSupervisor('POST', `/users/${user.id}/password`, { password: NEW_PASSWORD });
 
-  expect((await signIn(user)).status).toBe(401);
-  expect((await signIn(user, NEW_PASSWORD)).status).toBe(200);
+  expect((await server.signIn(user.authSubject)).status).toBe(401);
+  expect((await server.signIn(user.authSubject, NEW_PASSWORD)).status).toBe(200);
 });
 
-test("a reset ends the user's sessions at once", async ({ server, user, requestAsSupervisor }) => {
-  const request = await server.createRequester(user);
+test("a reset ends the user's sessions at once", async ({ server, user, sendAsSupervisor }) => {
+  const sendRequest = await server.createRequester(user);
 
-  await requestAsSupervisor('POST', `/users/${user.id}/password`, { password: NEW_PASSWORD });
+  await sendAsSupervisor('POST', `/users/${user.id}/password`, { password: NEW_PASSWORD });
 
-  expect(await getAccessStatus(request)).toBe(401);
+  expect(await getAccessStatus(sendRequest)).toBe(401);
 });
 
 test('a reset unlocks a user who made too many attempts', async ({
+  server,
   user,
-  requestAsSupervisor,
-  signIn,
+  sendAsSupervisor,
 }) => {
-  for (let attempt = 0; attempt < 10; attempt++) await signIn(user, 'forgotten');
-  expect((await signIn(user)).status).toBe(429);
+  for (let attempt = 0; attempt < 10; attempt++) await server.signIn(user.authSubject, 'forgotten');
+  expect((await server.signIn(user.authSubject)).status).toBe(429);
 
-  await requestAsSupervisor('POST', `/users/${user.id}/password`, { password: NEW_PASSWORD });
+  await sendAsSupervisor('POST', `/users/${user.id}/password`, { password: NEW_PASSWORD });
 
-  expect((await signIn(user, NEW_PASSWORD)).status).toBe(200);
+  expect((await server.signIn(user.authSubject, NEW_PASSWORD)).status).toBe(200);
 });
 
-test('a supervisor cannot reset their own password', async ({ server, requestAsSupervisor }) => {
+test('a supervisor cannot reset their own password', async ({ server, sendAsSupervisor }) => {
   const path = `/users/${server.jkt.supervisor.id}/password`;
 
-  expect((await requestAsSupervisor('POST', path, { password: NEW_PASSWORD })).status).toBe(403);
+  expect((await sendAsSupervisor('POST', path, { password: NEW_PASSWORD })).status).toBe(403);
 });
 
 test('a password change ends every session but the current one', async ({ server, user }) => {
-  const request = await server.createRequester(user);
-  const requestOnOtherPhone = await server.createRequester(user);
+  const sendRequest = await server.createRequester(user);
+  const sendFromOtherPhone = await server.createRequester(user);
 
-  await request('POST', '/auth/password', { currentPassword: PASSWORD, newPassword: NEW_PASSWORD });
+  await sendRequest('POST', '/auth/password', {
+    currentPassword: PASSWORD,
+    newPassword: NEW_PASSWORD,
+  });
 
-  expect(await getAccessStatus(request)).toBe(200);
-  expect(await getAccessStatus(requestOnOtherPhone)).toBe(401);
+  expect(await getAccessStatus(sendRequest)).toBe(200);
+  expect(await getAccessStatus(sendFromOtherPhone)).toBe(401);
 });
 
 test('a password change needs the current password', async ({ server, user }) => {
-  const request = await server.createRequester(user);
+  const sendRequest = await server.createRequester(user);
 
-  const { body } = await request('POST', '/auth/password', {
+  const { body } = await sendRequest('POST', '/auth/password', {
     currentPassword: 'forgotten',
     newPassword: NEW_PASSWORD,
   });
@@ -210,19 +188,19 @@ const USER_ROUTES = [
 test.for(USER_ROUTES)(
   'an agent may not %s /users/:id%s',
   async ([method, suffix, body], { server }) => {
-    const request = await server.createRequester(server.jkt.agent);
+    const sendRequest = await server.createRequester(server.jkt.agent);
 
-    expect((await request(method, `/users/${server.jkt.courier.id}${suffix}`, body)).status).toBe(
-      403,
-    );
+    expect(
+      (await sendRequest(method, `/users/${server.jkt.courier.id}${suffix}`, body)).status,
+    ).toBe(403);
   },
 );
 
 test.for(USER_ROUTES)(
   "%s /users/:id%s does not find another branch's user",
-  async ([method, suffix, body], { server, requestAsSupervisor }) => {
+  async ([method, suffix, body], { server, sendAsSupervisor }) => {
     const path = `/users/${server.bdo.agent.id}${suffix}`;
 
-    expect((await requestAsSupervisor(method, path, body)).status).toBe(404);
+    expect((await sendAsSupervisor(method, path, body)).status).toBe(404);
   },
 );

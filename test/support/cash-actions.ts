@@ -2,6 +2,7 @@ import { queryCashDay } from '@courier/client/cash/cash-day';
 import { queryDifferingReceipts } from '@courier/client/cash/unsettled-money';
 import { listOriginPayments } from '@courier/domain/cash/origin-payments';
 import { getLocalDate, toTimestamp } from '@courier/domain/time/branch-time';
+import { voidOutcome } from './delivery-actions';
 import { createArrivedReceipt, DELIVERY_PROOF, submitStep } from './parcel-actions';
 
 export async function getBalance(phone, user = phone.account.actor) {
@@ -87,8 +88,7 @@ export async function payOut(phone, receipts) {
 export async function voidDelivery(phone, receipt) {
   await phone.sync();
   const { events } = await phone.findRecord('receipt', receipt.id);
-  const input = { voidedEventId: events.at(-1).id, text: 'Salah paket' };
-  await submitStep(phone, 'remark.voidOutcome', receipt, input);
+  await voidOutcome(phone, events.at(-1));
 }
 
 export async function isListedAsDiffering(phone, { id }) {

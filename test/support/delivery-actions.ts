@@ -51,10 +51,23 @@ export function uploadPhotos(phone) {
   return phone.account.photoUploader.run();
 }
 
+/** Delivers held `receipts` with one photo, tries its upload, and returns the first one's photo id. */
+export async function recordPhotoOutcome(courier, receipts, fields = {}) {
+  const [event] = await recordOutcome(courier, receipts, { jpegs: [await createJpeg()], fields });
+  await uploadPhotos(courier);
+  return event.photoIds[0];
+}
+
 /** Delivers an arrived receipt with one uploaded 64×48 photo, and returns the photo's id. */
 export async function deliverWithPhoto(courier, receipt, fields = {}) {
   await submitStep(courier, 'delivery.start', receipt);
-  const [event] = await recordOutcome(courier, [receipt], { jpegs: [await createJpeg()], fields });
-  await uploadPhotos(courier);
-  return event.photoIds[0];
+  return recordPhotoOutcome(courier, [receipt], fields);
+}
+
+export async function voidOutcome(phone, { id: voidedEventId, receiptId }) {
+  await phone.sync();
+  await phone.submit(() => ({
+    name: 'remark.voidOutcome',
+    input: { receiptId, voidedEventId, text: 'Wrong parcel' },
+  }));
 }

@@ -1,6 +1,7 @@
 // Real commands on headless phones that bring a parcel into an exceptional state.
 import { failAttempts } from './delivery-actions';
 import {
+  arriveManifest,
   createArrivedReceipt,
   createDepartedManifest,
   createReceipt,
@@ -34,6 +35,16 @@ export async function createIncompleteArrival(
   if (arrivedPieces.length > 0) {
     await submitStep(destinationPhone, 'manifest.scanArrival', receipt, { pieces: arrivedPieces });
   }
-  await destinationPhone.submit(() => ({ name: 'manifest.arrive', input: { manifestId } }));
+  await arriveManifest(destinationPhone, manifestId);
   return receipt;
+}
+
+/** Returns the id of the new receipt. */
+export async function createReturnReceipt(phone, { id: originalReceiptId }) {
+  const receiptId = phone.ports.createId();
+  await phone.submit(async ({ takeNumber }) => ({
+    name: 'receipt.createReturn',
+    input: { receiptId, originalReceiptId, number: await takeNumber('receipt') },
+  }));
+  return receiptId;
 }

@@ -3,8 +3,15 @@ import { RECEIPT_FIELDS } from './receipt-fields';
 
 export const DELIVERY_PROOF = { recipientReceivedBy: 'Siti Rahayu', relation: 'self' };
 
-export async function createReceipt(phone, fields = {}, input = {}) {
-  const changes = await phone.submit(async ({ createId, takeNumber }) => ({
+/** A valid JKT number in no reserved block. A phone accepts it and the server refuses it. */
+export const UNRESERVED_NUMBER = 'WBJKT900000008';
+
+export function getSequence(receiptNumber) {
+  return Number(receiptNumber.slice(5, 13));
+}
+
+export async function buildCreateRequest({ createId, takeNumber }, fields = {}, input = {}) {
+  return {
     name: 'receipt.create',
     input: {
       receiptId: createId(),
@@ -13,8 +20,28 @@ export async function createReceipt(phone, fields = {}, input = {}) {
       quote: {},
       ...input,
     },
-  }));
+  };
+}
+
+export async function createReceipt(phone, fields = {}, input = {}) {
+  const changes = await phone.submit((scope) => buildCreateRequest(scope, fields, input));
   return changes.receipt[0];
+}
+
+/** Saves `receiptCount` receipts in one transaction. The phone needs that many numbers. */
+export async function createReceipts(phone, receiptCount, fields = {}) {
+  const changes = await phone.submit(async (scope) => {
+    const requests = [];
+    while (requests.length < receiptCount) requests.push(await buildCreateRequest(scope, fields));
+    return requests;
+  });
+  return changes.receipt;
+}
+
+/** Takes the phone offline and saves a receipt that the server will refuse. */
+export function createUnreservedReceipt(phone, fields = {}) {
+  phone.goOffline();
+  return createReceipt(phone, fields, { number: UNRESERVED_NUMBER });
 }
 
 export async function editReceipt(phone, { id: receiptId }, fields) {
@@ -46,6 +73,14 @@ export async function createManifest(phone, target, receipts = []) {
   return manifest;
 }
 
+export function closeManifest(phone, manifestId) {
+  return phone.submit(() => ({ name: 'manifest.close', input: { manifestId } }));
+}
+
+export function arriveManifest(phone, manifestId) {
+  return phone.submit(() => ({ name: 'manifest.arrive', input: { manifestId } }));
+}
+
 export async function createDepartedManifest(phone, target, receipts) {
   const manifest = await createManifest(phone, target, receipts);
   const manifestId = manifest.id;
@@ -67,6 +102,6 @@ export async function createArrivedReceipt(originPhone, destinationPhone, fields
     receipt,
   ]);
   await submitStep(destinationPhone, 'manifest.scanArrival', receipt);
-  await destinationPhone.submit(() => ({ name: 'manifest.arrive', input: { manifestId } }));
+  await arriveManifest(destinationPhone, manifestId);
   return receipt;
 }

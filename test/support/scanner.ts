@@ -1,6 +1,6 @@
 import { queryParcelPage } from '@courier/client/manifests/manifest-parcels';
 import { ScanSession } from '@courier/client/scanning/scan-session';
-import { RECEIPT_FIELDS } from './receipt-fields';
+import { buildCreateRequest } from './parcel-actions';
 
 /** Opens a continuous scanner on a headless phone and records its signals. */
 export function openScanner(phone, target) {
@@ -16,15 +16,12 @@ export function listParcels(phone, manifest, filter = 'all') {
 
 /** Creates `parcelCount` receipts and adds them to the manifest. The phone needs that many numbers. */
 export function fillManifest(phone, manifestId, parcelCount) {
-  return phone.submit(async ({ createId, takeNumber }) => {
+  return phone.submit(async (scope) => {
     const requests = [];
     for (let index = 0; index < parcelCount; index++) {
-      const receiptId = createId();
-      const number = await takeNumber('receipt');
-      requests.push(
-        { name: 'receipt.create', input: { receiptId, number, fields: RECEIPT_FIELDS, quote: {} } },
-        { name: 'manifest.addReceipt', input: { manifestId, receiptId, eventId: createId() } },
-      );
+      const creation = await buildCreateRequest(scope);
+      const input = { manifestId, receiptId: creation.input.receiptId, eventId: scope.createId() };
+      requests.push(creation, { name: 'manifest.addReceipt', input });
     }
     return requests;
   });

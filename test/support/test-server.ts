@@ -9,14 +9,33 @@ import { createDirectoryPhotoStore } from '@courier/server/photos/directory-phot
 import { findRecord } from '@courier/server/records/read-records';
 import { createServerContext } from '@courier/server/server-context';
 import cors from '@fastify/cors';
-import { createTestCompany } from './test-company';
+import { createTestCompany, lowerPasswordHashCost, PASSWORD } from './test-company';
 import { createTestDatabase } from './test-database';
 
 const POOL_SIZE = 4;
 
 async function setUpCompany(context) {
   await migrateDatabase(context.database);
-  return createTestCompany(context);
+  const company = await createTestCompany(context);
+  await lowerPasswordHashCost(context);
+  return company;
+}
+
+/** Opens a server context on a throw-away copy of `templateName` and a temporary photo directory. */
+export async function openTestContext(contextOverrides = {}, templateName = undefined) {
+  const { url, drop } = await createTestDatabase(templateName);
+  const photoDirectory = await mkdtemp(join(tmpdir(), 'courier-photos-'));
+  const photoStore = createDirectoryPhotoStore(photoDirectory);
+  const context = { ...createServerContext(url, photoStore, POOL_SIZE), ...contextOverrides };
+  return {
+    context,
+    photoDirectory,
+    async closeContext() {
+      await context.database.destroy();
+      await drop();
+      await rm(photoDirectory, { recursive: true });
+    },
+  };
 }
 
 /** Creates a database with the test company. Copying it skips the migrations and password hashing. */
@@ -33,14 +52,11 @@ export async function createCompanyTemplate() {
  * That is a copy of `template`, a result of `createCompanyTemplate`, when one is given.
  */
 export async function startTestServer(contextOverrides = {}, template = undefined) {
-  const testDatabase = await createTestDatabase(template?.name);
-  const photoDirectory = await mkdtemp(join(tmpdir(), 'courier-photos-'));
   let clockOffsetMs = 0;
-  const context = {
-    ...createServerContext(testDatabase.url, createDirectoryPhotoStore(photoDirectory), POOL_SIZE),
-    getTime: () => Date.now() + clockOffsetMs,
-    ...contextOverrides,
-  };
+  const { context, photoDirectory, closeContext } = await openTestContext(
+    { getTime: () => Date.now() + clockOffsetMs, ...contextOverrides },
+    template?.name,
+  );
   const company = template ? structuredClone(template.company) : await setUpCompany(context);
 
   const api = await buildServer(context, { logger: { level: process.env.LOG_LEVEL ?? 'error' } });
@@ -63,10 +79,22 @@ export async function startTestServer(contextOverrides = {}, template = undefine
     sendRequest,
     findRecord: (type, id) => findRecord(context.database, type, 'id', id),
     advanceTime: (durationMs) => (clockOffsetMs += durationMs),
+    setTime: (timestamp) => (clockOffsetMs = Date.parse(timestamp) - Date.now()),
+    signIn: (email, password = PASSWORD) => sendRequest('POST', '/auth/login', { email, password }),
+    async createAuthorizationHeaders(user) {
+      const { accessToken } = await createSession(context, user);
+      return { authorization: `Bearer ${accessToken}` };
+    },
     /** Returns a function that sends requests as `user`. */
     async createRequester(user) {
       const { accessToken } = await createSession(context, user);
       return (method, path, body = undefined) => sendRequest(method, path, body, accessToken);
+    },
+    /** Hides the errors that a test injects, and returns the function that shows errors again. */
+    muteLog() {
+      const { level } = api.log;
+      api.log.level = 'silent';
+      return () => void (api.log.level = level);
     },
     async stop() {
       // Node's fetch reconnects after an aborted request, and that idle socket would block the close.
@@ -74,9 +102,7 @@ export async function startTestServer(contextOverrides = {}, template = undefine
       const closing = api.close();
       api.server.closeAllConnections();
       await closing;
-      await context.database.destroy();
-      await testDatabase.drop();
-      await rm(photoDirectory, { recursive: true });
+      await closeContext();
     },
   };
 }

@@ -1,20 +1,17 @@
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { RECORD_SCHEMAS } from '@courier/domain/records/record-types';
 import { migrateDatabase } from '@courier/server/database/migrate';
 import { RECORD_TABLES } from '@courier/server/database/tables';
 import { buildServer } from '@courier/server/http/build-server';
-import { createDirectoryPhotoStore } from '@courier/server/photos/directory-photo-store';
 import { selectRecords } from '@courier/server/records/read-records';
-import { createServerContext } from '@courier/server/server-context';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { createManualClock } from '../support/clocks';
 import { createSecretStore, HeadlessPhone } from '../support/headless-phone';
 import { test as serverTest } from '../support/server-fixtures';
 import { loadSqliteDump } from '../support/sqlite-dump';
-import { createTestDatabase } from '../support/test-database';
+import { openTestContext } from '../support/test-server';
 import { dumpPostgresDatabase } from './postgres-dump';
 
 const FIXTURES_DIRECTORY = join(import.meta.dirname, 'fixtures');
@@ -36,19 +33,11 @@ describe.for(readdirSync(FIXTURES_DIRECTORY))('after an upgrade from %s', (versi
   const test = serverTest
     // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
     .extend('upgradedServer', async ({}, { onCleanup }) => {
-      const testDatabase = await createTestDatabase();
-      const photoDirectory = mkdtempSync(join(tmpdir(), 'courier-photos-'));
-      const photoStore = createDirectoryPhotoStore(photoDirectory);
-      const context = {
-        ...createServerContext(testDatabase.url, photoStore, 2),
-        getTime: clock.getTime,
-      };
+      const { context, closeContext } = await openTestContext({ getTime: clock.getTime });
       const api = await buildServer(context);
       onCleanup(async () => {
         await api.close();
-        await context.database.destroy();
-        await testDatabase.drop();
-        rmSync(photoDirectory, { recursive: true });
+        await closeContext();
       });
       await sql.raw(readFixtureFile('server.sql')).execute(context.database);
       await migrateDatabase(context.database);

@@ -1,9 +1,9 @@
 import { createSession } from '@courier/server/auth/sessions';
 import { createUser } from '@courier/server/users/create-user';
-import { createCommand } from '../../server/api-requests';
+import { createCommand } from '../../support/api-requests';
 import { createJpeg } from '../../support/delivery-actions';
 import { DELIVERY_PROOF } from '../../support/parcel-actions';
-import { PASSWORD } from '../../support/test-company';
+import { createUserFields, PASSWORD } from '../../support/test-company';
 import {
   ALL_STAFF,
   ALL_SUPERVISORS,
@@ -17,16 +17,11 @@ import {
 import { TARIFF_FIELDS } from './branch-cases';
 import { CASH_CASES } from './cash-cases';
 
-export function createUserFields(factory) {
-  const email = `${factory.createId()}@example.com`;
-  return { email, name: 'Rina', phone: '081100000000', role: 'supervisor', password: PASSWORD };
-}
-
 async function createUserParams(factory) {
   const { id } = await createUser(
     factory.server.context,
     factory.origin.id,
-    createUserFields(factory),
+    createUserFields('supervisor'),
   );
   return { id };
 }
@@ -162,7 +157,7 @@ export const ROUTE_CASES = {
   },
   'POST /users': {
     permitted: ALL_SUPERVISORS,
-    prepareInput: (factory) => ({ body: createUserFields(factory) }),
+    prepareInput: () => ({ body: createUserFields('supervisor') }),
   },
   'GET /users/:id': {
     permitted: ['origin.supervisor'],

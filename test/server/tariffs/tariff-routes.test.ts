@@ -8,10 +8,10 @@ import { CITIES } from '@courier/domain/cities/cities';
 import { planTariffImport } from '@courier/domain/tariffs/import-plan';
 import { listCurrentTariffs } from '@courier/server/tariffs/current-tariffs';
 import { exportTariffs } from '@courier/server/tariffs/export-tariffs';
+import { importTariffs as writeTariffs } from '@courier/server/tariffs/import-tariffs';
 import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { importTariffs as writeTariffs } from '@courier/server/tariffs/import-tariffs';
 import { test } from '../../support/server-fixtures';
 import { createCsv } from './price-lists';
 
@@ -52,11 +52,11 @@ test('an import retires the version that it replaces', async ({ server }) => {
 });
 
 test('a repeated import writes nothing', async ({ server }) => {
-  const request = await server.createRequester(server.jkt.supervisor);
+  const sendRequest = await server.createRequester(server.jkt.supervisor);
   const body = { tariffs: [createTariff('Kota Batam', 30_000)] };
 
-  expect((await request('POST', '/tariffs/import', body)).body).toEqual({ writtenCount: 1 });
-  expect((await request('POST', '/tariffs/import', body)).body).toEqual({ writtenCount: 0 });
+  expect((await sendRequest('POST', '/tariffs/import', body)).body).toEqual({ writtenCount: 1 });
+  expect((await sendRequest('POST', '/tariffs/import', body)).body).toEqual({ writtenCount: 0 });
 });
 
 test('a database failure on the last tariff rolls back the whole import', async ({ server }) => {
@@ -126,9 +126,9 @@ test('an upload of exactly 5 MB is parsed', async ({ server, openPhone }) => {
 });
 
 test('an upload over 5 MB is refused with the limit', async ({ server }) => {
-  const request = await server.createRequester(server.jkt.supervisor);
+  const sendRequest = await server.createRequester(server.jkt.supervisor);
 
-  const response = await request(
+  const response = await sendRequest(
     'POST',
     '/tariffs/import/preview',
     Buffer.alloc(5 * 1024 * 1024 + 1),
@@ -142,7 +142,7 @@ test.for([
   ['POST', '/tariffs/import'],
   ['GET', '/tariffs/export'],
 ])('an agent may not %s %s', async ([method, path], { server }) => {
-  const request = await server.createRequester(server.jkt.agent);
+  const sendRequest = await server.createRequester(server.jkt.agent);
 
-  expect((await request(method, path)).body.code).toBe('not_permitted');
+  expect((await sendRequest(method, path)).body.code).toBe('not_permitted');
 });

@@ -4,9 +4,8 @@ import { queryOwedReceipts, queryOwedSenders } from '@courier/client/cash/payout
 import { sendOnlineWrite } from '@courier/client/http/online-write';
 import { awaitsRecovery, listReceiptAccounts } from '@courier/domain/cash/settlement';
 import { getLocalDate } from '@courier/domain/time/branch-time';
+import { AGENTS, SUPERVISORS } from './roles';
 
-const AGENTS = ['agent', 'supervisor'];
-const SUPERVISORS = ['supervisor'];
 const MAX_PAYOUT_ATTEMPTS = 3;
 
 function selectBalances(isIncluded) {

@@ -1,6 +1,7 @@
 import { createRemarkTarget } from '@courier/domain/remarks/append-remark';
 import { listExceptionActions } from '@courier/domain/remarks/exception-actions';
 import { listVoidableOutcomes } from '@courier/domain/remarks/void-outcome';
+import { AGENTS } from './roles';
 
 function selectReceiptsOffering(actionName) {
   return (session) =>
@@ -45,7 +46,7 @@ export const EXCEPTION_ACTIONS = [
   defineRemarkAction(0.4, 'addNote', 'remark.addNote', { correctedPhone: '081300000001' }),
   {
     ...defineRemarkAction(0.5, 'addNote', 'remark.recordFollowUp'),
-    roles: ['agent', 'supervisor'],
+    roles: AGENTS,
   },
   defineRemarkAction(0.3, 'markDamaged', 'remark.markParcel', { kind: 'damaged' }),
   defineRemarkAction(0.8, 'markLost', 'remark.markParcel', { kind: 'lost' }),

@@ -4,6 +4,7 @@ import {
 } from '@courier/client/manifests/manifest-requests';
 import { listManifestActions } from '@courier/domain/manifests/manifest-actions';
 import { selectReceiptsOffering } from './receipt-actions';
+import { AGENTS } from './roles';
 
 const RECENT_LABEL_COUNT = 8;
 
@@ -121,13 +122,13 @@ export const MANIFEST_ACTIONS = [
   { weight: 25, listTargets: selectReceiptsOffering('recordArrival'), perform: scanArrival },
   {
     weight: 4,
-    roles: ['agent', 'supervisor'],
+    roles: AGENTS,
     listTargets: selectRecentLabels('destinationBranchId'),
     perform: scanArrival,
   },
   {
     weight: 1,
-    roles: ['agent', 'supervisor'],
+    roles: AGENTS,
     listTargets: selectRecentLabels('originBranchId'),
     perform: (session, { number }) => session.scanLabel({ kind: 'receive' }, number),
   },

@@ -1,6 +1,5 @@
 import { CITIES, UNCOVERED_CITY } from './receipt-form';
-
-const SUPERVISORS = ['supervisor'];
+import { SUPERVISORS } from './roles';
 
 async function setTariff(session) {
   const { random, world, phone } = session;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createEnvelope } from '@courier/domain/commands/execution';
 import { formatDocumentNumber } from '@courier/domain/numbers/document-number';
-import { RECEIPT_FIELDS } from '../support/receipt-fields';
+import { RECEIPT_FIELDS } from './receipt-fields';
 
 export function createCommand(name, input) {
   return createEnvelope(name, input, { id: randomUUID(), at: new Date().toISOString() });

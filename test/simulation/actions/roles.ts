@@ -1,0 +1,2 @@
+export const AGENTS = ['agent', 'supervisor'];
+export const SUPERVISORS = ['supervisor'];
