@@ -45,7 +45,7 @@ const FILTER_CONDITIONS = {
   unscanned: 'exit is null',
   scanned: `exit is not null and ${HAS_ARRIVED}`,
   missing: `exit = 'manifest_arrived' and not ${HAS_ARRIVED}`,
-  undelivered: `id in ${JSON_LIST}`,
+  undelivered: `receiptId in ${JSON_LIST}`,
   short: `${MAY_BE_SHORT} and (${IS_SHORT_LOADED} or (data ->> 'destinationBranchId' is not null and ${HAS_ARRIVED}))`,
 };
 
@@ -76,7 +76,7 @@ async function joinReceipts(
   });
 }
 
-/** Lists the parameters of `buildWhereClause`. SQL cannot read a timeline, so `undelivered` takes its item ids. */
+/** Lists the parameters of `buildWhereClause`. SQL cannot read a timeline, so `undelivered` takes its receipt ids. */
 async function listFilterParameters(
   reader: SqlReader,
   manifestId: string,
@@ -89,12 +89,12 @@ async function listFilterParameters(
     `${buildWhereClause('all')} and not ${WAS_DELIVERED_ON_RUN}`,
     [manifestId, manifestId],
   );
-  const itemIds = (await joinReceipts(reader, manifestId, items))
+  const receiptIds = (await joinReceipts(reader, manifestId, items))
     .filter(({ manifest, item, receipt }) =>
       UNDELIVERED_STATES.includes(getRunOutcome(manifest, item, receipt)),
     )
-    .map(({ item }) => item.id);
-  return [manifestId, JSON.stringify(itemIds)];
+    .map(({ item }) => item.receiptId);
+  return [manifestId, JSON.stringify(receiptIds)];
 }
 
 /** Selects the parcels that have not left the manifest. */
