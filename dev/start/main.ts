@@ -1,26 +1,14 @@
 // The API and the preview server share this process, so a signal that ends it ends both.
-import { migrateDatabase } from '@courier/server/database/migrate';
 import { checkPortAvailable } from '@courier/server/startup/check-port';
-import { openServerContext } from '@courier/server/startup/open-context';
 import { exitOnOperatorError } from '@courier/server/startup/operator-error';
-import {
-  parseSettings,
-  portSetting,
-  settingsSchema,
-  type Settings,
-} from '@courier/server/startup/settings';
-import { startServer } from '@courier/server/startup/start-server';
-import { exportPreview } from '../preview/host/export-preview';
-import { buildPreviewServer } from '../preview/host/preview-server';
+import { parseSettings, portSetting, settingsSchema } from '@courier/server/startup/settings';
 import {
   BRANCHLESS_EMAIL,
   listSampleEmails,
   SAMPLE_BRANCHES,
   SAMPLE_PASSWORD,
 } from '../sample-company/sample-accounts';
-import { seedSampleCompany } from '../sample-company/seed-company';
 import { createDatabaseIfMissing } from './create-database';
-import { addWorkbenchRoutes } from './workbench-routes';
 
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
@@ -36,14 +24,6 @@ const developmentSettingsSchema = settingsSchema
     path: ['PREVIEW_PORT'],
     error: 'must differ from PORT',
   });
-
-async function startSeededApi(settings: Settings): Promise<string> {
-  const context = await openServerContext(settings);
-  await migrateDatabase(context.database);
-  await seedSampleCompany(context);
-  const { url } = await startServer(context, settings);
-  return url;
-}
 
 function printAddresses(previewUrl: string, apiUrl: string): void {
   const accountLines = SAMPLE_BRANCHES.map(({ code }) => listSampleEmails(code).join('  '));
@@ -68,10 +48,12 @@ async function startDevelopment(): Promise<void> {
   await createDatabaseIfMissing(settings.DATABASE_URL);
 
   console.log('Starting. Bundling the app takes about a minute when its source has changed.');
-  const [apiUrl, exportDirectory] = await Promise.all([startSeededApi(settings), exportPreview()]);
-  const previewServer = buildPreviewServer({ exportDirectory, apiUrl });
-  await addWorkbenchRoutes(previewServer, apiUrl);
-  const previewUrl = await previewServer.listen({ host: previewHost, port: settings.PREVIEW_PORT });
+  // The servers' modules take seconds to load, which a failed check above should not wait for.
+  const { startServers } = await import('./start-servers');
+  const { previewUrl, apiUrl } = await startServers(settings, {
+    host: previewHost,
+    port: settings.PREVIEW_PORT,
+  });
   printAddresses(previewUrl, apiUrl);
 }
 
