@@ -5,7 +5,7 @@ import { createSession } from '@courier/server/auth/sessions';
 import { expect } from 'vitest';
 import { COMMAND_CASES } from '../access/cases/command-cases';
 import { sampleMutations } from '../access/mutations';
-import { createCommand } from '../server/api-requests';
+import { createCommand } from '../support/api-requests';
 import { RecordFactory } from '../support/record-factory';
 import { test } from './process-fixtures';
 
