@@ -109,10 +109,12 @@ test('a storage failure during the last batch loses and repeats no command', asy
 test('a push after a change of role is followed by a resync', async ({ server, openPhone }) => {
   const phone = await openPhone(server.sub.agent);
   phone.goOffline();
-  await createReceipt(phone);
+  const { id } = await createReceipt(phone);
   await updateUser(server.context, server.sub.agent, { role: 'supervisor' });
 
   await phone.goOnline();
 
   await expect.poll(() => phone.account?.actor.role).toBe('supervisor');
+  await phone.sync();
+  expect(await phone.findRecord('receipt', id)).toMatchObject({ revision: 1 });
 });
