@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
+import { useFontScale } from './font-scale';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
 
 export const INPUT_HEIGHT = 50;
-/** A larger floating label would cover the field above it. */
-export const MAX_INPUT_FONT_SCALE = 1.5;
 
+/** A floating label has one line. Beyond this font scale the label is above the input, where it wraps. */
+const MAX_FLOATING_FONT_SCALE = 1.2;
 const LABEL_PADDING = 6;
 const FLOATING_SCALE = 0.75;
 const FLOAT_DURATION_MS = 150;
@@ -44,7 +45,6 @@ function FloatingLabel({ label, color, isFloating }: LabelProps): ReactNode {
       <Text
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         style={[styles.label, { backgroundColor: colors.card }]}
       >
         {label}
@@ -74,17 +74,24 @@ export function InputOutline({
   const borderStyle = isHighlighted
     ? { borderWidth: 2, borderColor: highlightColor }
     : { borderWidth: 1, borderColor: colors.outline };
+  const labelColor = isHighlighted ? highlightColor : colors.secondaryText;
+  const isLabelAbove = useFontScale() > MAX_FLOATING_FONT_SCALE;
   return (
-    <View style={[styles.container, { backgroundColor: colors.card }]}>
-      {/* A view of its own, so that a wider border does not move the text. */}
-      <View style={[styles.outline, borderStyle]} />
-      <FloatingLabel
-        label={label}
-        color={isHighlighted ? highlightColor : colors.secondaryText}
-        isFloating={isFocused || !isEmpty}
-      />
-      {children}
-    </View>
+    <>
+      {isLabelAbove && (
+        <Text aria-hidden variant="label" color={labelColor}>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.container, { backgroundColor: colors.card }]}>
+        {/* A view of its own, so that a wider border does not move the text. */}
+        <View style={[styles.outline, borderStyle]} />
+        {!isLabelAbove && (
+          <FloatingLabel label={label} color={labelColor} isFloating={isFocused || !isEmpty} />
+        )}
+        {children}
+      </View>
+    </>
   );
 }
 

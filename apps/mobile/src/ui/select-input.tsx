@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { FieldMessage } from './field-message';
 import { Icon, type IconName } from './icon';
-import { INPUT_HEIGHT, InputOutline, MAX_INPUT_FONT_SCALE } from './input-outline';
+import { INPUT_HEIGHT, InputOutline } from './input-outline';
 import { Text } from './text';
 import { RADIUS, SPACING } from './theme';
 import { Touchable } from './touchable';
@@ -40,9 +40,7 @@ export function SelectInput({
           onPress={openPicker}
           style={styles.input}
         >
-          <Text maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE} style={styles.value}>
-            {valueLabel}
-          </Text>
+          <Text style={styles.value}>{valueLabel}</Text>
           <Icon name={icon} />
         </Touchable>
       </InputOutline>

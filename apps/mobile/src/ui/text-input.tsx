@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 import { FieldMessage } from './field-message';
 import { IconButton, type IconButtonProps } from './icon-button';
-import { INPUT_HEIGHT, InputOutline, MAX_INPUT_FONT_SCALE } from './input-outline';
-import { fontFamily } from './text';
+import { INPUT_HEIGHT, InputOutline } from './input-outline';
+import { fontFamily, useMaxFontScale } from './text';
 import { SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
 
 const KEYBOARD_PROPS = {
@@ -54,6 +54,7 @@ export function TextInput({
   ...inputProps
 }: TextInputProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale('body');
   const [isFocused, setIsFocused] = useState(false);
   const keyboardProps = KEYBOARD_PROPS[kind];
   return (
@@ -69,7 +70,7 @@ export function TextInput({
           accessibilityHint={error ?? hint}
           // Most inputs hold a customer's data, for which the phone owner's autofill is wrong.
           autoComplete="off"
-          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           // Only iOS makes the selection translucent by itself.
           selectionColor={Platform.OS === 'android' ? `${colors.brand}55` : colors.brand}
           selectionHandleColor={colors.brand}

@@ -31,6 +31,11 @@ const MAX_FONT_SCALES: Record<keyof typeof variants, number> = {
   caption: 2,
 };
 
+/** Returns the limit on the font scale of `variant` in the calling component. */
+export function useMaxFontScale(variant: keyof typeof variants): number {
+  return Math.min(MAX_FONT_SCALES[variant], use(MaxFontScaleContext));
+}
+
 export interface TextProps extends NativeTextProps {
   /** `detail` and `caption` default to the secondary text colour. */
   variant?: keyof typeof variants;
@@ -48,10 +53,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
-  const maxFontScale = Math.min(
-    maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant],
-    use(MaxFontScaleContext),
-  );
+  const maxFontScale = Math.min(maxFontSizeMultiplier ?? Infinity, useMaxFontScale(variant));
   const isSecondary = variant === 'detail' || variant === 'caption';
   const variantColor = isSecondary ? colors.secondaryText : colors.text;
   const toneColor = tone && colors.tones[tone].text;
