@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { Row } from './layout';
+import { Fill } from './layout';
 import { Text } from './text';
-import { TOUCH_TARGET_SIZE } from './theme';
+import { SPACING, TOUCH_TARGET_SIZE } from './theme';
 import { Touchable } from './touchable';
 
 export interface SwitchRowProps {
@@ -13,30 +13,37 @@ export interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the touch target. Screen readers get the switch alone. */
 export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps): ReactNode {
   return (
-    <Row>
-      {/* The text extends the touch target. Screen readers get the switch alone. */}
-      <Touchable
-        aria-hidden
-        tabIndex={-1}
-        android_ripple={null}
-        onPress={() => onChange(!value)}
-        style={styles.text}
-      >
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      android_ripple={null}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Fill aria-hidden>
         <Text>{label}</Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}
-      </Touchable>
+      </Fill>
       <Switch
         aria-label={label}
         accessibilityHint={detail}
         value={value}
         onValueChange={onChange}
       />
-    </Row>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    overflow: 'visible',
+  },
 });
