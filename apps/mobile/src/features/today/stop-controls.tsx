@@ -21,11 +21,27 @@ function useArrivalMessage({ recipientName, receipts, amountToCollect }: Stop): 
   return amountToCollect > 0 ? `${greeting} ${t`Please have ${amount} ready.`}` : greeting;
 }
 
+/** The outcome buttons come first, because the floating Scan button can cover the end of a row. */
 export function StopActions({ stop, isNext }: { stop: Stop; isNext: boolean }): ReactNode {
   const { t } = useLingui();
   const name = stop.recipientName;
   return (
     <>
+      <Row style={styles.outcomeButtons}>
+        <Button
+          label={t`Deliver`}
+          accessibilityLabel={t`Deliver to ${name}`}
+          variant={isNext ? 'tonal' : 'outlined'}
+          size="compact"
+          onPress={() => openOutcomeForm('delivered', stop.receipts)}
+        />
+        <IconButton
+          label={t`Failed attempt for ${name}`}
+          icon="close-circle-outline"
+          tone="problem"
+          onPress={() => openOutcomeForm('failed', stop.receipts)}
+        />
+      </Row>
       <ContactButtons
         variant="icons"
         name={name}
@@ -33,21 +49,6 @@ export function StopActions({ stop, isNext }: { stop: Stop; isNext: boolean }): 
         address={stop.mapAddress}
         whatsAppMessage={useArrivalMessage(stop)}
       />
-      <Row style={styles.outcomeButtons}>
-        <IconButton
-          label={t`Failed attempt for ${name}`}
-          icon="close-circle-outline"
-          tone="problem"
-          onPress={() => openOutcomeForm('failed', stop.receipts)}
-        />
-        <Button
-          label={t`Deliver`}
-          accessibilityLabel={t`Deliver to ${name}`}
-          variant={isNext ? 'tonal' : 'text'}
-          size="compact"
-          onPress={() => openOutcomeForm('delivered', stop.receipts)}
-        />
-      </Row>
     </>
   );
 }
@@ -91,5 +92,5 @@ export function StopOrderControls({
 }
 
 const styles = StyleSheet.create({
-  outcomeButtons: { gap: 0, marginStart: 'auto' },
+  outcomeButtons: { gap: 0, marginEnd: 'auto' },
 });

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   number: { minWidth: 28, alignItems: 'center', padding: SPACING.xs, borderRadius: RADIUS.round },
   name: { flexShrink: 1 },
   badges: { paddingTop: SPACING.xs },
-  controls: { gap: 0, paddingStart: SPACING.xs, paddingEnd: SPACING.sm, paddingBottom: 6 },
+  controls: { gap: 0, paddingStart: 14, paddingEnd: 2, paddingBottom: SPACING.sm },
 });
