@@ -7,7 +7,7 @@ import { Text } from './text';
 import { RADIUS, SPACING, useColors, type Tone } from './theme';
 import { useIsSlow } from './use-is-slow';
 
-interface EmptyStateProps extends PropsWithChildren {
+export interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
   title: string;
   message?: string;
@@ -57,10 +57,11 @@ export function NoMatchState({ onClear }: { onClear?: () => void }): ReactNode {
   );
 }
 
-export function LoadingState(): ReactNode {
+/** The spinner appears once loading is slow, or at once with `isAlreadySlow`. */
+export function LoadingState({ isAlreadySlow }: { isAlreadySlow?: boolean }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
-  const isSlow = useIsSlow();
+  const isSlow = useIsSlow() || isAlreadySlow;
   return (
     <View accessible role="progressbar" aria-label={t`Loading`} style={styles.container}>
       {isSlow && <ActivityIndicator aria-hidden size="large" color={colors.brand} />}

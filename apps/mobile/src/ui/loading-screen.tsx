@@ -9,7 +9,7 @@ export function LoadingScreen({ title }: { title: string }): ReactNode {
   if (!isSlow) return <LoadingState />;
   return (
     <Screen title={title}>
-      <LoadingState />
+      <LoadingState isAlreadySlow />
     </Screen>
   );
 }
