@@ -1,3 +1,5 @@
+// react-native-web calls `matchMedia` as it loads, so this import comes first.
+import './src/media-queries';
 import { registerRootComponent } from 'expo';
 import './src/covered-screens.css';
 import { registerRobotoFonts } from './src/fonts';
