@@ -66,7 +66,6 @@ export const ICON_GLYPHS = {
   'cloud-download-outline': 0xf0b7d,
   'cloud-off-outline': 0xf0164,
   'cloud-question-outline': 0xf1bf9,
-  'cloud-search-outline': 0xf0957,
   'cloud-upload-outline': 0xf0b7e,
   'cog-outline': 0xf08bb,
   'comment-check-outline': 0xf0180,
@@ -173,7 +172,6 @@ export const ICON_GLYPHS = {
   'truck-fast-outline': 0xf129c,
   'truck-outline': 0xf129d,
   'truck-plus-outline': 0xf19bc,
-  'truck-remove-outline': 0xf19be,
   'undo-variant': 0xf054d,
   whatsapp: 0xf05a3,
 };

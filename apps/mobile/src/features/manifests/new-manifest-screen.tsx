@@ -17,6 +17,7 @@ import { SelectField } from '../../ui/form/select-field';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { Screen } from '../../ui/screen';
+import { NoNumbersBanner } from '../sync/no-numbers-banner';
 
 const MAX_CHOICES_WITHOUT_SEARCH = 8;
 
@@ -96,6 +97,7 @@ export function NewManifestScreen(): ReactNode {
   return (
     <Form form={form} confirmsLeaving>
       <Screen title={t`New manifest`} footer={<SubmitButton label={t`Create manifest`} />}>
+        <NoNumbersBanner refusalCode="manifest_codes_exhausted" />
         {number ? (
           <Banner tone="brand" message={t`${number} will be added to this manifest.`} />
         ) : null}

@@ -30,6 +30,8 @@ function ErrorText({ error, hasFailed }: { error: UploadError; hasFailed: boolea
   function describeError(): string {
     if (error.kind === 'file_missing') return t`This photo is no longer on this phone.`;
     if (error.kind === 'file_unreadable') return t`This phone could not read the photo.`;
+    if (error.kind === 'refused' && error.refusal.code === 'invalid_input')
+      return t`The photo arrived damaged.`;
     return describeOutboxError(error);
   }
 

@@ -2,7 +2,7 @@ import type { Customer } from '@courier/domain/customers/customer';
 import { PICKUP_WINDOWS } from '@courier/domain/pickups/pickup';
 import { pickupFieldsSchema, type PickupFields } from '@courier/domain/pickups/pickup-fields';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useFormatters } from '../../i18n/formatters-context';
 import { Card } from '../../ui/card';
 import { ChoiceField } from '../../ui/form/choice-field';
@@ -17,14 +17,15 @@ import { formatWindow } from './format-window';
 
 const WINDOW_CHOICES = PICKUP_WINDOWS.map((value) => ({ value, label: formatWindow(value) }));
 
-interface PickupFormProps {
+interface PickupFormProps extends PropsWithChildren {
   title: string;
   initialValues: Record<keyof PickupFields, string>;
   /** Resolves to true when `fields` were saved. */
   onSave: (fields: PickupFields) => Promise<boolean>;
 }
 
-export function PickupForm({ title, initialValues, onSave }: PickupFormProps): ReactNode {
+/** `children` are shown above the fields. */
+export function PickupForm({ title, initialValues, onSave, children }: PickupFormProps): ReactNode {
   const { t } = useLingui();
   const { today } = useFormatters();
   const form = useForm({ schema: pickupFieldsSchema, initialValues, onSubmit: onSave });
@@ -41,6 +42,7 @@ export function PickupForm({ title, initialValues, onSave }: PickupFormProps): R
   return (
     <Form form={form} confirmsLeaving>
       <Screen title={title} footer={<SubmitButton label={t`Save`} />}>
+        {children}
         <Card title={t`Sender`} icon="account">
           <CustomerFields party="sender" onSelectCustomer={fillSender} />
         </Card>

@@ -1,5 +1,6 @@
 import { getFieldErrors } from '@courier/domain/validation/field-errors';
 import {
+  getIn,
   setIn,
   useFormik,
   type FormikContextType,
@@ -24,7 +25,8 @@ function validateValues<Values>(schema: z.ZodType, values: Values): FormikErrors
   const { error } = schema.safeParse(values);
   let errors: FormikErrors<Values> = {};
   for (const [path, code] of Object.entries(error ? getFieldErrors(error) : {})) {
-    errors = setIn(errors, path, code) as FormikErrors<Values>;
+    const isOmitted = code === 'invalid' && (getIn(values, path) ?? '') === '';
+    errors = setIn(errors, path, isOmitted ? 'required' : code) as FormikErrors<Values>;
   }
   return errors;
 }

@@ -39,7 +39,7 @@ function renderLine(line: LedgerEntry | ReceiptLine): ReactElement {
     <AmountRow
       title={line.number}
       amount={line.amount}
-      onPress={() => router.navigate(`/receipts/${line.receiptId}`)}
+      onPress={() => router.navigate(`/receipts/${line.receiptId}?number=${line.number}`)}
     />
   );
 }

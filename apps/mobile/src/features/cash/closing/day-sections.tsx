@@ -114,9 +114,11 @@ export function DaySections({ day }: { day: CashDay }): ReactNode {
 
   const cashRows = CASH_FIGURES.map(toFigureRow);
   const cashlessRows = CASHLESS_FIGURES.map(toFigureRow);
-  const isEmpty = [...cashRows, ...cashlessRows, ...codRows, ...receiptRows].every(
-    ({ lineCount }) => lineCount === 0,
-  );
+  const isEmpty =
+    day.lateEntries.length === 0 &&
+    [...cashRows, ...cashlessRows, ...codRows, ...receiptRows].every(
+      ({ lineCount }) => lineCount === 0,
+    );
 
   return (
     <>

@@ -4,7 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TextField } from '../../../ui/form/text-field';
-import { MissingRecordScreen } from '../missing-record-screen';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { useCashHolders } from '../use-cash-holders';
 import { EntryForm } from './entry-form';
 
@@ -16,7 +16,7 @@ export function DepositScreen(): ReactNode {
   const { t } = useLingui();
   const { isLoaded, getHolder } = useCashHolders();
   const { userId = '' } = useLocalSearchParams<{ userId?: string }>();
-  if (!isLoaded) return <MissingRecordScreen title={t`Bank deposit`} isLoading />;
+  if (!isLoaded) return <LoadingScreen title={t`Bank deposit`} />;
   const { cashInHand } = getHolder(userId);
   const schema = depositFieldsSchema.refine(
     (fields) => fields.amount <= getHolder(fields.userId).cashInHand,

@@ -8,15 +8,17 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useLiveQuery } from '../../../client/use-live-query';
 import { Card, ListCard, Section } from '../../../ui/card';
+import { LinkRow } from '../../../ui/link-row';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { ReceiptRow } from '../../receipts/list/receipt-row';
-import { MissingRecordScreen } from '../missing-record-screen';
+import { MissingRecordScreen } from '../../sync/missing-record-screen';
 import { RecoveryBanner } from '../payout/recovery-banner';
 import { AccountCard, CorrectionButton } from './account-card';
 import { EntryRow } from './entry-row';
 
-function UnmatchedCard({
+/** Replaces a receipt that the phone has pruned, or that the server refused. */
+function MissingReceiptCard({
   receiptId,
   entries,
 }: {
@@ -26,6 +28,18 @@ function UnmatchedCard({
   const { t } = useLingui();
   const [entry] = entries;
   if (!entry?.receiptNumber) return null;
+  const isReceiptPruned = entry.originBranchId !== null;
+  if (isReceiptPruned) {
+    return (
+      <ListCard>
+        <LinkRow
+          icon="text-box-search-outline"
+          title={t`Status check`}
+          href={`/status-check?number=${entry.receiptNumber}`}
+        />
+      </ListCard>
+    );
+  }
   const paidAt = isDoorEntry(entry) ? 'door' : 'origin';
   return (
     <Card>
@@ -63,7 +77,7 @@ export function ReceiptMoneyScreen(): ReactNode {
           <ReceiptRow receipt={receipt} />
         </ListCard>
       ) : (
-        <UnmatchedCard receiptId={id} entries={entries} />
+        <MissingReceiptCard receiptId={id} entries={entries} />
       )}
       {receipt && <RecoveryBanner receipt={receipt} />}
       {receipt &&

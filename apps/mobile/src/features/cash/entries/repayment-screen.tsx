@@ -5,8 +5,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TextField } from '../../../ui/form/text-field';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { MethodField } from '../method-field';
-import { MissingRecordScreen } from '../missing-record-screen';
 import { useCashHolders } from '../use-cash-holders';
 import { EntryForm } from './entry-form';
 
@@ -17,7 +17,7 @@ export function RepaymentScreen(): ReactNode {
   const { userId = '', ...params } = useLocalSearchParams<{ userId?: string; isRefund?: string }>();
   const isRefund = params.isRefund === 'true';
   const title = isRefund ? t`Refund a repayment` : t`Repaid shortage`;
-  if (!isLoaded) return <MissingRecordScreen title={title} isLoading />;
+  if (!isLoaded) return <LoadingScreen title={title} />;
   const getOwedAmount = (id: string): number =>
     Math.max(0, isRefund ? -getHolder(id).shortage : getHolder(id).shortage);
   // The command has no such limit, because another phone may change the shortage meanwhile.

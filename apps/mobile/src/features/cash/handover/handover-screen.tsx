@@ -19,16 +19,17 @@ import { Text } from '../../../ui/text';
 import type { PressHandler } from '../../../ui/use-guarded-press';
 import { ValueRow } from '../../../ui/value-row';
 import { usePrint } from '../../printing/print-provider';
-import { MissingRecordScreen } from '../missing-record-screen';
+import { MissingRecordScreen } from '../../sync/missing-record-screen';
+import { useManagesBranch } from '../../users/supervisor-only';
 import { useCashHolders, useCountsCash } from '../use-cash-holders';
 import { AmountDialog } from './amount-dialog';
-import { HandoverDispute } from './handover-dispute';
+import { DisputeBanner, SettlementDialog } from './handover-dispute';
 import { HandoverBadge } from './handover-row';
 
 function HandoverCard({ handover }: { handover: Handover }): ReactNode {
   const { t } = useLingui();
   const { formatMoney, formatDateTime } = useFormatters();
-  const { declaredAmount, countedAmount, countedByName } = handover;
+  const { declaredAmount, countedAmount, countedByName, status } = handover;
   return (
     <Card>
       <Row isSpread wraps>
@@ -38,7 +39,7 @@ function HandoverCard({ handover }: { handover: Handover }): ReactNode {
       <Figure label={t`Declared amount`} value={formatMoney(declaredAmount)} />
       <Divider />
       <ValueRow label={t`Handed over by`} value={handover.fromUserName} />
-      {countedAmount !== null && (
+      {countedAmount !== null && status !== 'disputed' && (
         <>
           <ValueRow label={t`Counted by`} value={countedByName ?? ''} />
           <ValueRow label={t`Counted amount`} value={formatMoney(countedAmount)} />
@@ -87,8 +88,10 @@ function LoadedHandoverScreen({ handover }: { handover: Handover }): ReactNode {
   const submit = useSubmit();
   const print = usePrint();
   const [isCounting, setIsCounting] = useState(false);
+  const [isSettling, setIsSettling] = useState(false);
   const { id: handoverId, fromUserId, status } = handover;
   const canCount = useCountsCash() && status === 'declared' && fromUserId !== actor.id;
+  const canSettle = useManagesBranch() && status === 'disputed';
 
   async function countHandover(countedAmount: number): Promise<boolean> {
     return (
@@ -110,11 +113,17 @@ function LoadedHandoverScreen({ handover }: { handover: Handover }): ReactNode {
     });
   }
 
-  const mainButton = canCount ? (
-    <Button label={t`Count the cash`} icon="cash-check" onPress={() => setIsCounting(true)} />
-  ) : (
-    <Button label={t`Print slip`} icon="printer" onPress={printSlip} />
-  );
+  function renderNextStep(): ReactNode {
+    if (canCount)
+      return (
+        <Button label={t`Count the cash`} icon="cash-check" onPress={() => setIsCounting(true)} />
+      );
+    if (canSettle)
+      return <Button label={t`Settle`} icon="cash-check" onPress={() => setIsSettling(true)} />;
+    const hasSlip = status === 'declared' || status === 'counted';
+    return hasSlip && <Button label={t`Print slip`} icon="printer" onPress={printSlip} />;
+  }
+
   return (
     <Screen
       title={t`Cash handover`}
@@ -125,9 +134,9 @@ function LoadedHandoverScreen({ handover }: { handover: Handover }): ReactNode {
           onPress: withdrawHandover,
         },
       ]}
-      footer={(status === 'declared' || status === 'counted') && mainButton}
+      footer={renderNextStep()}
     >
-      {status === 'disputed' && <HandoverDispute handoverId={handoverId} />}
+      {status === 'disputed' && <DisputeBanner handoverId={handoverId} />}
       {status === 'declared' && (
         <UncoveredBanner handover={handover} onWithdraw={withdrawHandover} />
       )}
@@ -141,6 +150,9 @@ function LoadedHandoverScreen({ handover }: { handover: Handover }): ReactNode {
           onConfirm={countHandover}
           onDismiss={() => setIsCounting(false)}
         />
+      )}
+      {isSettling && canSettle && (
+        <SettlementDialog handoverId={handoverId} onClose={() => setIsSettling(false)} />
       )}
     </Screen>
   );

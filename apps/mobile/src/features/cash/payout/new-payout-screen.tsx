@@ -19,12 +19,12 @@ import { Form, SubmitButton } from '../../../ui/form/form';
 import { TextField } from '../../../ui/form/text-field';
 import { useForm } from '../../../ui/form/use-form';
 import { Column } from '../../../ui/layout';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { PagedList } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
 import { ValueRow } from '../../../ui/value-row';
 import { AgentOnly } from '../agent-only';
 import { MethodField } from '../method-field';
-import { MissingRecordScreen } from '../missing-record-screen';
 import { useCashHolders } from '../use-cash-holders';
 import { isCodCollected, OwedReceiptRow } from './owed-receipt-row';
 
@@ -133,7 +133,7 @@ function SenderPayout({ senderPhone }: { senderPhone: string }): ReactNode {
   const { t } = useLingui();
   const owedReceipts = useLiveQuery(queryOwedReceipts(useAccount().branch.id, senderPhone));
   const [refreshCount, setRefreshCount] = useState(0);
-  if (!owedReceipts) return <MissingRecordScreen title={t`COD payouts`} isLoading />;
+  if (!owedReceipts) return <LoadingScreen title={t`COD payouts`} />;
   return (
     <PayoutForm
       key={refreshCount}

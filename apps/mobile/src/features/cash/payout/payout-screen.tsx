@@ -21,7 +21,7 @@ import { usePrint } from '../../printing/print-provider';
 import { AgentOnly } from '../agent-only';
 import { AmountRow } from '../amount-row';
 import { METHOD_LABELS } from '../method-field';
-import { MissingRecordScreen } from '../missing-record-screen';
+import { MissingRecordScreen } from '../../sync/missing-record-screen';
 import { useCashHolders } from '../use-cash-holders';
 
 function LoadedPayoutScreen({ payout }: { payout: Payout }): ReactNode {
@@ -67,7 +67,7 @@ function LoadedPayoutScreen({ payout }: { payout: Payout }): ReactNode {
             title={number}
             amount={amount}
             detail={recipientName}
-            onPress={() => router.navigate(`/receipts/${receiptId}`)}
+            onPress={() => router.navigate(`/receipts/${receiptId}?number=${number}`)}
           />
         ))}
       </ListCard>

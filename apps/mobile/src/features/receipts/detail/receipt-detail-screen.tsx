@@ -11,7 +11,7 @@ import { Screen } from '../../../ui/screen';
 import { ExceptionCards } from '../../exceptions/exception-cards';
 import { PickupLinkCard } from '../../pickups/pickup-link-card';
 import { FailedItemBanner } from '../../sync/failed-item-banner';
-import { ReceiptPlaceholderScreen } from '../receipt-placeholder-screen';
+import { MissingReceiptScreen } from '../missing-receipt-screen';
 import { BodyActions, FooterActions, HeaderActions } from './action-controls';
 import { CollectCard, CostCard, PackageCard } from './parcel-cards';
 import { RecipientCard, SenderCard } from './party-cards';
@@ -64,6 +64,6 @@ function LoadedReceiptScreen({ detail }: { detail: ReceiptDetail }): ReactNode {
 export function ReceiptDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const detail = useLiveQuery(queryReceiptDetail(id));
-  if (!detail) return <ReceiptPlaceholderScreen isLoading={detail === undefined} />;
+  if (!detail) return <MissingReceiptScreen isLoading={detail === undefined} />;
   return <LoadedReceiptScreen detail={detail} />;
 }

@@ -11,7 +11,7 @@ import { useLiveQuery } from '../../../client/use-live-query';
 import { useSubmit } from '../../../client/use-submit';
 import { Banner } from '../../../ui/banner';
 import { navigateBack } from '../../../ui/screen';
-import { ReceiptPlaceholderScreen } from '../receipt-placeholder-screen';
+import { MissingReceiptScreen } from '../missing-receipt-screen';
 import { ReceiptForm } from './receipt-form';
 
 function EditReceiptForm({ receipt }: { receipt: Receipt }): ReactNode {
@@ -68,6 +68,6 @@ function EditReceiptForm({ receipt }: { receipt: Receipt }): ReactNode {
 export function EditReceiptScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const receipt = useLiveQuery(queryRecord('receipt', id));
-  if (!receipt) return <ReceiptPlaceholderScreen isLoading={receipt === undefined} />;
+  if (!receipt) return <MissingReceiptScreen isLoading={receipt === undefined} />;
   return <EditReceiptForm receipt={receipt} />;
 }

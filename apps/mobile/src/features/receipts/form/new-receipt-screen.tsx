@@ -1,5 +1,4 @@
 import { withOriginPayments } from '@courier/client/cash/with-origin-payments';
-import { queryNumbersLeft } from '@courier/client/numbers/number-blocks';
 import { buildAttachRequests } from '@courier/client/pickups/attach-new-receipt';
 import { defineReceiptDraft, queryFormStart } from '@courier/client/receipts/receipt-draft';
 import type { QuotedReceipt } from '@courier/domain/receipts/quote';
@@ -10,19 +9,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useAccount } from '../../../client/use-account';
 import { useLiveQuery } from '../../../client/use-live-query';
 import { useSubmit } from '../../../client/use-submit';
-import { useDescribeRefusal } from '../../../i18n/use-describe-refusal';
-import { Banner } from '../../../ui/banner';
 import { SaveAndPrintButton } from '../../printing/save-and-print-button';
+import { NoNumbersBanner } from '../../sync/no-numbers-banner';
 import { DraftAutosave } from './draft-autosave';
 import { ReceiptForm } from './receipt-form';
-
-function NoNumbersBanner(): ReactNode {
-  const { branch } = useAccount();
-  const describeRefusal = useDescribeRefusal();
-  const numbersLeft = useLiveQuery(queryNumbersLeft(branch.id));
-  if (numbersLeft !== 0) return null;
-  return <Banner tone="problem" message={describeRefusal({ code: 'numbers_exhausted' })} />;
-}
 
 export function NewReceiptScreen(): ReactNode {
   const { t } = useLingui();
@@ -63,7 +53,7 @@ export function NewReceiptScreen(): ReactNode {
       // The form stays on screen during the transition to the detail, and must not save again.
       onSave={(receipt) => (isSaved ? Promise.resolve(true) : createReceipt(receipt))}
     >
-      <NoNumbersBanner />
+      <NoNumbersBanner refusalCode="numbers_exhausted" />
       {start && <DraftAutosave draft={draft} blankValues={start.blankValues} isSaved={isSaved} />}
     </ReceiptForm>
   );

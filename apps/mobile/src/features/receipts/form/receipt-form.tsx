@@ -1,9 +1,10 @@
 import { PaymentSection } from '../../cash/payment-section';
 import { queryDestinations } from '@courier/client/receipts/destinations';
-import { createQuote } from '@courier/domain/receipts/form-pricing';
+import { canOverridePrice, createQuote } from '@courier/domain/receipts/form-pricing';
 import type { QuotedReceipt } from '@courier/domain/receipts/quote';
 import type { Receipt } from '@courier/domain/receipts/receipt';
 import {
+  EMPTY_FORM_VALUES,
   receiptFormSchema,
   type ReceiptFormValues,
 } from '@courier/domain/receipts/receipt-form-values';
@@ -101,5 +102,9 @@ export function ReceiptForm({
   const destinations = useLiveQuery(queryDestinations(editedReceipt?.tariffId ?? null));
   if (!initialValues || !destinations) return <LoadingScreen title={formProps.title} />;
   const pricing = { ...destinations, actor, editedReceipt };
-  return <LoadedForm {...formProps} initialValues={initialValues} pricing={pricing} />;
+  // Without the permission the override's fields are hidden, where an error could not be corrected.
+  const { override } = canOverridePrice(actor) ? initialValues : EMPTY_FORM_VALUES;
+  return (
+    <LoadedForm {...formProps} initialValues={{ ...initialValues, override }} pricing={pricing} />
+  );
 }
