@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import { PASSWORD } from '../support/test-company';
 
+/** `clock.pauseAt` refuses a time that has passed by the time the page receives it. */
+const PAUSE_OFFSET_MS = 5_000;
+
 /**
  * The app in one browser page. Its locators match a string exactly, and skip the screens that stay
  * mounted beneath the current one.
@@ -30,6 +33,14 @@ export class BrowserPhone {
     return this.page.getByRole('radio', { name: text });
   }
 
+  getSwitch(name) {
+    return this.page.getByRole('switch', { name, exact: true });
+  }
+
+  getCard(title) {
+    return this.page.getByRole('group', { name: title, exact: true });
+  }
+
   getHeading(name) {
     return this.page.getByRole('heading', { name, exact: true });
   }
@@ -50,6 +61,35 @@ export class BrowserPhone {
   async selectMenuItem(name) {
     await this.getButton(/^(More actions|Tindakan lain)$/).click();
     await this.page.getByRole('menuitem', { name, exact: true }).click();
+  }
+
+  /**
+   * Taps twice at the position of `control`, the second time once `firstTapResult` is visible. It pauses
+   * the fake clock, so that both taps are within the double-tap timeout however slow the machine is.
+   */
+  async doubleTap(control, firstTapResult = undefined) {
+    const { clock, mouse } = this.page;
+    await control.waitFor();
+    await clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
+    await control.click();
+    await firstTapResult?.waitFor();
+    await mouse.down();
+    await mouse.up();
+    await clock.resume();
+  }
+
+  /** Counts the taps and the typed characters that the page receives from now on. */
+  startCountingInput() {
+    return this.page.evaluateHandle(() => {
+      const counts = { tapCount: 0, characterCount: 0 };
+      addEventListener('pointerdown', () => (counts.tapCount += 1), true);
+      addEventListener(
+        'input',
+        (event) => (counts.characterCount += event.data?.length ?? 0),
+        true,
+      );
+      return counts;
+    });
   }
 
   /** Opens a route as a deep link does while the app is running. */
@@ -76,6 +116,14 @@ export class BrowserPhone {
 
   goOnline() {
     return this.page.evaluate(() => window.phone.network.setOnline(true));
+  }
+
+  setCameraPermitted(isPermitted) {
+    return this.page.evaluate((value) => window.phone.camera.setPermitted(value), isPermitted);
+  }
+
+  listOpenedLinks() {
+    return this.page.evaluate(() => window.phone.links.listOpened());
   }
 
   /** Kills the app and launches it again. */

@@ -21,6 +21,7 @@ test.use({
   launchOptions: {
     ...config.use.launchOptions,
     args: [
+      ...config.use.launchOptions.args,
       '--use-fake-ui-for-media-stream',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${VIDEO_PATH}`,

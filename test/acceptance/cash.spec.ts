@@ -1,9 +1,29 @@
-import { createDeliveredCodReceipt, payShipping, recordCollection } from '../support/cash-actions';
+import {
+  countHandover,
+  createDeliveredCodReceipt,
+  declareHandover,
+  payShipping,
+  recordCollection,
+} from '../support/cash-actions';
 import { createDepartedManifest, createReceipt, submitStep } from '../support/parcel-actions';
-import { expect, test } from './fixtures';
+import { test as deliveryTest } from './delivery-fixtures';
+import { expect } from './fixtures';
 import { pairPrinter, readPrintedSheets } from './printer-actions';
 import { fillReceiptForm } from './receipt-form-actions';
 import { takeSharedFile } from './share-actions';
+
+const test = deliveryTest.extend({
+  /** A new Jakarta receipt whose sender has paid Rp 27,000 in cash. */
+  paidReceipt: async ({ server, openHeadlessPhone }, provide) => {
+    const agent = await openHeadlessPhone(server.jkt.agent);
+    const receipt = await createReceipt(agent);
+    await payShipping(agent, receipt);
+    await provide(receipt);
+  },
+  /** Delivered in Bandung, with Rp 185,000 of COD whose collection is not recorded yet. */
+  codReceipt: async ({ phones: { origin, agent, courier } }, provide) =>
+    provide(await createDeliveredCodReceipt(origin, agent, courier)),
+});
 
 /** Expects each label to be followed by its amount on the current screen. */
 async function expectFigures(phone, figures) {
@@ -11,13 +31,6 @@ async function expectFigures(phone, figures) {
     const line = phone.getText(label).locator('xpath=ancestor::*[contains(., "Rp")][1]');
     await expect(line).toHaveText(`${label}${amount}`);
   }
-}
-
-async function arrangeCollection(server, openHeadlessPhone) {
-  const origin = await openHeadlessPhone(server.jkt.agent);
-  const agent = await openHeadlessPhone(server.bdo.agent);
-  const courier = await openHeadlessPhone(server.bdo.courier);
-  return { agent, courier, receipt: await createDeliveredCodReceipt(origin, agent, courier) };
 }
 
 test('a COD parcel is accounted for from the counter to the payout', async ({
@@ -117,15 +130,8 @@ test('a COD parcel is accounted for from the counter to the payout', async ({
   });
 });
 
-test('an edit after payment records the difference', async ({
-  server,
-  openPhone,
-  openHeadlessPhone,
-}) => {
-  const writer = await openHeadlessPhone(server.jkt.agent);
-  const receipt = await createReceipt(writer);
-  await payShipping(writer, receipt);
-  const phone = await openPhone(server.jkt.agent, { path: `/receipts/${receipt.id}` });
+test('an edit after payment records the difference', async ({ server, openPhone, paidReceipt }) => {
+  const phone = await openPhone(server.jkt.agent, { path: `/receipts/${paidReceipt.id}` });
   await phone.selectMenuItem('Edit receipt');
   await phone.getField('Weight (kg)').fill('4');
   await phone.getButton('Save').click();
@@ -136,12 +142,9 @@ test('an edit after payment records the difference', async ({
 test('a cancellation after payment records the refund', async ({
   server,
   openPhone,
-  openHeadlessPhone,
+  paidReceipt,
 }) => {
-  const writer = await openHeadlessPhone(server.jkt.agent);
-  const receipt = await createReceipt(writer);
-  await payShipping(writer, receipt);
-  const phone = await openPhone(server.jkt.agent, { path: `/receipts/${receipt.id}` });
+  const phone = await openPhone(server.jkt.agent, { path: `/receipts/${paidReceipt.id}` });
   await phone.selectMenuItem('Cancel receipt');
   await phone.getField('Reason').fill('Batal kirim');
   await phone.getDialogButton('Cancel receipt').click();
@@ -157,11 +160,11 @@ test('a cancellation after payment records the refund', async ({
 test('a supervisor settles a disputed collection with a correction', async ({
   server,
   openPhone,
-  openHeadlessPhone,
+  phones: { agent, courier },
+  codReceipt,
 }) => {
-  const { agent, courier, receipt } = await arrangeCollection(server, openHeadlessPhone);
-  await recordCollection(courier, receipt);
-  await recordCollection(agent, receipt);
+  await recordCollection(courier, codReceipt);
+  await recordCollection(agent, codReceipt);
   const phone = await openPhone(server.bdo.supervisor, { path: '/cash/differences' });
   await phone.getRow('Disputed').click();
   await expectFigures(phone, { Due: 'Rp 185,000', Paid: 'Rp 370,000' });
@@ -171,20 +174,47 @@ test('a supervisor settles a disputed collection with a correction', async ({
   await expect(phone.getText('Settled')).toBeVisible();
 });
 
-test('a collection that syncs after the closing shows as a late entry', async ({
+test('a supervisor settles a handover that was counted twice', async ({
   server,
   openPhone,
   openHeadlessPhone,
+  phones: { agent, courier },
+  codReceipt,
 }) => {
-  const { courier, receipt } = await arrangeCollection(server, openHeadlessPhone);
+  await recordCollection(courier, codReceipt);
+  const handover = await declareHandover(courier, 185_000);
+  const supervisor = await openHeadlessPhone(server.bdo.supervisor);
+  supervisor.goOffline();
+  await countHandover(agent, handover, 185_000);
+  await countHandover(supervisor, handover, 180_000);
+  await supervisor.goOnline();
+  const phone = await openPhone(server.bdo.supervisor, { path: `/cash/handovers/${handover.id}` });
+
+  await phone.getButton('Settle').click();
+  await phone.getField('Reason').fill('Uang ada di brankas');
+  await phone.getDialogButton('Save').click();
+  await expect(phone.getText('Required')).toBeVisible();
+  await phone.getOption('Sari Bandung').click();
+  await phone.getDialogButton('Save').click();
+
+  await expectFigures(phone, { 'Counted amount': 'Rp 180,000', Difference: '-Rp 5,000' });
+});
+
+test('a collection that syncs after the closing shows as a late entry', async ({
+  server,
+  openPhone,
+  phones: { courier },
+  codReceipt,
+}) => {
   courier.goOffline();
-  await recordCollection(courier, receipt);
+  await recordCollection(courier, codReceipt);
   const phone = await openPhone(server.bdo.supervisor, { path: '/cash/day' });
   await phone.getButton('Close the day').click();
   await phone.getDialogButton('Close the day').click();
   await courier.goOnline();
   await expect(phone.getText('1 late entry')).toBeVisible();
   await expectFigures(phone, { 'Still held': 'Rp 0' });
+  await expect(phone.getHeading('Nothing on this day')).toBeHidden();
 });
 
 test("a supervisor's bank deposit reduces the cash still held", async ({

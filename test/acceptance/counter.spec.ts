@@ -12,16 +12,6 @@ async function pasteRecipient(phone, message) {
   await phone.getButton('Paste recipient').click();
 }
 
-/** Counts the taps and the typed characters that the page receives from now on. */
-function startCountingInput(phone) {
-  return phone.page.evaluateHandle(() => {
-    const counts = { tapCount: 0, characterCount: 0 };
-    addEventListener('pointerdown', () => (counts.tapCount += 1), true);
-    addEventListener('input', (event) => (counts.characterCount += event.data?.length ?? 0), true);
-    return counts;
-  });
-}
-
 async function tapAndType(phone, label, text) {
   await phone.getField(label).click();
   await phone.page.keyboard.type(text);
@@ -36,7 +26,7 @@ test('a saved and printed receipt between known customers takes at most 10 taps 
   const phone = await openPhone(server.jkt.agent);
   await pairPrinter(phone);
   await phone.navigate('/');
-  const counts = await startCountingInput(phone);
+  const counts = await phone.startCountingInput();
 
   await phone.openTab('Receipts');
   await phone.getButton('Create').click();
@@ -151,7 +141,8 @@ for (const [party, expectedPhone] of [
     await phone.getRow('Send by WhatsApp').click();
     await phone.getOption(party).click();
 
-    const url = new URL(await phone.page.evaluate(() => window.phone.links.listOpened()[0]));
+    const [link] = await phone.listOpenedLinks();
+    const url = new URL(link);
     expect(url.origin + url.pathname).toBe(`https://wa.me/${expectedPhone}`);
     expect(url.searchParams.get('text')).toContain('Budi & Co #1');
     expect(url.searchParams.get('text')).toContain(`/track/WBJKT000000015?key=${TRACKING_KEY}`);

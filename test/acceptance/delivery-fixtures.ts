@@ -19,12 +19,8 @@ export const test = baseTest.extend({
     provide(await openDeliveryPhones(server, openHeadlessPhone)),
 });
 
-export function getStop(phone, recipientName) {
-  return phone.page.getByRole('group', { name: recipientName, exact: true });
-}
-
 export function getLatestEvent(phone) {
-  return phone.page.getByRole('group', { name: 'Timeline' }).getByRole('listitem').first();
+  return phone.getCard('Timeline').getByRole('listitem').first();
 }
 
 export async function addPhoto(phone) {

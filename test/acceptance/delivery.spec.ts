@@ -1,8 +1,8 @@
 import { createHeldReceipt, failAttempts } from '../support/delivery-actions';
 import { createArrivedReceipt } from '../support/parcel-actions';
-import { getLatestEvent, getStop, saveAsSelf, test } from './delivery-fixtures';
+import { getLatestEvent, saveAsSelf, test } from './delivery-fixtures';
 import { expect } from './fixtures';
-import { getCard, getStatusLine } from './receipt-form-actions';
+import { getStatusLine } from './receipt-form-actions';
 
 test("acceptance check 6: Delivered needs the receiver's name and relation", async ({
   server,
@@ -49,18 +49,14 @@ test('delivering to the recipient takes at most 4 taps from the list, even with 
 }) => {
   const { id } = await createHeldReceipt(phones, { codAmount: 185_000 });
   const phone = await openPhone(server.bdo.courier);
-  const counter = await phone.page.evaluateHandle(() => {
-    const counts = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => (counts.tapCount += 1), true);
-    return counts;
-  });
+  const counts = await phone.startCountingInput();
 
   await phone.getButton('Deliver to Siti Rahayu').click();
   await phone.getOption('Cash').click();
   await saveAsSelf(phone);
 
   await expect.poll(() => server.findRecord('receipt', id)).toMatchObject({ status: 'delivered' });
-  expect(await counter.jsonValue()).toEqual({ tapCount: 4 });
+  expect(await counts.jsonValue()).toMatchObject({ tapCount: 4 });
 });
 
 test('the prefilled name stands only for the relation Self', async ({
@@ -99,7 +95,7 @@ test('a courier takes a failed parcel out again', async ({ server, phones, openP
   await failAttempts(phones.courier, await createHeldReceipt(phones), 1);
   const phone = await openPhone(server.bdo.courier);
 
-  await getCard(phone, 'Not delivered').getByRole('button').click();
+  await phone.getCard('Not delivered').getByRole('button').click();
   await phone.getButton('Out for delivery').click();
   await expect(getStatusLine(phone)).toContainText(/Out for delivery.*Attempt 2 of 3/);
 });
@@ -119,7 +115,7 @@ test('another courier takes a parcel over', async ({ server, phones, openPhone }
 
   await phone.getButton('Take over').click();
   await phone.getButton('Back').click();
-  await expect(getStop(phone, 'Siti Rahayu')).toBeVisible();
+  await expect(phone.getCard('Siti Rahayu')).toBeVisible();
 });
 
 test('a collection at the counter takes one form', async ({ server, phones, openPhone }) => {

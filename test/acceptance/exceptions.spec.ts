@@ -6,7 +6,7 @@ import {
 } from '../support/exception-actions';
 import { createArrivedReceipt, submitStep } from '../support/parcel-actions';
 import { expect, test as baseTest } from './fixtures';
-import { getCard, getStatusLine } from './receipt-form-actions';
+import { getStatusLine } from './receipt-form-actions';
 
 const test = baseTest.extend({
   origin: async ({ server, openHeadlessPhone }, provide) =>
@@ -60,7 +60,7 @@ test("a corrected address reaches the courier's stop", async ({
   await phone.selectMenuItem('Add note');
   await phone.getField('Corrected address').fill('Jl. Riau No. 5, Citarum');
   await phone.getDialogButton('Save').click();
-  await expect(getCard(phone, 'Timeline')).toContainText('New address: Jl. Riau No. 5, Citarum');
+  await expect(phone.getCard('Timeline')).toContainText('New address: Jl. Riau No. 5, Citarum');
 
   const courierPhone = await openPhone(server.bdo.courier);
   await expect(courierPhone.getRow('Jl. Riau No. 5, Citarum')).toContainText('Siti Rahayu');
@@ -74,7 +74,7 @@ test('a damage mark appears on the timeline and keeps the status', async ({
   const phone = await openPhone(server.bdo.supervisor, { path: `/receipts/${heldReceipt.id}` });
   await phone.selectMenuItem('Mark damaged');
   await saveRemark(phone, 'One corner is wet');
-  await expect(getCard(phone, 'Timeline')).toContainText(/Damaged.*One corner is wet/);
+  await expect(phone.getCard('Timeline')).toContainText(/Damaged.*One corner is wet/);
   await expect(getStatusLine(phone)).toContainText('Out for delivery');
 });
 
@@ -123,7 +123,7 @@ test('voiding a delivery keeps both on the timeline and reverses its cash', asyn
   await phone.getDialogButton('Void outcome').click();
 
   await expect(getStatusLine(phone)).toContainText('Out for delivery');
-  await expect(getCard(phone, 'Timeline')).toContainText(
+  await expect(phone.getCard('Timeline')).toContainText(
     /Outcome voided.*wrong parcel.*Delivered.*Voided/,
   );
   await phone.sync();
@@ -163,6 +163,6 @@ test('a returned parcel goes home on a linked receipt made offline', async ({
   await phone.getDialogButton('Create return receipt').click();
 
   await expect(phone.getRow('Original receipt')).toContainText(number);
-  await expect(getCard(phone, 'Recipient')).toContainText('Budi Santoso');
+  await expect(phone.getCard('Recipient')).toContainText('Budi Santoso');
   await expect(phone.getText('Rp 15,000').first()).toBeVisible();
 });

@@ -77,9 +77,18 @@ export const test = workerTest.extend({
     await provide(
       async (
         user,
-        { language = 'en', colorScheme = 'light', width = 360, height = 740, path = '/' } = {},
+        {
+          language = 'en',
+          colorScheme = 'light',
+          width = 360,
+          height = 740,
+          path = '/',
+          hasFakeClock = false,
+        } = {},
       ) => {
-        const page = await pagePool.acquirePage(LOCALES[language]);
+        const page = hasFakeClock
+          ? await pagePool.createPageWithFakeClock(LOCALES[language])
+          : await pagePool.acquirePage(LOCALES[language]);
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize({ width, height });
         const phone = new BrowserPhone(page);

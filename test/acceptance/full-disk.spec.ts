@@ -1,6 +1,7 @@
 import { RecordFactory } from '../support/record-factory';
+import { addPhoto } from './delivery-fixtures';
 import { expect, test } from './fixtures';
-import { fillReceiptForm, getStatusLine } from './receipt-form-actions';
+import { fillReceiptForm, getStatusLine, listServerReceipts } from './receipt-form-actions';
 
 function setDiskFull(phone, isFull) {
   return phone.page.evaluate((value) => window.phone.storage.setFull(value), isFull);
@@ -29,9 +30,7 @@ test('a full disk keeps the receipt form, which saves once there is space', asyn
   await phone.getButton('Save').click();
 
   await expect(getStatusLine(phone)).toContainText('Created');
-  await phone.sync();
-  const sendRequest = await server.createRequester(server.jkt.agent);
-  expect((await sendRequest('GET', '/receipts')).body.items).toMatchObject([
+  expect(await listServerReceipts(server, phone)).toMatchObject([
     { number: 'WBJKT000000015', recipientName: 'Siti Rahayu', paidAtOrigin: 27_000 },
   ]);
   expect(takeErrorMessages(phone)).toEqual(['database or disk is full']);
@@ -47,11 +46,13 @@ test('a full disk keeps the proof of delivery, which saves once there is space',
   await phone.getOption('Family').click();
   await phone.getField('Received by').fill('Pak Rahmat');
   await phone.getOption('Cash').click();
+  await addPhoto(phone);
 
   await saveOnFullDisk(phone);
   await phone.getButton('Save').click();
 
   await expect(getStatusLine(phone)).toContainText('Delivered');
+  await expect(phone.getButton('Photo 1')).toBeVisible();
   await phone.sync();
   const { events, paidAtDoor } = await server.findRecord('receipt', id);
   expect(events.at(-1)).toMatchObject({ recipientReceivedBy: 'Pak Rahmat', relation: 'family' });

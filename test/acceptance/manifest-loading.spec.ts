@@ -53,6 +53,19 @@ test('a manifest needs a destination, and is listed with its vehicle note', asyn
   await expect(phone.getRow('MFJKT000000015')).toContainText(/To Bandung.*Open.*B 9021 KXT/);
 });
 
+test('a phone without numbers says so before a manifest is filled in', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(null);
+  await phone.page.route('**/number-blocks/reserve', (route) => route.abort());
+  await phone.signIn(server.jkt.agent);
+
+  await phone.navigate('/manifests/new');
+
+  await expect(phone.getText('Connect to sync before creating more manifests')).toBeVisible();
+});
+
 test('a reopened manifest whose last parcel is removed cannot close and can be deleted', async ({
   server,
   openPhone,

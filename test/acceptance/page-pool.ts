@@ -49,8 +49,17 @@ export class PagePool {
 
   async acquirePage(locale) {
     const index = this.idlePages.findLastIndex((page) => this.locales.get(page) === locale);
-    if (index >= 0) return this.idlePages.splice(index, 1)[0];
+    return index >= 0 ? this.idlePages.splice(index, 1)[0] : this.createPage(locale);
+  }
 
+  /** The page is new, because a fake clock cannot control the timers that were started before it. */
+  async createPageWithFakeClock(locale) {
+    const page = await this.createPage(locale);
+    await page.clock.install();
+    return page;
+  }
+
+  private async createPage(locale) {
     const options = { baseURL: this.baseURL, locale };
     const [page] = (await this.browserType.launchPersistentContext('', options)).pages();
     this.locales.set(page, locale);

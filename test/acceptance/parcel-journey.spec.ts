@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { fillReceiptForm, getCard, getStatusLine } from './receipt-form-actions';
+import { fillReceiptForm, getStatusLine } from './receipt-form-actions';
 import { getScanBanner, holdCodes, holdLabel } from './scanner-actions';
 
 async function createClosedManifest(phone, number, { type, field, choice }) {
@@ -83,7 +83,7 @@ test('a parcel goes from counter to doorstep across three users and two branches
 
   await origin.openTab('Receipts');
   await origin.getRow(number).click();
-  await expect(getCard(origin, 'Timeline').getByRole('listitem')).toHaveText([
+  await expect(origin.getCard('Timeline').getByRole('listitem')).toHaveText([
     /^Delivered/,
     /^Out for delivery/,
     /^At destination/,

@@ -7,7 +7,6 @@ import {
 import { injectFault, replyWithStatus } from '../support/network-faults';
 import { addPhoto, getPhotoWidth, saveAsSelf, test } from './delivery-fixtures';
 import { expect } from './fixtures';
-import { getCard } from './receipt-form-actions';
 
 test('an outcome takes at most three photos', async ({ server, phones, openPhone }) => {
   await createHeldReceipt(phones);
@@ -66,7 +65,7 @@ test('another phone shows a photo within 2 seconds of its upload', async ({
 test('a delivery is saved without the camera permission', async ({ server, phones, openPhone }) => {
   await createHeldReceipt(phones);
   const phone = await openPhone(server.bdo.courier);
-  await phone.page.evaluate(() => window.phone.camera.setPermitted(false));
+  await phone.setCameraPermitted(false);
   await phone.getButton('Deliver to Siti Rahayu').click();
 
   await phone.getButton('Add photo').click();
@@ -74,24 +73,6 @@ test('a delivery is saved without the camera permission', async ({ server, phone
   await phone.getButton('Close').click();
   await saveAsSelf(phone);
   await expect(phone.getText('Delivery saved')).toBeVisible();
-});
-
-test('a failed save keeps the form and its photo', async ({ server, phones, openPhone }) => {
-  const { id } = await createHeldReceipt(phones);
-  const phone = await openPhone(server.bdo.courier, { path: `/receipts/${id}` });
-  await phone.goOffline();
-  await phone.getButton('Delivered').click();
-  await addPhoto(phone);
-  await phone.getOption('Self').click();
-
-  await phone.page.evaluate(() => window.phone.storage.setFull(true));
-  await phone.getButton('Save').click();
-  await expect(phone.getText(/storage is full/)).toBeVisible();
-  expect(phone.takeErrors()).toHaveLength(1);
-
-  await phone.page.evaluate(() => window.phone.storage.setFull(false));
-  await saveAsSelf(phone);
-  await expect(phone.getButton('Photo 1')).toBeVisible();
 });
 
 test('a refused photo is recovered from the sync log', async ({ server, phones, openPhone }) => {
@@ -105,7 +86,8 @@ test('a refused photo is recovered from the sync log', async ({ server, phones, 
   await saveAsSelf(phone);
 
   await phone.getRow('1 failed').click();
-  await expect(getCard(phone, 'Photos (1)')).toContainText(number);
+  await expect(phone.getCard('Photos (1)')).toContainText(number);
+  await expect(phone.getText('The photo arrived damaged.')).toBeVisible();
   await phone.getButton('Retry').click();
   await expect(phone.getHeading('Nothing to send')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { createReceipt } from '../support/parcel-actions';
 import {
   createAssignedPickup,
+  PICKUP_FIELDS,
   requestPickup,
   submitPickupCommand,
 } from '../support/pickup-actions';
@@ -57,18 +58,6 @@ test("an agent's request reaches the assigned courier", async ({ server, openPho
   await expect(courierPhone.getRow('CV Sinar Abadi')).toContainText('16–20 · 1 piece · 4.5 kg');
 });
 
-const DOUBLE_TAP_TIMEOUT_MS = 350;
-
-/** With the clock paused, a second tap is within the timeout however slow the machine is. */
-async function pauseClock(page) {
-  // The fake clock cannot cancel the real timer that the last navigation started.
-  await page.evaluate(
-    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
-    DOUBLE_TAP_TIMEOUT_MS,
-  );
-  await page.clock.pauseAt(Date.now() + 5_000);
-}
-
 test('a double tap on Start does not also press the Picked up that replaces it', async ({
   server,
   openPhone,
@@ -77,17 +66,13 @@ test('a double tap on Start does not also press the Picked up that replaces it',
 }) => {
   const { id: receiptId } = await createReceipt(agent);
   await submitPickupCommand(agent, 'pickup.attachReceipt', pickup, { receiptId });
-  const phone = await openPhone(server.jkt.courier, { path: `/pickups/${pickup.id}` });
-  const { clock, mouse } = phone.page;
-  await phone.getButton('Start').waitFor();
-  await pauseClock(phone.page);
+  const phone = await openPhone(server.jkt.courier, {
+    path: `/pickups/${pickup.id}`,
+    hasFakeClock: true,
+  });
 
-  await phone.getButton('Start').click();
-  await phone.getText('On the way').waitFor();
-  await mouse.down();
-  await mouse.up();
+  await phone.doubleTap(phone.getButton('Start'), phone.getText('On the way'));
 
-  await clock.resume();
   await phone.sync();
   expect(await server.findRecord('pickup', pickup.id)).toMatchObject({ status: 'on_the_way' });
 });
@@ -98,17 +83,10 @@ test('a double tap on Assign courier does not choose the courier who appears und
   agent,
 }) => {
   const { id } = await requestPickup(agent);
-  const phone = await openPhone(server.jkt.agent, { path: `/pickups/${id}` });
-  const { clock, mouse } = phone.page;
-  await phone.getButton('Assign courier').waitFor();
-  await pauseClock(phone.page);
+  const phone = await openPhone(server.jkt.agent, { path: `/pickups/${id}`, hasFakeClock: true });
 
-  await phone.getButton('Assign courier').click();
-  await phone.getOption('Kurnia Jakarta').waitFor();
-  await mouse.down();
-  await mouse.up();
+  await phone.doubleTap(phone.getButton('Assign courier'), phone.getOption('Kurnia Jakarta'));
 
-  await clock.resume();
   await phone.sync();
   expect(await server.findRecord('pickup', id)).toMatchObject({ status: 'requested' });
 });
@@ -161,6 +139,24 @@ test('an edit shows on the pickup', async ({ server, openPhone, pickup }) => {
   await phone.getButton('Save').click();
   await expect(phone.getHeading('Pickup')).toBeVisible();
   await expect(phone.getText('Use the back door')).toBeVisible();
+});
+
+test("an open edit can start again from another phone's edit", async ({
+  server,
+  openPhone,
+  agent,
+  pickup,
+}) => {
+  const phone = await openPhone(server.jkt.supervisor, { path: `/pickups/${pickup.id}/edit` });
+  await phone.getField('Pieces').fill('7');
+  await submitPickupCommand(agent, 'pickup.edit', pickup, {
+    baseFields: PICKUP_FIELDS,
+    fields: { ...PICKUP_FIELDS, estPieces: 3 },
+  });
+
+  await phone.getButton('Start from their version').click();
+
+  await expect(phone.getField('Pieces')).toHaveValue('3');
 });
 
 test('a cancelled pickup keeps its reason in History', async ({ server, openPhone, agent }) => {

@@ -41,9 +41,7 @@ for (const [settings, expectedTitle, expectedPage] of [
     await expect(phone.getText(expectedTitle)).toBeVisible();
 
     await phone.getButton('Open settings').click();
-    expect(await phone.page.evaluate(() => window.phone.links.listOpened())).toEqual([
-      expectedPage,
-    ]);
+    expect(await phone.listOpenedLinks()).toEqual([expectedPage]);
 
     await phone.page.evaluate(() => window.phone.appState.setForeground(false));
     await setBluetooth(phone, { state: 'PoweredOn', isPermitted: true, isLocationOn: true });
@@ -56,9 +54,8 @@ test('a search that finds no printer says what to check, in Indonesian', async (
   server,
   openPhone,
 }) => {
-  const phone = await openPhone(server.jkt.courier, { language: 'id' });
+  const phone = await openPhone(server.jkt.courier, { language: 'id', hasFakeClock: true });
   await setPrinterPower(phone, false);
-  await phone.page.clock.install();
   await phone.navigate('/printer');
   await phone.getRow('Smart Band 8').waitFor();
 

@@ -45,7 +45,7 @@ test('an outcome keeps the position and its accuracy', async ({ phone }) => {
   await phone.getButton('Save').click();
 
   await phone.getButton('Location (±12 m)').click();
-  expect(await phone.page.evaluate(() => window.phone.links.listOpened())).toEqual([
+  expect(await phone.listOpenedLinks()).toEqual([
     'https://www.google.com/maps/search/?api=1&query=-6.88512%2C107.61364',
   ]);
 });

@@ -5,10 +5,10 @@ import {
   submitStep,
 } from '../support/parcel-actions';
 import { expect, test } from './fixtures';
-import { getCard, getStatusLine } from './receipt-form-actions';
+import { getStatusLine } from './receipt-form-actions';
 
 function getTimelineEntry(phone, status) {
-  return getCard(phone, 'Timeline').getByRole('listitem').filter({ hasText: status });
+  return phone.getCard('Timeline').getByRole('listitem').filter({ hasText: status });
 }
 
 test('Mark received shows on a second, untouched phone within 2 seconds', async ({

@@ -13,9 +13,13 @@ const TYPED_FIELDS = {
   'Height (cm)': '10',
 };
 
+export function getCitySearch(phone) {
+  return phone.page.getByRole('searchbox', { name: 'City or regency' });
+}
+
 export async function selectDestination(phone, city) {
   await phone.getRow('Destination city').click();
-  await phone.page.getByRole('searchbox', { name: 'City or regency' }).fill(city);
+  await getCitySearch(phone).fill(city);
   await phone.getOption(city).click();
 }
 
@@ -26,11 +30,14 @@ export async function fillReceiptForm(phone, { city = 'Kota Bandung', ...typedFi
   }
 }
 
-export function getCard(phone, title) {
-  return phone.page.getByRole('group', { name: title, exact: true });
-}
-
 /** The line of the receipt detail that holds its current status. */
 export function getStatusLine(phone) {
   return phone.page.getByRole('status', { name: 'Status', exact: true });
+}
+
+/** Syncs `phone`, and returns the Jakarta receipts on the server. */
+export async function listServerReceipts(server, phone) {
+  await phone.sync();
+  const sendRequest = await server.createRequester(server.jkt.agent);
+  return (await sendRequest('GET', '/receipts')).body.items;
 }

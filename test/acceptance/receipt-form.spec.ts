@@ -1,13 +1,24 @@
+import { updateUser } from '@courier/server/users/update-user';
 import { createReceipt, editReceipt } from '../support/parcel-actions';
 import { expect, test } from './fixtures';
-import { fillReceiptForm, getCard, getStatusLine, selectDestination } from './receipt-form-actions';
+import {
+  fillReceiptForm,
+  getStatusLine,
+  listServerReceipts,
+  selectDestination,
+} from './receipt-form-actions';
 
 const NEW_RECEIPT = { path: '/receipts/new' };
 
-async function listServerReceipts(server, phone) {
-  await phone.sync();
-  const sendRequest = await server.createRequester(server.jkt.agent);
-  return (await sendRequest('GET', '/receipts')).body.items;
+/** Returns the stored draft of the counter's receipt, or null before the first autosave. */
+async function readDraft(phone) {
+  const [row] = await phone.page.evaluate(() =>
+    window.phone.session.readQuery({
+      run: (reader) =>
+        reader.select("select value from settings where key = 'receiptDraft:counter'"),
+    }),
+  );
+  return row ? JSON.parse(row.value) : null;
 }
 
 async function saveReceipt(phone) {
@@ -27,8 +38,8 @@ test('acceptance check 1: the first receipt of 2.3 kg is charged as 3 kg and cos
   await fillReceiptForm(phone);
 
   await expect(phone.getOption('Regular')).toBeChecked();
-  await expect(getCard(phone, 'Cost')).toContainText(/Chargeable weight\s*3\skg/);
-  await expect(getCard(phone, 'Cost')).toContainText(/Total\s*Rp\s27,000/);
+  await expect(phone.getCard('Cost')).toContainText(/Chargeable weight\s*3\skg/);
+  await expect(phone.getCard('Cost')).toContainText(/Total\s*Rp\s27,000/);
   await saveReceipt(phone);
   await expect(phone.getHeading('WBJKT000000015')).toBeVisible();
   expect(await listServerReceipts(server, phone)).toMatchObject([
@@ -51,10 +62,10 @@ test('acceptance check 2: weight 0 and phone 123 block saving and each shows its
   await phone.getButton('Save').click();
 
   await expect(phone.getField('Recipient phone')).toBeFocused();
-  await expect(getCard(phone, 'Recipient').getByRole('alert')).toHaveText(
+  await expect(phone.getCard('Recipient').getByRole('alert')).toHaveText(
     'Use a mobile number of 10 to 14 digits that starts with 08 or +628',
   );
-  await expect(getCard(phone, 'Package').getByRole('alert')).toHaveText('Use 0.1 to 150 kg');
+  await expect(phone.getCard('Package').getByRole('alert')).toHaveText('Use 0.1 to 150 kg');
   expect(await listServerReceipts(server, phone)).toEqual([]);
 });
 
@@ -79,10 +90,10 @@ test('acceptance check 3: a receipt created offline syncs and shows on a second 
 });
 
 test('a double tap on Save creates one receipt', async ({ server, openPhone }) => {
-  const phone = await openPhone(server.jkt.agent, NEW_RECEIPT);
+  const phone = await openPhone(server.jkt.agent, { ...NEW_RECEIPT, hasFakeClock: true });
   await fillReceiptForm(phone);
 
-  await phone.getButton('Save').dblclick({ delay: 100 });
+  await phone.doubleTap(phone.getButton('Save'));
 
   await expect(getStatusLine(phone)).toBeVisible();
   expect(await listServerReceipts(server, phone)).toMatchObject([{ status: 'created' }]);
@@ -118,13 +129,13 @@ test('a phone without numbers asks to sync, and saves the same form afterwards',
   await phone.signIn(server.jkt.agent);
   await phone.goOffline();
   await phone.navigate('/receipts/new');
+  const warnings = phone.getText('Connect to sync before creating more receipts');
+  await expect(warnings).toHaveCount(1);
   await fillReceiptForm(phone);
 
   await phone.getButton('Save').click();
 
-  await expect(
-    phone.getText('Connect to sync before creating more receipts').last(),
-  ).toBeInViewport();
+  await expect(warnings.last()).toBeInViewport();
   await phone.page.unrouteAll();
   await phone.goOnline();
   await phone.sync();
@@ -137,16 +148,16 @@ test("a supervisor's override needs a reason and keeps the computed cost", async
 }) => {
   const phone = await openPhone(server.jkt.supervisor, NEW_RECEIPT);
   await fillReceiptForm(phone, { 'Declared value (Rp)': '1.500.000' });
-  await phone.page.getByRole('switch', { name: 'Insurance' }).click();
-  await phone.page.getByRole('switch', { name: 'Override the shipping cost' }).click();
+  await phone.getSwitch('Insurance').click();
+  await phone.getSwitch('Override the shipping cost').click();
   await phone.getField('Shipping cost (Rp)').fill('20.000');
   await phone.getButton('Save').click();
-  await expect(getCard(phone, 'Cost').getByRole('alert')).toHaveText('Required');
+  await expect(phone.getCard('Cost').getByRole('alert')).toHaveText('Required');
 
   await phone.getField('Reason for the override').fill('Langganan');
   await saveReceipt(phone);
 
-  await expect(getCard(phone, 'Cost')).toContainText(/Shipping by tariff\s*Rp\s27,000/);
+  await expect(phone.getCard('Cost')).toContainText(/Shipping by tariff\s*Rp\s27,000/);
   expect(await listServerReceipts(server, phone)).toMatchObject([
     { shippingCost: 20_000, insuranceCost: 5000, totalCost: 25_000, overrideReason: 'Langganan' },
   ]);
@@ -155,18 +166,43 @@ test("a supervisor's override needs a reason and keeps the computed cost", async
 test('an agent is offered no override', async ({ server, openPhone }) => {
   const phone = await openPhone(server.jkt.agent, NEW_RECEIPT);
 
-  await expect(getCard(phone, 'Cost')).toBeVisible();
-  await expect(getCard(phone, 'Cost').getByRole('switch')).toHaveCount(0);
+  await expect(phone.getCard('Cost')).toBeVisible();
+  await expect(phone.getCard('Cost').getByRole('switch')).toHaveCount(0);
+});
+
+test('a tap beside a switch toggles it', async ({ server, openPhone }) => {
+  const phone = await openPhone(server.jkt.agent, NEW_RECEIPT);
+  const insuranceSwitch = phone.getSwitch('Insurance');
+  await insuranceSwitch.hover();
+  const { x, y } = await insuranceSwitch.boundingBox();
+
+  await phone.page.mouse.click(x + 20, y - 12);
+
+  await expect(insuranceSwitch).toBeChecked();
+});
+
+test("a demoted supervisor's draft saves without its unfinished override", async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server.jkt.supervisor, NEW_RECEIPT);
+  await fillReceiptForm(phone);
+  await phone.getSwitch('Override the shipping cost').click();
+  await expect.poll(() => readDraft(phone)).toMatchObject({ override: { isEnabled: true } });
+  await updateUser(server.context, server.jkt.agent, { role: 'supervisor' });
+  await updateUser(server.context, server.jkt.supervisor, { role: 'agent' });
+
+  await phone.getRow('New receipt').click();
+  await saveReceipt(phone);
+
+  expect(await listServerReceipts(server, phone)).toMatchObject([{ costOverridden: false }]);
 });
 
 test('a half-written receipt survives a killed app', async ({ server, openPhone }) => {
   const phone = await openPhone(server.jkt.agent, NEW_RECEIPT);
-  await phone.page.clock.install();
   await selectDestination(phone, 'Kota Bandung');
   await phone.getField('Recipient name').fill('Siti Rah');
-  // Fires the autosave timer. The sync then waits behind its database write.
-  await phone.page.clock.fastForward(1000);
-  await phone.sync();
+  await expect.poll(() => readDraft(phone)).toMatchObject({ recipientName: 'Siti Rah' });
 
   await phone.restart();
   await phone.openTab('Receipts');
@@ -201,7 +237,7 @@ test('an edit changes the fields and the price', async ({
   await phone.getField('Weight (kg)').fill('4,5');
   await saveReceipt(phone);
 
-  await expect(getCard(phone, 'Cost')).toContainText(/Total\s*Rp\s45,000/);
+  await expect(phone.getCard('Cost')).toContainText(/Total\s*Rp\s45,000/);
   expect(await listServerReceipts(server, phone)).toMatchObject([
     { version: 2, weightKg: 4.5, totalCost: 45_000 },
   ]);

@@ -1,8 +1,7 @@
+import { DAY_MS } from '@courier/domain/time/branch-time';
 import { createReceipt, submitStep } from '../support/parcel-actions';
 import { JAKARTA } from '../support/test-company';
 import { expect, test } from './fixtures';
-
-const DAY_MS = 86_400_000;
 
 function getRows(phone) {
   return phone.getRow(/^WB[A-Z]{3}\d{9}/);

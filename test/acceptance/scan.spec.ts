@@ -2,10 +2,6 @@ import { createManifest, createReceipt } from '../support/parcel-actions';
 import { expect, test } from './fixtures';
 import { getScanBanner, holdCodes, holdLabel, typeNumber } from './scanner-actions';
 
-function setCameraPermitted(phone, isPermitted) {
-  return phone.page.evaluate((value) => window.phone.camera.setPermitted(value), isPermitted);
-}
-
 test('acceptance check 10: without the camera permission, Scan explains why and a typed number opens the receipt', async ({
   server,
   openPhone,
@@ -13,7 +9,7 @@ test('acceptance check 10: without the camera permission, Scan explains why and 
 }) => {
   const { number } = await createReceipt(await openHeadlessPhone(server.jkt.agent));
   const phone = await openPhone(server.jkt.agent);
-  await setCameraPermitted(phone, false);
+  await phone.setCameraPermitted(false);
   await phone.getButton('Scan').click();
 
   await expect(phone.getText('Camera access is off')).toBeVisible();
@@ -27,13 +23,11 @@ test('the camera starts on the return from allowing it in the settings', async (
   openPhone,
 }) => {
   const phone = await openPhone(server.jkt.agent, { path: '/scan' });
-  await setCameraPermitted(phone, false);
+  await phone.setCameraPermitted(false);
   await phone.getButton('Open settings').click();
-  expect(await phone.page.evaluate(() => window.phone.links.listOpened())).toEqual([
-    'app-settings:',
-  ]);
+  expect(await phone.listOpenedLinks()).toEqual(['app-settings:']);
 
-  await setCameraPermitted(phone, true);
+  await phone.setCameraPermitted(true);
   await expect(phone.getButton('Turn torch on')).toBeVisible();
 });
 

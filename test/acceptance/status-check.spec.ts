@@ -1,6 +1,6 @@
 import { createArrivedReceipt, createReceipt } from '../support/parcel-actions';
 import { expect, test } from './fixtures';
-import { getCard, getStatusLine } from './receipt-form-actions';
+import { getStatusLine } from './receipt-form-actions';
 import { holdLabel } from './scanner-actions';
 
 test("another branch's receipt shows statuses and cities, and no people or amounts", async ({
@@ -20,7 +20,7 @@ test("another branch's receipt shows statuses and cities, and no people or amoun
 
   await expect(getStatusLine(phone)).toContainText('At destination');
   await expect(phone.getText('Kota Bandung')).toBeVisible();
-  await expect(getCard(phone, 'Timeline').getByRole('listitem')).toHaveText([
+  await expect(phone.getCard('Timeline').getByRole('listitem')).toHaveText([
     /^At destination.*Bandung$/,
     /^In transit.*Jakarta$/,
     /^In manifest/,

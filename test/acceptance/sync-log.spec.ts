@@ -1,6 +1,6 @@
 import { createManifest, createReceipt, editReceipt } from '../support/parcel-actions';
 import { expect, test as baseTest } from './fixtures';
-import { fillReceiptForm, getCard } from './receipt-form-actions';
+import { fillReceiptForm } from './receipt-form-actions';
 import { getScanBanner, typeNumber } from './scanner-actions';
 
 const test = baseTest.extend({
@@ -27,7 +27,7 @@ const test = baseTest.extend({
 test('Apply mine resolves an edit conflict from the receipt', async ({ conflict }) => {
   const { phone, readDescription } = conflict;
   await phone.getButton('Review').click();
-  await expect(getCard(phone, 'Contents')).toContainText(/Saved now\s*Buku\s*Mine\s*Sepatu/);
+  await expect(phone.getCard('Contents')).toContainText(/Saved now\s*Buku\s*Mine\s*Sepatu/);
   await phone.getButton('Apply mine').click();
   await expect.poll(readDescription).toBe('Sepatu');
 });

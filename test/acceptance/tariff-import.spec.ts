@@ -1,5 +1,4 @@
 import { expect, test } from './fixtures';
-import { getCard } from './receipt-form-actions';
 import { takeSharedFile } from './share-actions';
 import { chooseFile, choosePriceList } from './tariff-actions';
 
@@ -45,7 +44,7 @@ test('a city and a price can be chosen one by one', async ({ server, openPhone }
   await phone.getButton('Answer one by one').click();
   await phone.page.getByRole('checkbox', { name: 'Kabupaten Bekasi' }).click();
   await phone.getButton('Done').click();
-  await getCard(phone, 'Several prices for a city').getByRole('button').click();
+  await phone.getCard('Several prices for a city').getByRole('button').click();
   await phone.getRow('Kabupaten Bekasi').click();
   await phone.getOption('Rp 6,000/kg').click();
   await phone.getButton('Done').click();

@@ -1,8 +1,6 @@
 import { listCurrentTariffs } from '@courier/server/tariffs/current-tariffs';
 import { expect, test } from './fixtures';
-import { selectDestination } from './receipt-form-actions';
-
-const getCitySearch = (phone) => phone.page.getByRole('searchbox', { name: 'City or regency' });
+import { getCitySearch, selectDestination } from './receipt-form-actions';
 
 test('a search narrows the tariff list', async ({ server, openPhone }) => {
   const phone = await openPhone(server.jkt.courier, { path: '/tariffs' });

@@ -7,7 +7,7 @@ import {
   submitStep,
 } from '../support/parcel-actions';
 import { createAssignedPickup } from '../support/pickup-actions';
-import { AGUS, DEWI, getStop, test } from './delivery-fixtures';
+import { AGUS, DEWI, test } from './delivery-fixtures';
 import { expect } from './fixtures';
 
 test("Today's three counts each open their list", async ({ server, phones, openPhone }) => {
@@ -37,8 +37,8 @@ test('a stop shows its amount and attempt', async ({ server, phones, openPhone }
   await submitStep(phones.courier, 'delivery.start', receipt);
   const phone = await openPhone(server.bdo.courier);
 
-  await expect(getStop(phone, 'Siti Rahayu')).toContainText('Collect Rp 185,000');
-  await expect(getStop(phone, 'Siti Rahayu')).toContainText('Attempt 2');
+  await expect(phone.getCard('Siti Rahayu')).toContainText('Collect Rp 185,000');
+  await expect(phone.getCard('Siti Rahayu')).toContainText('Attempt 2');
 });
 
 test("a failed attempt from a stop covers all the stop's parcels", async ({
@@ -65,7 +65,7 @@ test('a stop opens Call, WhatsApp and Map', async ({ server, phones, openPhone }
   await phone.getButton('Chat with Siti Rahayu on WhatsApp').click();
   await phone.getButton('Map to Siti Rahayu').click();
 
-  const urls = await phone.page.evaluate(() => window.phone.links.listOpened());
+  const urls = await phone.listOpenedLinks();
   expect(urls.map(decodeURIComponent)).toEqual([
     'tel:+6281300000002',
     `https://wa.me/6281300000002?text=Hello Siti Rahayu, this is Kurnia Bandung, your courier. I am on my way with ${number}.`,
@@ -79,13 +79,13 @@ test('the order of the stops survives a restart', async ({ server, phones, openP
 
   await phone.getButton('Reorder').click();
   await phone.getButton('Move Dewi Lestari to the top').click();
-  await expect(getStop(phone, 'Dewi Lestari')).toHaveText(/^1/);
+  await expect(phone.getCard('Dewi Lestari')).toHaveText(/^1/);
   await phone.getButton('Move Siti Rahayu down').click();
-  await expect(getStop(phone, 'Siti Rahayu')).toHaveText(/^3/);
+  await expect(phone.getCard('Siti Rahayu')).toHaveText(/^3/);
   await phone.restart();
 
-  await expect(getStop(phone, 'Dewi Lestari')).toHaveText(/^1/);
-  await expect(getStop(phone, 'Agus Pratama')).toHaveText(/^2/);
+  await expect(phone.getCard('Dewi Lestari')).toHaveText(/^1/);
+  await expect(phone.getCard('Agus Pratama')).toHaveText(/^2/);
 });
 
 test('a courier opens the run that waits to depart', async ({ server, phones, openPhone }) => {
@@ -120,5 +120,20 @@ test("an agent's Today leads to the counter's work", async ({ server, phones, op
     await phone.getRow(label).click();
     await expect(phone.page).toHaveURL(path);
     await phone.getButton('Back').click();
+  }
+});
+
+test("the floating Scan button covers no stop's outcome buttons", async ({
+  server,
+  phones,
+  openPhone,
+}) => {
+  await createHeldReceipt(phones);
+  const phone = await openPhone(server.bdo.courier, { width: 320 });
+  const scanBox = await phone.getButton('Scan').boundingBox();
+
+  for (const name of ['Deliver to Siti Rahayu', 'Failed attempt for Siti Rahayu']) {
+    const { x, width } = await phone.getButton(name).boundingBox();
+    expect(x + width, name).toBeLessThan(scanBox.x);
   }
 });
