@@ -11,24 +11,24 @@ import { ALL_STAFF, getStaffUser } from './user-groups';
 /** Sessions and the sign-in throttle are left out, because a refused request may change them. */
 const DATA_TABLES = [
   ...Object.values(RECORD_TABLES),
-  ...[
-    'statusEvents',
-    'remarks',
-    'feed',
-    'recordSnapshots',
-    'appliedCommands',
-    'numberSequences',
-    'accounts',
-  ],
+  'statusEvents',
+  'remarks',
+  'feed',
+  'recordSnapshots',
+  'appliedCommands',
+  'numberSequences',
+  'formerAssignments',
 ];
 
 /** Returns a value that every committed insert, update and delete changes. */
 export async function readDatabaseChecksum({ context }) {
   const rowVersions = DATA_TABLES.map((table) => `select xmin from "${table}"`).join(' union all ');
+  // Any sync request may update an account's `lastSyncedAt`, so only its password is compared.
   const { rows } = await sql`
-    select sum(xmin::text::bigint)::text as checksum from (${sql.raw(rowVersions)}) versions`.execute(
-    context.database,
-  );
+    select concat(
+      (select sum(xmin::text::bigint) from (${sql.raw(rowVersions)}) versions),
+      (select md5(string_agg("passwordHash", '' order by "userId")) from accounts)
+    ) as checksum`.execute(context.database);
   return rows[0].checksum;
 }
 

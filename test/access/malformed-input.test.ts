@@ -1,10 +1,10 @@
 import { parseCommand } from '@courier/domain/commands/execution';
 import { RECORD_SCHEMAS } from '@courier/domain/records/record-types';
 import { selectRecords } from '@courier/server/records/read-records';
-import { resetPassword } from '@courier/server/users/passwords';
+import { createUser } from '@courier/server/users/create-user';
 import { describe, expect } from 'vitest';
 import { createCommand } from '../support/api-requests';
-import { PASSWORD } from '../support/test-company';
+import { createUserFields } from '../support/test-company';
 import { readDatabaseChecksum, test } from './access-fixtures';
 import { COMMAND_CASES } from './cases/command-cases';
 import { ROUTE_CASES } from './cases/route-cases';
@@ -102,9 +102,8 @@ describe('after the extreme inputs above', () => {
   );
 
   test('a new phone completes its first sync', async ({ server, openPhone }) => {
-    await resetPassword(server.context, server.jkt.agent.id, PASSWORD);
-
-    const phone = await openPhone(server.jkt.agent);
+    const user = await createUser(server.context, server.jkt.id, createUserFields());
+    const phone = await openPhone(user);
 
     expect(phone.syncStatus.loadingPhase).toBe('complete');
   });
