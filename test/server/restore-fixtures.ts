@@ -1,21 +1,22 @@
-import { execFileSync } from 'node:child_process';
 import { selectRecords } from '@courier/server/records/read-records';
 import { startNewEpoch } from '@courier/server/restore/epoch';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { test as serverTest } from '../support/server-fixtures';
+import { backUpTables, restoreTables } from '../support/table-backup';
 
-/** Takes a backup and returns the function that loads it over the database. */
-export function takeBackup({ context: { databaseUrl } }) {
-  const dump = execFileSync('pg_dump', ['--format=custom', databaseUrl]);
-  const restoreArguments = ['--clean', '--single-transaction', `--dbname=${databaseUrl}`];
-  return () => execFileSync('pg_restore', restoreArguments, { input: dump });
+/** Copies every row, and returns the function that replaces the database's rows with that copy. */
+export async function takeBackup({ context: { database } }) {
+  const selectRows = async (text, values) =>
+    (await database.executeQuery(CompiledQuery.raw(text, values))).rows;
+  const tables = await backUpTables(selectRows);
+  return () => restoreTables(selectRows, tables);
 }
 
 /** Takes a backup before the test. Calling the fixture restores it and starts a new epoch. */
-export const test = serverTest.extend('restoreBackup', ({ server }) => {
-  const loadBackup = takeBackup(server);
+export const test = serverTest.extend('restoreBackup', async ({ server }) => {
+  const loadBackup = await takeBackup(server);
   return async () => {
-    loadBackup();
+    await loadBackup();
     await startNewEpoch(server.context);
   };
 });

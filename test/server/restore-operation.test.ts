@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@courier/domain/time/branch-time';
@@ -10,16 +11,18 @@ import { createArrivedReceipt, createReceipt, submitStep } from '../support/parc
 import { runAdmin } from '../support/server-process';
 import { recoverPhones, takeBackup, test } from './restore-fixtures';
 
-test('after-restore ends the sign-ins, says what to redo and lets the work come back', async ({
+test('after pg_restore, after-restore ends the sign-ins, says what to redo and lets the work come back', async ({
   server,
   openPhone,
 }) => {
-  const loadBackup = takeBackup(server);
+  const { databaseUrl } = server.context;
+  const dump = execFileSync('pg_dump', ['--format=custom', databaseUrl]);
   const phone = await openPhone(server.jkt.agent);
   const { id, number } = await createReceipt(phone);
-  loadBackup();
+  const restoreArguments = ['--clean', '--single-transaction', `--dbname=${databaseUrl}`];
+  execFileSync('pg_restore', restoreArguments, { input: dump });
 
-  const { exitCode, stdout } = await runAdmin(server.context.databaseUrl, ['after-restore']);
+  const { exitCode, stdout } = await runAdmin(databaseUrl, ['after-restore']);
 
   expect(exitCode).toBe(0);
   expect(stdout).toMatch(
@@ -115,14 +118,14 @@ test('a second restore of one backup skips the blocks that were reserved after t
 }) => {
   const { agent, courier, secondCourier, supervisor } = server.jkt;
   await createReceipt(await openPhone(agent));
-  const loadBackup = takeBackup(server);
+  const loadBackup = await takeBackup(server);
   await startNewEpoch(server.context);
   await openPhone(courier);
   await openPhone(secondCourier);
   const lostReceipt = await createReceipt(await openPhone(agent));
 
   server.advanceTime(3 * 60_000);
-  loadBackup();
+  await loadBackup();
   await startNewEpoch(server.context);
   const newReceipt = await createReceipt(await openPhone(supervisor));
 

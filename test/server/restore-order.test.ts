@@ -150,7 +150,7 @@ const test = serverTest.extend('restores', { scope: 'file' }, async ({ server },
   for (let index = 0; index < 2 * Object.keys(SCENARIOS).length; index++) {
     receipts.push(await factory.createReceipt('at_destination'));
   }
-  const loadBackup = takeBackup(server);
+  const loadBackup = await takeBackup(server);
   const phones = {};
   onCleanup(() => Promise.all(Object.values(phones).map((phone) => phone.close())));
   for (const role of RETURN_ORDERS[0])
@@ -163,7 +163,7 @@ const test = serverTest.extend('restores', { scope: 'file' }, async ({ server },
 
   const resultsByOrder = {};
   for (const order of RETURN_ORDERS) {
-    loadBackup();
+    await loadBackup();
     await startNewEpoch(server.context);
     await recoverPhones(order.map((role) => phones[role]));
     const outboxes = await Promise.all(order.map((role) => phones[role].listOutboxItems()));

@@ -3,6 +3,7 @@ import { migrateDatabase } from '@courier/server/database/migrate';
 import { buildServer } from '@courier/server/http/build-server';
 import { createServerContext } from '@courier/server/server-context';
 import pg from 'pg';
+import { backUpTables, restoreTables } from '../../support/table-backup';
 import { createTestDatabase } from '../../support/test-database';
 import { createBranches } from './company';
 import { Random } from './random';
@@ -83,31 +84,11 @@ export class SimulatedServer {
   selectRows = async (text, values = []) => (await this.connection.query(text, values)).rows;
 
   async createBackup() {
-    const tables = await this.selectRows(
-      "select quote_ident(tablename) as name from pg_tables where schemaname = 'public'",
-    );
-    for (const table of tables) {
-      const [{ json }] = await this.selectRows(
-        `select json_agg(stored)::text as json from ${table.name} stored`,
-      );
-      table.json = json;
-    }
-    return { tables, images: new Map(this.images) };
+    return { tables: await backUpTables(this.selectRows), images: new Map(this.images) };
   }
 
-  /** Foreign keys are checked at the end of a statement, so each step is one statement over all tables. */
   async restoreBackup({ tables, images }) {
-    const deletions = tables.map(({ name }, index) => `step${index} as (delete from ${name})`);
-    const insertions = tables.map(
-      ({ name }, index) => `step${index} as (insert into ${name}
-        select * from json_populate_recordset(null::${name}, $${index + 1}))`,
-    );
-    await this.connection.query(`with ${deletions.join()} select`);
-    await this.connection.query(`vacuum (truncate off) ${tables.map(({ name }) => name).join()}`);
-    await this.connection.query(
-      `with ${insertions.join()} select`,
-      tables.map(({ json }) => json),
-    );
+    await restoreTables(this.selectRows, tables);
     this.images = new Map(images);
   }
 
