@@ -7,7 +7,7 @@ import { RADIUS, SPACING, useColors } from './theme';
 export const INPUT_HEIGHT = 50;
 
 /** A floating label has one line. Beyond this font scale the label is above the input, where it wraps. */
-const MAX_FLOATING_FONT_SCALE = 1.2;
+const MAX_FLOATING_FONT_SCALE = 1.1;
 const LABEL_PADDING = 6;
 const FLOATING_SCALE = 0.75;
 const FLOAT_DURATION_MS = 150;

@@ -42,13 +42,15 @@ export function StopActions({ stop, isNext }: { stop: Stop; isNext: boolean }): 
           onPress={() => openOutcomeForm('failed', stop.receipts)}
         />
       </Row>
-      <ContactButtons
-        variant="icons"
-        name={name}
-        phone={stop.contact.phone}
-        address={stop.mapAddress}
-        whatsAppMessage={useArrivalMessage(stop)}
-      />
+      <Row style={styles.contactButtons}>
+        <ContactButtons
+          variant="icons"
+          name={name}
+          phone={stop.contact.phone}
+          address={stop.mapAddress}
+          whatsAppMessage={useArrivalMessage(stop)}
+        />
+      </Row>
     </>
   );
 }
@@ -93,4 +95,5 @@ export function StopOrderControls({
 
 const styles = StyleSheet.create({
   outcomeButtons: { gap: 0, marginEnd: 'auto' },
+  contactButtons: { gap: 0 },
 });
