@@ -72,3 +72,10 @@ test('a downloaded image stays available offline', async ({ phones }) => {
   expect(uri).toMatch(/\.jpg$/);
   expect(await phones.agent.account.photoFiles.loadUri(photoId)).toBe(uri);
 });
+
+test('an image downloads although the phone has no record of it', async ({ phones }) => {
+  const photoId = await createPhotoDelivery(phones);
+  expect(await phones.agent.findRecord('photo', photoId)).toBeNull();
+
+  expect(await phones.agent.account.photoFiles.loadUri(photoId)).toMatch(/\.jpg$/);
+});

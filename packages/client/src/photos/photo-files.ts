@@ -55,7 +55,7 @@ export class PhotoFiles {
     return path ? this.context.ports.files.read(path) : null;
   }
 
-  /** Deletes the drafts of forms that were never saved. No form may be open when it is called. */
+  /** Deletes the files without a row, such as drafts of forms that were never saved. No form may be open when it is called. */
   deleteAbandonedFiles(): Promise<void> {
     const { database, ports } = this.context;
     return this.queue.run(async () => {
@@ -103,22 +103,24 @@ export class PhotoFiles {
     });
     if (path && (await ports.files.getUri(path))) return path;
     const photo = await database.read(queryRecord('photo', photoId));
-    return photo && this.downloadImage(photo);
+    return this.downloadImage(photoId, photo);
   }
 
-  private async downloadImage(photo: Photo): Promise<string | null> {
+  /** `photo` is null for a pruned receipt. Its file then gets no row, so `deleteAbandonedFiles` removes it. */
+  private async downloadImage(photoId: string, photo: Photo | null): Promise<string | null> {
     const { api, database, ports, serverClock } = this.context;
     const result = await api.request<Uint8Array>({
       method: 'GET',
-      path: photo.remoteUrl,
+      path: `/photos/${photoId}`,
       responseType: 'bytes',
       timeoutMs: DOWNLOAD_TIMEOUT_MS,
     });
     if (!result.ok) return null;
 
-    const path = `${this.directory}/${photo.imageHash}.jpg`;
+    const path = `${this.directory}/${photo?.imageHash ?? photoId}.jpg`;
     await this.queue.run(async () => {
       await ports.files.write(path, result.body);
+      if (!photo) return;
       await database.write((transaction) =>
         transaction.execute(
           `insert or replace into localPhotos (id, receiptId, path, takenAt, state, transferredAt)
