@@ -105,6 +105,21 @@ test('an interrupted first sync can be retried', async ({ openPhone }) => {
   await expect(phone.page.getByRole('tablist')).toBeVisible();
 });
 
+test('a list does not claim to be empty before its records have loaded', async ({ openPhone }) => {
+  const phone = await openPhone(null);
+  const heldRoute = new Promise((resolve) => {
+    void phone.page.route('**/sync/backfill*', resolve, { times: 1 });
+  });
+  await submitCredentials(phone, 'agent.jkt@example.com');
+  await phone.openTab('Pickups');
+  // The spinner appears only after the list's query has had time to finish.
+  await expect(phone.page.getByRole('progressbar').locator('svg')).toBeVisible();
+
+  await (await heldRoute).continue();
+
+  await expect(phone.getHeading('No active pickups')).toBeVisible();
+});
+
 test('Sync now confirms a complete sync', async ({ server, openPhone }) => {
   const phone = await openPhone(server.jkt.agent, { path: '/more' });
 

@@ -5,9 +5,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { usePagedQuery } from '../../client/use-paged-query';
-import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
+import { NoRecordsState } from '../sync/no-records-state';
 import { ReceiptRow } from '../receipts/list/receipt-row';
 
 export function ToDeliverScreen(): ReactNode {
@@ -29,7 +29,12 @@ export function ToDeliverScreen(): ReactNode {
         renderItem={(receipt) => <ReceiptRow receipt={receipt} />}
         onEndReached={loadNextPage}
         emptyState={
-          <EmptyState icon="moped" title={t`Nothing to deliver`} message={emptyMessage} />
+          <NoRecordsState
+            group="open_work"
+            icon="moped"
+            title={t`Nothing to deliver`}
+            message={emptyMessage}
+          />
         }
       />
     </Screen>

@@ -4,6 +4,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
+import { useIsAwaitingRecords } from '../../client/use-is-awaiting-records';
 import { useLiveQuery } from '../../client/use-live-query';
 import { useFormatters } from '../../i18n/formatters-context';
 import { ListCard } from '../../ui/card';
@@ -16,7 +17,8 @@ function AttentionCount(): ReactNode {
   const { t } = useLingui();
   const account = useAccount();
   const parcelCount = useLiveQuery(queryAttentionCount(account, MAX_COUNT));
-  if (parcelCount === undefined) return null;
+  const isAwaitingRecords = useIsAwaitingRecords('open_work');
+  if (parcelCount === undefined || (parcelCount === 0 && isAwaitingRecords)) return null;
 
   const summary =
     parcelCount === MAX_COUNT

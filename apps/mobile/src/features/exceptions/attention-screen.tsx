@@ -13,11 +13,11 @@ import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
 import { usePagedQuery } from '../../client/use-paged-query';
 import { Badge } from '../../ui/badge';
-import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { LinkRow } from '../../ui/link-row';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
+import { NoRecordsState } from '../sync/no-records-state';
 import { REMARK_ICONS } from './remark-labels';
 import { useAttentionTexts } from './use-attention-texts';
 import { VoidDialog } from './void-dialog';
@@ -74,7 +74,8 @@ export function AttentionScreen(): ReactNode {
         renderItem={(entry) => <AttentionRow entry={entry} onVoid={setReceiptToVoid} />}
         onEndReached={loadNextPage}
         emptyState={
-          <EmptyState
+          <NoRecordsState
+            group="open_work"
             icon="check-circle"
             tone="success"
             title={t`Nothing needs attention`}

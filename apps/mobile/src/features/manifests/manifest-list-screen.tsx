@@ -12,10 +12,10 @@ import { usePagedQuery } from '../../client/use-paged-query';
 import { Badge } from '../../ui/badge';
 import { FloatingButton } from '../../ui/button';
 import { ChoiceGroup } from '../../ui/choice-group';
-import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { TabScreen } from '../../ui/tab-screen';
+import { NoRecordsState } from '../sync/no-records-state';
 import { ManifestRow } from './manifest-row';
 
 function ProblemBadges({
@@ -50,13 +50,15 @@ export function ManifestListScreen(): ReactNode {
 
   const emptyState =
     view === 'active' ? (
-      <EmptyState
+      <NoRecordsState
+        group="open_work"
         icon="truck-outline"
         title={t`No active manifests`}
         message={t`A manifest lists the parcels that go to a branch or out with a courier.`}
       />
     ) : (
-      <EmptyState
+      <NoRecordsState
+        group="history"
         icon="history"
         title={t`No arrived manifests`}
         message={t`Manifests stay here for 90 days after they arrive.`}

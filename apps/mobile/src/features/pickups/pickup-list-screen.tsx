@@ -12,12 +12,12 @@ import { useAccount } from '../../client/use-account';
 import { usePagedQuery } from '../../client/use-paged-query';
 import { useFormatters } from '../../i18n/formatters-context';
 import { FloatingButton } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
 import { PagedList } from '../../ui/paged-list';
 import { SyncMark } from '../../ui/sync-mark';
 import { TabScreen } from '../../ui/tab-screen';
 import { Text } from '../../ui/text';
+import { NoRecordsState } from '../sync/no-records-state';
 import { useDescribeLoad } from '../scanning/use-describe-load';
 import { PickupFilterChips, usePickupFilter, type PickupFilter } from './pickup-filter';
 import { PickupStatusBadge } from './pickup-status-badge';
@@ -47,13 +47,15 @@ function PickupRow({ pickup }: { pickup: PickupView }): ReactNode {
 function EmptyTab({ tab }: Pick<PickupFilter, 'tab'>): ReactNode {
   const { t } = useLingui();
   return tab === 'active' ? (
-    <EmptyState
+    <NoRecordsState
+      group="open_work"
       icon="moped"
       title={t`No active pickups`}
       message={t`Request one when a sender wants parcels collected.`}
     />
   ) : (
-    <EmptyState
+    <NoRecordsState
+      group="history"
       icon="history"
       title={t`No pickup history yet`}
       message={t`Completed and cancelled pickups stay here for 90 days.`}

@@ -5,6 +5,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
+import { useIsAwaitingRecords } from '../../client/use-is-awaiting-records';
 import { useLiveQuery } from '../../client/use-live-query';
 import { useFormatters } from '../../i18n/formatters-context';
 import { Card, ListCard, Section } from '../../ui/card';
@@ -31,7 +32,8 @@ function IncomingManifestRow({ manifest }: { manifest: Manifest }): ReactNode {
 export function IncomingManifests(): ReactNode {
   const { t } = useLingui();
   const manifests = useLiveQuery(queryIncomingManifests(useAccount().branch.id));
-  if (!manifests) return null;
+  const isAwaitingRecords = useIsAwaitingRecords('open_work');
+  if (!manifests || (manifests.length === 0 && isAwaitingRecords)) return null;
   return (
     <Section title={t`Incoming manifests`}>
       {manifests.length === 0 ? (

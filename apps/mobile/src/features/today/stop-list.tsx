@@ -3,7 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAccount, useSyncStatus } from '../../client/use-account';
+import { useAccount } from '../../client/use-account';
+import { useIsAwaitingRecords } from '../../client/use-is-awaiting-records';
 import { useLiveQuery } from '../../client/use-live-query';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -24,9 +25,8 @@ function openTakeOutScanner(): void {
 
 function NoStopsState(): ReactNode {
   const { t } = useLingui();
-  const { loadingPhase, isOnline } = useSyncStatus();
-  const isLoadingOpenWork = loadingPhase === 'reference' || loadingPhase === 'open_work';
-  if (isLoadingOpenWork && isOnline) return <LoadingState />;
+  const isAwaitingRecords = useIsAwaitingRecords('open_work');
+  if (isAwaitingRecords) return <LoadingState />;
   return (
     <Card style={styles.emptyCard}>
       <EmptyState

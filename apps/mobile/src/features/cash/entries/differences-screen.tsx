@@ -13,10 +13,10 @@ import { useLiveQuery } from '../../../client/use-live-query';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { Badge } from '../../../ui/badge';
 import { ListCard, Section } from '../../../ui/card';
-import { EmptyState } from '../../../ui/empty-state';
 import { LinkRow } from '../../../ui/link-row';
 import { PagedList } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
+import { NoRecordsState } from '../../sync/no-records-state';
 import { AgentOnly } from '../agent-only';
 import { EntryRow } from './entry-row';
 import { ReceiptMoneyRow } from './receipt-money-rows';
@@ -84,7 +84,8 @@ export function DifferencesScreen(): ReactNode {
           renderItem={(difference) => <DifferenceRow {...difference} />}
           emptyState={
             !hasUnmatchedEntries && (
-              <EmptyState
+              <NoRecordsState
+                group="history"
                 icon="scale-balance"
                 tone="success"
                 title={t`Every receipt is paid as due`}

@@ -2,9 +2,9 @@ import { queryHandoverPage } from '@courier/client/cash/cash-overview';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../../client/use-paged-query';
-import { EmptyState } from '../../../ui/empty-state';
 import { PagedList } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
+import { NoRecordsState } from '../../sync/no-records-state';
 import { HandoverRow } from './handover-row';
 
 export function HandoverListScreen(): ReactNode {
@@ -18,7 +18,8 @@ export function HandoverListScreen(): ReactNode {
         getKey={({ id }) => id}
         renderItem={(handover) => <HandoverRow handover={handover} />}
         emptyState={
-          <EmptyState
+          <NoRecordsState
+            group="history"
             icon="hand-coin-outline"
             title={t`No handovers yet`}
             message={t`Press Hand over on Today when you give your cash to an agent.`}

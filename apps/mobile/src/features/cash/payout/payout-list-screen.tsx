@@ -8,9 +8,9 @@ import { useLiveQuery } from '../../../client/use-live-query';
 import { usePagedQuery } from '../../../client/use-paged-query';
 import { useFormatters } from '../../../i18n/formatters-context';
 import { ChoiceGroup } from '../../../ui/choice-group';
-import { EmptyState } from '../../../ui/empty-state';
 import { PagedList } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
+import { NoRecordsState } from '../../sync/no-records-state';
 import { AgentOnly } from '../agent-only';
 import { AmountRow } from '../amount-row';
 import { METHOD_LABELS } from '../method-field';
@@ -33,7 +33,8 @@ function OwedSenders(): ReactNode {
         />
       )}
       emptyState={
-        <EmptyState
+        <NoRecordsState
+          group="open_work"
           icon="cash-check"
           title={t`No COD to pay out`}
           message={t`A sender appears here once their COD parcel is delivered.`}
@@ -60,7 +61,7 @@ function PastPayouts(): ReactNode {
           onPress={() => router.navigate(`/cash/payouts/${id}`)}
         />
       )}
-      emptyState={<EmptyState icon="cash-refund" title={t`No payouts yet`} />}
+      emptyState={<NoRecordsState group="history" icon="cash-refund" title={t`No payouts yet`} />}
     />
   );
 }

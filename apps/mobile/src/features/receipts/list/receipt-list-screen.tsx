@@ -4,25 +4,22 @@ import type { Receipt } from '@courier/domain/receipts/receipt';
 import { useLingui } from '@lingui/react/macro';
 import { router, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useAccount } from '../../../client/use-account';
+import { useIsAwaitingRecords } from '../../../client/use-is-awaiting-records';
 import { usePagedQuery } from '../../../client/use-paged-query';
 import { FloatingButton } from '../../../ui/button';
-import { EmptyState, LoadingState } from '../../../ui/empty-state';
 import { PagedList } from '../../../ui/paged-list';
 import { SearchBar } from '../../../ui/search-bar';
 import { TabScreen } from '../../../ui/tab-screen';
+import { NoRecordsState } from '../../sync/no-records-state';
 import { FilterChips } from './filter-chips';
 import { ReceiptRow } from './receipt-row';
 import { setRouteFilter, useRouteFilter } from './use-route-filter';
 
 export function ReceiptListScreen(): ReactNode {
   const { t } = useLingui();
-  const { branch, syncStatus } = useAccount();
-  const isFirstSync = useStore(
-    syncStatus,
-    (status) => status.isSyncing && status.loadingPhase !== 'complete',
-  );
+  const { branch } = useAccount();
+  const isAwaitingHistory = useIsAwaitingRecords('history');
   const { status, date, direction } = useRouteFilter();
   const [searchText, setSearchText] = useState('');
   // A search left from earlier would hide some of the receipts that a count on Today links to.
@@ -34,7 +31,7 @@ export function ReceiptListScreen(): ReactNode {
     (lastItem, limit) => queryReceiptPage(branch, filter, { afterId: lastItem?.id, limit }),
     filter,
   );
-  const hasNoReceipts = items?.length === 0 && !isFiltered && !isFirstSync;
+  const hasNoReceipts = items?.length === 0 && !isFiltered && !isAwaitingHistory;
 
   function clearFilters(): void {
     setSearchText('');
@@ -58,7 +55,8 @@ export function ReceiptListScreen(): ReactNode {
     </>
   );
   const emptyState = (
-    <EmptyState
+    <NoRecordsState
+      group="history"
       icon="receipt-text-outline"
       title={t`No receipts yet`}
       message={t`Parcels sent from or to your branch appear here.`}
@@ -78,7 +76,7 @@ export function ReceiptListScreen(): ReactNode {
         getKey={(receipt) => receipt.id}
         renderItem={(receipt) => <ReceiptRow receipt={receipt} />}
         onEndReached={loadNextPage}
-        emptyState={isFirstSync ? <LoadingState /> : emptyState}
+        emptyState={emptyState}
         isFiltered={isFiltered}
         onClearFilters={clearFilters}
       />
