@@ -18,7 +18,7 @@ interface FeedPosition {
 }
 
 /** The entries that follow `startPosition` in a branch's feed. All the phones at that position share it. */
-export class FeedPage {
+class FeedPage {
   readonly isEmpty: boolean;
   readonly hasMore: boolean;
   readonly endPosition: number;
