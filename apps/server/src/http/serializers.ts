@@ -1,11 +1,10 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
 type Serializer = (reply: unknown) => string;
 
 /** The serializer validates a reply and drops the fields that `schema` does not declare. */
 export function createSerializer(schema: z.ZodType): Serializer {
-  const compiledSchema = z.compile(schema);
-  return (reply) => JSON.stringify(compiledSchema.parse(reply));
+  return (reply) => JSON.stringify(schema.parse(reply));
 }
 
 /** Sync replies hold whole records, so validating them on the way out would filter nothing. */
