@@ -1,5 +1,6 @@
 // Jest runs only the tests that need React Native's own modules. Vitest runs the other headless tests.
 import { fileURLToPath } from 'node:url';
+import { TEST_PLATFORMS } from './test/mobile/test-platforms.js';
 
 const BABEL_CONFIG_PATH = fileURLToPath(new URL('apps/mobile/babel.config.js', import.meta.url));
 
@@ -43,8 +44,8 @@ function createProject(platform) {
 }
 
 export default {
-  projects: [createProject('android'), createProject('ios')],
-  // The second platform then finds its files compiled.
+  projects: TEST_PLATFORMS.map(createProject),
+  // A second platform then finds its files compiled.
   maxWorkers: 1,
   testTimeout: 120_000,
   watchman: false,

@@ -4,7 +4,7 @@ import { BaseSequencer } from 'vitest/node';
 
 const isExportTest = ({ moduleId }) => moduleId.endsWith('/production-bundle.test.ts');
 
-/** Starts the Android and iOS export first, because it takes almost as long as all other files. */
+/** Starts the native export first, because it is by far the longest file. */
 class ExportFirstSequencer extends BaseSequencer {
   async sort(files) {
     const otherFiles = await super.sort(files.filter((file) => !isExportTest(file)));

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { runExpo } from '../../dev/preview/host/run-expo';
+import { TEST_PLATFORMS } from './test-platforms';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 const HERMES_MAGIC_NUMBER = 0x1f1903c103bc1fc6n;
@@ -24,12 +25,14 @@ function listSourcePaths(platform) {
 }
 
 beforeAll(async () => {
-  await runExpo('apps/mobile', ['export', '--source-maps', '--output-dir', outputDirectory]);
+  const platformOptions = TEST_PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  const outputOptions = ['--source-maps', '--output-dir', outputDirectory];
+  await runExpo('apps/mobile', ['export', ...platformOptions, ...outputOptions]);
 }, EXPORT_TIMEOUT_MS);
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
-describe.each(['android', 'ios'])('the %s bundle', (platform) => {
+describe.each(TEST_PLATFORMS)('the %s bundle', (platform) => {
   test('is Hermes bytecode', () => {
     expect(readOutput(getBundlePath(platform)).readBigUInt64LE()).toBe(HERMES_MAGIC_NUMBER);
   });
