@@ -18,7 +18,9 @@ function AttentionCount(): ReactNode {
   const account = useAccount();
   const parcelCount = useLiveQuery(queryAttentionCount(account, MAX_COUNT));
   const isAwaitingRecords = useIsAwaitingRecords('open_work');
-  if (parcelCount === undefined || (parcelCount === 0 && isAwaitingRecords)) return null;
+  if (parcelCount === undefined) return null;
+  const isLoading = parcelCount === 0 && isAwaitingRecords;
+  const emptyIcon = isLoading ? 'cloud-download-outline' : 'check-circle-outline';
 
   const summary =
     parcelCount === MAX_COUNT
@@ -27,10 +29,10 @@ function AttentionCount(): ReactNode {
   return (
     <ListCard>
       <LinkRow
-        icon={parcelCount > 0 ? 'alert-circle-outline' : 'check-circle-outline'}
+        icon={parcelCount > 0 ? 'alert-circle-outline' : emptyIcon}
         tone={parcelCount > 0 ? 'problem' : undefined}
         title={t`Needs attention`}
-        detail={summary}
+        detail={isLoading ? t`Loading` : summary}
         href="/attention"
       />
     </ListCard>
