@@ -1,26 +1,26 @@
 import { getConnectionConfig, type Database } from '@courier/server/database/database';
-import {
-  Kysely,
-  PostgresDialect,
-  PostgresDriver,
-  CompiledQuery,
-  sql,
-  type DatabaseConnection,
-} from 'kysely';
+import { enablePreparedStatements } from '@courier/server/database/prepared-statements';
+import { Kysely, PostgresDialect, PostgresDriver, sql } from 'kysely';
 import pg from 'pg';
 
-/** Maps each transaction to a savepoint, because Kysely does not nest transactions. */
-class SavepointDriver extends PostgresDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('savepoint nested'));
+/**
+ * Joins each transaction to the outer one, because Kysely does not nest transactions. Thousands of
+ * savepoints would make PostgreSQL's row locks slow.
+ */
+class JoinedTransactionDriver extends PostgresDriver {
+  isRollbackOnly = false;
+
+  override beginTransaction(): Promise<void> {
+    return Promise.resolve();
   }
 
-  override async commitTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('release nested'));
+  override commitTransaction(): Promise<void> {
+    return Promise.resolve();
   }
 
-  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('rollback to nested'));
+  override rollbackTransaction(): Promise<void> {
+    this.isRollbackOnly = true;
+    return Promise.resolve();
   }
 }
 
@@ -29,13 +29,18 @@ export async function runInOuterTransaction(
   databaseUrl: string,
   work: (database: Database) => Promise<void>,
 ): Promise<void> {
-  const pool = new pg.Pool({ ...getConnectionConfig(databaseUrl), max: 1, idleTimeoutMillis: 0 });
+  const poolOptions = { max: 1, idleTimeoutMillis: 0, pipeline: true };
+  const pool = enablePreparedStatements(
+    new pg.Pool({ ...getConnectionConfig(databaseUrl), ...poolOptions }),
+  );
+  const driver = new JoinedTransactionDriver({ pool });
   const dialect = new PostgresDialect({ pool });
-  dialect.createDriver = () => new SavepointDriver({ pool });
+  dialect.createDriver = () => driver;
   const database: Database = new Kysely({ dialect });
   try {
     await sql`begin`.execute(database);
     await work(database);
+    if (driver.isRollbackOnly) throw new Error('An inner transaction was rolled back.');
     await sql`commit`.execute(database);
   } finally {
     // Closing the connection rolls back whatever is not committed.
