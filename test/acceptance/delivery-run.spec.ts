@@ -1,6 +1,9 @@
+import { updateUser } from '@courier/server/users/update-user';
 import {
+  closeManifest,
   createArrivedReceipt,
   createDepartedManifest,
+  createManifest,
   DELIVERY_PROOF,
   submitStep,
 } from '../support/parcel-actions';
@@ -25,6 +28,25 @@ test('Add to delivery run creates a run that holds the parcel', async ({
 
   await expect(phone.getText('Delivery run · Kurnia Bandung')).toBeVisible();
   await expect(phone.getButton(`Remove ${receipt.number}`)).toBeVisible();
+});
+
+test("Depart warns that the run's courier is deactivated", async ({
+  server,
+  openPhone,
+  openHeadlessPhone,
+}) => {
+  const agent = await openHeadlessPhone(server.bdo.agent);
+  const receipt = await createArrivedReceipt(agent, agent);
+  const run = await createManifest(agent, { courierId: server.bdo.courier.id }, [receipt]);
+  await closeManifest(agent, run.id);
+  await updateUser(server.context, server.bdo.courier, { active: false });
+  const phone = await openPhone(server.bdo.agent, { path: `/manifests/${run.id}` });
+
+  await phone.getButton('Depart').click();
+
+  await expect(phone.page.getByRole('dialog')).toContainText(
+    'This courier is no longer active here',
+  );
 });
 
 test("a run's return lists what came back", async ({ server, openPhone, openHeadlessPhone }) => {

@@ -19,7 +19,7 @@ import type { IconName } from '../../ui/icon';
 import { Grid } from '../../ui/layout';
 import { ArriveButton } from './arrive-button';
 import type { ManifestProps } from './manifest-gate';
-import { ShortCountBanner } from './manifest-notices';
+import { InactiveCourierBanner, ShortCountBanner } from './manifest-notices';
 import { useManifestTexts } from './use-manifest-texts';
 
 interface StepProps extends ManifestProps {
@@ -72,6 +72,7 @@ function DepartButton({ manifest, counts }: StepProps): ReactNode {
       message={t`A manifest cannot be reopened after it departs.`}
       buildCommands={(scope) => buildDepartRequest(scope, manifest.id)}
     >
+      {manifest.courierId && <InactiveCourierBanner courierId={manifest.courierId} />}
       <ShortCountBanner shortCount={counts.short} />
       {hasUnrecordedScans && (
         <Banner

@@ -1,8 +1,11 @@
 import type { ParcelCounts } from '@courier/client/manifests/manifest-parcels';
+import { queryRecord } from '@courier/client/records/record-queries';
+import { hasDeparted } from '@courier/domain/manifests/manifest';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../client/use-account';
+import { useLiveQuery } from '../../client/use-live-query';
 import { Banner } from '../../ui/banner';
 import { WaitingScansBanner } from '../scanning/waiting-scans-banner';
 import type { ManifestProps } from './manifest-gate';
@@ -18,7 +21,23 @@ export function ShortCountBanner({ shortCount = 0 }: { shortCount?: number }): R
   );
 }
 
-/** What needs attention on a manifest: waiting scans, missing parcels, short counts and returns. */
+/** Shows while a run's courier is deactivated or has left the branch. */
+export function InactiveCourierBanner({ courierId }: { courierId: string }): ReactNode {
+  const { t } = useLingui();
+  const { actor } = useAccount();
+  const courier = useLiveQuery(queryRecord('user', courierId));
+  if (courier === undefined || (courier?.active && courier.branchId === actor.branchId))
+    return null;
+  return (
+    <Banner
+      tone="problem"
+      title={t`This courier is no longer active here`}
+      message={t`Remove the parcels and add them to another courier's run.`}
+    />
+  );
+}
+
+/** What needs attention on a manifest. */
 export function ManifestNotices({
   manifest,
   counts,
@@ -29,6 +48,9 @@ export function ManifestNotices({
 
   return (
     <>
+      {manifest.courierId && !hasDeparted(manifest) && (
+        <InactiveCourierBanner courierId={manifest.courierId} />
+      )}
       <WaitingScansBanner target={{ kind: 'load', manifestId: manifest.id }} />
       {missingCount > 0 && (
         <Banner
