@@ -79,3 +79,12 @@ test('an image downloads although the phone has no record of it', async ({ phone
 
   expect(await phones.agent.account.photoFiles.loadUri(photoId)).toMatch(/\.jpg$/);
 });
+
+test('an image without a record is downloaded once', async ({ phones }) => {
+  const photoId = await createPhotoDelivery(phones);
+  await phones.agent.account.photoFiles.loadUri(photoId);
+
+  phones.agent.goOffline();
+
+  expect(await phones.agent.account.photoFiles.loadUri(photoId)).toMatch(/\.jpg$/);
+});

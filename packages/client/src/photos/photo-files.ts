@@ -36,7 +36,7 @@ export class PhotoFiles {
 
   async saveDraft(jpeg: Uint8Array): Promise<PhotoDraft> {
     const { ports, serverClock } = this.context;
-    const path = `${this.directory}/${ports.createId()}.jpg`;
+    const path = this.getPath(ports.createId());
     await this.queue.run(() => ports.files.write(path, jpeg));
     const uri = await ports.files.getUri(path);
     if (!uri) throw new Error(`File ${path} does not exist after its write.`);
@@ -96,6 +96,10 @@ export class PhotoFiles {
     return this.queue.run(() => Promise.resolve());
   }
 
+  private getPath(name: string): string {
+    return `${this.directory}/${name}.jpg`;
+  }
+
   private async resolvePath(photoId: string): Promise<string | null> {
     const { database, ports } = this.context;
     const [path] = await database.read({
@@ -103,6 +107,7 @@ export class PhotoFiles {
     });
     if (path && (await ports.files.getUri(path))) return path;
     const photo = await database.read(queryRecord('photo', photoId));
+    if (!photo && (await ports.files.getUri(this.getPath(photoId)))) return this.getPath(photoId);
     return this.downloadImage(photoId, photo);
   }
 
@@ -117,7 +122,7 @@ export class PhotoFiles {
     });
     if (!result.ok) return null;
 
-    const path = `${this.directory}/${photo?.imageHash ?? photoId}.jpg`;
+    const path = this.getPath(photo?.imageHash ?? photoId);
     await this.queue.run(async () => {
       await ports.files.write(path, result.body);
       if (!photo) return;
