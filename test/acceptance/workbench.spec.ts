@@ -1,5 +1,4 @@
 import { startScript } from '../support/npm-script';
-import { startTcpServer } from '../support/tcp-proxy';
 import { createTestDatabase } from '../support/test-database';
 import { expect, test } from './fixtures';
 
@@ -18,17 +17,14 @@ test.beforeAll(async ({ browser }) => {
   // Dropping the database leaves its creation to the script.
   database = await createTestDatabase();
   await database.drop();
-  const { port, close } = await startTcpServer();
-  await close();
-  apiUrl = `http://127.0.0.1:${port}`;
   devScript = startScript('dev', {
     DATABASE_URL: database.url,
     HOST: '127.0.0.1',
-    PORT: String(port),
+    PORT: '0',
     PREVIEW_PORT: '0',
     PHOTO_DIRECTORY: test.info().outputPath('photos'),
   });
-  [workbenchUrl] = await devScript.waitForOutput(/http:\S+\/workbench/);
+  [, workbenchUrl, apiUrl] = await devScript.waitForOutput(/Open (\S+).*API +(\S+)\n/s);
   page = await browser.newPage();
   [phoneA, phoneB] = ['A', 'B'].map(getStation);
 });

@@ -1,13 +1,13 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { startScript } from '../support/npm-script';
-import { startTcpServer } from '../support/tcp-proxy';
+import { reserveClosedPort, startTcpServer } from '../support/tcp-proxy';
 
 const runDev = (environment) =>
   startScript('dev', { HOST: '127.0.0.1', PORT: '0', PREVIEW_PORT: '0', ...environment }).result;
 
 test('without PostgreSQL, npm run dev says in one line what to do', async () => {
-  const { port, close } = await startTcpServer();
-  await close();
+  const { port, release } = await reserveClosedPort();
+  onTestFinished(release);
   expect(
     await runDev({ DATABASE_URL: `postgres://courier:secret@127.0.0.1:${port}/courier` }),
   ).toEqual({

@@ -13,6 +13,20 @@ export async function startTcpServer(handleConnection = (socket) => socket.destr
   };
 }
 
+/** Returns a port that refuses connections. A client socket holds it, so that no server can take it. */
+export async function reserveClosedPort() {
+  const server = await startTcpServer((socket) => socket.resume());
+  const client = connect({ host: '127.0.0.1', port: server.port });
+  await once(client, 'connect');
+  return {
+    port: client.localPort,
+    release() {
+      client.end();
+      return server.close();
+    },
+  };
+}
+
 /** Forwards to the PostgreSQL of `databaseUrl`. To its clients, `stop` then `start` is a restart. */
 export async function startDatabaseProxy(databaseUrl) {
   const { host, port } = new pg.Client(getConnectionConfig(databaseUrl));
