@@ -1,4 +1,5 @@
 import { createSession } from '@courier/server/auth/sessions';
+import { prepareStatement } from '@courier/server/database/prepared-statements';
 import { RECORD_TABLES } from '@courier/server/database/tables';
 import { createUser } from '@courier/server/users/create-user';
 import { updateUser } from '@courier/server/users/update-user';
@@ -24,11 +25,11 @@ const DATA_TABLES = [
 export async function readDatabaseChecksum({ context }) {
   const rowVersions = DATA_TABLES.map((table) => `select xmin from "${table}"`).join(' union all ');
   // Any sync request may update an account's `lastSyncedAt`, so only its password is compared.
-  const { rows } = await sql`
+  const { rows } = await prepareStatement(sql`
     select concat(
       (select sum(xmin::text::bigint) from (${sql.raw(rowVersions)}) versions),
       (select md5(string_agg("passwordHash", '' order by "userId")) from accounts)
-    ) as checksum`.execute(context.database);
+    ) as checksum`).execute(context.database);
   return rows[0].checksum;
 }
 

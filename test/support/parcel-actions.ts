@@ -97,11 +97,19 @@ export async function createDepartedManifest(phone, target, receipts) {
 /** Creates a receipt on one agent's phone and takes it to `at_destination` on the other's. */
 export async function createArrivedReceipt(originPhone, destinationPhone, fields = {}, input = {}) {
   const { id: destinationBranchId, city: destinationCity } = destinationPhone.account.branch;
+  // Offline, so that the origin's commands take one request.
+  originPhone.goOffline();
   const receipt = await createReceipt(originPhone, { destinationCity, ...fields }, input);
   const { id: manifestId } = await createDepartedManifest(originPhone, { destinationBranchId }, [
     receipt,
   ]);
-  await submitStep(destinationPhone, 'manifest.scanArrival', receipt);
-  await arriveManifest(destinationPhone, manifestId);
+  await originPhone.goOnline();
+
+  await destinationPhone.sync();
+  const departedReceipt = await destinationPhone.findRecord('receipt', receipt.id);
+  await destinationPhone.submit(({ createStep }) => [
+    { name: 'manifest.scanArrival', input: createStep(departedReceipt) },
+    { name: 'manifest.arrive', input: { manifestId } },
+  ]);
   return receipt;
 }

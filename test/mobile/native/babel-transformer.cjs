@@ -3,12 +3,8 @@ const babelJest = require('babel-jest');
 
 module.exports = {
   createTransformer({ configFile, platform }) {
-    const caller = {
-      name: 'metro',
-      bundler: 'jest',
-      engine: 'hermes',
-      supportsReactCompiler: true,
-    };
+    // Without React Compiler, whose output the browser tests run.
+    const caller = { name: 'metro', bundler: 'jest', engine: 'hermes' };
     const sharedTransformer = babelJest.createTransformer({ configFile, caller });
     const platformTransformer = babelJest.createTransformer({
       configFile,

@@ -7,6 +7,11 @@ import { openSqliteConnection } from '../../support/sqlite-connection';
 globalThis.fetch = runInThisContext('fetch');
 jest.mock('expo/fetch', () => ({ fetch: globalThis.fetch }));
 
+// React's development build reads the time and captures a stack for every element. The preset's
+// mock would record each call, and Jest's limit of 100 frames would make each capture slow.
+performance.now = Date.now;
+Error.stackTraceLimit = 10;
+
 NativeModules.OPSQLite = {};
 globalThis.__OPSQLiteProxy = {
   open() {
