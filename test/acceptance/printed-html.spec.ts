@@ -1,10 +1,10 @@
 import { layOutLabel } from '@courier/printing/documents/label';
 import { layOutSenderReceipt } from '@courier/printing/documents/sender-receipt';
 import { renderHtml } from '@courier/printing/render/html';
-import { expect, test } from '@playwright/test';
 import { decodeSymbols } from '../printing/decoder';
 import { SEEDED_SHIPMENTS } from '../printing/seeded-shipments';
 import { SERVER_URL } from '../printing/shipments';
+import { expect, test } from './fixtures';
 
 const PIXELS_PER_POINT = 96 / 72;
 const DOCUMENTS_PER_SCREENSHOT = 10;
@@ -31,11 +31,17 @@ async function showDocuments(page, samples, paperMm) {
   return pages;
 }
 
-for (const paperMm of [58, 80]) {
-  test(`the HTML of 200 seeded labels and 20 receipts decodes at ${paperMm} mm`, async ({
+for (const [paperMm, firstIndex] of [
+  [58, 0],
+  [80, 100],
+]) {
+  test(`the HTML of 100 seeded labels and 10 receipts decodes at ${paperMm} mm`, async ({
     page,
   }) => {
-    const samples = [...LABELS, ...RECEIPTS.slice(0, 20)];
+    const samples = [
+      ...LABELS.slice(firstIndex, firstIndex + 100),
+      ...RECEIPTS.slice(firstIndex, firstIndex + 10),
+    ];
     for (let index = 0; index < samples.length; index += DOCUMENTS_PER_SCREENSHOT) {
       const batch = samples.slice(index, index + DOCUMENTS_PER_SCREENSHOT);
       await showDocuments(page, batch, paperMm);

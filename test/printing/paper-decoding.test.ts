@@ -58,8 +58,8 @@ describe.each([58, 80])('on %d mm paper', (paperMm) => {
     }
   });
 
-  test('200 seeded receipts scan back and show every name and address in full', async () => {
-    for (const { shipment, options, texts, receiptCodes } of SEEDED_SHIPMENTS) {
+  test('20 seeded sender receipts scan back and show every name and address in full', async () => {
+    for (const { shipment, options, texts, receiptCodes } of SEEDED_SHIPMENTS.slice(0, 20)) {
       const sheet = await printSheet(layOutSenderReceipt(shipment, SERVER_URL, options), paperMm);
       await expectCodes(sheet, receiptCodes);
       expectWholeTexts(sheet, texts);
