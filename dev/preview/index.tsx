@@ -6,7 +6,7 @@ import { registerRobotoFonts } from './src/fonts';
 import { discardPhone, PreviewApp, startPhone } from './src/preview-app';
 
 window.preview = { startPhone, discardPhone };
-startPhone();
+void startPhone();
 
 registerRobotoFonts();
 registerRootComponent(PreviewApp);

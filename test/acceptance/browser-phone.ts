@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
 import { PASSWORD } from '../support/test-company';
 
-/** `clock.pauseAt` refuses a time that has passed by the time the page receives it. */
-const PAUSE_OFFSET_MS = 5_000;
-
 /**
  * The app in one browser page. Its locators match a string exactly, and skip the screens that stay
  * mounted beneath the current one.
@@ -63,21 +60,6 @@ export class BrowserPhone {
     await this.page.getByRole('menuitem', { name, exact: true }).click();
   }
 
-  /**
-   * Taps twice at the position of `control`, the second time once `firstTapResult` is visible. It pauses
-   * the fake clock, so that both taps are within the double-tap timeout however slow the machine is.
-   */
-  async doubleTap(control, firstTapResult = undefined) {
-    const { clock, mouse } = this.page;
-    await control.waitFor();
-    await clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
-    await control.click();
-    await firstTapResult?.waitFor();
-    await mouse.down();
-    await mouse.up();
-    await clock.resume();
-  }
-
   /** Counts the taps and the typed characters that the page receives from now on. */
   startCountingInput() {
     return this.page.evaluateHandle(() => {
@@ -95,6 +77,13 @@ export class BrowserPhone {
   /** Opens a route as a deep link does while the app is running. */
   navigate(path) {
     return this.page.evaluate((href) => window.phone.navigate(href), path);
+  }
+
+  /** Mounts the app on a new phone, on which `user` has signed in and synced unless that is null. */
+  async launchApp(user) {
+    const credentials = user ? { email: user.authSubject, password: PASSWORD } : undefined;
+    await this.page.evaluate((value) => window.preview.startPhone(value), credentials);
+    if (user) await this.page.getByRole('tablist').waitFor();
   }
 
   /** Signs in without the form, and waits for the first sync. */

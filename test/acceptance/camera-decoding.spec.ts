@@ -4,11 +4,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import bwipjs from 'bwip-js';
 import sharp from 'sharp';
-import config from '../../playwright.config';
 import { createReceipt } from '../support/parcel-actions';
 import { expect, test } from './fixtures';
 
 const VIDEO_PATH = join(tmpdir(), `courier-camera-${process.pid}.y4m`);
+const FAKE_CAMERA_ARGUMENTS = [
+  '--use-fake-ui-for-media-stream',
+  '--use-fake-device-for-media-stream',
+  `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
+];
 const WIDTH = 640;
 const HEIGHT = 480;
 const SYMBOLOGIES = [
@@ -17,17 +21,6 @@ const SYMBOLOGIES = [
   { bcid: 'code39', scale: 2 },
 ];
 
-test.use({
-  launchOptions: {
-    ...config.use.launchOptions,
-    args: [
-      ...config.use.launchOptions.args,
-      '--use-fake-ui-for-media-stream',
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
-    ],
-  },
-});
 test.afterEach(() => rm(VIDEO_PATH, { force: true }));
 
 /** Returns one YUV 4:2:0 frame with a barcode of `text` on white. */
@@ -59,7 +52,7 @@ test('the real camera view decodes Code128, QR and Code39', async ({
     ...frames,
   ]);
 
-  const phone = await openPhone(server.jkt.agent);
+  const phone = await openPhone(server.jkt.agent, { chromiumArguments: FAKE_CAMERA_ARGUMENTS });
   await phone.page.evaluate(() => window.phone.camera.setBrowserCameraUsed(true));
   await phone.navigate('/scan/receive');
 

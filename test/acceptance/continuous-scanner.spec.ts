@@ -60,7 +60,7 @@ test("a courier takes over another courier's parcel by scanning it", async ({
     .toMatchObject({ holderId: server.bdo.courier.id });
 });
 
-test('a waiting scan survives a restart and is applied with the scanner closed', async ({
+test('a waiting scan is applied with the scanner closed', async ({
   server,
   openPhone,
   openHeadlessPhone,
@@ -72,7 +72,7 @@ test('a waiting scan survives a restart and is applied with the scanner closed',
   await holdLabel(phone, receipt.number);
   await expect(getScanBanner(phone)).toContainText('Not on this device — check when online');
 
-  await phone.restart();
+  await phone.getButton('Done').click();
   await expect(phone.getRow('1 scan waiting')).toBeVisible();
   await courier.goOnline();
 

@@ -6,7 +6,7 @@ import { buildPreviewServer } from '../../dev/preview/host/preview-server';
 import { openHeadlessPhone } from '../support/headless-phone';
 import { createCompanyTemplate, startTestServer } from '../support/test-server';
 import { BrowserPhone } from './browser-phone';
-import { launchApp, PagePool } from './page-pool';
+import { PagePool } from './page-pool';
 
 const LOCALES = { en: 'en-US', id: 'id-ID' };
 
@@ -35,8 +35,8 @@ const workerTest = base.extend({
   ],
 
   pagePool: [
-    async ({ playwright, previewListener }, provide) => {
-      const pagePool = new PagePool(playwright.chromium, previewListener.url);
+    async ({ playwright, launchOptions }, provide) => {
+      const pagePool = new PagePool(playwright.chromium, launchOptions.args);
       await provide(pagePool);
       await pagePool.close();
     },
@@ -84,17 +84,19 @@ export const test = workerTest.extend({
           height = 740,
           path = '/',
           hasFakeClock = false,
+          chromiumArguments = [],
         } = {},
       ) => {
-        const page = hasFakeClock
-          ? await pagePool.createPageWithFakeClock(LOCALES[language])
-          : await pagePool.acquirePage(LOCALES[language]);
+        const page = await pagePool.acquirePage(LOCALES[language], {
+          baseURL: previewUrl,
+          hasFakeClock,
+          chromiumArguments,
+        });
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize({ width, height });
         const phone = new BrowserPhone(page);
         phones.push(phone);
-        await launchApp(page, previewUrl);
-        if (user) await phone.signIn(user);
+        await phone.launchApp(user);
         if (path !== '/') await phone.navigate(path);
         return phone;
       },

@@ -1,36 +1,22 @@
 /** Most tests open one or two phones, and each page keeps a browser in memory. */
-const MAX_IDLE_PAGE_COUNT = 3;
+const MAX_IDLE_PAGE_COUNT = 4;
 
-/** Playwright cannot uninstall `page.clock`, and the router starts at the URL that was loaded. */
-function isReusable(page) {
-  return page.evaluate(
-    () =>
-      Date.name === 'Date' &&
-      performance.getEntriesByType('navigation')[0].name === `${location.origin}/`,
-  );
-}
+/** On a few cores, V8's top compiler tiers cost these short tests more CPU time than they save. */
+const V8_ARGUMENT = '--js-flags=--no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering';
 
 /** Removes the phone and everything that it has stored. */
-async function clearPage(page) {
+async function clearPage({ page, session }) {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().clearPermissions();
   await page.evaluate(async () => {
     document.querySelector('dialog')?.close();
     await window.preview.discardPhone();
+    history.replaceState(null, '', '/');
     localStorage.clear();
     for (const name of await caches.keys()) await caches.delete(name);
   });
-  const session = await page.context().newCDPSession(page);
   await session.send('Page.resetNavigationHistory');
-  await session.detach();
-}
-
-/** Launches the app on a page of the pool. */
-export async function launchApp(page, previewUrl) {
-  if (page.url() === 'about:blank') return page.goto(previewUrl);
-  return page.evaluate(() => {
-    history.replaceState(null, '', '/');
-    window.preview.startPhone();
-  });
+  page.removeAllListeners('pageerror');
 }
 
 /**
@@ -39,44 +25,54 @@ export async function launchApp(page, previewUrl) {
  * context sends each of SQLite's reads and writes to another process.
  */
 export class PagePool {
-  private idlePages = [];
-  private locales = new WeakMap();
+  private idleEntries = [];
+  private entriesByPage = new WeakMap();
 
   constructor(
     private browserType,
-    private baseURL,
+    private defaultArguments,
   ) {}
 
-  async acquirePage(locale) {
-    const index = this.idlePages.findLastIndex((page) => this.locales.get(page) === locale);
-    return index >= 0 ? this.idlePages.splice(index, 1)[0] : this.createPage(locale);
-  }
-
-  /** The page is new, because a fake clock cannot control the timers that were started before it. */
-  async createPageWithFakeClock(locale) {
-    const page = await this.createPage(locale);
-    await page.clock.install();
-    return page;
-  }
-
-  private async createPage(locale) {
-    const options = { baseURL: this.baseURL, locale };
-    const [page] = (await this.browserType.launchPersistentContext('', options)).pages();
-    this.locales.set(page, locale);
+  /**
+   * Returns a page that has loaded the preview and runs no phone. `browserOptions` cannot be
+   * changed on an open page, so only a page with equal ones is reused.
+   */
+  async acquirePage(locale, browserOptions) {
+    const key = JSON.stringify(browserOptions);
+    const index = this.idleEntries.findLastIndex((entry) => entry.key === key);
+    const [{ page, session }] =
+      index >= 0
+        ? this.idleEntries.splice(index, 1)
+        : [await this.createEntry(key, browserOptions)];
+    await session.send('Emulation.setUserAgentOverride', { userAgent: '', acceptLanguage: locale });
+    if (browserOptions.hasFakeClock) await page.clock.setSystemTime(Date.now());
     return page;
   }
 
   async releasePage(page) {
-    if (!(await isReusable(page))) return page.context().close();
-
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await clearPage(page);
-    page.removeAllListeners('pageerror');
-    this.idlePages.push(page);
-    if (this.idlePages.length > MAX_IDLE_PAGE_COUNT) await this.idlePages.shift().context().close();
+    const entry = this.entriesByPage.get(page);
+    await clearPage(entry);
+    this.idleEntries.push(entry);
+    if (this.idleEntries.length > MAX_IDLE_PAGE_COUNT)
+      await this.idleEntries.shift().page.context().close();
   }
 
   async close() {
-    await Promise.all(this.idlePages.map((page) => page.context().close()));
+    await Promise.all(this.idleEntries.map(({ page }) => page.context().close()));
+  }
+
+  private async createEntry(key, { baseURL, hasFakeClock, chromiumArguments }) {
+    const context = await this.browserType.launchPersistentContext('', {
+      baseURL,
+      args: [...this.defaultArguments, V8_ARGUMENT, ...chromiumArguments],
+    });
+    const [page] = context.pages();
+    // A fake clock cannot control the timers that were started before it.
+    if (hasFakeClock) await page.clock.install();
+    await page.goto('/');
+    const entry = { key, page, session: await context.newCDPSession(page) };
+    this.entriesByPage.set(page, entry);
+    await clearPage(entry);
+    return entry;
   }
 }

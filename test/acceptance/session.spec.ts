@@ -138,8 +138,7 @@ test('Sync now without a network says that the work is saved', async ({ server, 
 });
 
 test('an unknown link leads back to Today', async ({ server, openPhone }) => {
-  const phone = await openPhone(server.jkt.agent);
-  await phone.page.goto('/no-such-route');
+  const phone = await openPhone(server.jkt.agent, { path: '/no-such-route' });
 
   await phone.getButton('Go to Today').click();
 

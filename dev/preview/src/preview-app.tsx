@@ -10,17 +10,18 @@ import { createSqliteStandIn } from './stand-ins/sqlite';
 declare global {
   interface Window {
     /** Lets the browser tests get a new phone without loading the page again. */
-    preview?: { startPhone: () => void; discardPhone: () => Promise<void> };
+    preview?: { startPhone: typeof startPhone; discardPhone: typeof discardPhone };
   }
 }
 
 const sqlite = createSqliteStandIn(openPhoneStorage().phoneName);
 const servicesStore = createStore<Services | null>(() => null);
 
-/** Launches the app on new stand-ins. */
-export function startPhone(): void {
+/** Launches the app on new stand-ins. With `credentials`, it signs in before the first render. */
+export async function startPhone(credentials?: { email: string; password: string }): Promise<void> {
   const { services, controls } = createPreviewPhone(sqlite);
   window.phone = controls;
+  if (credentials) await controls.session.signIn(credentials.email, credentials.password);
   servicesStore.setState(services, true);
 }
 

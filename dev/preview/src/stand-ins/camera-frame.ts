@@ -1,7 +1,7 @@
 import { SAMPLE_SCENE } from './sample-scene';
 
-const FRAME_WIDTH = 1800;
-const FRAME_HEIGHT = 2400;
+const FRAME_WIDTH = 1200;
+const FRAME_HEIGHT = 1600;
 
 export const SAMPLE_SCENE_URL = `data:image/svg+xml;base64,${btoa(SAMPLE_SCENE)}`;
 
