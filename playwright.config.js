@@ -29,8 +29,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './test/acceptance/global-setup.ts',
   fullyParallel: true,
-  // The extra worker runs while the others wait. Each holds up to 5 PostgreSQL connections.
-  workers: Math.min(availableParallelism() + 1, 4),
+  // Each worker holds up to 5 PostgreSQL connections.
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
