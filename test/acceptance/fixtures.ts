@@ -4,8 +4,9 @@ import { test as base, expect } from '@playwright/test';
 import { EXPORT_DIRECTORY } from '../../dev/preview/host/export-preview';
 import { buildPreviewServer } from '../../dev/preview/host/preview-server';
 import { openHeadlessPhone } from '../support/headless-phone';
-import { createCompanyTemplate, startTestServer } from '../support/test-server';
+import { openSqliteConnection } from '../support/sqlite-connection';
 import { BrowserPhone } from './browser-phone';
+import { openCompanyDatabase } from './company-database';
 import { PagePool } from './page-pool';
 
 const LOCALES = { en: 'en-US', id: 'id-ID' };
@@ -14,11 +15,11 @@ export { expect };
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 const workerTest = base.extend({
-  companyTemplate: [
+  companyDatabase: [
     async ({}, provide) => {
-      const template = await createCompanyTemplate();
-      await provide(template);
-      await template.drop();
+      const companyDatabase = await openCompanyDatabase();
+      await provide(companyDatabase);
+      await companyDatabase.close();
     },
     { scope: 'worker' },
   ],
@@ -46,9 +47,9 @@ const workerTest = base.extend({
 /* eslint-enable no-empty-pattern */
 
 export const test = workerTest.extend({
-  /** The real server with the test company, on a database of this test's own. */
-  server: async ({ companyTemplate }, provide) => {
-    const server = await startTestServer({}, companyTemplate);
+  /** The real server with the test company and no records of other tests. */
+  server: async ({ companyDatabase }, provide) => {
+    const server = await companyDatabase.startServer();
     await provide(server);
     await server.stop();
   },
@@ -114,8 +115,9 @@ export const test = workerTest.extend({
   /** Opens the client without a screen, to set up records or to check what another phone sees. */
   openHeadlessPhone: async ({ server }, provide) => {
     const phones = [];
-    await provide(async (user, portOverrides) => {
-      const phone = await openHeadlessPhone(server, user, portOverrides);
+    await provide(async (user) => {
+      const openDatabase = async () => openSqliteConnection(':memory:');
+      const phone = await openHeadlessPhone(server, user, { openDatabase });
       phones.push(phone);
       return phone;
     });

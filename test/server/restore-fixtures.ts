@@ -1,16 +1,8 @@
 import { selectRecords } from '@courier/server/records/read-records';
 import { startNewEpoch } from '@courier/server/restore/epoch';
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import { test as serverTest } from '../support/server-fixtures';
-import { backUpTables, restoreTables } from '../support/table-backup';
-
-/** Copies every row, and returns the function that replaces the database's rows with that copy. */
-export async function takeBackup({ context: { database } }) {
-  const selectRows = async (text, values) =>
-    (await database.executeQuery(CompiledQuery.raw(text, values))).rows;
-  const tables = await backUpTables(selectRows);
-  return () => restoreTables(selectRows, tables);
-}
+import { takeBackup } from '../support/table-backup';
 
 /** Takes a backup before the test. Calling the fixture restores it and starts a new epoch. */
 export const test = serverTest.extend('restoreBackup', async ({ server }) => {

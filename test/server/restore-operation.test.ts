@@ -9,7 +9,8 @@ import { createDeliveredCodReceipt, payOut } from '../support/cash-actions';
 import { deliverWithPhoto, openDeliveryPhones, uploadPhotos } from '../support/delivery-actions';
 import { createArrivedReceipt, createReceipt, submitStep } from '../support/parcel-actions';
 import { runAdmin } from '../support/server-process';
-import { recoverPhones, takeBackup, test } from './restore-fixtures';
+import { takeBackup } from '../support/table-backup';
+import { recoverPhones, test } from './restore-fixtures';
 
 test('after pg_restore, after-restore ends the sign-ins, says what to redo and lets the work come back', async ({
   server,

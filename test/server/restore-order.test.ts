@@ -17,7 +17,8 @@ import {
 } from '../support/pickup-actions';
 import { FAILURE, RecordFactory } from '../support/record-factory';
 import { test as serverTest } from '../support/server-fixtures';
-import { readWork, recoverPhones, takeBackup } from './restore-fixtures';
+import { takeBackup } from '../support/table-backup';
+import { readWork, recoverPhones } from './restore-fixtures';
 
 const RETURN_ORDERS = [
   ['agent', 'courier', 'supervisor'],

@@ -1,4 +1,5 @@
 // A backup of the rows alone. `selectRows(text, values)` runs one statement and resolves to its rows.
+import { CompiledQuery } from 'kysely';
 
 export async function backUpTables(selectRows) {
   const tables = await selectRows(
@@ -26,4 +27,12 @@ export async function restoreTables(selectRows, tables) {
     `with ${insertions.join()} select`,
     tables.map(({ json }) => json),
   );
+}
+
+/** Copies every row, and returns the function that replaces the database's rows with that copy. */
+export async function takeBackup({ context: { database } }) {
+  const selectRows = async (text, values) =>
+    (await database.executeQuery(CompiledQuery.raw(text, values))).rows;
+  const tables = await backUpTables(selectRows);
+  return () => restoreTables(selectRows, tables);
 }

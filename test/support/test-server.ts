@@ -14,7 +14,7 @@ import { createTestDatabase } from './test-database';
 
 const POOL_SIZE = 4;
 
-async function setUpCompany(context) {
+export async function setUpCompany(context) {
   await migrateDatabase(context.database);
   const company = await createTestCompany(context);
   await lowerPasswordHashCost(context);
@@ -47,17 +47,14 @@ export async function createCompanyTemplate() {
   return { name, company, drop };
 }
 
-/**
- * Starts the real server on a free loopback port, with the test company in a throw-away database.
- * That is a copy of `template`, a result of `createCompanyTemplate`, when one is given.
- */
-export async function startTestServer(contextOverrides = {}, template = undefined) {
+/** Starts the real server on a free loopback port. The database of `testContext` holds `company`. */
+export async function serveCompany(company, testContext) {
+  const { photoDirectory, closeContext } = testContext;
   let clockOffsetMs = 0;
-  const { context, photoDirectory, closeContext } = await openTestContext(
-    { getTime: () => Date.now() + clockOffsetMs, ...contextOverrides },
-    template?.name,
-  );
-  const company = template ? structuredClone(template.company) : await setUpCompany(context);
+  const context = {
+    ...testContext.context,
+    getTime: () => testContext.context.getTime() + clockOffsetMs,
+  };
 
   const api = await buildServer(context, { logger: { level: process.env.LOG_LEVEL ?? 'error' } });
   // The preview runs on another origin.
@@ -105,4 +102,16 @@ export async function startTestServer(contextOverrides = {}, template = undefine
       await closeContext();
     },
   };
+}
+
+/**
+ * Starts the real server with the test company in a throw-away database. That is a copy of
+ * `template`, a result of `createCompanyTemplate`, when one is given.
+ */
+export async function startTestServer(contextOverrides = {}, template = undefined) {
+  const testContext = await openTestContext(contextOverrides, template?.name);
+  const company = template
+    ? structuredClone(template.company)
+    : await setUpCompany(testContext.context);
+  return serveCompany(company, testContext);
 }
