@@ -1,6 +1,13 @@
 import { getConnectionConfig, type Database } from '@courier/server/database/database';
 import { enablePreparedStatements } from '@courier/server/database/prepared-statements';
-import { Kysely, PostgresDialect, PostgresDriver, sql } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  PostgresDriver,
+  sql,
+  type DatabaseConnection,
+} from 'kysely';
 import pg from 'pg';
 
 /**
@@ -14,8 +21,9 @@ class JoinedTransactionDriver extends PostgresDriver {
     return Promise.resolve();
   }
 
-  override commitTransaction(): Promise<void> {
-    return Promise.resolve();
+  /** The statement throws the error of any pipelined statement before it. */
+  override async commitTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('select'));
   }
 
   override rollbackTransaction(): Promise<void> {

@@ -3,8 +3,12 @@ const babelJest = require('babel-jest');
 
 module.exports = {
   createTransformer({ configFile, platform }) {
-    // Without React Compiler, whose output the browser tests run.
-    const caller = { name: 'metro', bundler: 'jest', engine: 'hermes' };
+    const caller = {
+      name: 'metro',
+      bundler: 'jest',
+      engine: 'hermes',
+      supportsReactCompiler: true,
+    };
     const sharedTransformer = babelJest.createTransformer({ configFile, caller });
     const platformTransformer = babelJest.createTransformer({
       configFile,
