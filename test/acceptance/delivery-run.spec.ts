@@ -30,7 +30,7 @@ test('Add to delivery run creates a run that holds the parcel', async ({
   await expect(phone.getButton(`Remove ${receipt.number}`)).toBeVisible();
 });
 
-test("Depart warns that the run's courier is deactivated", async ({
+test('a run warns before departure that its courier is deactivated', async ({
   server,
   openPhone,
   openHeadlessPhone,
@@ -39,14 +39,16 @@ test("Depart warns that the run's courier is deactivated", async ({
   const receipt = await createArrivedReceipt(agent, agent);
   const run = await createManifest(agent, { courierId: server.bdo.courier.id }, [receipt]);
   await closeManifest(agent, run.id);
-  await updateUser(server.context, server.bdo.courier, { active: false });
   const phone = await openPhone(server.bdo.agent, { path: `/manifests/${run.id}` });
+  const warning = 'This courier is no longer active here';
+  await phone.getRow(receipt.number).waitFor();
+  await expect(phone.getText(warning)).toBeHidden();
 
+  await updateUser(server.context, server.bdo.courier, { active: false });
+
+  await expect(phone.getText(warning)).toBeVisible();
   await phone.getButton('Depart').click();
-
-  await expect(phone.page.getByRole('dialog')).toContainText(
-    'This courier is no longer active here',
-  );
+  await expect(phone.page.getByRole('dialog')).toContainText(warning);
 });
 
 test("a run's return lists what came back", async ({ server, openPhone, openHeadlessPhone }) => {

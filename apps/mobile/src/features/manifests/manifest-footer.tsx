@@ -72,7 +72,9 @@ function DepartButton({ manifest, counts }: StepProps): ReactNode {
       message={t`A manifest cannot be reopened after it departs.`}
       buildCommands={(scope) => buildDepartRequest(scope, manifest.id)}
     >
-      {manifest.courierId && <InactiveCourierBanner courierId={manifest.courierId} />}
+      {manifest.courierId && (
+        <InactiveCourierBanner courierId={manifest.courierId} isRunOpen={false} />
+      )}
       <ShortCountBanner shortCount={counts.short} />
       {hasUnrecordedScans && (
         <Banner

@@ -21,8 +21,16 @@ export function ShortCountBanner({ shortCount = 0 }: { shortCount?: number }): R
   );
 }
 
+interface InactiveCourierBannerProps {
+  courierId: string;
+  isRunOpen: boolean;
+}
+
 /** Shows while a run's courier is deactivated or has left the branch. */
-export function InactiveCourierBanner({ courierId }: { courierId: string }): ReactNode {
+export function InactiveCourierBanner({
+  courierId,
+  isRunOpen,
+}: InactiveCourierBannerProps): ReactNode {
   const { t } = useLingui();
   const { actor } = useAccount();
   const courier = useLiveQuery(queryRecord('user', courierId));
@@ -32,7 +40,11 @@ export function InactiveCourierBanner({ courierId }: { courierId: string }): Rea
     <Banner
       tone="problem"
       title={t`This courier is no longer active here`}
-      message={t`Remove the parcels and add them to another courier's run.`}
+      message={
+        isRunOpen
+          ? t`Remove the parcels and add them to another courier's run.`
+          : t`Choose Reopen in the menu, then move the parcels to another courier's run.`
+      }
     />
   );
 }
@@ -49,7 +61,10 @@ export function ManifestNotices({
   return (
     <>
       {manifest.courierId && !hasDeparted(manifest) && (
-        <InactiveCourierBanner courierId={manifest.courierId} />
+        <InactiveCourierBanner
+          courierId={manifest.courierId}
+          isRunOpen={manifest.status === 'open'}
+        />
       )}
       <WaitingScansBanner target={{ kind: 'load', manifestId: manifest.id }} />
       {missingCount > 0 && (
