@@ -63,7 +63,10 @@ async function runWorkload(server, proxy, serverProcesses) {
 
   const countFailures = () =>
     writers.reduce((sum, { connection }) => sum + connection.failureCount, 0);
-  const cutConnections = () => proxy.stop().then(proxy.start);
+  const cutConnections = () => {
+    proxy.cutConnections();
+    proxy.acceptConnections();
+  };
   let failureCountBeforeFaults;
   const actionsByBatchCount = {
     96: () => (failureCountBeforeFaults = countFailures()),
@@ -106,7 +109,7 @@ const test = serverTest.extend('workload', { scope: 'file' }, async ({ server },
   ]);
   onCleanup(async () => {
     await Promise.all(serverProcesses.map(({ stop }) => stop('SIGKILL')));
-    await proxy.stop();
+    await proxy.close();
   });
   return runWorkload(server, proxy, serverProcesses);
 });

@@ -8,7 +8,7 @@ const getHealthStatus = async ({ url }) => (await fetch(`${url}/health`)).status
 
 async function startProxy(server) {
   const proxy = await startDatabaseProxy(server.context.databaseUrl);
-  onTestFinished(proxy.stop);
+  onTestFinished(proxy.close);
   return proxy;
 }
 
@@ -58,9 +58,9 @@ test('Ctrl-C shuts the server down once, although npm repeats the signal', async
 test('/health follows PostgreSQL through a restart', async ({ server, startProcess }) => {
   const proxy = await startProxy(server);
   const serverProcess = await startProcess({ DATABASE_URL: proxy.url });
-  await proxy.stop();
+  proxy.cutConnections();
   expect(await getHealthStatus(serverProcess)).toBe(503);
-  await proxy.start();
+  proxy.acceptConnections();
   expect(await getHealthStatus(serverProcess)).toBe(200);
 });
 
@@ -79,9 +79,9 @@ test('long polls report changes again after a PostgreSQL restart', async ({
   const proxy = await startProxy(server);
   const serverProcess = await startProcess({ DATABASE_URL: proxy.url });
   const writer = await openPhone(server.jkt.agent, { apiUrl: serverProcess.url });
-  await proxy.stop();
+  proxy.cutConnections();
   await serverProcess.waitForOutput(/Feed listener failed to connect/);
-  await proxy.start();
+  proxy.acceptConnections();
 
   const reader = await openPhone(server.jkt.courier, createForegroundPorts(serverProcess));
   const { id } = await createReceipt(writer);

@@ -3,9 +3,9 @@ import { connect, createServer } from 'node:net';
 import { getConnectionConfig } from '@courier/server/database/database';
 import pg from 'pg';
 
-/** Listens on `port` of the loopback address, by default a free one. */
-export async function startTcpServer(handleConnection = (socket) => socket.destroy(), port = 0) {
-  const server = createServer(handleConnection).listen(port, '127.0.0.1');
+/** Listens on a free port of the loopback address. */
+export async function startTcpServer(handleConnection = (socket) => socket.destroy()) {
+  const server = createServer(handleConnection).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     port: server.address().port,
@@ -27,13 +27,14 @@ export async function reserveClosedPort() {
   };
 }
 
-/** Forwards to the PostgreSQL of `databaseUrl`. To its clients, `stop` then `start` is a restart. */
+/** Forwards to the PostgreSQL of `databaseUrl`. */
 export async function startDatabaseProxy(databaseUrl) {
   const { host, port } = new pg.Client(getConnectionConfig(databaseUrl));
   const upstreamAddress = host.startsWith('/')
     ? { path: `${host}/.s.PGSQL.${port}` }
     : { host, port };
   const sockets = new Set();
+  let isAccepting = true;
 
   function forwardBytes(source, destination) {
     sockets.add(source);
@@ -43,12 +44,19 @@ export async function startDatabaseProxy(databaseUrl) {
   }
 
   function handleConnection(client) {
+    if (!isAccepting) return client.destroy();
     const upstream = connect(upstreamAddress);
     forwardBytes(client, upstream);
     forwardBytes(upstream, client);
   }
 
-  let server = await startTcpServer(handleConnection);
+  /** Closes the open connections, and each new one until `acceptConnections` is called. */
+  function cutConnections() {
+    isAccepting = false;
+    for (const socket of sockets) socket.destroy();
+  }
+
+  const server = await startTcpServer(handleConnection);
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${server.port}`;
   url.searchParams.delete('host');
@@ -58,13 +66,11 @@ export async function startDatabaseProxy(databaseUrl) {
     stall() {
       for (const socket of sockets) socket.unpipe();
     },
-    async stop() {
-      const closing = server.close();
-      for (const socket of sockets) socket.destroy();
-      await closing;
-    },
-    async start() {
-      server = await startTcpServer(handleConnection, server.port);
+    cutConnections,
+    acceptConnections: () => (isAccepting = true),
+    close() {
+      cutConnections();
+      return server.close();
     },
   };
 }
