@@ -136,11 +136,3 @@ test('Sync now without a network says that the work is saved', async ({ server, 
 
   await expect(phone.getText(/^No connection. Your work is saved/)).toBeVisible();
 });
-
-test('an unknown link leads back to Today', async ({ server, openPhone }) => {
-  const phone = await openPhone(server.jkt.agent, { path: '/no-such-route' });
-
-  await phone.getButton('Go to Today').click();
-
-  await expect(phone.page.getByRole('tab', { selected: true })).toHaveAccessibleName('Today');
-});

@@ -55,6 +55,14 @@ describe('a stop', () => {
     await submitStep(courier, 'delivery.start', laterReceipt);
     expect(await listStopNames(courier)).toEqual(['Agus Pratama', 'Siti Rahayu', 'Dewi Lestari']);
   });
+
+  test('keeps its position after a restart', async ({ phones, courier }) => {
+    await createHeldReceipt(phones);
+    const { id } = await createHeldReceipt(phones, AGUS);
+    await moveStop(courier.account, id, 0);
+    await courier.restart();
+    expect(await listStopNames(courier)).toEqual(['Agus Pratama', 'Siti Rahayu']);
+  });
 });
 
 test("a proof is offered for the recipient's other held parcels only", async ({

@@ -51,6 +51,7 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `courierops://${path}`,
+  getLinkingURL: jest.fn(),
 }));
 jest.mock('expo-secure-store', () => {
   const values = new Map();

@@ -7,7 +7,9 @@ import { createDeviceServices } from '@courier/mobile/src/platform/device-servic
 import { Root } from '@courier/mobile/src/root';
 import { routeFiles } from '@courier/mobile/src/routes';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
+import { Linking } from 'react-native';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 const PRESS_EVENT = { nativeEvent: {} };
@@ -54,6 +56,14 @@ function buildPath(pattern) {
   return pattern.replace(/\[\w+\]/g, id) + (queries[pattern] ?? '');
 }
 
+/** Sets the link that starts the app, for Android and for iOS. */
+function setLaunchUrl(url) {
+  Linking.getInitialURL.mockResolvedValue(url);
+  getLinkingURL.mockReturnValue(url);
+}
+
+afterEach(() => setLaunchUrl(null));
+
 async function openRoute(path) {
   const reportError = jest.fn();
   render(<Root services={{ ...services, reportError }} />);
@@ -77,10 +87,16 @@ test('the receipt list renders its rows', async () => {
   expect(await screen.findByText(records.receipt.number, {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });
 
-test('an unknown path renders the not-found screen', async () => {
-  await openRoute('/no-such-route');
+test('an unknown link that starts the app leads to Today', async () => {
+  setLaunchUrl('courierops://no-such-route');
+  render(<Root services={services} />);
 
-  expect(screen.getByText('This page does not exist')).toBeOnTheScreen();
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Go to Today' }, WAIT_OPTIONS),
+    PRESS_EVENT,
+  );
+
+  expect(await screen.findByRole('tab', { name: 'Today' }, WAIT_OPTIONS)).toBeSelected();
 });
 
 test('a failing screen is reported, and the app reopens on Today', async () => {
