@@ -1,14 +1,15 @@
+import { mkdir, rm } from 'node:fs/promises';
+import { expect } from '@playwright/test';
 import { sql } from 'kysely';
 import { takeBackup } from '../support/table-backup';
 import { openTestContext, serveCompany, setUpCompany } from '../support/test-server';
 
-/** A table lock is granted only when the transactions that have written to the table have ended. */
-async function waitForWriters(database, tableNames) {
-  await database
-    .transaction()
-    .execute((transaction) =>
-      sql`lock ${sql.join(tableNames.map(sql.table))} in share mode`.execute(transaction),
-    );
+async function listOtherTransactions(database) {
+  const { rows } = await sql`
+    select query from pg_stat_activity
+    where datname = current_database() and backend_type = 'client backend'
+      and xact_start is not null and pid <> pg_backend_pid()`.execute(database);
+  return rows;
 }
 
 /**
@@ -18,7 +19,6 @@ async function waitForWriters(database, tableNames) {
 export async function openCompanyDatabase() {
   const { context, photoDirectory, closeContext } = await openTestContext();
   const company = await setUpCompany(context);
-  const tableNames = (await context.database.introspection.getTables()).map(({ name }) => name);
   const restoreBackup = await takeBackup({ context });
 
   function startServer() {
@@ -36,8 +36,10 @@ export async function openCompanyDatabase() {
       photoDirectory,
       async closeContext() {
         stopController.abort();
-        await waitForWriters(context.database, tableNames);
+        await expect.poll(() => listOtherTransactions(context.database)).toEqual([]);
         await restoreBackup();
+        await rm(photoDirectory, { recursive: true, maxRetries: 3 });
+        await mkdir(photoDirectory, { recursive: true });
       },
     });
   }

@@ -4,6 +4,7 @@ import { renderHtml } from '@courier/printing/render/html';
 import { decodeSymbols } from '../printing/decoder';
 import { SEEDED_SHIPMENTS } from '../printing/seeded-shipments';
 import { SERVER_URL } from '../printing/shipments';
+// Playwright would start a new worker for another `test` object.
 import { expect, test } from './fixtures';
 
 const PIXELS_PER_POINT = 96 / 72;
@@ -17,6 +18,7 @@ const RECEIPTS = SEEDED_SHIPMENTS.map(({ shipment, options, receiptCodes }) => (
   document: layOutSenderReceipt(shipment, SERVER_URL, options),
   codes: Object.values(receiptCodes),
 }));
+const DECODED_SAMPLES = [...LABELS, ...RECEIPTS.slice(0, 20)];
 
 // 240 dots per inch, which is coarser than an office printer.
 test.use({ deviceScaleFactor: 2.5 });
@@ -31,17 +33,9 @@ async function showDocuments(page, samples, paperMm) {
   return pages;
 }
 
-for (const [paperMm, firstIndex] of [
-  [58, 0],
-  [80, 100],
-]) {
-  test(`the HTML of 100 seeded labels and 10 receipts decodes at ${paperMm} mm`, async ({
-    page,
-  }) => {
-    const samples = [
-      ...LABELS.slice(firstIndex, firstIndex + 100),
-      ...RECEIPTS.slice(firstIndex, firstIndex + 10),
-    ];
+for (const [widthIndex, paperMm] of [58, 80].entries()) {
+  test(`the HTML of every second seeded document decodes at ${paperMm} mm`, async ({ page }) => {
+    const samples = DECODED_SAMPLES.filter((_sample, index) => index % 2 === widthIndex);
     for (let index = 0; index < samples.length; index += DOCUMENTS_PER_SCREENSHOT) {
       const batch = samples.slice(index, index + DOCUMENTS_PER_SCREENSHOT);
       await showDocuments(page, batch, paperMm);

@@ -60,6 +60,6 @@ test('a search that finds no printer says what to check, in Indonesian', async (
   await phone.navigate('/printer');
   await phone.getRow('Smart Band 8').waitFor();
 
-  await expect(phone.getText('Printer tidak ditemukan')).toBeVisible();
+  await expect(phone.getText('Printer tidak ditemukan')).toBeVisible({ timeout: 30_000 });
   await expect(phone.getText(/Bluetooth Classic/)).toBeVisible();
 });

@@ -19,6 +19,7 @@ test.beforeAll(async ({ browser }) => {
   await database.drop();
   devScript = startScript('dev', {
     DATABASE_URL: database.url,
+    DATABASE_POOL_SIZE: '3',
     HOST: '127.0.0.1',
     PORT: '0',
     PREVIEW_PORT: '0',

@@ -5,7 +5,7 @@ const FRAME_HEIGHT = 1600;
 
 export const SAMPLE_SCENE_URL = `data:image/svg+xml;base64,${btoa(SAMPLE_SCENE)}`;
 
-/** Draws the image at `imageUrl` centred in a frame of the size that a phone's camera delivers. */
+/** Draws the image at `imageUrl` centred in a frame that is larger than a stored photo. */
 export async function drawCameraFrame(imageUrl: string): Promise<HTMLCanvasElement> {
   const image = new Image();
   image.src = imageUrl;
