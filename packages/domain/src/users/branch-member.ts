@@ -1,5 +1,10 @@
 import type { CommandContext } from '../commands/command';
 import { refuse, type Refused } from '../refusals/refusal';
+import type { User } from './user';
+
+export function isActiveMember(user: User | null | undefined, branchId: string): boolean {
+  return user?.branchId === branchId && user.active;
+}
 
 /** Refuses a `userId` that is not an active member of the actor's branch. The user must be loaded. */
 export function checkBranchMember(
@@ -9,7 +14,5 @@ export function checkBranchMember(
   // The actor's own record names another branch when the command was made before a move.
   if (userId === actor.id) return undefined;
   const user = records.find('user', userId);
-  return user?.active && user.branchId === actor.branchId
-    ? undefined
-    : refuse('user_not_in_branch');
+  return isActiveMember(user, actor.branchId) ? undefined : refuse('user_not_in_branch');
 }

@@ -1,6 +1,7 @@
 import type { ParcelCounts } from '@courier/client/manifests/manifest-parcels';
 import { queryRecord } from '@courier/client/records/record-queries';
 import { hasDeparted } from '@courier/domain/manifests/manifest';
+import { isActiveMember } from '@courier/domain/users/branch-member';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
@@ -34,8 +35,7 @@ export function InactiveCourierBanner({
   const { t } = useLingui();
   const { actor } = useAccount();
   const courier = useLiveQuery(queryRecord('user', courierId));
-  if (courier === undefined || (courier?.active && courier.branchId === actor.branchId))
-    return null;
+  if (courier === undefined || isActiveMember(courier, actor.branchId)) return null;
   return (
     <Banner
       tone="problem"
