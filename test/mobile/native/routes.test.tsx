@@ -90,11 +90,9 @@ test('the receipt list renders its rows', async () => {
 test('an unknown link that starts the app leads to Today', async () => {
   setLaunchUrl('courierops://no-such-route');
   render(<Root services={services} />);
+  expect(await screen.findByText('This page does not exist', {}, WAIT_OPTIONS)).toBeOnTheScreen();
 
-  fireEvent.press(
-    await screen.findByRole('button', { name: 'Go to Today' }, WAIT_OPTIONS),
-    PRESS_EVENT,
-  );
+  fireEvent.press(screen.getByRole('button', { name: 'Go to Today' }), PRESS_EVENT);
 
   expect(await screen.findByRole('tab', { name: 'Today' }, WAIT_OPTIONS)).toBeSelected();
 });
