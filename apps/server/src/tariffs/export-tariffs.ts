@@ -1,7 +1,7 @@
 import type { Tariff } from '@courier/domain/tariffs/tariff';
 import type { ExportOptions } from '@courier/domain/tariffs/tariff-requests';
+import ExcelJS from 'exceljs';
 import Papa from 'papaparse';
-import writeXlsxFile from 'write-excel-file/node';
 
 const LABELS = {
   id: {
@@ -35,10 +35,10 @@ export async function exportTariffs(
   if (format === 'csv') {
     return Buffer.from(`${Papa.unparse([titles, ...rows], { escapeFormulae: true })}\r\n`);
   }
-  const header = titles.map((value) => ({ value, fontWeight: 'bold' as const }));
-  return writeXlsxFile([header, ...rows], {
-    sheet: sheetName,
-    columns: COLUMN_WIDTHS.map((width) => ({ width })),
-    stickyRowsCount: 1,
-  }).toBuffer();
+  const workbook = new ExcelJS.Workbook();
+  const worksheet = workbook.addWorksheet(sheetName, { views: [{ state: 'frozen', ySplit: 1 }] });
+  worksheet.columns = titles.map((header, index) => ({ header, width: COLUMN_WIDTHS[index] }));
+  worksheet.getRow(1).font = { bold: true };
+  worksheet.addRows(rows);
+  return Buffer.from(await workbook.xlsx.writeBuffer());
 }
