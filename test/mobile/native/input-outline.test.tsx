@@ -1,6 +1,10 @@
 import { InputOutline } from '@courier/mobile/src/ui/input-outline';
-import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated, Dimensions } from 'react-native';
+
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
 
 test.each([
   { fontScale: 1.1, expectedLineLimit: 1 },
@@ -8,11 +12,33 @@ test.each([
 ])(
   "a label's line limit is $expectedLineLimit at a font scale of $fontScale",
   ({ fontScale, expectedLineLimit }) => {
-    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+    setFontScale(fontScale);
 
     render(<InputOutline label="Bank or reference" isEmpty isInvalid={false} />);
 
     const label = screen.getByText('Bank or reference', { includeHiddenElements: true });
     expect(label.props.numberOfLines).toBe(expectedLineLimit);
+  },
+);
+
+test.each([
+  { isMotionReduced: false, expectedDurationMs: 150 },
+  { isMotionReduced: true, expectedDurationMs: 0 },
+])(
+  'a label floats in $expectedDurationMs ms when reduced motion is $isMotionReduced',
+  async ({ isMotionReduced, expectedDurationMs }) => {
+    setFontScale(1);
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isMotionReduced);
+    const timingSpy = jest.spyOn(Animated, 'timing').mockReturnValue({ start: jest.fn() });
+    render(<InputOutline label="Weight" isEmpty isInvalid={false} />);
+
+    screen.rerender(<InputOutline label="Weight" isEmpty isFocused isInvalid={false} />);
+
+    await waitFor(() =>
+      expect(timingSpy).toHaveBeenLastCalledWith(
+        expect.anything(),
+        expect.objectContaining({ toValue: 1, duration: expectedDurationMs }),
+      ),
+    );
   },
 );

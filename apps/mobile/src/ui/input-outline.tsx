@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useFontScale } from './font-scale';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
@@ -18,6 +18,11 @@ interface LabelProps {
   isFloating: boolean;
 }
 
+async function animateLabel(progress: Animated.Value, toValue: number): Promise<void> {
+  const duration = (await AccessibilityInfo.isReduceMotionEnabled()) ? 0 : FLOAT_DURATION_MS;
+  Animated.timing(progress, { toValue, duration, useNativeDriver: true }).start();
+}
+
 function FloatingLabel({ label, color, isFloating }: LabelProps): ReactNode {
   const colors = useColors();
   const toValue = isFloating ? 1 : 0;
@@ -27,8 +32,7 @@ function FloatingLabel({ label, color, isFloating }: LabelProps): ReactNode {
   useEffect(() => {
     if (lastValueRef.current === toValue) return;
     lastValueRef.current = toValue;
-    const options = { toValue, duration: FLOAT_DURATION_MS, useNativeDriver: true };
-    Animated.timing(progress, options).start();
+    void animateLabel(progress, toValue);
   }, [progress, toValue]);
 
   const interpolate = (...outputRange: number[]): Animated.AnimatedInterpolation<number> =>
