@@ -17,14 +17,15 @@ test.beforeAll(async ({ browser }) => {
   // Dropping the database leaves its creation to the script.
   database = await createTestDatabase();
   await database.drop();
-  devScript = startScript('dev', {
+  const environment = {
     DATABASE_URL: database.url,
     DATABASE_POOL_SIZE: '3',
     HOST: '127.0.0.1',
     PORT: '0',
     PREVIEW_PORT: '0',
     PHOTO_DIRECTORY: test.info().outputPath('photos'),
-  });
+  };
+  devScript = startScript('dev', environment, { usesNpm: true });
   [, workbenchUrl, apiUrl] = await devScript.waitForOutput(/Open (\S+).*API +(\S+)\n/s);
   page = await browser.newPage();
   [phoneA, phoneB] = ['A', 'B'].map(getStation);

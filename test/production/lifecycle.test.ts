@@ -34,7 +34,7 @@ test('SIGTERM answers an open long poll and exits with status 0', async ({
   server,
   startProcess,
 }) => {
-  const { url, terminate } = await startProcess();
+  const { url, terminate } = await startProcess({}, { usesNpm: true });
   const headers = await server.createAuthorizationHeaders(server.jkt.agent);
   const fetchPath = (path) => fetch(url + path, { headers });
   const { cursor } = await (await fetchPath('/sync/pull')).json();
@@ -50,7 +50,8 @@ test('SIGTERM answers an open long poll and exits with status 0', async ({
 test('Ctrl-C shuts the server down once, although npm repeats the signal', async ({
   startProcess,
 }) => {
-  const { exitCode, stdout } = await (await startProcess()).stop('SIGINT');
+  const { stop } = await startProcess({}, { usesNpm: true });
+  const { exitCode, stdout } = await stop('SIGINT');
   expect(exitCode).toBe(0);
   expect(stdout.match(/Shutting down/g)).toHaveLength(1);
 });

@@ -2,16 +2,16 @@ import { createObservableFlag } from '../support/headless-phone';
 import { test as serverTest } from '../support/server-fixtures';
 import { startServerProcess } from '../support/server-process';
 
-/** Adds `startProcess(environment)`, which runs the built server on the database of `server`. */
+/** Adds `startProcess(environment, options)`, which runs the built server on the database of `server`. */
 export const test = serverTest.extend('startProcess', ({ server }, { onCleanup }) => {
   const serverProcesses = [];
   onCleanup(() => Promise.all(serverProcesses.map(({ stop }) => stop('SIGKILL'))));
-  return async (environment = {}) => {
-    const serverProcess = await startServerProcess({
-      DATABASE_URL: server.context.databaseUrl,
-      PHOTO_DIRECTORY: server.photoDirectory,
-      ...environment,
-    });
+  const storageSettings = {
+    DATABASE_URL: server.context.databaseUrl,
+    PHOTO_DIRECTORY: server.photoDirectory,
+  };
+  return async (environment = {}, options = {}) => {
+    const serverProcess = await startServerProcess({ ...storageSettings, ...environment }, options);
     serverProcesses.push(serverProcess);
     return serverProcess;
   };

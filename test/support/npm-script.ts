@@ -1,10 +1,23 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 
-/** Starts `npm run <name>` in a process group of its own, as a terminal does. */
-export function startScript(name, environment, { scriptArguments = [], stdin = '' } = {}) {
+const { scripts: SCRIPTS } = JSON.parse(readFileSync('package.json', 'utf8'));
+
+/**
+ * Starts a script of package.json in a process group of its own, as a terminal does. npm takes half
+ * a second to start, so the script runs in a plain shell unless `usesNpm` is set.
+ */
+export function startScript(
+  name,
+  environment,
+  { scriptArguments = [], stdin = '', usesNpm = false } = {},
+) {
+  const [program, ...programArguments] = usesNpm
+    ? ['npm', 'run', '--silent', name, '--']
+    : ['sh', '-c', `${SCRIPTS[name]} "$@"`, name];
   const inheritedEntries = Object.entries(process.env).filter(([key]) => !key.startsWith('S3_'));
-  const child = spawn('npm', ['run', '--silent', name, '--', ...scriptArguments], {
+  const child = spawn(program, [...programArguments, ...scriptArguments], {
     env: { ...Object.fromEntries(inheritedEntries), ...environment },
     detached: true,
   });
@@ -22,11 +35,11 @@ export function startScript(name, environment, { scriptArguments = [], stdin = '
     async waitForOutput(pattern) {
       while (!pattern.test(output.stdout)) {
         const event = await Promise.race([once(child.stdout, 'data'), result]);
-        if ('exitCode' in event) throw new Error(`npm run ${name} exited: ${output.stderr}`);
+        if ('exitCode' in event) throw new Error(`Script ${name} exited: ${output.stderr}`);
       }
       return pattern.exec(output.stdout);
     },
-    /** Sends SIGTERM to npm alone, as a container runtime does. */
+    /** Sends SIGTERM to the first process alone, as a container runtime does. */
     terminate() {
       child.kill('SIGTERM');
       return result;
