@@ -6,7 +6,7 @@ import { registerRobotoFonts } from './src/fonts';
 import { discardPhone, PreviewApp, startPhone } from './src/preview-app';
 
 window.preview = { startPhone, discardPhone };
-void startPhone();
+void startPhone({ isPersistent: true });
 
 registerRobotoFonts();
 registerRootComponent(PreviewApp);

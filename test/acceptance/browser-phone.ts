@@ -80,9 +80,12 @@ export class BrowserPhone {
   }
 
   /** Mounts the app on a new phone, on which `user` has signed in and synced unless that is null. */
-  async launchApp(user) {
+  async launchApp(user, { isPersistent }) {
     const credentials = user ? { email: user.authSubject, password: PASSWORD } : undefined;
-    await this.page.evaluate((value) => window.preview.startPhone(value), credentials);
+    await this.page.evaluate((options) => window.preview.startPhone(options), {
+      credentials,
+      isPersistent,
+    });
     if (user) await this.page.getByRole('tablist').waitFor();
   }
 
@@ -115,7 +118,7 @@ export class BrowserPhone {
     return this.page.evaluate(() => window.phone.links.listOpened());
   }
 
-  /** Kills the app and launches it again. */
+  /** Kills the app and launches it again. Only a phone opened with `isPersistent` keeps its databases. */
   async restart() {
     await this.page.goto('/');
   }

@@ -77,7 +77,7 @@ test("a courier's day offline reaches the agent with the times at which it happe
   test.slow();
   await createAssignedPickup(phones.agent, server.bdo.courier, { date: '2099-01-07' });
   for (const fields of [{}, AGUS, DEWI, RUDI]) await createHeldReceipt(phones, fields);
-  const courier = await openPhone(server.bdo.courier, { hasFakeClock: true });
+  const courier = await openPhone(server.bdo.courier, { hasFakeClock: true, isPersistent: true });
   await courier.goOffline();
   const setPhoneTime = createPhoneClock(courier, server);
 

@@ -7,9 +7,13 @@ import { openHeadlessPhone } from '../support/headless-phone';
 import { openSqliteConnection } from '../support/sqlite-connection';
 import { BrowserPhone } from './browser-phone';
 import { openCompanyDatabase } from './company-database';
+import { FAKE_CAMERA_ARGUMENTS } from './fake-camera';
 import { PagePool } from './page-pool';
 
 const LOCALES = { en: 'en-US', id: 'id-ID' };
+
+/** On a few cores, V8's top compiler tiers cost these short tests more CPU time than they save. */
+const V8_ARGUMENT = '--js-flags=--no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering';
 
 export { expect };
 
@@ -35,9 +39,18 @@ const workerTest = base.extend({
     { scope: 'worker' },
   ],
 
+  launchOptions: [
+    ({ launchOptions }, provide) =>
+      provide({
+        ...launchOptions,
+        args: [...launchOptions.args, V8_ARGUMENT, ...FAKE_CAMERA_ARGUMENTS],
+      }),
+    { scope: 'worker' },
+  ],
+
   pagePool: [
-    async ({ playwright, launchOptions }, provide) => {
-      const pagePool = new PagePool(playwright.chromium, launchOptions.args);
+    async ({ browser }, provide) => {
+      const pagePool = new PagePool(browser);
       await provide(pagePool);
       await pagePool.close();
     },
@@ -70,7 +83,7 @@ export const test = workerTest.extend({
   },
 
   /**
-   * Opens the app in a browser of its own with empty storage, signed in as `user` unless
+   * Opens the app in a page of its own with empty storage, signed in as `user` unless
    * that is null. `language` is the device's. An error that the app throws or reports fails the test.
    */
   openPhone: async ({ pagePool, previewUrl }, provide, testInfo) => {
@@ -85,19 +98,18 @@ export const test = workerTest.extend({
           height = 740,
           path = '/',
           hasFakeClock = false,
-          chromiumArguments = [],
+          isPersistent = false,
         } = {},
       ) => {
         const page = await pagePool.acquirePage(LOCALES[language], {
           baseURL: previewUrl,
           hasFakeClock,
-          chromiumArguments,
         });
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize({ width, height });
         const phone = new BrowserPhone(page);
         phones.push(phone);
-        await phone.launchApp(user);
+        await phone.launchApp(user, { isPersistent });
         if (path !== '/') await phone.navigate(path);
         return phone;
       },

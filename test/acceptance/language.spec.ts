@@ -11,7 +11,7 @@ async function chooseIndonesian(phone) {
 }
 
 test('the language chosen on the sign-in screen survives a restart', async ({ openPhone }) => {
-  const phone = await openPhone(null);
+  const phone = await openPhone(null, { isPersistent: true });
   await phone.getOption('Bahasa Indonesia').click();
   await expect(phone.getButton('Masuk')).toBeVisible();
 

@@ -1,8 +1,5 @@
-/** Most tests open one or two phones, and each page keeps a browser in memory. */
+/** Most tests open one or two phones, and each page keeps a renderer process in memory. */
 const MAX_IDLE_PAGE_COUNT = 4;
-
-/** On a few cores, V8's top compiler tiers cost these short tests more CPU time than they save. */
-const V8_ARGUMENT = '--js-flags=--no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering';
 
 /** Removes the phone and everything that it has stored. */
 async function clearPage({ page, session }) {
@@ -21,31 +18,25 @@ async function clearPage({ page, session }) {
 
 /**
  * Reuses pages between the tests of a worker, because loading and compiling the app and SQLite takes
- * longer than most tests. Each page has a browser profile of its own on disk, because an incognito
- * context sends each of SQLite's reads and writes to another process.
+ * longer than most tests. Each page has a browser context of its own.
  */
 export class PagePool {
   private idleEntries = [];
   private entriesByPage = new WeakMap();
 
-  constructor(
-    private browserType,
-    private defaultArguments,
-  ) {}
+  constructor(private browser) {}
 
   /**
-   * Returns a page that has loaded the preview and runs no phone. `browserOptions` cannot be
+   * Returns a page that has loaded the preview and runs no phone. `pageOptions` cannot be
    * changed on an open page, so only a page with equal ones is reused.
    */
-  async acquirePage(locale, browserOptions) {
-    const key = JSON.stringify(browserOptions);
+  async acquirePage(locale, pageOptions) {
+    const key = JSON.stringify(pageOptions);
     const index = this.idleEntries.findLastIndex((entry) => entry.key === key);
     const [{ page, session }] =
-      index >= 0
-        ? this.idleEntries.splice(index, 1)
-        : [await this.createEntry(key, browserOptions)];
+      index >= 0 ? this.idleEntries.splice(index, 1) : [await this.createEntry(key, pageOptions)];
     await session.send('Emulation.setUserAgentOverride', { userAgent: '', acceptLanguage: locale });
-    if (browserOptions.hasFakeClock) await page.clock.setSystemTime(Date.now());
+    if (pageOptions.hasFakeClock) await page.clock.setSystemTime(Date.now());
     return page;
   }
 
@@ -61,12 +52,10 @@ export class PagePool {
     await Promise.all(this.idleEntries.map(({ page }) => page.context().close()));
   }
 
-  private async createEntry(key, { baseURL, hasFakeClock, chromiumArguments }) {
-    const context = await this.browserType.launchPersistentContext('', {
-      baseURL,
-      args: [...this.defaultArguments, V8_ARGUMENT, ...chromiumArguments],
-    });
-    const [page] = context.pages();
+  private async createEntry(key, { baseURL, hasFakeClock }) {
+    // Without a GPU, each frame of an animation costs CPU time.
+    const context = await this.browser.newContext({ baseURL, reducedMotion: 'reduce' });
+    const page = await context.newPage();
     // A fake clock cannot control the timers that were started before it.
     if (hasFakeClock) await page.clock.install();
     await page.goto('/');

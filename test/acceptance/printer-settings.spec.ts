@@ -9,7 +9,7 @@ function setBluetooth(phone, settings) {
 }
 
 test('the paired printer and its paper width survive a restart', async ({ server, openPhone }) => {
-  const phone = await openPhone(server.jkt.courier, { path: '/printer' });
+  const phone = await openPhone(server.jkt.courier, { path: '/printer', isPersistent: true });
   await phone.getRow('MPT-II').click();
   await phone.getButton('Test print').waitFor();
   await phone.getOption('80 mm').click();

@@ -189,7 +189,7 @@ test("a demoted supervisor's draft saves without its unfinished override", async
 });
 
 test('a half-written receipt survives a killed app', async ({ server, openPhone }) => {
-  const phone = await openPhone(server.jkt.agent, NEW_RECEIPT);
+  const phone = await openPhone(server.jkt.agent, { ...NEW_RECEIPT, isPersistent: true });
   await selectDestination(phone, 'Kota Bandung');
   await phone.getField('Recipient name').fill('Siti Rah');
   await expect.poll(() => readDraft(phone)).toMatchObject({ recipientName: 'Siti Rah' });

@@ -1,4 +1,4 @@
-// Serves a phone's SQLite databases, stored in the origin private file system under the worker's name.
+// Serves a phone's SQLite databases, stored in memory or in the origin private file system under the worker's name.
 import initializeSqlite from './sqlite-wasm/index.mjs';
 
 /** The database, its journal and its write-ahead log. */
@@ -12,17 +12,21 @@ function acquireLock(name) {
   });
 }
 
+// The other OPFS file systems need cross-origin isolation and log a warning without it.
+self.sqlite3ApiConfig = { disable: { vfs: { opfs: true, 'opfs-wl': true } } };
+const sqlitePromise = initializeSqlite();
+
 async function openPool() {
-  // The other OPFS file systems need cross-origin isolation and log a warning without it.
-  self.sqlite3ApiConfig = { disable: { vfs: { opfs: true, 'opfs-wl': true } } };
-  const [sqlite] = await Promise.all([initializeSqlite(), acquireLock(self.name)]);
+  const [sqlite] = await Promise.all([sqlitePromise, acquireLock(self.name)]);
   return sqlite.installOpfsSAHPoolVfs({ directory: self.name });
 }
 
 const poolPromise = openPool();
 const databases = new Map();
 
-async function openDatabase(databaseName) {
+async function openDatabase(databaseName, isPersistent) {
+  const sqlite = await sqlitePromise;
+  if (!isPersistent) return new sqlite.oo1.DB(':memory:');
   const pool = await poolPromise;
   await pool.reserveMinimumCapacity(
     pool.getFileCount() + FILES_PER_DATABASE * (databases.size + 1),
@@ -33,8 +37,9 @@ async function openDatabase(databaseName) {
   return database;
 }
 
-async function executeStatement({ databaseName, sql, parameters }) {
-  if (!databases.has(databaseName)) databases.set(databaseName, await openDatabase(databaseName));
+async function executeStatement({ databaseName, isPersistent, sql, parameters }) {
+  if (!databases.has(databaseName))
+    databases.set(databaseName, await openDatabase(databaseName, isPersistent));
   const bind = parameters.length > 0 ? parameters : undefined;
   return databases.get(databaseName).selectObjects(sql, bind);
 }

@@ -17,9 +17,16 @@ declare global {
 const sqlite = createSqliteStandIn(openPhoneStorage().phoneName);
 const servicesStore = createStore<Services | null>(() => null);
 
-/** Launches the app on new stand-ins. With `credentials`, it signs in before the first render. */
-export async function startPhone(credentials?: { email: string; password: string }): Promise<void> {
-  const { services, controls } = createPreviewPhone(sqlite);
+interface PhoneOptions {
+  /** With these, the phone signs in before the first render. */
+  credentials?: { email: string; password: string };
+  /** Whether the phone's databases survive a page reload. */
+  isPersistent: boolean;
+}
+
+/** Launches the app on new stand-ins. */
+export async function startPhone({ credentials, isPersistent }: PhoneOptions): Promise<void> {
+  const { services, controls } = createPreviewPhone(sqlite, isPersistent);
   window.phone = controls;
   if (credentials) await controls.session.signIn(credentials.email, credentials.password);
   servicesStore.setState(services, true);

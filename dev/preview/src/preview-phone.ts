@@ -44,7 +44,10 @@ function reportError(error: unknown): void {
 }
 
 /** Builds the app's services from stand-ins, with the controls that operate them. */
-export function createPreviewPhone(sqlite: SqliteStandIn): {
+export function createPreviewPhone(
+  sqlite: SqliteStandIn,
+  isPersistent: boolean,
+): {
   services: Services;
   controls: PhoneControls;
 } {
@@ -59,7 +62,7 @@ export function createPreviewPhone(sqlite: SqliteStandIn): {
   const scanFeedback = createScanFeedbackStandIn();
   const loadClient = createClientLoader({
     apiUrl: resolveApiUrl(storage),
-    openDatabase: sqlite.openDatabase,
+    openDatabase: (databaseName) => sqlite.openDatabase(databaseName, isPersistent),
     fetch: network.fetch,
     clock: SYSTEM_CLOCK,
     createId: () => crypto.randomUUID(),

@@ -1,17 +1,20 @@
-import type { ClientPorts, SqlConnection, SqlValue } from '@courier/client/ports';
+import type { SqlConnection, SqlValue } from '@courier/client/ports';
 
 export interface StorageControls {
   /** While full, every INSERT and UPDATE fails as it does on a full disk. */
   setFull: (isFull: boolean) => void;
 }
 
-export interface SqliteStandIn extends Pick<ClientPorts, 'openDatabase'> {
+export interface SqliteStandIn {
+  /** A database that is not persistent is faster, and is lost when the page reloads. */
+  openDatabase: (databaseName: string, isPersistent: boolean) => Promise<SqlConnection>;
   deleteDatabases: () => Promise<void>;
   controls: StorageControls;
 }
 
 interface Statement {
   databaseName: string;
+  isPersistent: boolean;
   sql: string;
   parameters: SqlValue[];
 }
@@ -33,7 +36,7 @@ function connectWorker(worker: Worker): (request: WorkerRequest) => Promise<unkn
     });
 }
 
-/** Persistent SQLite in WebAssembly, in one worker. */
+/** SQLite in WebAssembly, in one worker. */
 export function createSqliteStandIn(phoneName: string): SqliteStandIn {
   const worker = new Worker(`${location.origin}/sqlite-worker.js`, {
     type: 'module',
@@ -42,7 +45,7 @@ export function createSqliteStandIn(phoneName: string): SqliteStandIn {
   const executeInWorker = connectWorker(worker);
   let isStorageFull = false;
 
-  function openDatabase(databaseName: string): Promise<SqlConnection> {
+  function openDatabase(databaseName: string, isPersistent: boolean): Promise<SqlConnection> {
     let isClosed = false;
     return Promise.resolve({
       execute(sql, parameters) {
@@ -50,7 +53,7 @@ export function createSqliteStandIn(phoneName: string): SqliteStandIn {
         if (isClosed) return new Promise(() => undefined);
         return isStorageFull && /^\s*(insert|update)/i.test(sql)
           ? Promise.reject(new Error('database or disk is full'))
-          : executeInWorker({ databaseName, sql, parameters });
+          : executeInWorker({ databaseName, isPersistent, sql, parameters });
       },
       close() {
         isClosed = true;
