@@ -42,6 +42,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// jest-expo imitates Expo Go, and the app runs only as a build of its own.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-camera', () => ({
   ...jest.requireActual('expo-camera'),
