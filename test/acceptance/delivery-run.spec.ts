@@ -1,4 +1,4 @@
-import { updateUser } from '@courier/server/users/update-user';
+import { moveUser, updateUser } from '@courier/server/users/update-user';
 import {
   closeManifest,
   createArrivedReceipt,
@@ -8,6 +8,8 @@ import {
   submitStep,
 } from '../support/parcel-actions';
 import { expect, test } from './fixtures';
+
+const INACTIVE_COURIER_WARNING = 'This courier is no longer active here';
 
 test('Add to delivery run creates a run that holds the parcel', async ({
   server,
@@ -40,15 +42,30 @@ test('a run warns before departure that its courier is deactivated', async ({
   const run = await createManifest(agent, { courierId: server.bdo.courier.id }, [receipt]);
   await closeManifest(agent, run.id);
   const phone = await openPhone(server.bdo.agent, { path: `/manifests/${run.id}` });
-  const warning = 'This courier is no longer active here';
   await phone.getRow(receipt.number).waitFor();
-  await expect(phone.getText(warning)).toBeHidden();
+  await expect(phone.getText(INACTIVE_COURIER_WARNING)).toBeHidden();
 
   await updateUser(server.context, server.bdo.courier, { active: false });
 
-  await expect(phone.getText(warning)).toBeVisible();
+  await expect(phone.getText(INACTIVE_COURIER_WARNING)).toBeVisible();
   await phone.getButton('Depart').click();
-  await expect(phone.page.getByRole('dialog')).toContainText(warning);
+  await expect(phone.page.getByRole('dialog')).toContainText(INACTIVE_COURIER_WARNING);
+});
+
+test('a run warns that its courier has moved to another branch', async ({
+  server,
+  openPhone,
+  openHeadlessPhone,
+}) => {
+  const agent = await openHeadlessPhone(server.bdo.agent);
+  const run = await createManifest(agent, { courierId: server.bdo.courier.id });
+  const phone = await openPhone(server.bdo.agent, { path: `/manifests/${run.id}` });
+  await phone.getText('Delivery run · Kurnia Bandung').waitFor();
+  await expect(phone.getText(INACTIVE_COURIER_WARNING)).toBeHidden();
+
+  await moveUser(server.context, server.bdo.courier, server.sub.id);
+
+  await expect(phone.getText(INACTIVE_COURIER_WARNING)).toBeVisible();
 });
 
 test("a run's return lists what came back", async ({ server, openPhone, openHeadlessPhone }) => {
