@@ -56,7 +56,16 @@ export async function serveCompany(company, testContext) {
     getTime: () => testContext.context.getTime() + clockOffsetMs,
   };
 
-  const api = await buildServer(context, { logger: { level: process.env.LOG_LEVEL ?? 'error' } });
+  // Log lines after `stop()` are discarded, because a running handler fails when its database closes.
+  let isStopped = false;
+  const stream = {
+    write(line) {
+      if (!isStopped) process.stdout.write(line);
+    },
+  };
+  const api = await buildServer(context, {
+    logger: { level: process.env.LOG_LEVEL ?? 'error', stream },
+  });
   // The preview runs on another origin.
   await api.register(cors, { methods: '*', exposedHeaders: [SERVER_TIME_HEADER], maxAge: 3600 });
   const url = await api.listen({ host: '127.0.0.1', port: 0 });
@@ -99,6 +108,7 @@ export async function serveCompany(company, testContext) {
       const closing = api.close();
       api.server.closeAllConnections();
       await closing;
+      isStopped = true;
       await closeContext();
     },
   };
