@@ -7,6 +7,7 @@ import { PASSWORD } from '../support/test-company';
  */
 export class BrowserPhone {
   private errors = [];
+  private isPersistent = true;
 
   constructor(readonly page: Page) {
     page.on('pageerror', (error) => this.errors.push(error));
@@ -81,6 +82,7 @@ export class BrowserPhone {
 
   /** Mounts the app on a new phone, on which `user` has signed in and synced unless that is null. */
   async launchApp(user, { isPersistent }) {
+    this.isPersistent = isPersistent;
     const credentials = user ? { email: user.authSubject, password: PASSWORD } : undefined;
     await this.page.evaluate((options) => window.preview.startPhone(options), {
       credentials,
@@ -118,8 +120,9 @@ export class BrowserPhone {
     return this.page.evaluate(() => window.phone.links.listOpened());
   }
 
-  /** Kills the app and launches it again. Only a phone opened with `isPersistent` keeps its databases. */
+  /** Kills the app and launches it again. */
   async restart() {
+    if (!this.isPersistent) throw new Error('restart() needs a phone opened with isPersistent.');
     await this.page.goto('/');
   }
 

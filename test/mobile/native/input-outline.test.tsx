@@ -29,16 +29,16 @@ test.each([
   async ({ isMotionReduced, expectedDurationMs }) => {
     setFontScale(1);
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isMotionReduced);
-    const timingSpy = jest.spyOn(Animated, 'timing').mockReturnValue({ start: jest.fn() });
+    const start = jest.fn();
+    const timingSpy = jest.spyOn(Animated, 'timing').mockReturnValueOnce({ start });
     render(<InputOutline label="Weight" isEmpty isInvalid={false} />);
 
     screen.rerender(<InputOutline label="Weight" isEmpty isFocused isInvalid={false} />);
 
-    await waitFor(() =>
-      expect(timingSpy).toHaveBeenLastCalledWith(
-        expect.anything(),
-        expect.objectContaining({ toValue: 1, duration: expectedDurationMs }),
-      ),
+    await waitFor(() => expect(start).toHaveBeenCalled());
+    expect(timingSpy).toHaveBeenLastCalledWith(
+      expect.anything(),
+      expect.objectContaining({ toValue: 1, duration: expectedDurationMs }),
     );
   },
 );
