@@ -4,7 +4,7 @@ import { test as base, expect } from '@playwright/test';
 import { EXPORT_DIRECTORY } from '../../dev/preview/host/export-preview';
 import { buildPreviewServer } from '../../dev/preview/host/preview-server';
 import { openHeadlessPhone } from '../support/headless-phone';
-import { openSqliteConnection } from '../support/sqlite-connection';
+import { createMemoryDatabaseOpener } from '../support/sqlite-connection';
 import { BrowserPhone } from './browser-phone';
 import { openCompanyDatabase } from './company-database';
 import { FAKE_CAMERA_ARGUMENTS } from './fake-camera';
@@ -128,7 +128,7 @@ export const test = workerTest.extend({
   openHeadlessPhone: async ({ server }, provide) => {
     const phones = [];
     await provide(async (user) => {
-      const openDatabase = async () => openSqliteConnection(':memory:');
+      const openDatabase = createMemoryDatabaseOpener();
       const phone = await openHeadlessPhone(server, user, { openDatabase });
       phones.push(phone);
       return phone;

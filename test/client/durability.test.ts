@@ -10,7 +10,7 @@ test('after a pull, saving a command and retiring it both wait for the disk', as
   server,
   openPhone,
 }) => {
-  const phone = await openPhone(server.jkt.agent);
+  const phone = await openPhone(server.jkt.agent, {}, { isOnDisk: true });
   const outboxWrites = [];
   phone.ports.openDatabase = async (name) => {
     const connection = openSqliteConnection(join(phone.directory, `${name}.db`));

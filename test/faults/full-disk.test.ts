@@ -31,7 +31,7 @@ test('a save on a full disk fails with its cause and keeps the earlier saves', a
   server,
   openPhone,
 }) => {
-  const phone = await openPhone(server.sub.agent);
+  const phone = await openPhone(server.sub.agent, {}, { isOnDisk: true });
   phone.goOffline();
   const firstReceipt = await createReceipt(phone);
 
@@ -49,7 +49,7 @@ test('a save that failed on a full disk succeeds with the same number once there
   server,
   openPhone,
 }) => {
-  const phone = await openPhone(server.jkt.agent);
+  const phone = await openPhone(server.jkt.agent, {}, { isOnDisk: true });
   phone.goOffline();
   const firstReceipt = await createReceipt(phone);
   const { savedReceipts } = await saveUntilFull(phone);
@@ -66,7 +66,7 @@ test('a pull that failed on a full disk is repeated once there is space', async 
   server,
   openPhone,
 }) => {
-  const phone = await openPhone(server.bdo.agent);
+  const phone = await openPhone(server.bdo.agent, {}, { isOnDisk: true });
   const factory = new RecordFactory(server);
   const receipts = [];
   for (let index = 0; index < 10; index++) receipts.push(await factory.createReceipt());

@@ -1,5 +1,6 @@
 import { test as baseTest } from 'vitest';
 import { openHeadlessPhone } from './headless-phone';
+import { createMemoryDatabaseOpener } from './sqlite-connection';
 import { createCompanyTemplate, startTestServer } from './test-server';
 
 /** Vitest's `test` with one `server` per file and an `openPhone(user)` whose phones close after each test. */
@@ -18,8 +19,9 @@ export const test = baseTest
   .extend('openPhone', ({ server }, { onCleanup }) => {
     const phones = [];
     onCleanup(() => Promise.all(phones.map((phone) => phone.close())));
-    return async (user, portOverrides = {}) => {
-      const phone = await openHeadlessPhone(server, user, portOverrides);
+    return async (user, portOverrides = {}, { isOnDisk = false } = {}) => {
+      const storagePorts = isOnDisk ? {} : { openDatabase: createMemoryDatabaseOpener() };
+      const phone = await openHeadlessPhone(server, user, { ...storagePorts, ...portOverrides });
       phones.push(phone);
       return phone;
     };

@@ -1,8 +1,6 @@
 import Sqlite from 'better-sqlite3';
 
-/** Opens a better-sqlite3 file behind the client's SQL port. */
-export function openSqliteConnection(filePath) {
-  const database = new Sqlite(filePath);
+function createConnection(database) {
   const statements = new Map();
   return {
     async execute(sql, parameters) {
@@ -15,5 +13,25 @@ export function openSqliteConnection(filePath) {
     async close() {
       database.close();
     },
+  };
+}
+
+/** Opens a better-sqlite3 file behind the client's SQL port. */
+export function openSqliteConnection(filePath) {
+  return createConnection(new Sqlite(filePath));
+}
+
+/** Returns an `openDatabase` port whose databases are in memory. They can be closed and opened again. */
+export function createMemoryDatabaseOpener() {
+  const imagesByName = new Map();
+  return async (name) => {
+    const database = new Sqlite(imagesByName.get(name) ?? ':memory:');
+    return {
+      ...createConnection(database),
+      async close() {
+        imagesByName.set(name, database.serialize());
+        database.close();
+      },
+    };
   };
 }
