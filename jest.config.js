@@ -1,6 +1,6 @@
 // Jest runs only the tests that need React Native's own modules. Vitest runs the other headless tests.
 import { fileURLToPath } from 'node:url';
-import { TEST_PLATFORMS } from './test/mobile/test-platforms.js';
+import { TEST_PROFILE } from './test/support/test-profile.js';
 
 const BABEL_CONFIG_PATH = fileURLToPath(new URL('apps/mobile/babel.config.js', import.meta.url));
 
@@ -35,7 +35,11 @@ function createProject(platform) {
       '/packages/(client|domain|printing)/src/.*\\.ts$': packageTransformer,
       '\\.[jt]sx?$': [
         '<rootDir>/test/mobile/native/babel-transformer.cjs',
-        { configFile: BABEL_CONFIG_PATH, platform },
+        {
+          configFile: BABEL_CONFIG_PATH,
+          platform,
+          supportsReactCompiler: TEST_PROFILE.usesReactCompilerInJest,
+        },
       ],
       '\\.po$': '<rootDir>/test/mobile/native/catalog-transformer.cjs',
     },
@@ -44,7 +48,7 @@ function createProject(platform) {
 }
 
 export default {
-  projects: TEST_PLATFORMS.map(createProject),
+  projects: TEST_PROFILE.platforms.map(createProject),
   // A second platform then finds its files compiled.
   maxWorkers: 1,
   testTimeout: 120_000,

@@ -18,10 +18,10 @@ const RECEIPTS = SEEDED_SHIPMENTS.map(({ shipment, options, receiptCodes }) => (
   document: layOutSenderReceipt(shipment, SERVER_URL, options),
   codes: Object.values(receiptCodes),
 }));
-const DECODED_SAMPLES = [...LABELS, ...RECEIPTS.slice(0, 20)];
 
 // 240 dots per inch, which is coarser than an office printer.
 test.use({ deviceScaleFactor: 2.5 });
+test.describe.configure({ timeout: 240_000 });
 
 async function showDocuments(page, samples, paperMm) {
   const pages = renderHtml(
@@ -33,18 +33,23 @@ async function showDocuments(page, samples, paperMm) {
   return pages;
 }
 
-for (const [widthIndex, paperMm] of [58, 80].entries()) {
-  test(`the HTML of every second seeded document decodes at ${paperMm} mm`, async ({ page }) => {
-    const samples = DECODED_SAMPLES.filter((_sample, index) => index % 2 === widthIndex);
-    for (let index = 0; index < samples.length; index += DOCUMENTS_PER_SCREENSHOT) {
-      const batch = samples.slice(index, index + DOCUMENTS_PER_SCREENSHOT);
-      await showDocuments(page, batch, paperMm);
-      const symbols = await decodeSymbols(await page.screenshot({ fullPage: true, type: 'jpeg' }));
-      expect(symbols.map(({ text }) => text).sort()).toEqual(
-        batch.flatMap(({ codes }) => codes).sort(),
-      );
-    }
-  });
+async function expectCodes(page, samples, paperMm) {
+  for (let index = 0; index < samples.length; index += DOCUMENTS_PER_SCREENSHOT) {
+    const batch = samples.slice(index, index + DOCUMENTS_PER_SCREENSHOT);
+    await showDocuments(page, batch, paperMm);
+    const symbols = await decodeSymbols(await page.screenshot({ fullPage: true, type: 'jpeg' }));
+    expect(symbols.map(({ text }) => text).sort()).toEqual(
+      batch.flatMap(({ codes }) => codes).sort(),
+    );
+  }
+}
+
+for (const paperMm of [58, 80]) {
+  test(`the HTML of seeded labels decodes at ${paperMm} mm`, ({ page }) =>
+    expectCodes(page, LABELS, paperMm));
+
+  test(`the HTML of seeded sender receipts decodes at ${paperMm} mm`, ({ page }) =>
+    expectCodes(page, RECEIPTS, paperMm));
 
   test(`entered text stays text and inside the page in HTML at ${paperMm} mm`, async ({ page }) => {
     for (const samples of [LABELS, RECEIPTS]) {
@@ -62,12 +67,12 @@ for (const [widthIndex, paperMm] of [58, 80].entries()) {
     }
   });
 
-  test(`a PDF of 50 labels has 50 pages at ${paperMm} mm`, async ({ page }) => {
-    const { widthPt, heightPt } = await showDocuments(page, LABELS.slice(0, 50), paperMm);
+  test(`a PDF has one page for each label at ${paperMm} mm`, async ({ page }) => {
+    const { widthPt, heightPt } = await showDocuments(page, LABELS, paperMm);
     const pdf = await page.pdf({
       width: widthPt * PIXELS_PER_POINT,
       height: heightPt * PIXELS_PER_POINT,
     });
-    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(50);
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(LABELS.length);
   });
 }

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { runExpo } from '../../dev/preview/host/run-expo';
-import { TEST_PLATFORMS } from './test-platforms';
+import { TEST_PROFILE } from '../support/test-profile';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 const HERMES_MAGIC_NUMBER = 0x1f1903c103bc1fc6n;
@@ -25,14 +25,14 @@ function listSourcePaths(platform) {
 }
 
 beforeAll(async () => {
-  const platformOptions = TEST_PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  const platformOptions = TEST_PROFILE.platforms.flatMap((platform) => ['--platform', platform]);
   const outputOptions = ['--source-maps', '--output-dir', outputDirectory];
   await runExpo('apps/mobile', ['export', ...platformOptions, ...outputOptions]);
 }, EXPORT_TIMEOUT_MS);
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
-describe.each(TEST_PLATFORMS)('the %s bundle', (platform) => {
+describe.each(TEST_PROFILE.platforms)('the %s bundle', (platform) => {
   test('is Hermes bytecode', () => {
     expect(readOutput(getBundlePath(platform)).readBigUInt64LE()).toBe(HERMES_MAGIC_NUMBER);
   });

@@ -49,8 +49,8 @@ function expectWholeTexts(sheet, texts) {
   for (const { printed } of texts) expect(printedText).toContain(printed);
 }
 
-describe.each([58, 80])('on %d mm paper', (paperMm) => {
-  test('200 seeded labels scan back and show every name and address in full', async () => {
+describe.each([58, 80])('on %d mm paper', { timeout: 180_000 }, (paperMm) => {
+  test('seeded labels scan back and show every name and address in full', async () => {
     for (const { shipment, piece, options, texts, labelCodes } of SEEDED_SHIPMENTS) {
       const sheet = await printSheet(layOutLabel(shipment, piece, options), paperMm);
       await expectCodes(sheet, labelCodes);
@@ -58,8 +58,8 @@ describe.each([58, 80])('on %d mm paper', (paperMm) => {
     }
   });
 
-  test('20 seeded sender receipts scan back and show every name and address in full', async () => {
-    for (const { shipment, options, texts, receiptCodes } of SEEDED_SHIPMENTS.slice(0, 20)) {
+  test('seeded sender receipts scan back and show every name and address in full', async () => {
+    for (const { shipment, options, texts, receiptCodes } of SEEDED_SHIPMENTS) {
       const sheet = await printSheet(layOutSenderReceipt(shipment, SERVER_URL, options), paperMm);
       await expectCodes(sheet, receiptCodes);
       expectWholeTexts(sheet, texts);

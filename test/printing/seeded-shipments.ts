@@ -1,6 +1,7 @@
 import { CITIES } from '@courier/domain/cities/cities';
 import { formatDocumentNumber } from '@courier/domain/numbers/document-number';
 import fc from 'fast-check';
+import { TEST_PROFILE } from '../support/test-profile';
 import { createShipment } from './shipments';
 
 /** Each entered fragment, and what the paper must show of it apart from spaces. */
@@ -61,7 +62,7 @@ const sampleArbitrary = fc.record({
 });
 
 export const SEEDED_SHIPMENTS = fc
-  .sample(sampleArbitrary, { seed: 4, numRuns: 200 })
+  .sample(sampleArbitrary, { seed: 4, numRuns: TEST_PROFILE.shipmentCount })
   .map(({ texts, fields, branchCode, sequence, options }) => {
     const number = formatDocumentNumber('receipt', branchCode, sequence);
     const piece = 1 + (sequence % fields.pieces);

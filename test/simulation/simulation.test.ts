@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { COMMANDS } from '@courier/domain/commands/registry';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { TEST_PROFILE } from '../support/test-profile';
 import { EFFECTS } from './checker/effects';
 import { SimulatedServer } from './environment/simulated-server';
 import { runSeed } from './run-seed';
@@ -9,14 +10,19 @@ const server = new SimulatedServer();
 beforeAll(() => server.start());
 afterAll(() => server.stop());
 
-test.each([1, 2])('seed %i passes every check', async (seed) => {
-  const { failure } = await runSeed(server, seed, { commandCount: 300 });
-  expect(failure).toBeUndefined();
-});
+describe.each(TEST_PROFILE.simulationCommandCounts)('with %i commands', (commandCount) => {
+  test.each([1, 2])('seed %i passes every check', async (seed) => {
+    const { failure } = await runSeed(server, seed, { commandCount });
+    expect(failure).toBeUndefined();
+  });
 
-test.each(['idle', 'busy'])('a seed with a restore passes every check: %s', async (restoreMode) => {
-  const { failure } = await runSeed(server, 6, { commandCount: 200, restoreMode });
-  expect(failure).toBeUndefined();
+  test.each(['idle', 'busy'])(
+    'a seed with a restore passes every check: %s',
+    async (restoreMode) => {
+      const { failure } = await runSeed(server, 6, { commandCount, restoreMode });
+      expect(failure).toBeUndefined();
+    },
+  );
 });
 
 test('one seed gives one trace, also after another seed has used the database', async () => {

@@ -2,12 +2,12 @@
 const babelJest = require('babel-jest');
 
 module.exports = {
-  createTransformer({ configFile, platform }) {
+  createTransformer({ configFile, platform, supportsReactCompiler }) {
     const caller = {
       name: 'metro',
       bundler: 'jest',
       engine: 'hermes',
-      supportsReactCompiler: true,
+      supportsReactCompiler,
     };
     const sharedTransformer = babelJest.createTransformer({ configFile, caller });
     const platformTransformer = babelJest.createTransformer({
@@ -22,7 +22,10 @@ module.exports = {
       process: (source, filename, options) =>
         selectTransformer(source).process(source, filename, options),
       getCacheKey: (source, filename, options) =>
-        selectTransformer(source).getCacheKey(source, filename, { ...options, configString: '' }),
+        selectTransformer(source).getCacheKey(source, filename, {
+          ...options,
+          configString: JSON.stringify(caller),
+        }),
     };
   },
 };
