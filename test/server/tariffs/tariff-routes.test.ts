@@ -109,6 +109,14 @@ test('an XLSX export has no formula cell', async () => {
   expect(strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml'])).not.toMatch(/<f[ >]/);
 });
 
+test("an XLSX export's header is in the body's font, in bold", async () => {
+  const bytes = await exportTariffs([], { format: 'xlsx', language: 'en' });
+
+  expect(strFromU8(unzipSync(bytes)['xl/styles.xml'])).toContain(
+    '<font><b/><sz val="11"/><name val="Calibri"/></font>',
+  );
+});
+
 test('a preview uses the columns that the request names', async ({ server, openPhone }) => {
   const { account } = await openPhone(server.jkt.supervisor);
   const csv = createCsv('Kota,Harga Modal,Harga Jual', 'Palu,15000,20000');

@@ -11,6 +11,7 @@ import type { Database } from '../database/database';
 import { RECORD_TABLES } from '../database/tables';
 import { createLimitError } from '../http/error-handler';
 import type { CellContext, ExportSheet } from './export-sheet';
+import { HEADER_FONT } from './header-font';
 
 /** A worksheet holds 1,048,576 rows. */
 const MAX_ROW_COUNT = 1_000_000;
@@ -81,7 +82,7 @@ async function writeWorkbook<Type extends ExportType>(
     header: context.language === 'en' ? english : indonesian,
     width: COLUMN_WIDTH,
   }));
-  worksheet.getRow(1).font = { bold: true };
+  worksheet.getRow(1).font = HEADER_FONT;
   // ExcelJS caches a style by its identity, and otherwise serializes a new one for every cell.
   const timeStyle = { numFmt: 'yyyy-mm-dd hh:mm' };
   const plainStyle = {};

@@ -2,6 +2,7 @@ import type { Tariff } from '@courier/domain/tariffs/tariff';
 import type { ExportOptions } from '@courier/domain/tariffs/tariff-requests';
 import ExcelJS from 'exceljs';
 import Papa from 'papaparse';
+import { HEADER_FONT } from '../reports/header-font';
 
 const LABELS = {
   id: {
@@ -38,7 +39,7 @@ export async function exportTariffs(
   const workbook = new ExcelJS.Workbook();
   const worksheet = workbook.addWorksheet(sheetName, { views: [{ state: 'frozen', ySplit: 1 }] });
   worksheet.columns = titles.map((header, index) => ({ header, width: COLUMN_WIDTHS[index] }));
-  worksheet.getRow(1).font = { bold: true };
+  worksheet.getRow(1).font = HEADER_FONT;
   worksheet.addRows(rows);
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
