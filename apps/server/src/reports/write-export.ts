@@ -10,8 +10,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import { RECORD_TABLES } from '../database/tables';
 import { createLimitError } from '../http/error-handler';
+import { addWorksheet } from './add-worksheet';
 import type { CellContext, ExportSheet } from './export-sheet';
-import { HEADER_FONT } from './header-font';
 
 /** A worksheet holds 1,048,576 rows. */
 const MAX_ROW_COUNT = 1_000_000;
@@ -77,12 +77,11 @@ async function writeWorkbook<Type extends ExportType>(
   context: CellContext,
 ): Promise<void> {
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
-  const worksheet = workbook.addWorksheet('Data', { views: [{ state: 'frozen', ySplit: 1 }] });
-  worksheet.columns = columns.map(([english, indonesian]) => ({
+  const worksheetColumns = columns.map(([english, indonesian]) => ({
     header: context.language === 'en' ? english : indonesian,
     width: COLUMN_WIDTH,
   }));
-  worksheet.getRow(1).font = HEADER_FONT;
+  const worksheet = addWorksheet(workbook, 'Data', worksheetColumns);
   // ExcelJS caches a style by its identity, and otherwise serializes a new one for every cell.
   const timeStyle = { numFmt: 'yyyy-mm-dd hh:mm' };
   const plainStyle = {};

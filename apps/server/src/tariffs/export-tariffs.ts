@@ -2,7 +2,7 @@ import type { Tariff } from '@courier/domain/tariffs/tariff';
 import type { ExportOptions } from '@courier/domain/tariffs/tariff-requests';
 import ExcelJS from 'exceljs';
 import Papa from 'papaparse';
-import { HEADER_FONT } from '../reports/header-font';
+import { addWorksheet } from '../reports/add-worksheet';
 
 const LABELS = {
   id: {
@@ -37,9 +37,7 @@ export async function exportTariffs(
     return Buffer.from(`${Papa.unparse([titles, ...rows], { escapeFormulae: true })}\r\n`);
   }
   const workbook = new ExcelJS.Workbook();
-  const worksheet = workbook.addWorksheet(sheetName, { views: [{ state: 'frozen', ySplit: 1 }] });
-  worksheet.columns = titles.map((header, index) => ({ header, width: COLUMN_WIDTHS[index] }));
-  worksheet.getRow(1).font = HEADER_FONT;
-  worksheet.addRows(rows);
+  const columns = titles.map((header, index) => ({ header, width: COLUMN_WIDTHS[index] }));
+  addWorksheet(workbook, sheetName, columns).addRows(rows);
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
